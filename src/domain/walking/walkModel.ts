@@ -1,0 +1,45 @@
+import type { LatLng } from '@/domain/geo/coordinates';
+import type { IncrementalTask } from '@/domain/incrementalTask';
+
+import type { WalkManeuver } from './types';
+
+export interface Walk {
+  /** The length of `geometry`. */
+  distanceM: number;
+  /** In walking order, from exactly the start point to exactly the end point. */
+  geometry: LatLng[];
+  isStraightLine: boolean;
+  /** Lazy, because the planner discards most of the walks that it measures. */
+  getManeuvers: () => WalkManeuver[];
+}
+
+/** Parallel arrays in no particular order. Each stop appears once; distances are integers. */
+export interface NearbyStops {
+  stopIndexes: number[];
+  distancesM: number[];
+}
+
+/** The shortest walks between one root point and everything within a distance limit. */
+export interface WalkTree {
+  nearbyStops: NearbyStops;
+  /** Returns the walk from the root to `point`, or null if it exceeds the limit. */
+  findWalkTo: (point: LatLng) => Walk | null;
+  /** Returns the walk from `point` to the root, or null if it exceeds the limit. */
+  findWalkFrom: (point: LatLng) => Walk | null;
+}
+
+/** Walking queries over a fixed list of stops. A walk is equally long in both directions. */
+export interface WalkRouter {
+  /** Returns the stops within `maxDistanceM` of a stop, including that stop at distance 0. */
+  findNearbyStops: (stopIndex: number, maxDistanceM: number) => NearbyStops;
+  /** The tree stays valid across later calls: a search holds one for each endpoint. */
+  buildWalkTree: (root: LatLng, maxDistanceM: number) => WalkTree;
+  /** Returns the shortest walk, or null if it exceeds `maxDistanceM`. */
+  findWalk: (from: LatLng, to: LatLng, maxDistanceM: number) => Walk | null;
+}
+
+/** Measures walks for the planner: by straight lines, or along the streets of a map pack. */
+export interface WalkModel {
+  /** `stops` are points on the route paths, about 100 m apart. */
+  buildRouter: (stops: LatLng[]) => IncrementalTask<WalkRouter>;
+}
