@@ -1,0 +1,1 @@
+"""Validates, publishes and serves the Pakadto route dataset and map pack."""

@@ -1,0 +1,1 @@
+"""Wire formats. The app's types are generated from these models through openapi.json."""

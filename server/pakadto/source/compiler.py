@@ -1,0 +1,120 @@
+"""Turns a valid source directory into the dataset's wire format."""
+
+import re
+from datetime import date
+from pathlib import Path
+
+from pakadto.schemas.dataset import (
+    Area,
+    AreaId,
+    Dataset,
+    FareRule,
+    Landmark,
+    RouteLine,
+    StreetSection,
+    Terminal,
+)
+from pakadto.source.directory import Source, read_source
+from pakadto.source.problems import InvalidSourceError
+from pakadto.source.rows import FareRow, LandmarkRow, PathRow, RouteRow, TerminalRow
+from pakadto.source.terminals import PathPosition, locate_terminals
+from pakadto.validation.source import find_problems
+
+
+def compile_dataset(directory: Path) -> Dataset:
+    """Return the dataset, with a placeholder version and date that publishing replaces.
+
+    Raises InvalidSourceError with every problem in `directory`.
+    """
+    source = read_source(directory)
+    if problems := find_problems(source):
+        raise InvalidSourceError(problems)
+    return build_dataset(source)
+
+
+def build_dataset(source: Source) -> Dataset:
+    """Lists are sorted, so that re-sorting a table in a spreadsheet changes no content."""
+    terminals = source.group_terminals()
+    routes = sorted(source.routes.rows, key=lambda row: (pad_numbers(row.code), row.id))
+    fares = sorted(source.fares.rows, key=lambda row: (row.zone, row.vehicle_kind))
+    landmarks = sorted(source.landmarks.rows, key=lambda row: (row.name.casefold(), row.point))
+    area_names = {row.id: row.name for row in source.areas.rows}
+    outlines = {area: [row.point for row in table.rows] for area, table in source.outlines.items()}
+    return Dataset(
+        schema_version=1,
+        version=0,
+        published_at=date.min,
+        routes=[build_route(row, source.paths[row.id].rows, terminals[row.id]) for row in routes],
+        fare_rules=[build_fare_rule(row) for row in fares],
+        landmarks=[build_landmark(row) for row in landmarks],
+        areas=[Area(id=area, name=area_names[area], outline=outlines[area]) for area in AreaId],
+        sea_outline=[row.point for row in source.sea_outline.rows],
+        attribution=source.attribution,
+    )
+
+
+def pad_numbers(code: str) -> str:
+    """Return a sort key under which 3 precedes 3B, and 3B precedes 10."""
+    return re.sub(r"\d+", lambda match: match[0].zfill(8), code)
+
+
+def build_route(route: RouteRow, path: list[PathRow], terminals: list[TerminalRow]) -> RouteLine:
+    points = [row.point for row in path]
+    terminal_positions = locate_terminals(points, [row.point for row in terminals])
+    vertex_positions = [PathPosition(index, 0, point) for index, point in enumerate(points)]
+    positions = sorted({*vertex_positions, *terminal_positions})
+    resolved_terminals = [
+        Terminal(name=row.name, path_index=positions.index(position))
+        for row, position in zip(terminals, terminal_positions, strict=True)
+    ]
+    segment_streets = [path[position.vertex_index].street for position in positions[:-1]]
+    return RouteLine(
+        id=route.id,
+        code=route.code,
+        name=route.name,
+        signboard=route.signboard,
+        area=route.area,
+        vehicle_kinds=route.vehicle_kinds,
+        path=[position.point for position in positions],
+        direction=route.direction,
+        color=route.color.upper(),
+        fare_zone_id=route.fare_zone,
+        active=route.active,
+        terminals=sorted(resolved_terminals, key=lambda terminal: terminal.path_index),
+        streets=[
+            StreetSection(name=street, start_index=index)
+            for index, street in enumerate(segment_streets)
+            if index == 0 or street != segment_streets[index - 1]
+        ],
+        path_quality=route.path_quality,
+        source=route.source,
+        source_date=route.source_date,
+    )
+
+
+def build_fare_rule(row: FareRow) -> FareRule:
+    return FareRule(
+        id=f"{row.zone}-{row.vehicle_kind}",
+        zone_id=row.zone,
+        vehicle_kind=row.vehicle_kind,
+        base_fare=row.base_fare,
+        base_km=row.base_km,
+        per_km=row.per_km,
+        min_fare=row.min_fare,
+        effective_date=row.effective_date,
+        is_estimated=row.estimated,
+        source=row.source,
+    )
+
+
+def build_landmark(row: LandmarkRow) -> Landmark:
+    return Landmark(
+        name=row.name,
+        aliases=row.aliases,
+        category=row.category,
+        lat=row.lat,
+        lng=row.lng,
+        area=row.area,
+        barangay=row.barangay,
+        is_major=row.major,
+    )

@@ -1,0 +1,87 @@
+"""Reads every file of a source directory."""
+
+from collections import defaultdict
+from dataclasses import dataclass
+from pathlib import Path
+
+from pakadto.errors import PakadtoError
+from pakadto.schemas.dataset import AreaId
+from pakadto.source.cells import normalize_cell
+from pakadto.source.problems import Problem
+from pakadto.source.records import UnreadableFileError, read_text_file
+from pakadto.source.rows import (
+    AreaRow,
+    FareRow,
+    LandmarkRow,
+    PathRow,
+    PointRow,
+    RouteRow,
+    Row,
+    TerminalRow,
+)
+from pakadto.source.table import Table, read_table
+
+MAX_ROUTE_COUNT = 1_000
+ATTRIBUTION_FILE_NAME = "attribution.txt"
+
+
+@dataclass(frozen=True)
+class Source:
+    routes: Table[RouteRow]
+    paths: dict[str, Table[PathRow]]
+    """Every file in paths/, by route id."""
+    terminals: Table[TerminalRow]
+    fares: Table[FareRow]
+    landmarks: Table[LandmarkRow]
+    areas: Table[AreaRow]
+    outlines: dict[AreaId, Table[PointRow]]
+    sea_outline: Table[PointRow]
+    attribution: str
+    attribution_problems: list[Problem]
+
+    def list_syntax_problems(self) -> list[Problem]:
+        tables: list[Table[Row]] = [self.routes, self.terminals, self.fares, self.landmarks]
+        tables += [self.areas, self.sea_outline, *self.outlines.values(), *self.paths.values()]
+        table_problems = [problem for table in tables for problem in table.problems]
+        return table_problems + self.attribution_problems
+
+    def group_terminals(self) -> dict[str, list[TerminalRow]]:
+        """Return the terminals that have a valid position, by route id."""
+        groups = defaultdict(list)
+        for terminal in self.terminals.select_rows("route_id", "lat", "lng"):
+            groups[terminal.route_id].append(terminal)
+        return dict(groups)
+
+
+def read_source(directory: Path) -> Source:
+    if not directory.is_dir():
+        raise PakadtoError(f"source directory {directory} does not exist")
+    # Excludes the hidden and lock files that macOS and spreadsheets leave beside a table.
+    path_files = sorted((directory / "paths").glob("[!.~]*.csv"))
+    if len(path_files) > MAX_ROUTE_COUNT:
+        raise PakadtoError(f"{directory / 'paths'} exceeds the limit of {MAX_ROUTE_COUNT:,} routes")
+    attribution, attribution_problems = read_attribution(directory)
+    return Source(
+        routes=read_table(directory, "routes.csv", RouteRow),
+        paths={
+            file.stem: read_table(directory, f"paths/{file.name}", PathRow) for file in path_files
+        },
+        terminals=read_table(directory, "terminals.csv", TerminalRow),
+        fares=read_table(directory, "fares.csv", FareRow),
+        landmarks=read_table(directory, "landmarks.csv", LandmarkRow),
+        areas=read_table(directory, "areas.csv", AreaRow),
+        outlines={area: read_table(directory, f"outlines/{area}.csv", PointRow) for area in AreaId},
+        sea_outline=read_table(directory, "outlines/sea.csv", PointRow),
+        attribution=attribution,
+        attribution_problems=attribution_problems,
+    )
+
+
+def read_attribution(directory: Path) -> tuple[str, list[Problem]]:
+    try:
+        attribution = normalize_cell(read_text_file(directory / ATTRIBUTION_FILE_NAME))
+    except UnreadableFileError as error:
+        return "", [Problem(ATTRIBUTION_FILE_NAME, None, str(error))]
+    if not attribution:
+        return "", [Problem(ATTRIBUTION_FILE_NAME, None, "file is empty")]
+    return attribution, []

@@ -1,0 +1,88 @@
+"""Splits a CSV file, as a spreadsheet saves it, into records of text cells."""
+
+import csv
+import io
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass
+from itertools import islice
+from pathlib import Path
+
+from pakadto.source.cells import normalize_cell
+
+MAX_FILE_BYTES = 5_000_000
+MAX_HEADER_ROW_NUMBER = 20
+DELIMITERS = ",;\t|"
+
+
+class UnreadableFileError(Exception):
+    def __init__(self, message: str, row_number: int | None = None) -> None:
+        super().__init__(message)
+        self.row_number = row_number
+
+
+@dataclass(frozen=True)
+class Header:
+    delimiter: str
+    row_number: int
+    names: list[str]
+    """One per cell, in lowercase and without spaces or punctuation."""
+
+    def get_index(self, column: str) -> int:
+        return self.names.index(normalize_column_name(column))
+
+
+def read_text_file(path: Path) -> str:
+    if not path.is_file():
+        raise UnreadableFileError("file is missing")
+    if path.stat().st_size > MAX_FILE_BYTES:
+        raise UnreadableFileError(f"file exceeds the limit of {MAX_FILE_BYTES:,} bytes")
+    try:
+        return path.read_text(encoding="utf-8-sig")
+    except UnicodeDecodeError:
+        raise UnreadableFileError('file is not UTF-8; save it as "CSV UTF-8"') from None
+
+
+def normalize_column_name(name: str) -> str:
+    return re.sub(r"[\W_]", "", name.lower())
+
+
+def find_header(text: str, columns: list[str]) -> Header:
+    """Return the first row that names all of `columns`, and the delimiter that splits it."""
+    fewest_missing = columns
+    for header in list_header_candidates(text):
+        counts = {name: header.names.count(normalize_column_name(name)) for name in columns}
+        missing = [name for name, count in counts.items() if count == 0]
+        repeated = [name for name, count in counts.items() if count > 1]
+        if missing:
+            fewest_missing = min(fewest_missing, missing, key=len)
+        elif repeated:
+            raise UnreadableFileError(f"repeated columns: {', '.join(repeated)}", header.row_number)
+        else:
+            return header
+    raise UnreadableFileError(f"the header row lacks columns: {', '.join(fewest_missing)}")
+
+
+def list_header_candidates(text: str) -> Iterator[Header]:
+    # Under a wrong delimiter, a quote can make one cell of the rest of the text.
+    prefix = text[: csv.field_size_limit()]
+    for delimiter in DELIMITERS:
+        reader = csv.reader(io.StringIO(prefix), delimiter=delimiter, skipinitialspace=True)
+        for row_number, cells in enumerate(islice(reader, MAX_HEADER_ROW_NUMBER), start=1):
+            yield Header(delimiter, row_number, [normalize_column_name(cell) for cell in cells])
+
+
+def read_records(text: str, header: Header) -> Iterator[tuple[int, list[str]]]:
+    """Yield the row number and the cells of each non-empty row below `header`."""
+    lines = (line.rstrip(" ") + "\n" for line in text.split("\n"))
+    reader = csv.reader(lines, delimiter=header.delimiter, skipinitialspace=True, strict=True)
+    row_number = 0
+    try:
+        for row_number, raw_cells in enumerate(reader, start=1):
+            cells = [normalize_cell(cell) for cell in raw_cells]
+            if row_number > header.row_number and any(cells):
+                yield row_number, cells
+    except csv.Error as error:
+        raise UnreadableFileError(
+            f"malformed CSV ({error}); check the quotation marks", row_number + 1
+        ) from None
