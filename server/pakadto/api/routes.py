@@ -1,0 +1,71 @@
+"""The endpoints."""
+
+from typing import Annotated, Any
+
+from fastapi import APIRouter, Depends, HTTPException, Request, Response, status
+
+from pakadto.api.catalog import ReleaseCatalog
+from pakadto.releases.artifacts import ArtifactKind
+from pakadto.releases.manifest import NO_RELEASE_MESSAGE
+from pakadto.schemas.dataset import Dataset
+from pakadto.schemas.manifest import Manifest
+from pakadto.schemas.map_pack import MapPack
+from pakadto.schemas.status import ErrorDetail, Health
+
+NOT_FOUND: dict[int | str, dict[str, Any]] = {status.HTTP_404_NOT_FOUND: {"model": ErrorDetail}}
+
+router = APIRouter()
+
+
+async def get_catalog(request: Request) -> ReleaseCatalog:
+    catalog: ReleaseCatalog = request.state.catalog
+    return catalog
+
+
+Catalog = Annotated[ReleaseCatalog, Depends(get_catalog)]
+
+
+@router.head("/manifest.json", include_in_schema=False)
+@router.get("/manifest.json", response_model=Manifest, responses=NOT_FOUND)
+async def get_manifest(request: Request, catalog: Catalog) -> Response:
+    """Name the current releases."""
+    manifest = catalog.get_manifest()
+    if manifest is None:
+        raise create_not_found_error(NO_RELEASE_MESSAGE)
+    return manifest.create_response(request)
+
+
+@router.head("/dataset-{version}.json", include_in_schema=False)
+@router.get("/dataset-{version}.json", response_model=Dataset, responses=NOT_FOUND)
+async def get_dataset(version: int, request: Request, catalog: Catalog) -> Response:
+    """Download one immutable release of the dataset."""
+    return await serve_release(request, catalog, ArtifactKind.DATASET, version)
+
+
+@router.head("/map-pack-{version}.json", include_in_schema=False)
+@router.get("/map-pack-{version}.json", response_model=MapPack, responses=NOT_FOUND)
+async def get_map_pack(version: int, request: Request, catalog: Catalog) -> Response:
+    """Download one immutable release of the map pack."""
+    return await serve_release(request, catalog, ArtifactKind.MAP_PACK, version)
+
+
+@router.head("/health", include_in_schema=False)
+@router.get("/health")
+async def get_health(catalog: Catalog) -> Health:
+    """Succeed while the database is readable, even before the first release."""
+    catalog.refresh()
+    return Health(status="ok")
+
+
+async def serve_release(
+    request: Request, catalog: ReleaseCatalog, kind: ArtifactKind, version: int
+) -> Response:
+    file = await catalog.get_release(kind, version)
+    if file is None:
+        raise create_not_found_error(f"{kind} version {version} does not exist")
+    return file.create_response(request)
+
+
+def create_not_found_error(detail: str) -> HTTPException:
+    # The next publish can create the file, so no cache may keep this response.
+    return HTTPException(status.HTTP_404_NOT_FOUND, detail, {"Cache-Control": "no-store"})

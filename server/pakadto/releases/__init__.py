@@ -1,0 +1,1 @@
+"""Versions and stores the immutable releases of each artifact."""
