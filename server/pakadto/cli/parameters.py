@@ -1,0 +1,11 @@
+"""Parameters that several commands share."""
+
+from pathlib import Path
+from typing import Annotated
+
+import typer
+
+SourceDirectory = Annotated[
+    Path, typer.Argument(metavar="DIR", help="Source directory, such as data.")
+]
+DryRun = Annotated[bool, typer.Option("--dry-run", help="Print the changes and store nothing.")]

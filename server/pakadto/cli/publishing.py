@@ -1,0 +1,94 @@
+"""Commands that create and list releases."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
+from typing import TYPE_CHECKING, Annotated
+
+import typer
+
+from pakadto.cli.parameters import DryRun, SourceDirectory
+from pakadto.releases.artifacts import ArtifactKind
+
+if TYPE_CHECKING:
+    from pakadto.releases.publisher import Publication, Publisher
+
+MAX_VERSION = 2**31 - 1
+
+
+def publish_dataset(directory: SourceDirectory, is_dry_run: DryRun = False) -> None:
+    """Validate a source directory and store it as the current dataset release."""
+    from pakadto.releases.content import dump_content
+    from pakadto.source.compiler import compile_dataset
+
+    content = dump_content(compile_dataset(directory))
+    with open_publisher(is_dry_run) as publisher:
+        print_publication(publisher.publish(ArtifactKind.DATASET, content), is_dry_run)
+
+
+def publish_map_pack(
+    file: Annotated[Path, typer.Argument(metavar="FILE", help="Output of build-map.")],
+    is_dry_run: DryRun = False,
+) -> None:
+    """Store a built map pack as the current map pack release."""
+    from pakadto.releases.content import dump_content, read_document
+    from pakadto.schemas.map_pack import MapPack
+
+    content = dump_content(read_document(file, ArtifactKind.MAP_PACK, MapPack))
+    with open_publisher(is_dry_run) as publisher:
+        print_publication(publisher.publish(ArtifactKind.MAP_PACK, content), is_dry_run)
+
+
+def roll_back_release(
+    version: Annotated[int, typer.Argument(min=1, max=MAX_VERSION, help="Version to restore.")],
+    kind: Annotated[ArtifactKind, typer.Option(help="Artifact to restore.")] = ArtifactKind.DATASET,
+    is_dry_run: DryRun = False,
+) -> None:
+    """Publish an earlier release's content under a higher version."""
+    with open_publisher(is_dry_run) as publisher:
+        print_publication(publisher.roll_back(kind, version), is_dry_run)
+
+
+def print_history() -> None:
+    """List every release."""
+    from rich.console import Console
+    from rich.table import Table
+    from sqlmodel import Session
+
+    from pakadto.releases.database import open_database
+    from pakadto.releases.queries import list_releases
+    from pakadto.settings import Settings
+
+    with open_database(Settings().database_url) as engine, Session(engine) as session:
+        releases = list_releases(session)
+    table = Table("Artifact", "Version", "Published", "SHA-256", "Changes", box=None)
+    for release in releases:
+        version, published_at = str(release.version), str(release.published_at)
+        table.add_row(release.kind, version, published_at, release.checksum[:12], release.summary)
+    Console(markup=False).print(table if releases else "No releases.")
+
+
+@contextmanager
+def open_publisher(is_dry_run: bool) -> Iterator["Publisher"]:
+    from pakadto.releases.content import get_publication_date
+    from pakadto.releases.database import open_database
+    from pakadto.releases.publisher import Publisher
+    from pakadto.settings import Settings
+
+    settings = Settings()
+    with open_database(settings.database_url) as engine:
+        yield Publisher(engine, settings.bundled_dataset, get_publication_date(), is_dry_run)
+
+
+def print_publication(publication: "Publication", is_dry_run: bool) -> None:
+    release = publication.release
+    name = f"{release.kind} version {release.version}"
+    if not publication.is_new:
+        typer.echo(f"No changes: {name} is current.")
+        return
+    for change in publication.changes:
+        typer.echo(f"  {change}")
+    verb = "Dry run: would publish" if is_dry_run else "Published"
+    typer.echo(f"{verb} {name} ({len(release.body):,} bytes, SHA-256 {release.checksum}).")
+    if publication.is_ahead_of_bundle and not is_dry_run:
+        typer.echo("The app bundles a lower version. Run `sync-bundle` before its next build.")

@@ -1,0 +1,51 @@
+"""Builds the content of a path file from a track."""
+
+import csv
+import io
+from dataclasses import dataclass
+from itertools import pairwise, zip_longest
+from pathlib import Path
+
+from pakadto.geometry import measure_distance_m
+from pakadto.schemas.dataset import LatLng
+from pakadto.source.directory import read_source
+from pakadto.source.rows import PathRow
+from pakadto.tracks.reader import read_tracks
+from pakadto.tracks.simplify import find_turning_points, is_round_trip, join_parts
+from pakadto.tracks.streets import find_street_names
+from pakadto.tracks.track import select_tracks
+
+
+@dataclass(frozen=True)
+class ImportedPath:
+    points: list[LatLng]
+    streets: list[str | None]
+    """One per segment."""
+
+    @property
+    def is_loop(self) -> bool:
+        return self.points[0] == self.points[-1]
+
+    @property
+    def length_m(self) -> float:
+        return sum(measure_distance_m(start, end) for start, end in pairwise(self.points))
+
+    def format_csv(self) -> str:
+        output = io.StringIO()
+        writer = csv.writer(output, lineterminator="\n")
+        writer.writerow(PathRow.get_columns())
+        writer.writerows((*point, name) for point, name in zip_longest(self.points, self.streets))
+        return output.getvalue()
+
+
+def import_path(
+    file: Path, selectors: list[str], source_directory: Path, is_loop: bool | None = None
+) -> ImportedPath:
+    """If `is_loop` is None, the path is closed when it ends near its start."""
+    tracks = select_tracks(read_tracks(file), selectors)
+    points = join_parts([part for track in tracks for part in track.parts])
+    if is_loop is None:
+        is_loop = is_round_trip(points)
+    turning_points = find_turning_points([*points, points[0]] if is_loop else points)
+    known_paths = read_source(source_directory).paths.values()
+    return ImportedPath(turning_points, find_street_names(turning_points, known_paths))

@@ -1,0 +1,50 @@
+"""Reads one layer of a vector file through pyogrio."""
+
+from dataclasses import dataclass
+from pathlib import Path
+
+import pyogrio.raw
+import shapely
+
+from pakadto.schemas.dataset import LatLng
+from pakadto.source.cells import normalize_cell
+
+
+@dataclass(frozen=True)
+class Feature:
+    fields: dict[str, str]
+    """Non-null values, by lowercase field name."""
+    geometry: shapely.Geometry | None
+
+    def get_values(self, *field_names: str) -> list[str]:
+        return [self.fields[name] for name in field_names if self.fields.get(name)]
+
+
+def read_features(
+    dataset: Path | str, layer: int | str, read_geometry: bool = True
+) -> list[Feature]:
+    metadata, ids, geometries, columns = pyogrio.raw.read(
+        dataset, layer=layer, read_geometry=read_geometry, return_fids=True
+    )
+    column_by_name = dict(zip(map(str.lower, metadata["fields"]), columns, strict=True))
+    return [
+        Feature(
+            {
+                name: normalize_cell(str(column[index]))
+                for name, column in column_by_name.items()
+                if column[index] is not None
+            },
+            None if geometries is None else shapely.from_wkb(geometries[index]),
+        )
+        for index in range(len(ids))
+    ]
+
+
+def list_points(geometry: shapely.Geometry) -> list[LatLng]:
+    """Convert from the [lng, lat] order of vector files."""
+    return [(lat, lng) for lng, lat in shapely.get_coordinates(geometry).tolist()]
+
+
+def list_line_parts(geometry: shapely.Geometry | None) -> list[list[LatLng]]:
+    lines = (part for part in shapely.get_parts(geometry) if isinstance(part, shapely.LineString))
+    return [list_points(line) for line in lines if not line.is_empty]
