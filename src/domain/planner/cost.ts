@@ -1,0 +1,61 @@
+/**
+ * Score = 10 per ride + fare + 1 per 100 m walked, less 8 per modern ride under the aircon
+ * preference. Search cost = score + 0.5 per km ridden.
+ *
+ * A `cost` is an integer count of 1/100,000 points, which makes every per-metre rate an integer.
+ */
+import type { FareRule } from '@/domain/dataset/types';
+
+import type { RidePreference } from './types';
+
+export const COST_PER_POINT = 100_000;
+export const WALK_COST_PER_M = COST_PER_POINT / 100;
+export const RIDE_COST_PER_M = (0.5 * COST_PER_POINT) / 1000;
+
+/** Above the cost of any trip; a sum of two still fits a 32-bit integer. */
+export const UNREACHABLE_COST = 5000 * COST_PER_POINT;
+
+const POINTS_PER_RIDE = 10;
+const AIRCON_BONUS_POINTS = 8;
+
+/** The search cost of a ride as a function of its length. */
+export interface CostCurve {
+  baseCost: number;
+  /** The distance that the lowest fare covers. */
+  baseDistanceM: number;
+  /** The fare rate beyond `baseDistanceM`. */
+  fareCostPerM: number;
+}
+
+/** How a route is priced under one ride preference. */
+export interface Pricing extends CostCurve {
+  /** The rule of the default vehicle kind. */
+  fareRule: FareRule;
+  /** What a ride adds to the score besides its fare. */
+  ridePoints: number;
+}
+
+/** `fareRules` holds one rule for each vehicle kind of a route, and is not empty. */
+export function buildPricing(fareRules: FareRule[], preference: RidePreference): Pricing {
+  const preferredKind = preference === 'aircon' ? 'modern' : 'traditional';
+  const fareRule = fareRules.find((rule) => rule.vehicleKind === preferredKind) ?? fareRules[0];
+  const { baseFare, baseKm, perKm, minFare, vehicleKind } = fareRule;
+  const hasBonus = preference === 'aircon' && vehicleKind === 'modern';
+  const ridePoints = POINTS_PER_RIDE - (hasBonus ? AIRCON_BONUS_POINTS : 0);
+  const lowestFare = Math.max(minFare, baseFare);
+  const lowestFareKm = baseKm + (perKm > 0 ? (lowestFare - baseFare) / perKm : 0);
+  return {
+    baseCost: Math.round((ridePoints + lowestFare) * COST_PER_POINT),
+    baseDistanceM: Math.round(lowestFareKm * 1000),
+    fareCostPerM: Math.round((perKm * COST_PER_POINT) / 1000),
+    fareRule,
+    ridePoints,
+  };
+}
+
+/** The fare is not rounded here, so that no rider is sent walking to shave off a ₱0.25 step. */
+export function computeRideCost(curve: CostCurve, distanceM: number): number {
+  const extraDistanceM = distanceM - curve.baseDistanceM;
+  const extraCost = extraDistanceM > 0 ? extraDistanceM * curve.fareCostPerM : 0;
+  return curve.baseCost + distanceM * RIDE_COST_PER_M + extraCost;
+}

@@ -1,0 +1,18 @@
+/** The longest walk to the first ride, from the last ride, or for a whole trip on foot. */
+export const MAX_ACCESS_WALK_M = 800;
+
+export const MAX_TRANSFER_WALK_M = 400;
+
+/** A shorter gap is within the accuracy of a route path, so it is not reported as a walk. */
+export const MIN_WALK_M = 15;
+
+export const MIN_RIDE_M = 300;
+
+/** The loop guard: the highest ratio of distance ridden to straight-line distance covered. */
+export const MAX_DETOUR_RATIO = 2.5;
+
+/** The recommended option and four alternatives. */
+export const MAX_OPTION_COUNT = 5;
+
+/** The endpoints of a trip must be further apart than this. */
+export const MIN_ENDPOINT_DISTANCE_M = 50;

@@ -1,0 +1,51 @@
+import { measurePlanarDistanceM } from '@/domain/geo/projection';
+
+import { interpolateSegment } from './trackGeometry';
+import type { Track, TrackPoint } from './types';
+
+export const SAMPLE_SPACING_M = 100;
+const MIN_SAMPLE_GAP_M = 20;
+const CORNER_COSINE = Math.cos((40 * Math.PI) / 180);
+
+/** Checks whether the track turns at `vertex`, relative to its heading since `previous`. */
+function isCorner(previous: TrackPoint, vertex: TrackPoint, next: TrackPoint): boolean {
+  const dotProduct =
+    (vertex.x - previous.x) * (next.x - vertex.x) + (vertex.y - previous.y) * (next.y - vertex.y);
+  const lengthProduct =
+    measurePlanarDistanceM(previous, vertex) * measurePlanarDistanceM(vertex, next);
+  return dotProduct < CORNER_COSINE * lengthProduct;
+}
+
+/** Appends the points where a segment crosses the grid lines that are most perpendicular to it. */
+function appendGridCrossings(samples: TrackPoint[], start: TrackPoint, end: TrackPoint): void {
+  const isEastWest = Math.abs(end.x - start.x) > Math.abs(end.y - start.y);
+  const from = (isEastWest ? start.x : start.y) / SAMPLE_SPACING_M;
+  const to = (isEastWest ? end.x : end.y) / SAMPLE_SPACING_M;
+  const step = to > from ? 1 : -1;
+  const firstLine = step > 0 ? Math.floor(from) + 1 : Math.ceil(from) - 1;
+  for (let line = firstLine; (to - line) * step >= 0; line += step) {
+    samples.push(interpolateSegment(start, end, (line - from) / (to - from)));
+  }
+}
+
+/**
+ * Returns the ends and corners of `track` and its crossings with a fixed grid, in driving order.
+ * The grid is the same for all tracks, so routes on one street are sampled at the same points.
+ */
+export function sampleTrack({ vertices, isLoop }: Track): TrackPoint[] {
+  const samples = [vertices[0]];
+  for (let index = 1; index < vertices.length; index++) {
+    const start = vertices[index - 1];
+    const end = vertices[index];
+    const previous = samples[samples.length - 1];
+    const gapM = start.offsetM - previous.offsetM;
+    // A diagonal zigzag can miss every grid line that it is tested against.
+    const isOverdue = gapM > SAMPLE_SPACING_M * Math.SQRT2;
+    if (isOverdue || (gapM >= MIN_SAMPLE_GAP_M && isCorner(previous, start, end))) {
+      samples.push(start);
+    }
+    appendGridCrossings(samples, start, end);
+    if (index === vertices.length - 1 && !isLoop) samples.push(interpolateSegment(start, end, 1));
+  }
+  return samples;
+}

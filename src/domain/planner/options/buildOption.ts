@@ -1,0 +1,92 @@
+import type { RouteLine } from '@/domain/dataset/types';
+import { computeFare, computeFareQuote } from '@/domain/fares/computeFare';
+import { toLatLng } from '@/domain/geo/coordinates';
+import { sumBy } from '@/domain/sumBy';
+import type { Walk } from '@/domain/walking/walkModel';
+
+import { estimateRideDurationMin, estimateWalkDurationMin } from '../duration';
+import { getVerticesBetween } from '../network/trackGeometry';
+import type { Query } from '../query';
+import type { Ride } from '../ride';
+import type { Trip } from '../selection/selectTrips';
+import type { Leg, RideLeg, TripOption, WalkLeg } from '../types';
+import { findRideTerminals } from './terminals';
+import { buildEndpointWaypoint, buildTrackWaypoint } from './waypoints';
+
+function buildRideLeg(query: Query, ride: Ride, interchangeableRoutes: RouteLine[]): RideLeg {
+  const { pattern, board, alight, distanceM } = ride;
+  const { fareRule } = pattern.pricing[query.ridePreference];
+  const from = buildTrackWaypoint(query.index, pattern.track, board);
+  const to = buildTrackWaypoint(query.index, pattern.track, alight);
+  return {
+    kind: 'ride',
+    from,
+    to,
+    distanceM,
+    durationMin: estimateRideDurationMin(distanceM),
+    geometry: [toLatLng(from), ...getVerticesBetween(pattern.track, board, alight), toLatLng(to)],
+    route: pattern.route,
+    interchangeableRoutes,
+    vehicleKind: fareRule.vehicleKind,
+    fare: computeFare(fareRule, distanceM, 'regular'),
+    faresByVehicle: Object.fromEntries(
+      pattern.fareRules.map((rule) => [rule.vehicleKind, computeFareQuote(rule, distanceM)]),
+    ),
+    isFareEstimated: pattern.fareRules.some((rule) => rule.isEstimated),
+    ...findRideTerminals(ride),
+  };
+}
+
+function getWalkPurpose(
+  before: RideLeg | undefined,
+  after: RideLeg | undefined,
+): WalkLeg['purpose'] {
+  if (before) return after ? 'transfer' : 'egress';
+  return after ? 'access' : 'direct';
+}
+
+function buildWalkLeg(
+  query: Query,
+  walk: Walk,
+  before: RideLeg | undefined,
+  after: RideLeg | undefined,
+): WalkLeg {
+  const distanceM = Math.round(walk.distanceM);
+  return {
+    kind: 'walk',
+    from: before?.to ?? buildEndpointWaypoint(query.from.place),
+    to: after?.from ?? buildEndpointWaypoint(query.to.place),
+    distanceM,
+    durationMin: estimateWalkDurationMin(distanceM),
+    geometry: walk.geometry,
+    purpose: getWalkPurpose(before, after),
+    isStraightLine: walk.isStraightLine,
+    maneuvers: walk.getManeuvers(),
+  };
+}
+
+export function buildOption(query: Query, trip: Trip, isRecommended: boolean): TripOption {
+  const rideLegs = trip.rides.map((ride, index) =>
+    buildRideLeg(query, ride, trip.interchangeableRoutes[index]),
+  );
+  const legs: Leg[] = [];
+  trip.walks.forEach((walk, index) => {
+    if (walk.distanceM > 0)
+      legs.push(buildWalkLeg(query, walk, rideLegs[index - 1], rideLegs[index]));
+    if (index < rideLegs.length) legs.push(rideLegs[index]);
+  });
+  const { rideCount, rideM, walkM, fare, score } = trip.metrics;
+  return {
+    id: rideCount === 0 ? 'walk' : `ride:${rideLegs.map((leg) => leg.route.id).join('>')}`,
+    from: query.from.place,
+    to: query.to.place,
+    legs,
+    rides: rideCount,
+    totalKm: (rideM + walkM) / 1000,
+    walkM,
+    fare,
+    durationMin: sumBy(legs, (leg) => leg.durationMin),
+    score,
+    isRecommended,
+  };
+}

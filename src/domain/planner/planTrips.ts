@@ -1,0 +1,18 @@
+import { findNoTripCause } from './noTripCause';
+import { buildOption } from './options/buildOption';
+import { createQuery } from './query';
+import type { RouteIndex } from './routeIndex';
+import { rankTrips } from './selection/rankTrips';
+import { selectTrips } from './selection/selectTrips';
+import type { PlanRequest, PlanResult } from './types';
+
+/** Plans a trip. docs/planning.md describes the rules and the algorithm. */
+export function planTrips(index: RouteIndex, request: PlanRequest): PlanResult {
+  const query = createQuery(index, request);
+  const trips = selectTrips(query);
+  if (trips.length === 0) return { options: [], noTripCause: findNoTripCause(query) };
+
+  const rankedTrips = rankTrips(trips, request.ridePreference);
+  const options = rankedTrips.map((trip, rank) => buildOption(query, trip, rank === 0));
+  return { options, noTripCause: null };
+}

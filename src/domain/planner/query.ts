@@ -1,0 +1,42 @@
+import { toLatLng } from '@/domain/geo/coordinates';
+import type { PlanarPoint } from '@/domain/geo/projection';
+import type { PlaceRef } from '@/domain/places/types';
+import type { WalkTree } from '@/domain/walking/walkModel';
+
+import { MAX_ACCESS_WALK_M } from './limits';
+import { SAMPLE_SPACING_M } from './network/sampleTrack';
+import type { RouteIndex } from './routeIndex';
+import type { PlanRequest } from './types';
+
+/** A route can be within the walk limit at a point between two stops that both exceed it. */
+const WALK_TREE_RADIUS_M = MAX_ACCESS_WALK_M + SAMPLE_SPACING_M / 2;
+
+export interface QueryEndpoint {
+  place: PlaceRef;
+  position: PlanarPoint;
+  walkTree: WalkTree;
+}
+
+/** A request resolved against an index. */
+export interface Query extends Omit<PlanRequest, 'from' | 'to'> {
+  index: RouteIndex;
+  from: QueryEndpoint;
+  to: QueryEndpoint;
+}
+
+function resolveEndpoint(index: RouteIndex, place: PlaceRef): QueryEndpoint {
+  return {
+    place,
+    position: index.projection.project(toLatLng(place)),
+    walkTree: index.walkRouter.buildWalkTree(toLatLng(place), WALK_TREE_RADIUS_M),
+  };
+}
+
+export function createQuery(index: RouteIndex, request: PlanRequest): Query {
+  return {
+    ...request,
+    index,
+    from: resolveEndpoint(index, request.from),
+    to: resolveEndpoint(index, request.to),
+  };
+}

@@ -1,0 +1,80 @@
+import type { Dataset, RouteLine } from '@/domain/dataset/types';
+import { findFareRule } from '@/domain/fares/computeFare';
+import { toLatLng } from '@/domain/geo/coordinates';
+import { createProjection, type Projection } from '@/domain/geo/projection';
+import type { IncrementalTask } from '@/domain/incrementalTask';
+import { buildLandmarkIndex, type LandmarkIndex } from '@/domain/places/landmarkIndex';
+import type { NearbyStops, WalkModel, WalkRouter } from '@/domain/walking/walkModel';
+
+import { buildPricing } from './cost';
+import { MAX_TRANSFER_WALK_M, MIN_RIDE_M } from './limits';
+import { buildTracks } from './network/buildTracks';
+import { sampleTrack } from './network/sampleTrack';
+import { createStopRegistry, type StopRegistry } from './network/stopRegistry';
+import type { Pattern, Stop } from './network/types';
+
+/** Everything that `planTrips` precomputes from a dataset. It does not depend on preferences. */
+export interface RouteIndex {
+  projection: Projection;
+  patterns: Pattern[];
+  stops: Stop[];
+  /** For each stop, the stops within a transfer walk. */
+  transfers: NearbyStops[];
+  walkRouter: WalkRouter;
+  landmarkIndex: LandmarkIndex;
+}
+
+function findRouteFareRules(dataset: Dataset, route: RouteLine): Pattern['fareRules'] {
+  return route.vehicleKinds.flatMap(
+    (vehicleKind) => findFareRule(dataset.fareRules, route.fareZoneId, vehicleKind) ?? [],
+  );
+}
+
+function* buildPatterns(
+  dataset: Dataset,
+  projection: Projection,
+  registry: StopRegistry,
+): IncrementalTask<Pattern[]> {
+  const patterns: Pattern[] = [];
+  for (const route of dataset.routes) {
+    const fareRules = findRouteFareRules(dataset, route);
+    if (!route.active || fareRules.length === 0) continue;
+    const pricing = {
+      cheapest: buildPricing(fareRules, 'cheapest'),
+      aircon: buildPricing(fareRules, 'aircon'),
+    };
+    for (const track of buildTracks(route, projection)) {
+      if (track.lengthM < MIN_RIDE_M) continue;
+      const stops = sampleTrack(track).map((sample) => registry.addSample(sample, patterns.length));
+      patterns.push({ route, track, stops, fareRules, pricing });
+      yield;
+    }
+  }
+  return patterns;
+}
+
+export function* buildRouteIndex(
+  dataset: Dataset,
+  walkModel: WalkModel,
+): IncrementalTask<RouteIndex> {
+  const projection = createProjection(dataset.routes[0]?.path[0] ?? [0, 0]);
+  const registry = createStopRegistry();
+  const patterns = yield* buildPatterns(dataset, projection, registry);
+
+  const landmarkIndex = buildLandmarkIndex(dataset.landmarks);
+  yield;
+  for (const landmark of dataset.landmarks) {
+    if (landmark.category === 'barangay') continue;
+    registry.addLandmark(landmark, projection.project(toLatLng(landmark)));
+  }
+  yield;
+
+  const { stops } = registry;
+  const walkRouter = yield* walkModel.buildRouter(stops.map(projection.unproject));
+  const transfers: NearbyStops[] = [];
+  for (let stopIndex = 0; stopIndex < stops.length; stopIndex++) {
+    transfers.push(walkRouter.findNearbyStops(stopIndex, MAX_TRANSFER_WALK_M));
+    yield;
+  }
+  return { projection, patterns, stops, transfers, walkRouter, landmarkIndex };
+}

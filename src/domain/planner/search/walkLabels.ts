@@ -1,0 +1,70 @@
+import type { NearbyStops } from '@/domain/walking/walkModel';
+
+import { COST_PER_POINT, WALK_COST_PER_M } from '../cost';
+import { MAX_ACCESS_WALK_M } from '../limits';
+import type { Stop } from '../network/types';
+import type { RouteIndex } from '../routeIndex';
+import { createLabelTable, insertLabel, type LabelTable } from './labelTable';
+import type { SearchRide } from './types';
+
+/** Refinement may fail to bring a walk under the limit, so a stop beyond it is a last resort. */
+const OVER_LIMIT_PENALTY = 4 * COST_PER_POINT;
+
+const MINOR_LANDMARK_PENALTY = COST_PER_POINT / 20;
+const NO_LANDMARK_PENALTY = COST_PER_POINT / 5;
+const QUIET_STOP_PENALTY = COST_PER_POINT / 10;
+
+/** Breaks ties along a shared street in favour of a landmark, then of a stop with many routes. */
+function computeTransferPenalty({ landmark, patternStops }: Stop): number {
+  const quietPenalty = Math.round(QUIET_STOP_PENALTY / patternStops.length);
+  if (!landmark) return quietPenalty + NO_LANDMARK_PENALTY;
+  return quietPenalty + (landmark.isMajor ? 0 : MINOR_LANDMARK_PENALTY);
+}
+
+/** Labels the stops that an endpoint reaches on foot. */
+export function labelAccessWalks(index: RouteIndex, nearbyStops: NearbyStops): LabelTable {
+  const labels = createLabelTable(index.stops.length);
+  nearbyStops.stopIndexes.forEach((stopIndex, position) => {
+    const distanceM = nearbyStops.distancesM[position];
+    const penalty = distanceM > MAX_ACCESS_WALK_M ? OVER_LIMIT_PENALTY : 0;
+    labels.bestCosts[stopIndex] = distanceM * WALK_COST_PER_M + penalty;
+  });
+  return labels;
+}
+
+function labelRideEnds(stopCount: number, ridesByPattern: SearchRide[][]): LabelTable {
+  const labels = createLabelTable(stopCount);
+  for (const rides of ridesByPattern) {
+    for (let position = 0; position < rides.length; position++) {
+      const ride = rides[position];
+      const { stopIndex } = ride.end;
+      if (ride.cost < labels.runnerUpCosts[stopIndex])
+        insertLabel(labels, stopIndex, ride.cost, ride);
+    }
+  }
+  return labels;
+}
+
+/** Labels the stops within a transfer walk of the end of any ride. */
+export function labelTransferWalks(index: RouteIndex, ridesByPattern: SearchRide[][]): LabelTable {
+  const arrivals = labelRideEnds(index.stops.length, ridesByPattern);
+  const labels = createLabelTable(index.stops.length);
+  const { runnerUpCosts } = labels;
+  arrivals.bestRides.forEach((bestRide, source) => {
+    if (!bestRide) return;
+    const runnerUpRide = arrivals.runnerUpRides[source];
+    const sourceCost = bestRide.cost + computeTransferPenalty(index.stops[source]);
+    const { stopIndexes, distancesM } = index.transfers[source];
+    for (let position = 0; position < stopIndexes.length; position++) {
+      const target = stopIndexes[position];
+      const cost = sourceCost + distancesM[position] * WALK_COST_PER_M;
+      if (cost >= runnerUpCosts[target]) continue;
+      insertLabel(labels, target, cost, bestRide);
+      if (!runnerUpRide) continue;
+      const runnerUpCost = cost + runnerUpRide.cost - bestRide.cost;
+      if (runnerUpCost < runnerUpCosts[target])
+        insertLabel(labels, target, runnerUpCost, runnerUpRide);
+    }
+  });
+  return labels;
+}

@@ -1,0 +1,48 @@
+import type { RouteLine, VehicleKind } from '@/domain/dataset/types';
+import type { PassengerType } from '@/domain/fares/types';
+import { sumBy } from '@/domain/sumBy';
+
+import type { RideLeg, TripOption } from './types';
+
+export function getRideLegs(option: TripOption): RideLeg[] {
+  return option.legs.filter((leg) => leg.kind === 'ride');
+}
+
+/** Returns the fare in pesos. Throws if the ride does not offer `vehicleKind`. */
+export function getRideFare(
+  ride: RideLeg,
+  passengerType: PassengerType,
+  vehicleKind: VehicleKind = ride.vehicleKind,
+): number {
+  const quote = ride.faresByVehicle[vehicleKind];
+  if (!quote) throw new Error(`Route ${ride.route.id} does not offer vehicleKind ${vehicleKind}`);
+  return quote[passengerType];
+}
+
+export function getTripFare(option: TripOption, passengerType: PassengerType): number {
+  return sumBy(getRideLegs(option), (ride) => getRideFare(ride, passengerType));
+}
+
+/** Returns the ride's interchangeable routes that offer its selected vehicle kind. */
+export function getInterchangeableRoutes(ride: RideLeg): RouteLine[] {
+  return ride.interchangeableRoutes.filter((route) =>
+    route.vehicleKinds.includes(ride.vehicleKind),
+  );
+}
+
+/**
+ * Reprices `option` with `vehicleKind` on the leg at `legIndex`, if that leg offers it.
+ * The id, score and geometry references are kept, so that nothing reorders or redraws.
+ */
+export function selectVehicle(
+  option: TripOption,
+  legIndex: number,
+  vehicleKind: VehicleKind,
+): TripOption {
+  const legs = option.legs.map((leg, index) =>
+    index === legIndex && leg.kind === 'ride' && leg.faresByVehicle[vehicleKind]
+      ? { ...leg, vehicleKind, fare: getRideFare(leg, 'regular', vehicleKind) }
+      : leg,
+  );
+  return { ...option, legs, fare: getTripFare({ ...option, legs }, 'regular') };
+}

@@ -1,0 +1,98 @@
+import type { RouteLine, VehicleKind } from '@/domain/dataset/types';
+import type { FareQuote } from '@/domain/fares/types';
+import type { LatLng } from '@/domain/geo/coordinates';
+import type { PlaceRef } from '@/domain/places/types';
+import type { WalkManeuver } from '@/domain/walking/types';
+
+export type RidePreference = 'cheapest' | 'aircon';
+
+export type Endpoint = 'from' | 'to';
+
+/**
+ * The end of a leg. At a boarding or alighting point, `label` is the landmark name, else the
+ * street name, else empty.
+ */
+export interface Waypoint extends PlaceRef {
+  streetName: string | null;
+  landmarkName: string | null;
+}
+
+interface LegBase {
+  from: Waypoint;
+  to: Waypoint;
+  distanceM: number;
+  /** An estimate. A ride's duration includes the wait. */
+  durationMin: number;
+  geometry: LatLng[];
+}
+
+export interface WalkLeg extends LegBase {
+  kind: 'walk';
+  purpose: 'access' | 'transfer' | 'egress' | 'direct';
+  isStraightLine: boolean;
+  /** Empty for a straight-line walk. */
+  maneuvers: WalkManeuver[];
+}
+
+export interface RideLeg extends LegBase {
+  kind: 'ride';
+  /** Held by reference, so that a dataset update does not affect an open trip. */
+  route: RouteLine;
+  /** Other routes that serve the same ride. */
+  interchangeableRoutes: RouteLine[];
+  vehicleKind: VehicleKind;
+  /** The regular fare of `vehicleKind`, in pesos. */
+  fare: number;
+  faresByVehicle: Partial<Record<VehicleKind, FareQuote>>;
+  isFareEstimated: boolean;
+  /** The terminal that the vehicle is heading for at the boarding point. */
+  towardTerminalName: string | null;
+  /** Terminals that the ride passes through, in order. */
+  viaTerminalNames: string[];
+}
+
+export type Leg = WalkLeg | RideLeg;
+
+export interface TripOption {
+  id: string;
+  from: PlaceRef;
+  to: PlaceRef;
+  /** A walk of negligible length has no leg. */
+  legs: Leg[];
+  rides: number;
+  totalKm: number;
+  walkM: number;
+  /** The sum of the rides' regular fares, in pesos. */
+  fare: number;
+  durationMin: number;
+  score: number;
+  isRecommended: boolean;
+}
+
+export interface PlanRequest {
+  from: PlaceRef;
+  to: PlaceRef;
+  ridePreference: RidePreference;
+  avoidedRouteIds: string[];
+  /** Lifts the whole-option loop guard. The per-ride guard still applies. */
+  allowsRoundabout: boolean;
+}
+
+export interface DistantEndpoint {
+  endpoint: Endpoint;
+  /** Distance to the nearest route; null when only the street walk exceeds the limit. */
+  nearestRouteDistanceM: number | null;
+}
+
+export type NoTripCause =
+  | { kind: 'tooFarFromRoute'; distantEndpoints: DistantEndpoint[] }
+  | { kind: 'avoidedRoutes'; avoidedRouteCount: number }
+  | { kind: 'roundaboutOnly' }
+  | { kind: 'noConnection' };
+
+export interface PlanResult {
+  /** The recommended option, then up to four alternatives. */
+  options: TripOption[];
+  /** Null unless `options` is empty. */
+  noTripCause: NoTripCause | null;
+}

@@ -1,0 +1,20 @@
+import type { Area } from '@/domain/dataset/types';
+import { toLatLng, type GeoPoint } from '@/domain/geo/coordinates';
+import { measureDistanceM } from '@/domain/geo/distance';
+import { findArea } from '@/domain/places/coverage';
+
+import { MIN_ENDPOINT_DISTANCE_M } from './limits';
+import type { Endpoint } from './types';
+
+export type EndpointError = { kind: 'tooClose' } | { kind: 'outsideArea'; endpoint: Endpoint };
+
+export function validateEndpoints(
+  areas: Area[],
+  from: GeoPoint,
+  to: GeoPoint,
+): EndpointError | null {
+  if (!findArea(areas, toLatLng(from))) return { kind: 'outsideArea', endpoint: 'from' };
+  if (!findArea(areas, toLatLng(to))) return { kind: 'outsideArea', endpoint: 'to' };
+  const distanceM = measureDistanceM(toLatLng(from), toLatLng(to));
+  return distanceM > MIN_ENDPOINT_DISTANCE_M ? null : { kind: 'tooClose' };
+}
