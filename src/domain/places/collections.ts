@@ -1,0 +1,23 @@
+import type { IncrementalTask } from '@/domain/incrementalTask';
+
+const BATCH_SIZE = 64;
+
+export function* forEachInBatches<Item>(
+  items: readonly Item[],
+  visitItem: (item: Item) => void,
+): IncrementalTask<void> {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    items.slice(start, start + BATCH_SIZE).forEach((item) => visitItem(item));
+    yield;
+  }
+}
+
+export function appendValue<Value>(
+  multimap: Map<string, Value[]>,
+  key: string,
+  value: Value,
+): void {
+  const values = multimap.get(key);
+  if (values) values.push(value);
+  else multimap.set(key, [value]);
+}

@@ -1,0 +1,90 @@
+import { splitWords } from './normalizeText';
+import type { PlaceMatch } from './types';
+
+/** Abbreviations, and Filipino and Hiligaynon words, mapped to the word that the index holds. */
+const CANONICAL_WORDS = new Map(
+  Object.entries({
+    ave: 'avenue',
+    bgy: 'barangay',
+    bldg: 'building',
+    blvd: 'boulevard',
+    brgy: 'barangay',
+    centre: 'center',
+    ctr: 'center',
+    eskwelahan: 'school',
+    fr: 'father',
+    govt: 'government',
+    hs: 'highschool',
+    hwy: 'highway',
+    katedral: 'cathedral',
+    merkado: 'market',
+    mkt: 'market',
+    mt: 'mount',
+    natl: 'national',
+    ospital: 'hospital',
+    paaralan: 'school',
+    palengke: 'market',
+    rd: 'road',
+    sementeryo: 'cemetery',
+    simbahan: 'church',
+    st: 'saint',
+    sta: 'santa',
+    sto: 'santo',
+    subd: 'subdivision',
+  }),
+);
+
+/** Readings that apply to the last word of a name: "St. Jude" is a saint, "Lacson St." a street. */
+const CANONICAL_SUFFIXES = new Map(
+  Object.entries({
+    dr: 'drive',
+    st: 'street',
+    i: '1',
+    ii: '2',
+    iii: '3',
+    iv: '4',
+    v: '5',
+    vi: '6',
+  }),
+);
+
+const STOP_WORDS = new Set(['and', 'de', 'ng', 'ni', 'of', 'sa', 'sang', 'the']);
+
+/** Words that riders add to a name to say what kind of place it is. */
+export const CATEGORY_WORDS: Record<PlaceMatch['category'], string[]> = {
+  attraction: ['resort'],
+  barangay: ['barangay'],
+  business: [],
+  church: ['church', 'parish', 'chapel'],
+  food: ['restaurant'],
+  government: ['office'],
+  hospital: ['hospital', 'clinic'],
+  hotel: ['hotel'],
+  junction: ['crossing', 'bangga'],
+  mall: ['mall', 'supermarket'],
+  market: ['market', 'public'],
+  park: ['park'],
+  school: ['school', 'college', 'university'],
+  street: ['street', 'avenue', 'road', 'drive', 'highway'],
+  subdivision: ['subdivision', 'village'],
+  terminal: ['terminal'],
+};
+
+/** Drops stop words, except at the end, where "sa" may be the start of "San". */
+export function tokenizeQuery(query: string): string[] {
+  const words = splitWords(query);
+  return words.filter((word, index) => index === words.length - 1 || !STOP_WORDS.has(word));
+}
+
+/** Returns the words of a place name, with abbreviations written out. */
+export function tokenizeName(name: string): string[] {
+  return splitWords(name).map((word, index, words) => {
+    const suffix = index === words.length - 1 ? CANONICAL_SUFFIXES.get(word) : undefined;
+    return suffix ?? CANONICAL_WORDS.get(word) ?? word;
+  });
+}
+
+/** Returns every word that `queryWord` may stand for. */
+export function listExpansions(queryWord: string): string[] {
+  return [CANONICAL_WORDS, CANONICAL_SUFFIXES].flatMap((table) => table.get(queryWord) ?? []);
+}

@@ -1,0 +1,53 @@
+import type { IncrementalTask } from '@/domain/incrementalTask';
+
+import { appendValue, forEachInBatches } from './collections';
+import type { GazetteerEntry } from './gazetteerEntries';
+import { CATEGORY_WORDS, tokenizeName } from './lexicon';
+import { buildVocabulary, type Vocabulary } from './vocabulary';
+
+/** The label or one alias of an entry. */
+export interface IndexedName {
+  entry: GazetteerEntry;
+  words: string[];
+  /** Each pair of adjacent words without the space, as in "lasalle" and "sumag". */
+  compounds: string[];
+  /** Words for the entry's category, barangay and area. They qualify a match but never make one. */
+  contextWords: string[];
+}
+
+export interface NameIndex {
+  nameCount: number;
+  namesByWord: Map<string, IndexedName[]>;
+  vocabulary: Vocabulary;
+}
+
+export function* buildNameIndex(entries: GazetteerEntry[]): IncrementalTask<NameIndex> {
+  const namesByWord = new Map<string, IndexedName[]>();
+  let nameCount = 0;
+  yield* forEachInBatches(entries, (entry) => {
+    const contextWords = listContextWords(entry);
+    for (const text of [entry.match.label, ...entry.aliases]) {
+      const words = tokenizeName(text);
+      const name = { entry, words, compounds: listCompounds(words), contextWords };
+      for (const word of words.concat(name.compounds)) appendValue(namesByWord, word, name);
+      nameCount += 1;
+    }
+  });
+  const vocabulary = yield* buildVocabulary([...namesByWord.keys()]);
+  return { nameCount, namesByWord, vocabulary };
+}
+
+export function listCompounds(words: string[]): string[] {
+  return words.slice(1).map((word, index) => words[index] + word);
+}
+
+function listContextWords({ match }: GazetteerEntry): string[] {
+  // "Barangay" alone would make every place in a numbered barangay look like a barangay.
+  const barangayWords = tokenizeName(match.barangay ?? '').filter((word) => word !== 'barangay');
+  return [
+    ...CATEGORY_WORDS[match.category],
+    ...barangayWords,
+    ...listCompounds(barangayWords),
+    ...tokenizeName(match.areaName),
+  ];
+}

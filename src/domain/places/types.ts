@@ -1,0 +1,32 @@
+import type { LandmarkCategory } from '@/domain/dataset/types';
+import type { GeoPoint, LatLng } from '@/domain/geo/coordinates';
+
+export interface PlaceRef extends GeoPoint {
+  label: string;
+  source: 'search' | 'gps' | 'pin' | 'saved';
+}
+
+export interface PlaceMatch extends PlaceRef {
+  category: LandmarkCategory | 'street';
+  /** For a street, a landmark near the point that stands for it. */
+  landmarkName: string | null;
+  barangay: string | null;
+  areaName: string;
+}
+
+export interface Gazetteer {
+  /** Returns the places that match `query`, best match first. */
+  search: (query: string) => PlaceMatch[];
+}
+
+export interface Address {
+  streetName: string | null;
+  landmarkName: string | null;
+  barangay: string | null;
+  areaName: string;
+}
+
+export interface AddressIndex {
+  /** Returns null when `point` is outside the covered area. */
+  findAddress: (point: LatLng) => Address | null;
+}
