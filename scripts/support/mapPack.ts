@@ -1,0 +1,41 @@
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { BUILD_DIRECTORY, SERVER_DIRECTORY, SHARED_MAP_DIRECTORY } from './paths';
+import { runServerCommand } from './serverCli';
+
+const CACHE_DIRECTORY = path.join(BUILD_DIRECTORY, 'map-packs');
+
+function listFiles(directory: string): string[] {
+  return readdirSync(directory, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile() && !entry.name.endsWith('.pyc'))
+    .map((entry) => path.join(entry.parentPath, entry.name))
+    .sort();
+}
+
+/** Hashes what determines a pack's content: the extract, the dataset's source and the builder. */
+function computeCacheKey(mapDirectory: string): string {
+  const inputPaths = [
+    ...listFiles(mapDirectory),
+    ...listFiles(path.join(SERVER_DIRECTORY, 'data')),
+    ...listFiles(path.join(SERVER_DIRECTORY, 'pakadto/map_pack')),
+    path.join(SERVER_DIRECTORY, 'pakadto/schemas/map_pack.py'),
+  ];
+  const hash = createHash('sha256');
+  for (const inputPath of inputPaths) hash.update(readFileSync(inputPath));
+  return hash.digest('hex').slice(0, 16);
+}
+
+/** Builds the map pack of `mapDirectory`, unless it is cached, and returns the file's path. */
+export async function ensureMapPack(
+  mapDirectory = SHARED_MAP_DIRECTORY,
+  signal?: AbortSignal,
+): Promise<string> {
+  const packPath = path.join(CACHE_DIRECTORY, `${computeCacheKey(mapDirectory)}.json`);
+  if (!existsSync(packPath)) {
+    mkdirSync(CACHE_DIRECTORY, { recursive: true });
+    await runServerCommand(['build-map', mapDirectory, '--output', packPath], { signal });
+  }
+  return packPath;
+}
