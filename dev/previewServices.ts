@@ -1,0 +1,12 @@
+import type { AppServices } from '@/services/appServices';
+import { bundledDataset } from '@/services/bundledDataset';
+import { getDeviceLanguage } from '@/services/deviceLanguage';
+
+export function createPreviewServices(): AppServices {
+  return {
+    bundledDataset,
+    deviceLanguage: getDeviceLanguage(),
+    playHaptic: () => undefined,
+    shareText: (text) => navigator.clipboard.writeText(text),
+  };
+}

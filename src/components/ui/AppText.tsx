@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { useColors } from '@/hooks/useTheme';
+import type { ColorName } from '@/theme/colors';
+import { textStyles, type TextVariant } from '@/theme/typography';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Uses fixed-width digits, for fares and distances. */
+  isTabular?: boolean;
+  isCentered?: boolean;
+}
+
+export function AppText({
+  variant = 'row',
+  color = 'text',
+  isTabular,
+  isCentered,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      style={[
+        textStyles[variant],
+        { color: colors[color] },
+        isTabular && styles.tabular,
+        isCentered && styles.centered,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+  centered: { textAlign: 'center' },
+});

@@ -1,0 +1,82 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useTranslate } from '@/hooks/useTranslate';
+import { spacing } from '@/theme/metrics';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { layoutStyles } from './layoutStyles';
+import { useSheetRegistration } from './ModalSheetHost';
+import { useSheetAppearance } from './useSheetAppearance';
+
+interface ModalSheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+  );
+}
+
+/**
+ * A sheet above the whole app, open while it is mounted. It renders through a portal, so its
+ * children have no navigation context.
+ */
+export function ModalSheet({ title, onClose, children }: ModalSheetProps): ReactElement {
+  const t = useTranslate();
+  const insets = useSafeAreaInsets();
+  const appearance = useSheetAppearance();
+  useSheetRegistration();
+  useHardwareBack(onClose);
+  useAnnouncement(title);
+
+  return (
+    <Portal>
+      <Animated.View exiting={FadeOut.duration(150)} style={StyleSheet.absoluteFill}>
+        <BottomSheet
+          {...appearance}
+          backdropComponent={Backdrop}
+          enablePanDownToClose
+          keyboardBlurBehavior="restore"
+          onClose={onClose}
+          topInset={insets.top + spacing.md}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom: insets.bottom + spacing.sheetGutter }]}>
+              <View style={layoutStyles.row}>
+                <AppText role="heading" variant="title" style={layoutStyles.fill}>
+                  {title}
+                </AppText>
+                <IconButton
+                  icon="close"
+                  variant="inset"
+                  accessibilityLabel={t('common.close')}
+                  onPress={onClose}
+                />
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Animated.View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.sheetGutter },
+});

@@ -1,0 +1,21 @@
+import CheapRuler from 'cheap-ruler';
+
+import { toLngLat, type LatLng } from './coordinates';
+
+/** Creates a flat-earth ruler in metres, accurate to 0.1% within a few hundred km of `origin`. */
+export function createRuler(origin: LatLng): CheapRuler {
+  return new CheapRuler(origin[0], 'meters');
+}
+
+export function measureDistanceM(from: LatLng, to: LatLng): number {
+  return createRuler(from).distance(toLngLat(from), toLngLat(to));
+}
+
+export function measurePathLengthM(path: LatLng[]): number {
+  return createRuler(path[0]).lineDistance(path.map(toLngLat));
+}
+
+/** Returns degrees clockwise from north, in the range -180 to 180. */
+export function measureBearingDeg(from: LatLng, to: LatLng): number {
+  return createRuler(from).bearing(toLngLat(from), toLngLat(to));
+}

@@ -1,0 +1,29 @@
+import { aboutMessages } from './messages/about';
+import { commonMessages } from './messages/common';
+import { guidanceMessages } from './messages/guidance';
+import { locationMessages } from './messages/location';
+import { mapMessages } from './messages/map';
+import { placeSearchMessages } from './messages/placeSearch';
+import { planMessages } from './messages/plan';
+import { resultsMessages } from './messages/results';
+import { routesMessages } from './messages/routes';
+import { savedMessages } from './messages/saved';
+import { settingsMessages } from './messages/settings';
+import { stepsMessages } from './messages/steps';
+import { tripMessages } from './messages/trip';
+
+export const catalog = {
+  about: aboutMessages,
+  common: commonMessages,
+  guidance: guidanceMessages,
+  location: locationMessages,
+  map: mapMessages,
+  placeSearch: placeSearchMessages,
+  plan: planMessages,
+  results: resultsMessages,
+  routes: routesMessages,
+  saved: savedMessages,
+  settings: settingsMessages,
+  steps: stepsMessages,
+  trip: tripMessages,
+};

@@ -1,0 +1,64 @@
+import type { RouteLine } from '@/domain/dataset/types';
+import type { Address } from '@/domain/places/types';
+
+import type { Translate } from './translate';
+
+/** Formats pesos as "₱13" or "₱17.25". */
+export function formatFare(pesos: number): string {
+  return `₱${Number.isInteger(pesos) ? pesos : pesos.toFixed(2)}`;
+}
+
+function roundToTen(value: number): number {
+  return Math.round(value / 10) * 10;
+}
+
+export function formatMetres(distanceM: number): string {
+  return `${roundToTen(distanceM)} m`;
+}
+
+export function formatKilometres(distanceKm: number): string {
+  return `${distanceKm.toFixed(1)} km`;
+}
+
+/** Formats a distance as "220 m" below 1 km, and as "3.4 km" from there. */
+export function formatDistance(distanceM: number): string {
+  return roundToTen(distanceM) < 1000
+    ? formatMetres(distanceM)
+    : formatKilometres(distanceM / 1000);
+}
+
+export function formatDuration(t: Translate, durationMin: number): string {
+  const minutes = Math.max(1, Math.round(durationMin));
+  if (minutes < 60) return t('common.minutes', { minutes });
+  return t('common.hoursAndMinutes', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
+}
+
+/**
+ * Formats an ISO date, or an ISO timestamp in the device's time zone, as "Oct 8, 2023".
+ * `Intl` has no Hiligaynon locale, so the month names are messages.
+ */
+export function formatDate(t: Translate, isoDate: string): string {
+  const date = new Date(isoDate.includes('T') ? isoDate : `${isoDate}T00:00:00`);
+  const month = t('common.monthNames').split(' ')[date.getMonth()];
+  return t('common.date', { month, day: date.getDate(), year: date.getFullYear() });
+}
+
+export function formatSignboard(route: RouteLine): string {
+  return route.signboard.replaceAll(' - ', ' – ');
+}
+
+/** Formats a route as "2 (Bata – Libertad)": vehicles display the signboard, not the code. */
+export function formatRouteName(route: RouteLine): string {
+  return `${route.code} (${formatSignboard(route)})`;
+}
+
+/** Formats an address as "Lacson Street, near Capitol Park, Bacolod". */
+export function formatAddress(t: Translate, address: Address): string {
+  const { streetName, landmarkName, barangay, areaName } = address;
+  const vicinity = landmarkName ? t('common.near', { landmark: landmarkName }) : barangay;
+  return capitalizeText([streetName, vicinity, areaName].filter(Boolean).join(', '));
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

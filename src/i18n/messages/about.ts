@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const aboutMessages = defineMessages({ en: {}, fil: {}, hil: {} });

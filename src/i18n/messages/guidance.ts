@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const guidanceMessages = defineMessages({ en: {}, fil: {}, hil: {} });

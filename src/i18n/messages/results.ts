@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const resultsMessages = defineMessages({ en: {}, fil: {}, hil: {} });

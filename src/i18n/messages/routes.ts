@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const routesMessages = defineMessages({ en: {}, fil: {}, hil: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const tripMessages = defineMessages({ en: {}, fil: {}, hil: {} });

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+
+export function RouteDetailScreen(): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader title="RouteDetail" />
+    </Screen>
+  );
+}

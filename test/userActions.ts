@@ -1,0 +1,36 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function pressRadio(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+export async function openTab(name: string) {
+  fireEvent.press(await screen.findByRole('tab', { name }));
+}
+
+/** Fills a Plan field through place search. */
+export async function pickPlace(field: 'From' | 'To', placeName: string) {
+  await pressButton(new RegExp(`^${field}:`));
+  fireEvent.changeText(await screen.findByPlaceholderText(/.+/), placeName);
+  const [firstMatch] = await screen.findAllByRole('button', { name: new RegExp(`^${placeName}`) });
+  fireEvent.press(firstMatch);
+}
+
+/** Goes from Plan to Results. */
+export async function searchTrip(fromName: string, toName: string) {
+  await pickPlace('From', fromName);
+  await pickPlace('To', toName);
+  await pressButton('Search');
+  await screen.findByRole('button', { name: 'Options' });
+}
+
+/** Goes from Plan to the recommended option's Trip detail. */
+export async function openTrip(fromName: string, toName: string) {
+  await searchTrip(fromName, toName);
+  await pressButton(/^Recommended/);
+  await screen.findByRole('button', { name: 'Start guidance' });
+}
