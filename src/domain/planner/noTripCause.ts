@@ -4,7 +4,6 @@ import { MAX_ACCESS_WALK_M } from './limits';
 import { projectOntoTrack } from './network/trackGeometry';
 import type { Track } from './network/types';
 import type { Query } from './query';
-import { findShortestAccessM } from './search/lowerBounds';
 import { selectTrips } from './selection/selectTrips';
 import type { DistantEndpoint, Endpoint, NoTripCause } from './types';
 
@@ -28,7 +27,7 @@ export function findNoTripCause(query: Query): NoTripCause {
   if (query.index.patterns.length === 0) return { kind: 'noConnection' };
 
   const distantEndpoints = ENDPOINTS.filter(
-    (endpoint) => findShortestAccessM(query[endpoint]) > MAX_ACCESS_WALK_M,
+    (endpoint) => query[endpoint].shortestWalkM > MAX_ACCESS_WALK_M,
   ).map((endpoint) => describeDistantEndpoint(query, endpoint));
   if (distantEndpoints.length > 0) return { kind: 'tooFarFromRoute', distantEndpoints };
 

@@ -15,6 +15,8 @@ export interface QueryEndpoint {
   place: PlaceRef;
   position: PlanarPoint;
   walkTree: WalkTree;
+  /** The walk to the nearest stop; infinite if the tree reaches none. */
+  shortestWalkM: number;
 }
 
 /** A request resolved against an index. */
@@ -25,10 +27,12 @@ export interface Query extends Omit<PlanRequest, 'from' | 'to'> {
 }
 
 function resolveEndpoint(index: RouteIndex, place: PlaceRef): QueryEndpoint {
+  const walkTree = index.walkRouter.buildWalkTree(toLatLng(place), WALK_TREE_RADIUS_M);
   return {
     place,
     position: index.projection.project(toLatLng(place)),
-    walkTree: index.walkRouter.buildWalkTree(toLatLng(place), WALK_TREE_RADIUS_M),
+    walkTree,
+    shortestWalkM: Math.min(...walkTree.nearbyStops.distancesM),
   };
 }
 

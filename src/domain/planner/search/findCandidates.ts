@@ -1,74 +1,123 @@
-import { WALK_COST_PER_M } from '../cost';
-import type { Query } from '../query';
-import { collectBoardings } from './boardings';
+import { sumBy } from '@/domain/sumBy';
+
+import type { Query, QueryEndpoint } from '../query';
 import { joinRides } from './joinRides';
 import type { LabelTable } from './labelTable';
-import { buildLowestCurve, estimateRemainingCosts, findShortestAccessM } from './lowerBounds';
-import { scanPattern, type PatternScan } from './scanPattern';
-import type { Candidate, SearchDirection } from './types';
+import { estimateRemainingCosts, estimateSpareWalkM } from './lowerBounds';
+import { prepareScans } from './prepareScans';
+import { scanPattern } from './scanPattern';
+import type { Candidate, SearchDirection, SearchRide } from './types';
 import { labelAccessWalks, labelTransferWalks } from './walkLabels';
 
-function prepareScans(query: Query, labels: LabelTable, direction: SearchDirection): PatternScan[] {
-  return query.index.patterns
-    .filter((pattern) => !query.avoidedRouteIds.includes(pattern.route.id))
-    .map((pattern) => ({
-      pattern,
-      curve: pattern.pricing[query.ridePreference],
-      direction,
-      boardings: collectBoardings(pattern, labels, direction),
-    }))
-    .filter((scan) => scan.boardings.length > 0);
+/** The stops that the search from one endpoint has reached. */
+interface Frontier {
+  endpoint: QueryEndpoint;
+  direction: SearchDirection;
+  labels: LabelTable;
 }
 
-function sortByCost(candidates: (Candidate | null)[]): Candidate[] {
-  return candidates.filter((candidate) => candidate !== null).sort((a, b) => a.cost - b.cost);
+interface Search {
+  query: Query;
+  /** The frontier that fewer routes pass, which is the cheaper one to extend. */
+  quiet: Frontier;
+  busy: Frontier;
+  getCostLimit: () => number;
 }
 
-/** For each scan, finds the cheapest trip in which its ride ends at one of `backwardLabels`. */
-function connectScans(
-  scans: PatternScan[],
-  backwardLabels: LabelTable,
-  costLimit: number,
+/** Returns, for each pattern that `frontier` reaches, its rides that can lead to a trip. */
+function scanFrontier(
+  { query, getCostLimit }: Search,
+  frontier: Frontier,
+  remainingCosts: number[],
+): SearchRide[][] {
+  const scans = prepareScans(query, frontier.labels, frontier.direction);
+  return scans.map((scan) => scanPattern(scan, remainingCosts, getCostLimit()));
+}
+
+/** Returns the cheapest trip on each pattern, cheapest first. */
+function joinPatterns(
+  search: Search,
+  ridesByPattern: SearchRide[][],
+  labels: LabelTable,
 ): Candidate[] {
-  return sortByCost(
-    scans.map((scan) => {
-      const rides = scanPattern(scan, backwardLabels.bestCosts, costLimit);
-      return joinRides(rides, scan.direction, backwardLabels, costLimit);
-    }),
+  return ridesByPattern
+    .flatMap((rides) => joinRides(rides, labels, search.getCostLimit()) ?? [])
+    .sort((a, b) => a.cost - b.cost);
+}
+
+function labelTransfers(
+  search: Search,
+  ridesByPattern: SearchRide[][],
+  remainingCosts: number[],
+): LabelTable {
+  return labelTransferWalks(
+    search.query.index,
+    ridesByPattern,
+    remainingCosts,
+    search.getCostLimit(),
   );
 }
+
+function* findOneRideTrips(search: Search): Generator<Candidate> {
+  const { quiet, busy } = search;
+  yield* joinPatterns(search, scanFrontier(search, quiet, busy.labels.bestCosts), busy.labels);
+}
+
+function* findTwoRideTrips(search: Search): Generator<Candidate> {
+  const { query, quiet, busy } = search;
+  const estimates = estimateRemainingCosts(query, busy.endpoint, 1);
+  const quietRides = scanFrontier(search, quiet, estimates);
+  const quietLabels = labelTransfers(search, quietRides, estimates);
+  const busyRides = scanFrontier(search, busy, quietLabels.bestCosts);
+  yield* joinPatterns(search, busyRides, quietLabels);
+  yield* joinPatterns(search, quietRides, labelTransfers(search, busyRides, quietLabels.bestCosts));
+}
+
+function* findThreeRideTrips(search: Search): Generator<Candidate> {
+  function extendByOneRide(frontier: Frontier, opposite: Frontier): Frontier {
+    const estimates = estimateRemainingCosts(search.query, opposite.endpoint, 2);
+    const rides = scanFrontier(search, frontier, estimates);
+    return { ...frontier, labels: labelTransfers(search, rides, estimates) };
+  }
+  const { quiet, busy } = search;
+  yield* findOneRideTrips({
+    ...search,
+    quiet: extendByOneRide(quiet, busy),
+    busy: extendByOneRide(busy, quiet),
+  });
+}
+
+const SEARCHES_BY_RIDE_COUNT = { 1: findOneRideTrips, 2: findTwoRideTrips, 3: findThreeRideTrips };
+
+export const RIDE_COUNTS = [1, 2, 3] as const;
 
 /**
- * Searches from both endpoints and yields trips of one, two, then three rides, each group
- * cheapest first. `getCostLimit` is read between groups, so that what the caller keeps from one
- * group prunes the next.
+ * Yields trips of `rideCount` rides, starting with the cheapest. `getCostLimit` may fall as the
+ * caller keeps trips, which prunes the rest of the search.
  */
-export function* findCandidates(query: Query, getCostLimit: () => number): Generator<Candidate> {
+export function* findCandidates(
+  query: Query,
+  rideCount: (typeof RIDE_COUNTS)[number],
+  getCostLimit: () => number,
+): Generator<Candidate> {
   const { index, from, to } = query;
-  const accessLabels = labelAccessWalks(index, from.walkTree.nearbyStops);
-  const egressLabels = labelAccessWalks(index, to.walkTree.nearbyStops);
-  const firstScans = prepareScans(query, accessLabels, 1);
-  if (firstScans.length === 0) return;
-  yield* connectScans(firstScans, egressLabels, getCostLimit());
+  if (from.shortestWalkM === Infinity || to.shortestWalkM === Infinity) return;
+  const spareWalkM = estimateSpareWalkM(query, rideCount, getCostLimit());
+  if (spareWalkM < 0) return;
 
-  const costLimit = getCostLimit();
-  const lowestCurve = buildLowestCurve(
-    index.patterns.map(({ pricing }) => pricing[query.ridePreference]),
+  const createFrontier = (endpoint: QueryEndpoint, direction: SearchDirection): Frontier => ({
+    endpoint,
+    direction,
+    labels: labelAccessWalks(
+      index,
+      endpoint.walkTree.nearbyStops,
+      endpoint.shortestWalkM + spareWalkM,
+    ),
+  });
+  const countPatternStops = ({ labels }: Frontier): number =>
+    sumBy(labels.stopIndexes, (stopIndex) => index.stops[stopIndex].patternStops.length);
+  const [quiet, busy] = [createFrontier(from, 1), createFrontier(to, -1)].sort(
+    (a, b) => countPatternStops(a) - countPatternStops(b),
   );
-  const lowestWalkCost = (findShortestAccessM(from) + findShortestAccessM(to)) * WALK_COST_PER_M;
-  if (lowestWalkCost + 2 * lowestCurve.baseCost >= costLimit) return;
-  const costsToDestination = estimateRemainingCosts(index.stops, to, lowestCurve);
-  const costsToOrigin = estimateRemainingCosts(index.stops, from, lowestCurve);
-  const lastScans = prepareScans(query, egressLabels, -1);
-  const firstRides = firstScans.map((scan) => scanPattern(scan, costsToDestination, costLimit));
-  const lastRides = lastScans.map((scan) => scanPattern(scan, costsToOrigin, costLimit));
-  const forwardLabels = labelTransferWalks(index, firstRides);
-  const backwardLabels = labelTransferWalks(index, lastRides);
-  yield* sortByCost([
-    ...firstRides.map((rides) => joinRides(rides, 1, backwardLabels, costLimit)),
-    ...lastRides.map((rides) => joinRides(rides, -1, forwardLabels, costLimit)),
-  ]);
-
-  if (lowestWalkCost + 3 * lowestCurve.baseCost >= getCostLimit()) return;
-  yield* connectScans(prepareScans(query, forwardLabels, 1), backwardLabels, getCostLimit());
+  yield* SEARCHES_BY_RIDE_COUNT[rideCount]({ query, quiet, busy, getCostLimit });
 }

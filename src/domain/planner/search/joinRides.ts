@@ -1,20 +1,40 @@
 import { createRide } from '../ride';
+import { enforceLoopGuard } from './enforceLoopGuard';
 import type { LabelTable } from './labelTable';
-import type { Candidate, SearchDirection, SearchRide } from './types';
+import type { Candidate, SearchRide } from './types';
 
-function usesRouteOf(ride: SearchRide, other: SearchRide | undefined): boolean {
-  if (!other) return false;
-  const { route } = other.pattern;
-  return ride.pattern.route === route || ride.previous?.pattern.route === route;
+/** A ride and the ride of the opposite search that continues it, if any. */
+interface Join {
+  ride: SearchRide;
+  oppositeRide: SearchRide | undefined;
+  cost: number;
 }
 
-/** Returns the rides that lead to `lastRide`, in travel order. */
-function traceRides(lastRide: SearchRide | undefined, direction: number): Candidate['rides'] {
+function usesRouteOf(ride: SearchRide, other: SearchRide | undefined): boolean {
+  return !!other && (ride.route === other.route || ride.start.previous?.route === other.route);
+}
+
+/** Joins `ride` to the cheapest label at its end that repeats none of its routes. */
+function joinRide(ride: SearchRide, labels: LabelTable): Join | null {
+  const { stopIndex } = ride.end;
+  const bestRide = labels.bestRides[stopIndex];
+  if (!usesRouteOf(ride, bestRide)) {
+    return { ride, oppositeRide: bestRide, cost: ride.cost + labels.bestCosts[stopIndex] };
+  }
+  const runnerUpRide = labels.runnerUpRides[stopIndex];
+  if (!runnerUpRide || usesRouteOf(ride, runnerUpRide)) return null;
+  return { ride, oppositeRide: runnerUpRide, cost: ride.cost + labels.runnerUpCosts[stopIndex] };
+}
+
+/** Returns the rides that lead to `lastRide`, in search order. */
+function traceRides(lastRide: SearchRide | undefined): Candidate['rides'] {
   if (!lastRide) return [];
-  const { pattern, start, end, previous } = lastRide;
-  return direction > 0
-    ? [...traceRides(previous, direction), createRide(pattern, start, end)]
-    : [createRide(pattern, end, start), ...traceRides(previous, direction)];
+  const { scan, start, end } = lastRide;
+  const ride =
+    scan.direction > 0
+      ? createRide(scan.pattern, start.stop, end)
+      : createRide(scan.pattern, end, start.stop);
+  return traceRides(start.previous).concat(ride);
 }
 
 /**
@@ -23,30 +43,22 @@ function traceRides(lastRide: SearchRide | undefined, direction: number): Candid
  */
 export function joinRides(
   rides: SearchRide[],
-  direction: SearchDirection,
   oppositeLabels: LabelTable,
   costLimit: number,
 ): Candidate | null {
+  let best: Join | null = null;
   let bestCost = costLimit;
-  let bestRide: SearchRide | undefined;
-  let bestOppositeRide: SearchRide | undefined;
-  for (let position = 0; position < rides.length; position++) {
-    const ride = rides[position];
-    const { stopIndex } = ride.end;
-    let cost = ride.cost + oppositeLabels.bestCosts[stopIndex];
-    if (cost >= bestCost) continue;
-    let oppositeRide = oppositeLabels.bestRides[stopIndex];
-    if (usesRouteOf(ride, oppositeRide)) {
-      cost = ride.cost + oppositeLabels.runnerUpCosts[stopIndex];
-      oppositeRide = oppositeLabels.runnerUpRides[stopIndex];
-      if (cost >= bestCost || usesRouteOf(ride, oppositeRide)) continue;
-    }
-    bestCost = cost;
-    bestRide = ride;
-    bestOppositeRide = oppositeRide;
+  for (let index = 0; index < rides.length; index++) {
+    const maxRideCost = bestCost - oppositeLabels.bestCosts[rides[index].end.stopIndex];
+    if (rides[index].cost >= maxRideCost) continue;
+    const ride = enforceLoopGuard(rides[index], maxRideCost);
+    const join = ride && joinRide(ride, oppositeLabels);
+    if (!join || join.cost >= bestCost) continue;
+    best = join;
+    bestCost = join.cost;
   }
-  if (!bestRide) return null;
-  const forwardRide = direction > 0 ? bestRide : bestOppositeRide;
-  const backwardRide = direction > 0 ? bestOppositeRide : bestRide;
-  return { rides: traceRides(forwardRide, 1).concat(traceRides(backwardRide, -1)), cost: bestCost };
+  if (!best) return null;
+
+  const tripRides = traceRides(best.ride).concat(traceRides(best.oppositeRide).reverse());
+  return { rides: best.ride.scan.direction > 0 ? tripRides : tripRides.reverse(), cost: bestCost };
 }

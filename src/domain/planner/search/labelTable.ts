@@ -7,6 +7,8 @@ import type { SearchRide } from './types';
  * A label that was reached on foot from the endpoint has a cost and no ride.
  */
 export interface LabelTable {
+  /** The stops that have a label. The other arrays are indexed by stop. */
+  stopIndexes: number[];
   bestCosts: number[];
   bestRides: (SearchRide | undefined)[];
   runnerUpCosts: number[];
@@ -15,6 +17,7 @@ export interface LabelTable {
 
 export function createLabelTable(stopCount: number): LabelTable {
   return {
+    stopIndexes: [],
     bestCosts: new Array<number>(stopCount).fill(UNREACHABLE_COST),
     bestRides: new Array<SearchRide | undefined>(stopCount),
     runnerUpCosts: new Array<number>(stopCount).fill(UNREACHABLE_COST),
@@ -36,7 +39,9 @@ export function insertLabel(
     table.bestCosts[stopIndex] = cost;
     table.bestRides[stopIndex] = ride;
   }
-  if (bestRide && bestRide.pattern.route !== ride.pattern.route) {
+  if (!bestRide) {
+    table.stopIndexes.push(stopIndex);
+  } else if (bestRide.route !== ride.route) {
     table.runnerUpCosts[stopIndex] = isBest ? bestCost : cost;
     table.runnerUpRides[stopIndex] = isBest ? bestRide : ride;
   }

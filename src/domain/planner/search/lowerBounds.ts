@@ -1,31 +1,43 @@
 import { measurePlanarDistanceM } from '@/domain/geo/projection';
 
-import { computeRideCost, WALK_COST_PER_M, type CostCurve } from '../cost';
-import type { Stop } from '../network/types';
-import type { QueryEndpoint } from '../query';
+import { computeRideCost, RIDE_COST_PER_M, WALK_COST_PER_M, type CostCurve } from '../cost';
+import type { Query, QueryEndpoint } from '../query';
 
-/** Returns a curve that no curve in `curves` goes below. */
-export function buildLowestCurve(curves: CostCurve[]): CostCurve {
+/** Returns a curve below the cost of covering any distance in `rideCount` rides. */
+function buildLowestCurve({ index, ridePreference }: Query, rideCount: number): CostCurve {
+  const curves = index.patterns.map((pattern) => pattern.pricing[ridePreference]);
   return {
-    baseCost: Math.min(...curves.map((curve) => curve.baseCost)),
-    baseDistanceM: Math.max(...curves.map((curve) => curve.baseDistanceM)),
+    baseCost: rideCount * Math.min(...curves.map((curve) => curve.baseCost)),
+    baseDistanceM: rideCount * Math.max(...curves.map((curve) => curve.baseDistanceM)),
     fareCostPerM: Math.min(...curves.map((curve) => curve.fareCostPerM)),
   };
 }
 
-export function findShortestAccessM(endpoint: QueryEndpoint): number {
-  return Math.min(...endpoint.walkTree.nearbyStops.distancesM);
+/** For each stop, the least that `rideCount` rides from it and the walk to `endpoint` can cost. */
+export function estimateRemainingCosts(
+  query: Query,
+  endpoint: QueryEndpoint,
+  rideCount: number,
+): number[] {
+  const curve = buildLowestCurve(query, rideCount);
+  const { position, shortestWalkM } = endpoint;
+  const walkCost = shortestWalkM * WALK_COST_PER_M;
+  return query.index.stops.map((stop) => {
+    const rideM = Math.round(measurePlanarDistanceM(stop, position)) - shortestWalkM;
+    return computeRideCost(curve, rideM) + walkCost;
+  });
 }
 
-/** For each stop, the least that a ride from it plus the walk to `endpoint` can cost. */
-export function estimateRemainingCosts(
-  stops: Stop[],
-  endpoint: QueryEndpoint,
-  lowestCurve: CostCurve,
-): number[] {
-  const walkM = findShortestAccessM(endpoint);
-  return stops.map((stop) => {
-    const rideM = Math.round(measurePlanarDistanceM(stop, endpoint.position)) - walkM;
-    return computeRideCost(lowestCurve, rideM) + walkM * WALK_COST_PER_M;
-  });
+/**
+ * Returns how much further than to the nearest stop a trip of `rideCount` rides can walk at either
+ * end and still cost under `costLimit`. It is negative if no such trip exists.
+ */
+export function estimateSpareWalkM(query: Query, rideCount: number, costLimit: number): number {
+  const { from, to } = query;
+  const curve = buildLowestCurve(query, rideCount);
+  const walkM = from.shortestWalkM + to.shortestWalkM;
+  const rideM = measurePlanarDistanceM(from.position, to.position) - walkM;
+  const spareCost = costLimit - computeRideCost(curve, rideM) - walkM * WALK_COST_PER_M;
+  // A metre walked can save a metre ridden.
+  return spareCost / Math.max(1, WALK_COST_PER_M - RIDE_COST_PER_M - curve.fareCostPerM);
 }

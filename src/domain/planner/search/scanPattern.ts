@@ -1,98 +1,93 @@
 import { computeRideCost, RIDE_COST_PER_M, type CostCurve } from '../cost';
 import { MIN_RIDE_M } from '../limits';
-import type { Pattern, PatternStop } from '../network/types';
 import { isRideAllowed } from '../ride';
-import type { Boarding, SearchDirection, SearchRide } from './types';
+import type { Boarding, PatternScan, SearchRide } from './types';
 
-export interface PatternScan {
-  pattern: Pattern;
-  curve: CostCurve;
-  direction: SearchDirection;
-  /** In scan order. */
-  boardings: Boarding[];
+interface QueueEntry {
+  boarding: Boarding;
+  /** The boarding's position on an axis that grows in search order. */
+  progressM: number;
 }
 
-/** Adds `boarding` to `queue`, keeping only boardings that are the cheapest for some later stop. */
-function enqueueBoarding(queue: Boarding[], boarding: Boarding, curve: CostCurve): void {
+/** Keeps in `queue` only the boardings that are the cheapest for some ride length. */
+function enqueueBoarding(
+  queue: QueueEntry[],
+  boarding: Boarding,
+  progressM: number,
+  curve: CostCurve,
+): void {
   while (queue.length > 0) {
     const last = queue[queue.length - 1];
-    const gapM = boarding.progressM - last.progressM;
-    const extraCost = boarding.cost - last.cost - gapM * RIDE_COST_PER_M;
-    if (extraCost > gapM * curve.fareCostPerM) return;
+    const gapM = progressM - last.progressM;
+    const extraCost = boarding.cost - last.boarding.cost - gapM * RIDE_COST_PER_M;
+    const maxFareSaving = gapM * curve.fareCostPerM;
+    if (extraCost > maxFareSaving) return;
     if (extraCost > 0) break;
     queue.pop();
   }
-  queue.push(boarding);
+  queue.push({ boarding, progressM });
 }
 
-/** Tries every boarding. This is the slow path, for when the cheapest breaks the loop guard. */
-function findAllowedRide(scan: PatternScan, end: PatternStop, maxCost: number): SearchRide | null {
-  const { pattern, curve, direction, boardings } = scan;
-  const lapM = pattern.track.isLoop ? pattern.track.lengthM : 0;
-  const progressM = end.offsetM * direction;
-  let best: Boarding | null = null;
-  let bestCost = maxCost;
-  for (let position = 0; position < boardings.length; position++) {
-    const boarding = boardings[position];
-    let distanceM = progressM - boarding.progressM;
-    if (distanceM < 0) distanceM += lapM;
-    const cost = boarding.cost + computeRideCost(curve, distanceM);
-    if (cost < bestCost && isRideAllowed(boarding.stop, end, distanceM)) {
-      best = boarding;
-      bestCost = cost;
-    }
+/** Drops entries until the first is the cheapest for a ride to `progressM`; returns its cost. */
+function advanceQueue(queue: QueueEntry[], progressM: number, curve: CostCurve): number {
+  let cost = queue[0].boarding.cost + computeRideCost(curve, progressM - queue[0].progressM);
+  while (queue.length > 1) {
+    const nextCost =
+      queue[1].boarding.cost + computeRideCost(curve, progressM - queue[1].progressM);
+    if (nextCost > cost) break;
+    cost = nextCost;
+    queue.shift();
   }
-  return best && { pattern, start: best.stop, end, cost: bestCost, previous: best.previous };
+  return cost;
+}
+
+/** A loop may be ridden through its start, so its scan begins with the previous lap's boardings. */
+function createQueue({ pattern, curve, direction, boardings }: PatternScan): QueueEntry[] {
+  const { isLoop, lengthM } = pattern.track;
+  const queue: QueueEntry[] = [];
+  for (let index = 0; isLoop && index < boardings.length; index++) {
+    const boarding = boardings[index];
+    enqueueBoarding(queue, boarding, boarding.stop.offsetM * direction - lengthM, curve);
+  }
+  return queue;
 }
 
 /**
- * Returns the cheapest allowed ride to each stop of a pattern, except where its cost plus the
- * stop's entry in `remainingCosts` reaches `costLimit`.
+ * Returns the cheapest ride to each stop of a pattern in one pass, except where its cost plus the
+ * stop's entry in `remainingCosts` reaches `costLimit`. Rides that break the loop guard come last.
  */
 export function scanPattern(
   scan: PatternScan,
   remainingCosts: number[],
   costLimit: number,
 ): SearchRide[] {
-  const { pattern, curve, direction } = scan;
-  const { stops, track } = pattern;
-  const previousLap = track.isLoop
-    ? scan.boardings.map(({ stop, progressM, cost, previous }) => ({
-        stop,
-        progressM: progressM - track.lengthM,
-        cost,
-        previous,
-      }))
-    : [];
-  const boardings = previousLap.concat(scan.boardings);
-  const rides: SearchRide[] = [];
-  const queue: Boarding[] = [];
-  let enqueuedCount = 0;
-  for (let position = 0; position < stops.length; position++) {
-    const end = stops[direction > 0 ? position : stops.length - 1 - position];
-    const maxCost = costLimit - remainingCosts[end.stopIndex];
-    if (maxCost <= curve.baseCost) continue;
+  const { pattern, curve, direction, boardings } = scan;
+  const { route } = pattern;
+  const stops = direction > 0 ? pattern.stops : pattern.stops.slice().reverse();
+  const allowedRides: SearchRide[] = [];
+  const otherRides: SearchRide[] = [];
+  const queue = createQueue(scan);
+  const maxRemainingCost = costLimit - curve.baseCost;
+  let nextBoardingIndex = 0;
+  for (let index = 0; index < stops.length; index++) {
+    const end = stops[index];
+    const remainingCost = remainingCosts[end.stopIndex];
+    if (remainingCost >= maxRemainingCost) continue;
+
     const progressM = end.offsetM * direction;
-    while (
-      enqueuedCount < boardings.length &&
-      boardings[enqueuedCount].progressM <= progressM - MIN_RIDE_M
-    ) {
-      enqueueBoarding(queue, boardings[enqueuedCount++], curve);
+    for (; nextBoardingIndex < boardings.length; nextBoardingIndex++) {
+      const boarding = boardings[nextBoardingIndex];
+      const boardingProgressM = boarding.stop.offsetM * direction;
+      if (progressM - boardingProgressM < MIN_RIDE_M) break;
+      enqueueBoarding(queue, boarding, boardingProgressM, curve);
     }
     if (queue.length === 0) continue;
-    let cost = queue[0].cost + computeRideCost(curve, progressM - queue[0].progressM);
-    while (queue.length > 1) {
-      const nextCost = queue[1].cost + computeRideCost(curve, progressM - queue[1].progressM);
-      if (nextCost > cost) break;
-      cost = nextCost;
-      queue.shift();
-    }
-    if (cost >= maxCost) continue;
-    const boarding = queue[0];
-    const ride = isRideAllowed(boarding.stop, end, progressM - boarding.progressM)
-      ? { pattern, start: boarding.stop, end, cost, previous: boarding.previous }
-      : findAllowedRide(scan, end, maxCost);
-    if (ride) rides.push(ride);
+
+    const cost = advanceQueue(queue, progressM, curve);
+    if (cost + remainingCost >= costLimit) continue;
+    const start = queue[0].boarding;
+    const isAllowed = isRideAllowed(start.stop, end, progressM - queue[0].progressM);
+    (isAllowed ? allowedRides : otherRides).push({ scan, route, start, end, cost, isAllowed });
   }
-  return rides;
+  return allowedRides.concat(otherRides);
 }

@@ -4,6 +4,7 @@ import { COST_PER_POINT, WALK_COST_PER_M } from '../cost';
 import { MAX_ACCESS_WALK_M } from '../limits';
 import type { Stop } from '../network/types';
 import type { RouteIndex } from '../routeIndex';
+import { enforceLoopGuard } from './enforceLoopGuard';
 import { createLabelTable, insertLabel, type LabelTable } from './labelTable';
 import type { SearchRide } from './types';
 
@@ -21,33 +22,63 @@ function computeTransferPenalty({ landmark, patternStops }: Stop): number {
   return quietPenalty + (landmark.isMajor ? 0 : MINOR_LANDMARK_PENALTY);
 }
 
-/** Labels the stops that an endpoint reaches on foot. */
-export function labelAccessWalks(index: RouteIndex, nearbyStops: NearbyStops): LabelTable {
+/** Labels the stops that an endpoint reaches within `maxDistanceM` on foot. */
+export function labelAccessWalks(
+  index: RouteIndex,
+  nearbyStops: NearbyStops,
+  maxDistanceM: number,
+): LabelTable {
   const labels = createLabelTable(index.stops.length);
   nearbyStops.stopIndexes.forEach((stopIndex, position) => {
     const distanceM = nearbyStops.distancesM[position];
+    if (distanceM > maxDistanceM) return;
     const penalty = distanceM > MAX_ACCESS_WALK_M ? OVER_LIMIT_PENALTY : 0;
+    labels.stopIndexes.push(stopIndex);
     labels.bestCosts[stopIndex] = distanceM * WALK_COST_PER_M + penalty;
   });
   return labels;
 }
 
-function labelRideEnds(stopCount: number, ridesByPattern: SearchRide[][]): LabelTable {
-  const labels = createLabelTable(stopCount);
+function labelRideEnds(
+  ridesByPattern: SearchRide[][],
+  remainingCosts: number[],
+  costLimit: number,
+): LabelTable {
+  const labels = createLabelTable(remainingCosts.length);
+  const deferredRides: SearchRide[] = [];
+  const labelRideEnd = (ride: SearchRide): void => {
+    const { stopIndex } = ride.end;
+    const maxCost = Math.min(
+      labels.runnerUpCosts[stopIndex],
+      costLimit - remainingCosts[stopIndex],
+    );
+    const allowedRide = ride.cost < maxCost && enforceLoopGuard(ride, maxCost);
+    if (allowedRide) insertLabel(labels, stopIndex, allowedRide.cost, allowedRide);
+  };
+  // Allowed rides go first: their labels spare most of the others the search for a new boarding.
   for (const rides of ridesByPattern) {
     for (let position = 0; position < rides.length; position++) {
       const ride = rides[position];
-      const { stopIndex } = ride.end;
-      if (ride.cost < labels.runnerUpCosts[stopIndex])
-        insertLabel(labels, stopIndex, ride.cost, ride);
+      if (ride.cost >= labels.runnerUpCosts[ride.end.stopIndex]) continue;
+      if (ride.isAllowed) labelRideEnd(ride);
+      else deferredRides.push(ride);
     }
   }
+  deferredRides.forEach(labelRideEnd);
   return labels;
 }
 
-/** Labels the stops within a transfer walk of the end of any ride. */
-export function labelTransferWalks(index: RouteIndex, ridesByPattern: SearchRide[][]): LabelTable {
-  const arrivals = labelRideEnds(index.stops.length, ridesByPattern);
+/**
+ * Labels the stops within a transfer walk of the end of any ride whose cost, plus that stop's
+ * entry in `remainingCosts`, is under `costLimit`.
+ */
+export function labelTransferWalks(
+  index: RouteIndex,
+  ridesByPattern: SearchRide[][],
+  remainingCosts: number[],
+  costLimit: number,
+): LabelTable {
+  const arrivals = labelRideEnds(ridesByPattern, remainingCosts, costLimit);
   const labels = createLabelTable(index.stops.length);
   const { runnerUpCosts } = labels;
   arrivals.bestRides.forEach((bestRide, source) => {

@@ -1,18 +1,14 @@
-import { COST_PER_POINT } from '../cost';
 import type { RidePreference } from '../types';
 import type { TripMetrics } from './tripMetrics';
 
 /** Smaller differences than these are not a reason to choose a trip. */
-export const MIN_WALK_GAIN_M = 250;
+const MIN_WALK_GAIN_M = 250;
 const MIN_FARE_GAIN = 1;
 const MIN_DURATION_GAIN_MIN = 3;
 const MIN_AIRCON_GAIN_M = 1000;
 
 const MAX_EXTRA_RIDE_M = 1000;
 const SCORE_TOLERANCE = 1;
-
-/** A different route is worth knowing even with no gain, up to this much extra cost. */
-const MAX_EXTRA_COST_WITHOUT_GAIN = 8 * COST_PER_POINT;
 
 function hasGain(trip: TripMetrics, other: TripMetrics, preference: RidePreference): boolean {
   const airconGainM = Math.min(
@@ -23,7 +19,7 @@ function hasGain(trip: TripMetrics, other: TripMetrics, preference: RidePreferen
     other.walkM - trip.walkM >= MIN_WALK_GAIN_M ||
     other.fare - trip.fare >= MIN_FARE_GAIN ||
     other.durationMin - trip.durationMin >= MIN_DURATION_GAIN_MIN ||
-    (preference === 'aircon' && (airconGainM >= MIN_AIRCON_GAIN_M || isAirconUpgrade(trip, other)))
+    (preference === 'aircon' && airconGainM >= MIN_AIRCON_GAIN_M)
   );
 }
 
@@ -42,7 +38,5 @@ export function isDominated(
   const isDetour =
     trip.rideM > other.rideM + MAX_EXTRA_RIDE_M && other.score <= trip.score + SCORE_TOLERANCE;
   if (isDetour) return true;
-  const needsGain =
-    trip.rideCount > other.rideCount || trip.cost > other.cost + MAX_EXTRA_COST_WITHOUT_GAIN;
-  return needsGain && !hasGain(trip, other, preference);
+  return trip.rideCount > other.rideCount && !hasGain(trip, other, preference);
 }

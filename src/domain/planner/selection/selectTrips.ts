@@ -2,14 +2,15 @@ import type { RouteLine } from '@/domain/dataset/types';
 import { toLatLng } from '@/domain/geo/coordinates';
 import { sumBy } from '@/domain/sumBy';
 
-import { computeRideCost, UNREACHABLE_COST, WALK_COST_PER_M } from '../cost';
-import { MAX_ACCESS_WALK_M, MAX_OPTION_COUNT } from '../limits';
+import { computeRideCost, WALK_COST_PER_M } from '../cost';
+import { MAX_ACCESS_WALK_M } from '../limits';
 import type { Query } from '../query';
 import { refineTrip, type RefinedTrip } from '../refinement/refineTrip';
 import { isRoundabout } from '../ride';
-import { findCandidates } from '../search/findCandidates';
+import { findCandidates, RIDE_COUNTS } from '../search/findCandidates';
 import type { Candidate } from '../search/types';
-import { isDominated, MIN_WALK_GAIN_M } from './dominance';
+import { computeCostLimit } from './costLimit';
+import { isDominated } from './dominance';
 import { findInterchangeableRoutes } from './interchangeableRoutes';
 import { measureTrip, type TripMetrics } from './tripMetrics';
 
@@ -65,32 +66,19 @@ function evaluateCandidate(query: Query, candidate: Candidate, trips: Trip[]): T
   return { ...refined, metrics, interchangeableRoutes };
 }
 
-/** Returns the search cost from which no further trip would be shown beside `trips`. */
-function computeCostLimit({ index, ridePreference }: Query, trips: Trip[]): number {
-  if (trips.length === 0) return UNREACHABLE_COST;
-  const costs = trips.map((trip) => trip.metrics.cost).sort((a, b) => a - b);
-  const extraRideCost = Math.max(
-    ...index.patterns.map(({ pricing }) => pricing[ridePreference].baseCost),
-  );
-  const limit = costs[0] + extraRideCost - MIN_WALK_GAIN_M * WALK_COST_PER_M;
-  const needsAircon =
-    ridePreference === 'aircon' && trips.some((trip) => trip.metrics.modernRideM === 0);
-  if (needsAircon || costs.length < MAX_OPTION_COUNT) return limit;
-  return Math.min(limit, costs[MAX_OPTION_COUNT - 1]);
-}
-
 /** Returns the trips that are worth comparing, in no particular order. */
 export function selectTrips(query: Query): Trip[] {
+  const { ridePreference } = query;
   let trips = findWalkOnlyTrips(query);
-  let costLimit = computeCostLimit(query, trips);
-  for (const candidate of findCandidates(query, () => costLimit)) {
-    const newTrip = candidate.cost < costLimit && evaluateCandidate(query, candidate, trips);
-    if (!newTrip) continue;
-    trips = trips.filter(
-      (trip) => !isDominated(trip.metrics, newTrip.metrics, query.ridePreference),
-    );
-    trips.push(newTrip);
-    costLimit = computeCostLimit(query, trips);
+  for (const rideCount of RIDE_COUNTS) {
+    let costLimit = computeCostLimit(trips, rideCount, ridePreference);
+    for (const candidate of findCandidates(query, rideCount, () => costLimit)) {
+      const newTrip = candidate.cost < costLimit && evaluateCandidate(query, candidate, trips);
+      if (!newTrip) continue;
+      trips = trips.filter((trip) => !isDominated(trip.metrics, newTrip.metrics, ridePreference));
+      trips.push(newTrip);
+      costLimit = computeCostLimit(trips, rideCount, ridePreference);
+    }
   }
   return trips;
 }

@@ -1,0 +1,28 @@
+import { COST_PER_POINT, UNREACHABLE_COST } from '../cost';
+import { MAX_OPTION_COUNT } from '../limits';
+import type { RidePreference } from '../types';
+import type { Trip } from './selectTrips';
+
+/** How much more an alternative may cost than a kept trip: the equivalent of an 800 m walk. */
+const ALTERNATIVE_MARGIN = 8 * COST_PER_POINT;
+
+/** A first or second ride costs 23 points, yet riders do pay that to be spared a long walk. */
+const EXTRA_RIDE_MARGIN = 20 * COST_PER_POINT;
+
+/** Returns the search cost from which a trip of `rideCount` rides would not be shown. */
+export function computeCostLimit(
+  trips: Trip[],
+  rideCount: number,
+  preference: RidePreference,
+): number {
+  // The cheapest trip with a modern ride must be found, however much it costs.
+  const benchmarks = trips
+    .map((trip) => trip.metrics)
+    .filter((trip) => preference !== 'aircon' || trip.modernRideM > 0 || trip.rideCount < rideCount)
+    .sort((a, b) => a.cost - b.cost);
+  const limits = benchmarks.map((trip) => {
+    const addsRide = trip.rideCount < rideCount && rideCount < 3;
+    return trip.cost + (addsRide ? EXTRA_RIDE_MARGIN : ALTERNATIVE_MARGIN);
+  });
+  return Math.min(...limits, benchmarks[MAX_OPTION_COUNT - 1]?.cost ?? UNREACHABLE_COST);
+}
