@@ -10,6 +10,13 @@ export function describeWaypoint(t: Translate, waypoint: Waypoint): string {
   return waypoint.label || t('steps.markedSpot');
 }
 
+/** Returns "Lacson Street, near Capitol Park", or as much of that as is known. */
+export function describeWaypointAddress(t: Translate, waypoint: Waypoint): string {
+  const { streetName, landmarkName } = waypoint;
+  if (!streetName || !landmarkName) return describeWaypoint(t, waypoint);
+  return `${streetName}, ${t('common.near', { landmark: landmarkName })}`;
+}
+
 export function describeWalk(t: Translate, walk: WalkLeg): string {
   const distance = formatDistance(walk.distanceM);
   if (walk.purpose === 'transfer') return t('steps.walkToTransfer', { distance });
