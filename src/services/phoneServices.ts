@@ -2,7 +2,10 @@ import type { AppServices } from './appServices';
 import { bundledDataset } from './bundledDataset';
 import { getDeviceLanguage } from './deviceLanguage';
 import { playHaptic } from './haptics';
+import { phoneLocation } from './location/phoneLocation';
 import { shareText } from './share';
+import { createSpeechService } from './speech';
+import { acquireWakeLock } from './wakeLock';
 
 export function createPhoneServices(): AppServices {
   return {
@@ -10,5 +13,8 @@ export function createPhoneServices(): AppServices {
     deviceLanguage: getDeviceLanguage(),
     playHaptic,
     shareText,
+    location: phoneLocation,
+    speech: createSpeechService(),
+    acquireWakeLock,
   };
 }

@@ -3,12 +3,16 @@ import type { StoreApi } from 'zustand';
 import type { AppServices } from '@/services/appServices';
 
 import { createDatasetStore, type DatasetState } from './datasetStore';
+import { createGuidanceStore, type GuidanceState } from './guidanceStore';
+import { createLocationRequestStore, type LocationRequestState } from './locationRequestStore';
 import { createPlaceSelectionStore, type PlaceSelectionState } from './placeSelectionStore';
 import { createPreferencesStore, type PreferencesState } from './preferencesStore';
 import { createToastStore, type ToastState } from './toastStore';
 
 export interface StateByStoreName {
   dataset: DatasetState;
+  guidance: GuidanceState;
+  locationRequest: LocationRequestState;
   placeSelection: PlaceSelectionState;
   preferences: PreferencesState;
   toast: ToastState;
@@ -24,6 +28,8 @@ export async function loadStores(services: AppServices): Promise<AppStores> {
   const placeSelection = createPlaceSelectionStore();
   return {
     dataset,
+    guidance: createGuidanceStore(),
+    locationRequest: createLocationRequestStore(services.location, placeSelection),
     placeSelection,
     preferences,
     toast,

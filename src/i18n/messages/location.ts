@@ -5,7 +5,6 @@ export const locationMessages = defineMessages({
     currentLocation: 'Current location',
     noFix: "Couldn't get your location",
     openSettings: 'Open settings',
-    notNow: 'Not now',
     privacy: 'Your location stays on this phone.',
     permissionDenied: {
       title: 'Allow location access',
@@ -28,7 +27,6 @@ export const locationMessages = defineMessages({
     currentLocation: 'Kasalukuyang lokasyon',
     noFix: 'Hindi makuha ang lokasyon mo',
     openSettings: 'Buksan ang settings',
-    notNow: 'Huwag muna',
     privacy: 'Sa phone na ito lang ang lokasyon mo.',
     permissionDenied: {
       title: 'Payagan ang lokasyon',
@@ -53,7 +51,6 @@ export const locationMessages = defineMessages({
     currentLocation: 'Lokasyon subong',
     noFix: 'Indi makuha ang imo lokasyon',
     openSettings: 'Buksan ang settings',
-    notNow: 'Indi anay',
     privacy: 'Sa sini nga phone lang ang imo lokasyon.',
     permissionDenied: {
       title: 'Tuguti ang lokasyon',
