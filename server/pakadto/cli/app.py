@@ -5,7 +5,7 @@ from contextlib import contextmanager
 
 import typer
 
-from pakadto.cli import generation, publishing, serving, source
+from pakadto.cli import generation, map_pack, publishing, serving, source
 from pakadto.errors import PakadtoError
 
 COMMAND_GROUPS: dict[str, dict[str, Callable[..., None]]] = {
@@ -15,6 +15,7 @@ COMMAND_GROUPS: dict[str, dict[str, Callable[..., None]]] = {
     },
     "Release": {
         "publish": publishing.publish_dataset,
+        "build-map": map_pack.build_map_pack,
         "publish-map": publishing.publish_map_pack,
         "history": publishing.print_history,
         "rollback": publishing.roll_back_release,

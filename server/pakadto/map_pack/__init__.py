@@ -1,0 +1,1 @@
+"""Builds the map pack from a public map extract."""

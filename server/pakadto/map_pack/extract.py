@@ -1,0 +1,43 @@
+"""The content of a map extract, independent of its file format.
+
+Every geometry is in the (north, east) metres of `pakadto.geometry`.
+"""
+
+from dataclasses import dataclass
+
+import shapely
+
+from pakadto.schemas.dataset import LandmarkCategory
+from pakadto.schemas.map_pack import RoadClass
+
+
+@dataclass(frozen=True)
+class Way:
+    name: str | None
+    road_class: RoadClass
+    is_grade_separated: bool
+    is_track: bool
+    line: shapely.LineString
+
+
+@dataclass(frozen=True)
+class Place:
+    name: str
+    category: LandmarkCategory
+    point: shapely.Point
+
+
+@dataclass(frozen=True)
+class Boundary:
+    name: str
+    polygon: shapely.Polygon
+
+
+@dataclass(frozen=True)
+class Extract:
+    ways: list[Way]
+    places: list[Place]
+    barangays: list[Boundary]
+    water: list[shapely.Polygon]
+    parks: list[shapely.Polygon]
+    attribution: str
