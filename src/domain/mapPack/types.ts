@@ -1,0 +1,82 @@
+import type { components } from '@/api/schema';
+import type { AreaId, Landmark } from '@/domain/dataset/types';
+import type { LatLng } from '@/domain/geo/coordinates';
+import type { Projection } from '@/domain/geo/projection';
+
+import type { SegmentGrid } from './segmentGrid';
+
+export type MapPack = components['schemas']['MapPack'];
+export type RoadClass = components['schemas']['RoadClass'];
+
+export interface StreetLabel {
+  name: string | null;
+  roadClass: RoadClass;
+}
+
+export interface Street extends StreetLabel {
+  path: LatLng[];
+}
+
+export interface NearestStreet extends StreetLabel {
+  streetIndex: number;
+  /** The nearest point on the street. */
+  point: LatLng;
+  distanceM: number;
+}
+
+/** An outer ring followed by its holes. */
+export type PolygonRings = LatLng[][];
+
+export interface Barangay {
+  name: string;
+  area: AreaId;
+  outline: LatLng[];
+}
+
+/** The vertices of all streets, concatenated. Segment `i` joins vertices `i` and `i + 1`. */
+export interface VertexTable {
+  lats: Float64Array;
+  lngs: Float64Array;
+  /** Distance from the first vertex of the street. */
+  offsetsM: Float64Array;
+  /** The edge of the segment that starts at the vertex. */
+  edgeIndexes: Int32Array;
+}
+
+/** An edge is the part of a street between two consecutive nodes. */
+export interface EdgeTable {
+  streetIndexes: Int32Array;
+  startVertices: Int32Array;
+  endVertices: Int32Array;
+  startNodes: Int32Array;
+  endNodes: Int32Array;
+}
+
+/** The geometry and topology of the streets, in typed arrays that add no work for the collector. */
+export interface StreetNetwork {
+  nodeCount: number;
+  vertices: VertexTable;
+  edges: EdgeTable;
+  /** Edges on a bridge or in a tunnel. */
+  gradeSeparatedEdges: Set<number>;
+  projection: Projection;
+  segmentGrid: SegmentGrid;
+}
+
+/** A decoded map pack. */
+export interface StreetMap {
+  streetCount: number;
+  /** Allocates the street on each call, so that the heap holds no object per vertex. */
+  getStreet: (streetIndex: number) => Street;
+  getStreetLabel: (streetIndex: number) => StreetLabel;
+  findNearestStreet: (
+    point: LatLng,
+    maxDistanceM: number,
+    isEligible?: (street: StreetLabel) => boolean,
+  ) => NearestStreet | null;
+  network: StreetNetwork;
+  places: Landmark[];
+  barangays: Barangay[];
+  waterPolygons: PolygonRings[];
+  parkPolygons: PolygonRings[];
+}

@@ -1,0 +1,77 @@
+import type { Landmark } from '@/domain/dataset/types';
+import type { LatLng } from '@/domain/geo/coordinates';
+import { measurePlanarDistanceM } from '@/domain/geo/projection';
+import type { IncrementalTask } from '@/domain/incrementalTask';
+import type { StreetMap } from '@/domain/mapPack/types';
+import { buildLandmarkIndex } from '@/domain/places/landmarkIndex';
+
+import { buildShoreline } from './streets/shoreline';
+import { buildShortestPathTree } from './streets/shortestPaths';
+import { snapPoint } from './streets/snapping';
+import { buildStopTable, collectNearbyStops } from './streets/stopTable';
+import { buildStreetGraph } from './streets/streetGraph';
+import { findTreeWalk } from './streets/streetWalk';
+import type { WalkContext } from './streets/walkContext';
+import type { Walk, WalkModel, WalkRouter } from './walkModel';
+
+/** Most walks are shorter than this multiple of the straight line. */
+const TYPICAL_MAX_DETOUR_RATIO = 1.6;
+
+/**
+ * Builds the model that walks along the streets of `streetMap`. Turns are described by
+ * `landmarks` and by the pack's own places. docs/map-pack.md states the rules.
+ */
+export function* buildStreetWalkModel(
+  streetMap: StreetMap,
+  landmarks: Landmark[],
+): IncrementalTask<WalkModel> {
+  const context: WalkContext = {
+    streetMap,
+    graph: yield* buildStreetGraph(streetMap.network),
+    shoreline: yield* buildShoreline(streetMap),
+    landmarkIndex: buildLandmarkIndex([...landmarks, ...streetMap.places]),
+  };
+  return { buildRouter: (stops) => buildRouter(context, stops) };
+}
+
+function* buildRouter(context: WalkContext, stops: LatLng[]): IncrementalTask<WalkRouter> {
+  const stopTable = yield* buildStopTable(context, stops);
+  return {
+    findNearbyStops(stopIndex, maxDistanceM) {
+      const tree = buildShortestPathTree(context.graph, stopTable.stops[stopIndex], maxDistanceM);
+      return collectNearbyStops(context, stopTable, tree);
+    },
+    buildWalkTree(root, maxDistanceM) {
+      const tree = buildShortestPathTree(context.graph, snapPoint(context, root), maxDistanceM);
+      return {
+        nearbyStops: collectNearbyStops(context, stopTable, tree),
+        findWalkTo: (point) => findTreeWalk(context, tree, snapPoint(context, point), 'fromSource'),
+        findWalkFrom: (point) => findTreeWalk(context, tree, snapPoint(context, point), 'toSource'),
+      };
+    },
+    findWalk: (from, to, maxDistanceM) => findWalk(context, from, to, maxDistanceM),
+  };
+}
+
+function findWalk(
+  context: WalkContext,
+  from: LatLng,
+  to: LatLng,
+  maxDistanceM: number,
+): Walk | null {
+  const source = snapPoint(context, from);
+  const target = snapPoint(context, to);
+  const searchWithin = (radiusM: number): Walk | null =>
+    findTreeWalk(
+      context,
+      buildShortestPathTree(context.graph, source, radiusM),
+      target,
+      'fromSource',
+    );
+
+  // The cost of a search grows with the square of its radius, so the likely radius comes first.
+  const straightLineM = measurePlanarDistanceM(source.position, target.position);
+  const likelyRadiusM = straightLineM * TYPICAL_MAX_DETOUR_RATIO + source.gapM + target.gapM;
+  const shortWalk = likelyRadiusM < maxDistanceM ? searchWithin(likelyRadiusM) : null;
+  return shortWalk ?? searchWithin(maxDistanceM);
+}
