@@ -1,7 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import type { AppServices } from '@/services/appServices';
 import { bundledDataset } from '@/services/bundledDataset';
 import { getDeviceLanguage } from '@/services/deviceLanguage';
+import { createFileDownloader } from '@/services/updater/releaseClient';
 
+import { getDatasetBaseUrl } from './datasetBaseUrl';
+import { previewConnectivity } from './previewConnectivity';
+import { previewFileStorage } from './previewFileStorage';
 import { previewSpeech } from './previewSpeech';
 import { previewLocation } from './scenario/previewLocation';
 
@@ -11,6 +17,10 @@ export function createPreviewServices(): AppServices {
     deviceLanguage: getDeviceLanguage(),
     playHaptic: () => undefined,
     shareText: (text) => navigator.clipboard.writeText(text),
+    keyValueStorage: AsyncStorage,
+    fileStorage: previewFileStorage,
+    connectivity: previewConnectivity,
+    downloadFile: createFileDownloader(getDatasetBaseUrl()),
     location: previewLocation,
     speech: previewSpeech,
     acquireWakeLock: () => () => undefined,

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { BackgroundTasks } from '@/components/BackgroundTasks';
 import { ModalSheetHost } from '@/components/ui/ModalSheetHost';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { AppContext } from '@/hooks/useAppContext';
@@ -24,6 +25,7 @@ function AppContent({ services }: AppProps): ReactElement | null {
         <RootNavigator />
       </ModalSheetHost>
       <ToastHost />
+      <BackgroundTasks />
     </AppContext>
   );
 }

@@ -1,10 +1,14 @@
 import type { Dataset } from '@/domain/dataset/types';
 import type { Language } from '@/i18n/language';
 
+import type { Connectivity } from './connectivity';
 import type { PlayHaptic } from './haptics';
 import type { LocationService } from './location/types';
 import type { ShareText } from './share';
 import type { SpeechService } from './speech';
+import type { FileStorage } from './storage/fileStorage';
+import type { KeyValueStorage } from './storage/recordStorage';
+import type { DownloadFile } from './updater/releaseClient';
 import type { AcquireWakeLock } from './wakeLock';
 
 /** Everything that the app needs from its platform. Each entry point supplies its own set. */
@@ -13,6 +17,10 @@ export interface AppServices {
   deviceLanguage: Language;
   playHaptic: PlayHaptic;
   shareText: ShareText;
+  keyValueStorage: KeyValueStorage;
+  fileStorage: FileStorage;
+  connectivity: Connectivity;
+  downloadFile: DownloadFile;
   location: LocationService;
   speech: SpeechService;
   acquireWakeLock: AcquireWakeLock;

@@ -1,10 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { getAppConfig } from './appConfig';
 import type { AppServices } from './appServices';
 import { bundledDataset } from './bundledDataset';
+import { createPhoneConnectivity } from './connectivity';
 import { getDeviceLanguage } from './deviceLanguage';
 import { playHaptic } from './haptics';
 import { phoneLocation } from './location/phoneLocation';
 import { shareText } from './share';
 import { createSpeechService } from './speech';
+import { createPhoneFileStorage } from './storage/fileStorage';
+import { createFileDownloader } from './updater/releaseClient';
 import { acquireWakeLock } from './wakeLock';
 
 export function createPhoneServices(): AppServices {
@@ -13,6 +19,10 @@ export function createPhoneServices(): AppServices {
     deviceLanguage: getDeviceLanguage(),
     playHaptic,
     shareText,
+    keyValueStorage: AsyncStorage,
+    fileStorage: createPhoneFileStorage(),
+    connectivity: createPhoneConnectivity(),
+    downloadFile: createFileDownloader(getAppConfig().datasetBaseUrl),
     location: phoneLocation,
     speech: createSpeechService(),
     acquireWakeLock,

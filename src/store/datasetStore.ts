@@ -1,14 +1,10 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import type { ActiveData } from '@/domain/dataset/activation';
 import type { Dataset } from '@/domain/dataset/types';
-import type { StreetMap } from '@/domain/mapPack/types';
 
-export interface DatasetState {
-  dataset: Dataset;
-  /** Null until a map pack has been downloaded and decoded. */
-  streetMap: StreetMap | null;
-}
+export type DatasetState = ActiveData;
 
 export function createDatasetStore(dataset: Dataset): StoreApi<DatasetState> {
-  return createStore<DatasetState>(() => ({ dataset, streetMap: null }));
+  return createStore<DatasetState>(() => ({ dataset, streetMap: null, mapPackInfo: null }));
 }

@@ -2,20 +2,27 @@ import type { StoreApi } from 'zustand';
 
 import type { AppServices } from '@/services/appServices';
 
-import { createDatasetStore, type DatasetState } from './datasetStore';
+import type { DatasetState } from './datasetStore';
 import { createGuidanceStore, type GuidanceState } from './guidanceStore';
+import type { IndexesState } from './indexesStore';
+import { loadPersistedStores } from './loadPersistedStores';
 import { createLocationRequestStore, type LocationRequestState } from './locationRequestStore';
 import { createPlaceSelectionStore, type PlaceSelectionState } from './placeSelectionStore';
-import { createPreferencesStore, type PreferencesState } from './preferencesStore';
+import type { PreferencesState } from './preferencesStore';
+import type { SavedState } from './savedStore';
 import { createToastStore, type ToastState } from './toastStore';
+import type { UpdateState } from './updateStore';
 
 export interface StateByStoreName {
   dataset: DatasetState;
   guidance: GuidanceState;
+  indexes: IndexesState;
   locationRequest: LocationRequestState;
   placeSelection: PlaceSelectionState;
   preferences: PreferencesState;
+  saved: SavedState;
   toast: ToastState;
+  update: UpdateState;
 }
 
 export type AppStores = { [Name in keyof StateByStoreName]: StoreApi<StateByStoreName[Name]> };
@@ -23,15 +30,13 @@ export type AppStores = { [Name in keyof StateByStoreName]: StoreApi<StateByStor
 /** Reads the persisted state, then creates the stores. No store exists before its state loads. */
 export async function loadStores(services: AppServices): Promise<AppStores> {
   const toast = createToastStore();
-  const preferences = createPreferencesStore(services.deviceLanguage);
-  const dataset = createDatasetStore(services.bundledDataset);
+  const persistedStores = await loadPersistedStores(services, toast);
   const placeSelection = createPlaceSelectionStore();
   return {
-    dataset,
+    ...persistedStores,
     guidance: createGuidanceStore(),
     locationRequest: createLocationRequestStore(services.location, placeSelection),
     placeSelection,
-    preferences,
     toast,
   };
 }

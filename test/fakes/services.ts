@@ -1,7 +1,10 @@
 import type { AppServices } from '@/services/appServices';
+import { createConnectivityStore } from '@/services/connectivity';
 import { createDataset } from '@test/fixtures/dataset';
 
 import { createFakeLocation } from './location';
+import { createFakeReleaseServer } from './releaseServer';
+import { createFakeFileStorage, createFakeKeyValueStorage } from './storage';
 
 export function createFakeServices(overrides: Partial<AppServices> = {}): AppServices {
   return {
@@ -9,6 +12,10 @@ export function createFakeServices(overrides: Partial<AppServices> = {}): AppSer
     deviceLanguage: 'en',
     playHaptic: jest.fn(),
     shareText: jest.fn(() => Promise.resolve()),
+    keyValueStorage: createFakeKeyValueStorage(),
+    fileStorage: createFakeFileStorage(),
+    connectivity: createConnectivityStore(),
+    downloadFile: createFakeReleaseServer().downloadFile,
     location: createFakeLocation(),
     speech: { speakUtterance: jest.fn(() => Promise.resolve()), stopSpeaking: jest.fn() },
     acquireWakeLock: () => jest.fn(),

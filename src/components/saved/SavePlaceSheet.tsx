@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { toLatLng } from '@/domain/geo/coordinates';
+import type { PlaceRef } from '@/domain/places/types';
+import { suggestLabel, type LabelError } from '@/domain/saved/placeLabel';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useTranslate } from '@/hooks/useTranslate';
+import { formatAddress } from '@/i18n/format';
+
+import { LabelSheet } from './LabelSheet';
+
+interface SavePlaceSheetProps {
+  place: PlaceRef;
+  onClose: () => void;
+}
+
+export function SavePlaceSheet({ place, onClose }: SavePlaceSheetProps): ReactElement {
+  const t = useTranslate();
+  const addPlace = useAppStore('saved', (state) => state.addPlace);
+  const showToast = useAppStore('toast', (state) => state.showToast);
+  const addressIndex = useAppStore('indexes', (state) => state.addressIndex);
+  const address = addressIndex?.findAddress(toLatLng(place));
+  const addressText = address ? formatAddress(t, address) : place.label;
+
+  function savePlace(label: string): LabelError | null {
+    const error = addPlace(label, place, addressText);
+    if (!error) showToast({ kind: 'success', message: t('saved.placeSaved', { label }) });
+    return error;
+  }
+
+  return (
+    <LabelSheet
+      title={t('saved.saveTitle')}
+      address={addressText}
+      initialLabel={suggestLabel(place)}
+      onSubmit={savePlace}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+import { findFareRule } from '@/domain/fares/computeFare';
+import type { IncrementalTask } from '@/domain/incrementalTask';
+
+import {
+  areaSchema,
+  fareRuleSchema,
+  landmarkSchema,
+  ringSchema,
+  routeSchema,
+} from './datasetSchema';
+import { parseItems } from './parseItems';
+import type { Dataset, RouteLine } from './types';
+
+export const DATASET_SCHEMA_VERSION = 1;
+
+/** Leaves the items of the long arrays to `parseItems`. */
+const topLevelSchema = z.object({
+  schemaVersion: z.literal(DATASET_SCHEMA_VERSION),
+  version: z.int().positive(),
+  publishedAt: z.iso.date(),
+  routes: z.array(z.unknown()).min(1),
+  fareRules: z.array(fareRuleSchema),
+  landmarks: z.array(z.unknown()),
+  areas: z.array(z.unknown()),
+  seaOutline: ringSchema,
+  attribution: z.string(),
+});
+
+function assertUnique(keyName: string, keys: string[]): void {
+  const duplicate = keys.find((key, index) => keys.indexOf(key) < index);
+  if (duplicate !== undefined) throw new Error(`Duplicate ${keyName} "${duplicate}".`);
+}
+
+function assertRouteReferences(route: RouteLine, { areas, fareRules }: Dataset): void {
+  if (!areas.some((area) => area.id === route.area)) {
+    throw new Error(`Route "${route.id}" refers to the missing area "${route.area}".`);
+  }
+  for (const kind of route.vehicleKinds) {
+    if (!findFareRule(fareRules, route.fareZoneId, kind)) {
+      throw new Error(`Route "${route.id}" has no ${kind} fare rule in "${route.fareZoneId}".`);
+    }
+  }
+  const maxIndex = Math.max(
+    ...route.terminals.map((terminal) => terminal.pathIndex),
+    ...route.streets.map((street) => street.startIndex),
+  );
+  if (maxIndex >= route.path.length) {
+    throw new Error(`Route "${route.id}" refers to the missing path index ${maxIndex}.`);
+  }
+}
+
+/** Validates the schema and the references of `json`. Throws on the first violation. */
+export function* parseDataset(json: unknown): IncrementalTask<Dataset> {
+  const fields = topLevelSchema.parse(json);
+  const routes = yield* parseItems(routeSchema, fields.routes);
+  const landmarks = yield* parseItems(landmarkSchema, fields.landmarks);
+  const areas = yield* parseItems(areaSchema, fields.areas);
+  const dataset = { ...fields, routes, landmarks, areas };
+
+  const routeIds = routes.map((route) => route.id);
+  const fareKeys = dataset.fareRules.map((rule) => `${rule.zoneId}/${rule.vehicleKind}`);
+  assertUnique('route id', routeIds);
+  assertUnique('fare rule', fareKeys);
+  for (const route of routes) assertRouteReferences(route, dataset);
+  return dataset;
+}
