@@ -8,6 +8,7 @@ import { createFileDownloader } from '@/services/updater/releaseClient';
 import { getDatasetBaseUrl } from './datasetBaseUrl';
 import { previewConnectivity } from './previewConnectivity';
 import { previewFileStorage } from './previewFileStorage';
+import { selectPlaceSearch } from './previewPlaceSearch';
 import { previewSpeech } from './previewSpeech';
 import { previewLocation } from './scenario/previewLocation';
 
@@ -15,6 +16,7 @@ export function createPreviewServices(): AppServices {
   return {
     bundledDataset,
     deviceLanguage: getDeviceLanguage(),
+    createPlaceSearch: selectPlaceSearch(),
     playHaptic: () => undefined,
     shareText: (text) => navigator.clipboard.writeText(text),
     keyValueStorage: AsyncStorage,

@@ -4,6 +4,7 @@ import type { Language } from '@/i18n/language';
 import type { Connectivity } from './connectivity';
 import type { PlayHaptic } from './haptics';
 import type { LocationService } from './location/types';
+import type { CreatePlaceSearch } from './placeSearch';
 import type { ShareText } from './share';
 import type { SpeechService } from './speech';
 import type { FileStorage } from './storage/fileStorage';
@@ -15,6 +16,7 @@ import type { AcquireWakeLock } from './wakeLock';
 export interface AppServices {
   bundledDataset: Dataset;
   deviceLanguage: Language;
+  createPlaceSearch: CreatePlaceSearch;
   playHaptic: PlayHaptic;
   shareText: ShareText;
   keyValueStorage: KeyValueStorage;

@@ -7,6 +7,7 @@ import { createPhoneConnectivity } from './connectivity';
 import { getDeviceLanguage } from './deviceLanguage';
 import { playHaptic } from './haptics';
 import { phoneLocation } from './location/phoneLocation';
+import { createPlaceSearch } from './placeSearch';
 import { shareText } from './share';
 import { createSpeechService } from './speech';
 import { createPhoneFileStorage } from './storage/fileStorage';
@@ -17,6 +18,7 @@ export function createPhoneServices(): AppServices {
   return {
     bundledDataset,
     deviceLanguage: getDeviceLanguage(),
+    createPlaceSearch,
     playHaptic,
     shareText,
     keyValueStorage: AsyncStorage,

@@ -1,5 +1,6 @@
 import type { AppServices } from '@/services/appServices';
 import { createConnectivityStore } from '@/services/connectivity';
+import { createPlaceSearch } from '@/services/placeSearch';
 import { createDataset } from '@test/fixtures/dataset';
 
 import { createFakeLocation } from './location';
@@ -10,6 +11,7 @@ export function createFakeServices(overrides: Partial<AppServices> = {}): AppSer
   return {
     bundledDataset: createDataset(),
     deviceLanguage: 'en',
+    createPlaceSearch,
     playHaptic: jest.fn(),
     shareText: jest.fn(() => Promise.resolve()),
     keyValueStorage: createFakeKeyValueStorage(),

@@ -1,5 +1,6 @@
 import type { Dataset } from '@/domain/dataset/types';
 import { computeBounds, type Bounds } from '@/domain/geo/bounds';
+import type { LatLng } from '@/domain/geo/coordinates';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 import type { StreetMap } from '@/domain/mapPack/types';
 
@@ -7,7 +8,7 @@ import { forEachInBatches } from './collections';
 import { createRegionLookup, findArea } from './coverage';
 import { buildLandmarkIndex, MAX_LANDMARK_DISTANCE_M } from './landmarkIndex';
 import { buildSpatialIndex } from './spatialIndex';
-import { listStreetSections, snapToSections } from './streetSections';
+import { listRouteSections, snapToSections } from './streetSections';
 import type { AddressIndex } from './types';
 
 const MAX_STREET_DISTANCE_M = 50;
@@ -19,7 +20,7 @@ export function* buildAddressIndex(
   dataset: Dataset,
   streetMap: StreetMap | null,
 ): IncrementalTask<AddressIndex> {
-  const sections = yield* listStreetSections(dataset, streetMap);
+  const sections = dataset.routes.flatMap(listRouteSections);
   const sectionBounds: Bounds[] = [];
   yield* forEachInBatches(sections, ({ path }) => sectionBounds.push(computeBounds(path)));
   const findNearbySections = buildSpatialIndex(sections, sectionBounds);
@@ -30,16 +31,22 @@ export function* buildAddressIndex(
   yield;
   const findBarangay = createRegionLookup(streetMap?.barangays ?? []);
 
+  function findStreetName(point: LatLng): string | null {
+    const street =
+      streetMap?.findNearestStreet(point, MAX_STREET_DISTANCE_M, ({ name }) => name !== null) ??
+      snapToSections(findNearbySections(point, MAX_STREET_DISTANCE_M), point);
+    return street && street.distanceM <= MAX_STREET_DISTANCE_M ? street.name : null;
+  }
+
   return {
     findAddress(point) {
       const area = findArea(dataset.areas, point);
       if (!area) return null;
-      const snap = snapToSections(findNearbySections(point, MAX_STREET_DISTANCE_M), point);
       const landmark =
         landmarks.findLandmark(point, MAX_LANDMARK_DISTANCE_M) ??
         mapPackPlaces.findLandmark(point, MAX_MAP_PACK_PLACE_DISTANCE_M);
       return {
-        streetName: snap && snap.distanceM <= MAX_STREET_DISTANCE_M ? snap.name : null,
+        streetName: findStreetName(point),
         landmarkName: landmark?.name ?? null,
         barangay: findBarangay(point)?.name ?? null,
         areaName: area.name,

@@ -1,4 +1,4 @@
-import type { AreaId, Dataset, Landmark } from '@/domain/dataset/types';
+import type { Dataset } from '@/domain/dataset/types';
 import { computeBounds } from '@/domain/geo/bounds';
 import { toGeoPoint } from '@/domain/geo/coordinates';
 import type { IncrementalTask } from '@/domain/incrementalTask';
@@ -8,7 +8,8 @@ import { forEachInBatches } from './collections';
 import { createRegionLookup } from './coverage';
 import { getBoundsCenter, listDistinctStreets } from './distinctStreets';
 import { buildLandmarkIndex, MAX_LANDMARK_DISTANCE_M } from './landmarkIndex';
-import { listStreetSections } from './streetSections';
+import { toPlaceMatch, type NamedPlace } from './placeMatch';
+import { listMapSections, listRouteSections } from './streetSections';
 import type { PlaceMatch } from './types';
 
 export interface GazetteerEntry {
@@ -18,8 +19,6 @@ export interface GazetteerEntry {
   prominence: number;
 }
 
-type Place = Omit<Landmark, 'category' | 'isMajor'> & Pick<PlaceMatch, 'category'>;
-
 const PROMINENCE = { majorLandmark: 0.2, routeStreet: 0.13, landmark: 0.12, mapPackPlace: 0 };
 /** Breaks a tie between namesakes in favour of the city, where most trips end. */
 const CITY_PROMINENCE_BONUS = 0.005;
@@ -28,28 +27,12 @@ export function* listGazetteerEntries(
   dataset: Dataset,
   streetMap: StreetMap | null,
 ): IncrementalTask<GazetteerEntry[]> {
-  const areaNames = new Map<AreaId, string>(dataset.areas.map(({ id, name }) => [id, name]));
   const entries: GazetteerEntry[] = [];
 
-  function addEntry(place: Place, prominence: number, landmarkName: string | null = null): void {
-    const { name, aliases, lat, lng, category, barangay, area } = place;
-    const areaName = areaNames.get(area);
-    // The map pack has its own version, so it may cover an area that the dataset does not.
-    if (areaName === undefined) return;
-    entries.push({
-      match: {
-        label: name,
-        lat,
-        lng,
-        source: 'search',
-        category,
-        landmarkName,
-        barangay,
-        areaName,
-      },
-      aliases,
-      prominence: prominence + (area === 'city' ? CITY_PROMINENCE_BONUS : 0),
-    });
+  function addEntry(place: NamedPlace, prominence: number): void {
+    const match = toPlaceMatch(place, dataset.areas);
+    const bonus = place.area === 'city' ? CITY_PROMINENCE_BONUS : 0;
+    if (match) entries.push({ match, aliases: place.aliases, prominence: prominence + bonus });
   }
 
   yield* forEachInBatches(dataset.landmarks, (landmark) =>
@@ -63,22 +46,26 @@ export function* listGazetteerEntries(
   const findArea = createRegionLookup(dataset.areas);
   const findBarangay = createRegionLookup(barangays);
   const { findLandmark } = buildLandmarkIndex(dataset.landmarks);
-  const streets = yield* listDistinctStreets(yield* listStreetSections(dataset, streetMap));
+  const mapSections = streetMap ? yield* listMapSections(streetMap) : [];
+  const streets = yield* listDistinctStreets([
+    ...dataset.routes.flatMap(listRouteSections),
+    ...mapSections,
+  ]);
   yield* forEachInBatches(streets, ({ name, point, isOnRoute }) => {
     const area = findArea(point)?.id;
     if (area === undefined) return;
     const barangay = findBarangay(point)?.name ?? null;
+    const landmarkName = findLandmark(point, MAX_LANDMARK_DISTANCE_M)?.name;
     addEntry(
-      { name, aliases: [], ...toGeoPoint(point), category: 'street', barangay, area },
+      { name, aliases: [], ...toGeoPoint(point), category: 'street', landmarkName, barangay, area },
       isOnRoute ? PROMINENCE.routeStreet : PROMINENCE.mapPackPlace,
-      findLandmark(point, MAX_LANDMARK_DISTANCE_M)?.name,
     );
   });
   return entries;
 }
 
 /** Returns the barangays of the map pack that are not landmarks of the dataset. */
-function listMissingBarangays(dataset: Dataset, barangays: Barangay[]): Place[] {
+function listMissingBarangays(dataset: Dataset, barangays: Barangay[]): NamedPlace[] {
   const datasetKeys = new Set(
     dataset.landmarks
       .filter(({ category }) => category === 'barangay')

@@ -1,4 +1,4 @@
-import type { Dataset, RouteLine } from '@/domain/dataset/types';
+import type { RouteLine } from '@/domain/dataset/types';
 import { fromLngLat, toLngLat, type LatLng } from '@/domain/geo/coordinates';
 import { createRuler } from '@/domain/geo/distance';
 import type { IncrementalTask } from '@/domain/incrementalTask';
@@ -19,22 +19,18 @@ interface SectionSnap {
   distanceM: number;
 }
 
-/** Lists the named streets that the routes follow, then those of the map pack. */
-export function* listStreetSections(
-  dataset: Dataset,
-  streetMap: StreetMap | null,
-): IncrementalTask<NamedSection[]> {
-  const sections = dataset.routes.flatMap(listRouteSections);
-  if (!streetMap) return sections;
+export function* listMapSections(streetMap: StreetMap): IncrementalTask<NamedSection[]> {
+  const sections: NamedSection[] = [];
   for (let index = 0; index < streetMap.streetCount; index++) {
     if (index % STREETS_PER_BATCH === 0) yield;
-    const { name, path } = streetMap.getStreet(index);
-    if (name !== null) sections.push({ name, path, isOnRoute: false });
+    const { name } = streetMap.getStreetLabel(index);
+    if (name !== null)
+      sections.push({ name, path: streetMap.getStreet(index).path, isOnRoute: false });
   }
   return sections;
 }
 
-function listRouteSections(route: RouteLine): NamedSection[] {
+export function listRouteSections(route: RouteLine): NamedSection[] {
   return route.streets.flatMap(({ name, startIndex }, index) => {
     const endIndex = route.streets[index + 1]?.startIndex ?? route.path.length - 1;
     if (name === null || endIndex === startIndex) return [];

@@ -1,3 +1,76 @@
 import { defineMessages } from '../defineMessages';
 
-export const placeSearchMessages = defineMessages({ en: {}, fil: {}, hil: {} });
+export const placeSearchMessages = defineMessages({
+  en: {
+    placeholder: { from: 'Where from?', to: 'Where to?', savedPlace: 'Find a place to save' },
+    savedPlaces: 'Saved places',
+    recentPlaces: 'Recent',
+    majorPlaces: 'Well-known places',
+    categories: {
+      mall: 'Malls',
+      market: 'Markets',
+      terminal: 'Terminals',
+      school: 'Schools',
+      hospital: 'Hospitals',
+      park: 'Plazas and parks',
+      attraction: 'Sights',
+    },
+    barangay: 'Barangay in %{area}',
+    matchCount: { one: '1 place found', other: '%{count} places found' },
+    loading: 'Loading places',
+    noMatch: 'No place found for “%{query}”',
+    noMatchHint: 'Try a nearby landmark, street or barangay.',
+    notListed: 'Not in the list?',
+    offline: 'Search needs a connection — pick on the map or use a saved place',
+  },
+  fil: {
+    placeholder: { from: 'Saan galing?', to: 'Saan papunta?', savedPlace: 'Hanapin ang ise-save' },
+    savedPlaces: 'Mga naka-save na lugar',
+    recentPlaces: 'Kamakailan',
+    majorPlaces: 'Mga kilalang lugar',
+    categories: {
+      mall: 'Mall',
+      market: 'Palengke',
+      terminal: 'Terminal',
+      school: 'Paaralan',
+      hospital: 'Ospital',
+      park: 'Plaza at parke',
+      attraction: 'Pasyalan',
+    },
+    barangay: 'Barangay sa %{area}',
+    matchCount: { one: '1 lugar ang nahanap', other: '%{count} lugar ang nahanap' },
+    loading: 'Nilo-load ang mga lugar',
+    noMatch: 'Walang nahanap para sa “%{query}”',
+    noMatchHint: 'Subukan ang kalapit na landmark, kalye o barangay.',
+    notListed: 'Wala sa listahan?',
+    offline:
+      'Kailangan ng koneksyon para maghanap — pumili sa mapa o gumamit ng naka-save na lugar',
+  },
+  hil: {
+    placeholder: {
+      from: 'Diin ka halin?',
+      to: 'Diin ka makadto?',
+      savedPlace: 'Pangitaa ang itago',
+    },
+    savedPlaces: 'Mga natago nga lugar',
+    recentPlaces: 'Bag-o lang',
+    majorPlaces: 'Mga kilala nga lugar',
+    categories: {
+      mall: 'Mall',
+      market: 'Merkado',
+      terminal: 'Terminal',
+      school: 'Eskwelahan',
+      hospital: 'Ospital',
+      park: 'Plaza kag parke',
+      attraction: 'Lagawan',
+    },
+    barangay: 'Barangay sa %{area}',
+    matchCount: { one: '1 ka lugar ang nakita', other: '%{count} ka lugar ang nakita' },
+    loading: 'Gina-load ang mga lugar',
+    noMatch: 'Wala sing nakita para sa “%{query}”',
+    noMatchHint: 'Tilawi ang malapit nga landmark, dalan ukon barangay.',
+    notListed: 'Wala sa listahan?',
+    offline:
+      'Kinahanglan sang koneksyon para makapangita — magpili sa mapa ukon maggamit sang natago nga lugar',
+  },
+});

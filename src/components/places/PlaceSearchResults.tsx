@@ -1,0 +1,126 @@
+import { memo, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { SavedPlaceRow } from '@/components/saved/SavedPlaceRow';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconTile } from '@/components/ui/IconTile';
+import { Notice } from '@/components/ui/Notice';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import type { PlaceMatch } from '@/domain/places/types';
+import { toPlaceRef, type SavedPlace } from '@/domain/saved/savedPlace';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { usePlacePicker, type PlacePicker } from '@/hooks/usePlacePicker';
+import { usePlaceSearch } from '@/hooks/usePlaceSearch';
+import { useColors } from '@/hooks/useTheme';
+import { useTranslate } from '@/hooks/useTranslate';
+import type { PlaceTarget } from '@/store/placeSelectionStore';
+import { spacing } from '@/theme/metrics';
+
+import { MajorPlaces } from './MajorPlaces';
+import { PlaceHistory } from './PlaceHistory';
+import { PlaceMatchRow } from './PlaceMatchRow';
+import { MapPickRow, PlaceShortcuts } from './PlaceShortcuts';
+import { RowList } from './RowList';
+
+interface PlaceSearchResultsProps {
+  query: string;
+  target: PlaceTarget;
+}
+
+/** Memoised so that a keystroke renders the field first and the deferred `query` afterwards. */
+export const PlaceSearchResults = memo(function PlaceSearchResults({
+  query,
+  target,
+}: PlaceSearchResultsProps): ReactElement {
+  const t = useTranslate();
+  const colors = useColors();
+  const picker = usePlacePicker(target);
+  const result = usePlaceSearch(query);
+
+  switch (result.status) {
+    case 'idle':
+      return (
+        <>
+          <PlaceShortcuts picker={picker} />
+          <PlaceHistory onSelect={picker.selectPlace} />
+          <MajorPlaces picker={picker} />
+        </>
+      );
+    case 'offline':
+      return (
+        <>
+          <Notice
+            icon="cloud-offline"
+            tone="warning"
+            title={t('placeSearch.offline')}
+            style={styles.notice}
+          />
+          <PlaceShortcuts picker={picker} />
+          <PlaceHistory onSelect={picker.selectPlace} />
+        </>
+      );
+    case 'loading':
+      return (
+        <ActivityIndicator
+          aria-label={t('placeSearch.loading')}
+          color={colors.brand}
+          style={styles.spinner}
+        />
+      );
+    case 'noMatch':
+      return <NoMatch query={query} onMapPick={picker.openMapPick} />;
+    case 'matches':
+      return (
+        <MatchList savedPlaces={result.savedPlaces} matches={result.matches} picker={picker} />
+      );
+  }
+});
+
+interface MatchListProps {
+  savedPlaces: SavedPlace[];
+  matches: PlaceMatch[];
+  picker: PlacePicker;
+}
+
+function MatchList({ savedPlaces, matches, picker }: MatchListProps): ReactElement {
+  const t = useTranslate();
+  useAnnouncement(t('placeSearch.matchCount', { count: savedPlaces.length + matches.length }));
+  return (
+    <>
+      <RowList>
+        {savedPlaces.map((place) => (
+          <SavedPlaceRow
+            key={place.id}
+            place={place}
+            onPress={() => picker.selectPlace(toPlaceRef(place))}
+          />
+        ))}
+        {matches.map((match, rank) => (
+          <PlaceMatchRow key={rank} match={match} picker={picker} />
+        ))}
+      </RowList>
+      <SectionHeader title={t('placeSearch.notListed')} />
+      <MapPickRow onPress={picker.openMapPick} />
+    </>
+  );
+}
+
+function NoMatch({ query, onMapPick }: { query: string; onMapPick: () => void }): ReactElement {
+  const t = useTranslate();
+  useAnnouncement(t('placeSearch.matchCount', { count: 0 }));
+  return (
+    <EmptyState
+      illustration={<IconTile icon="search" shape="disc" size={64} />}
+      title={t('placeSearch.noMatch', { query })}
+      message={t('placeSearch.noMatchHint')}
+    >
+      <Button label={t('common.pickOnMap')} icon="map" variant="tinted" onPress={onMapPick} />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
+  spinner: { padding: spacing.section },
+});

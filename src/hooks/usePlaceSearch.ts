@@ -1,0 +1,35 @@
+import { useMemo } from 'react';
+
+import { filterSavedPlaces } from '@/domain/places/suggestions';
+import type { PlaceMatch } from '@/domain/places/types';
+import type { SavedPlace } from '@/domain/saved/savedPlace';
+import { OfflineError } from '@/services/placeSearch';
+
+import { useAppStore, useServices } from './useAppContext';
+import { useIsOnline } from './useIsOnline';
+
+type PlaceSearchResult =
+  | { status: 'idle' | 'offline' | 'loading' | 'noMatch' }
+  | { status: 'matches'; savedPlaces: SavedPlace[]; matches: PlaceMatch[] };
+
+export function usePlaceSearch(query: string): PlaceSearchResult {
+  const { createPlaceSearch } = useServices();
+  const gazetteer = useAppStore('indexes', (state) => state.gazetteer);
+  const allSavedPlaces = useAppStore('saved', (state) => state.places);
+  const isOnline = useIsOnline();
+
+  return useMemo(() => {
+    let matches: PlaceMatch[];
+    try {
+      // An empty query is searched too, so that the offline message precedes any typing.
+      matches = createPlaceSearch({ gazetteer, isOnline }).search(query);
+    } catch (error) {
+      if (error instanceof OfflineError) return { status: 'offline' };
+      throw error;
+    }
+    if (query === '') return { status: 'idle' };
+    const savedPlaces = filterSavedPlaces(allSavedPlaces, query);
+    if (savedPlaces.length + matches.length > 0) return { status: 'matches', savedPlaces, matches };
+    return { status: gazetteer ? 'noMatch' : 'loading' };
+  }, [createPlaceSearch, gazetteer, isOnline, allSavedPlaces, query]);
+}

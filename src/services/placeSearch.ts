@@ -1,0 +1,31 @@
+import type { Gazetteer, PlaceMatch } from '@/domain/places/types';
+
+export interface PlaceSearch {
+  /** Returns the matches of `query`, best first. Throws `OfflineError` without a connection. */
+  search: (query: string) => PlaceMatch[];
+}
+
+interface PlaceSearchContext {
+  /** Null while the first index is being built. */
+  gazetteer: Gazetteer | null;
+  isOnline: boolean;
+}
+
+export type CreatePlaceSearch = (context: PlaceSearchContext) => PlaceSearch;
+
+export class OfflineError extends Error {
+  constructor() {
+    super('offline');
+  }
+}
+
+export function createPlaceSearch({ gazetteer, isOnline }: PlaceSearchContext): PlaceSearch {
+  return {
+    search(query) {
+      // A product rule, not a technical need: the gazetteer is local, and deleting this check
+      // enables search offline.
+      if (!isOnline) throw new OfflineError();
+      return gazetteer?.search(query) ?? [];
+    },
+  };
+}

@@ -1,0 +1,11 @@
+import { listMajorPlaces } from '@/domain/places/suggestions';
+import { createDataset } from '@test/fixtures/dataset';
+
+import { createFakePlaceSearch } from '../../dev/fakePlaceSearch';
+
+/** Answers every query with Libertad Market and Granada Market. */
+export const createFixedPlaceSearch = createFakePlaceSearch(
+  listMajorPlaces(createDataset(), 'market'),
+);
+
+export const createOfflinePlaceSearch = createFakePlaceSearch('offline');
