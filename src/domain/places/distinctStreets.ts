@@ -1,8 +1,8 @@
+import { forEachInBatches } from '@/domain/collections';
 import { computeBounds, type Bounds } from '@/domain/geo/bounds';
 import type { LatLng } from '@/domain/geo/coordinates';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 
-import { forEachInBatches } from './collections';
 import { snapToSections, type NamedSection } from './streetSections';
 
 /** About 550 m. Sections of one name that lie further apart are different streets. */

@@ -1,10 +1,10 @@
+import { forEachInBatches } from '@/domain/collections';
 import type { Dataset } from '@/domain/dataset/types';
 import { computeBounds } from '@/domain/geo/bounds';
 import { toGeoPoint } from '@/domain/geo/coordinates';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 import type { Barangay, StreetMap } from '@/domain/mapPack/types';
 
-import { forEachInBatches } from './collections';
 import { createRegionLookup } from './coverage';
 import { getBoundsCenter, listDistinctStreets } from './distinctStreets';
 import { buildLandmarkIndex, MAX_LANDMARK_DISTANCE_M } from './landmarkIndex';

@@ -1,6 +1,6 @@
+import { appendValue, forEachInBatches } from '@/domain/collections';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 
-import { appendValue, forEachInBatches } from './collections';
 import type { GazetteerEntry } from './gazetteerEntries';
 import { CATEGORY_WORDS, tokenizeName } from './lexicon';
 import { buildVocabulary, type Vocabulary } from './vocabulary';

@@ -1,8 +1,8 @@
 import Fuse from 'fuse.js';
 
+import { appendValue, forEachInBatches } from '@/domain/collections';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 
-import { appendValue, forEachInBatches } from './collections';
 import { listExpansions } from './lexicon';
 
 /** Similarity from 0 to 1 of each indexed word that a query word may mean. */

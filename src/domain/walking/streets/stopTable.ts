@@ -1,6 +1,6 @@
 import type { LatLng } from '@/domain/geo/coordinates';
 import type { IncrementalTask } from '@/domain/incrementalTask';
-import { appendValue } from '@/domain/places/collections';
+import { appendValue } from '@/domain/collections';
 
 import { straightLineWalkModel } from '../straightLineWalkModel';
 import type { NearbyStops, WalkRouter } from '../walkModel';

@@ -1,4 +1,4 @@
-import type { IncrementalTask } from '@/domain/incrementalTask';
+import type { IncrementalTask } from './incrementalTask';
 
 const BATCH_SIZE = 64;
 
@@ -12,9 +12,9 @@ export function* forEachInBatches<Item>(
   }
 }
 
-export function appendValue<Value>(
-  multimap: Map<string, Value[]>,
-  key: string,
+export function appendValue<Key, Value>(
+  multimap: Map<Key, Value[]>,
+  key: Key,
   value: Value,
 ): void {
   const values = multimap.get(key);
