@@ -3,7 +3,6 @@
 from dataclasses import dataclass
 
 import numpy as np
-import shapely
 from numpy.typing import NDArray
 
 from pakadto.geometry import interpolate_point, measure_distance_m, project_points
@@ -20,47 +19,58 @@ class PathPosition:
     point: LatLng
 
 
-def measure_segment_distances_m(path: list[LatLng], points: list[LatLng]) -> NDArray[np.float64]:
-    """Return whole metres, with one row per point and one column per segment of `path`."""
+@dataclass(frozen=True)
+class Projections:
+    """The nearest point of each segment (column) to each terminal (row)."""
+
+    distances_m: NDArray[np.float64]
+    """In whole metres, so that two passes of one street tie."""
+    fractions: NDArray[np.float64]
+
+
+def project_onto_segments(path: list[LatLng], terminals: list[LatLng]) -> Projections:
     vertices = project_points(path)
-    segments = shapely.linestrings(np.stack([vertices[:-1], vertices[1:]], axis=1))
-    distances_m: NDArray[np.float64] = shapely.distance(
-        shapely.points(project_points(points))[:, np.newaxis], segments
-    )
-    return distances_m.round()
+    vectors = np.diff(vertices, axis=0)
+    offsets = project_points(terminals)[:, np.newaxis] - vertices[:-1]
+    squared_lengths = np.vecdot(vectors, vectors).clip(min=np.finfo(np.float64).eps)
+    fractions = (np.vecdot(offsets, vectors) / squared_lengths).clip(0, 1)
+    distances_m = np.linalg.norm(offsets - fractions[..., np.newaxis] * vectors, axis=-1)
+    return Projections(distances_m.round(), fractions)
 
 
-def match_segments(distances_m: NDArray[np.float64]) -> list[int]:
-    """Return one segment index per terminal: non-decreasing, with the least total distance.
+def match_segments(projections: Projections) -> list[int]:
+    """Return one segment index per terminal, in driving order and with the least total distance.
 
     The nearest segment alone is not enough, because a route can pass a terminal twice.
     Ties go to the earlier segment.
     """
-    totals_m = distances_m.copy()
-    for index in range(1, len(totals_m)):
-        totals_m[index] += np.minimum.accumulate(totals_m[index - 1])
-    segment_indexes = []
-    segment_index = totals_m.shape[1] - 1
-    for terminal_totals_m in totals_m[::-1]:
-        segment_index = int(terminal_totals_m[: segment_index + 1].argmin())
-        segment_indexes.append(segment_index)
-    return segment_indexes[::-1]
+    # totals_m[t, s] is the least total distance of terminals 0 to t, with terminal t on segment s.
+    totals_m = projections.distances_m.copy()
+    # True where terminal t + 1 can share segment s with terminal t.
+    can_share = np.diff(projections.fractions, axis=0) >= 0
+    for index, previous_m in enumerate(totals_m[:-1]):
+        on_earlier_segment_m = np.append(np.inf, np.minimum.accumulate(previous_m)[:-1])
+        on_same_segment_m = np.where(can_share[index], previous_m, np.inf)
+        totals_m[index + 1] += np.minimum(on_earlier_segment_m, on_same_segment_m)
+
+    segment_indexes = [int(totals_m[-1].argmin())]
+    for index in reversed(range(len(can_share))):
+        next_segment = segment_indexes[0]
+        last_segment = next_segment if can_share[index, next_segment] else max(next_segment - 1, 0)
+        segment_indexes.insert(0, int(totals_m[index, : last_segment + 1].argmin()))
+    return segment_indexes
 
 
 def locate_terminals(path: list[LatLng], terminals: list[LatLng]) -> list[PathPosition]:
-    segment_indexes = match_segments(measure_segment_distances_m(path, terminals))
+    projections = project_onto_segments(path, terminals)
     return [
-        locate_on_segment(path, segment_index, terminal)
-        for segment_index, terminal in zip(segment_indexes, terminals, strict=True)
+        create_position(path, segment_index, float(projections.fractions[index, segment_index]))
+        for index, segment_index in enumerate(match_segments(projections))
     ]
 
 
-def locate_on_segment(path: list[LatLng], segment_index: int, terminal: LatLng) -> PathPosition:
-    start, end = path[segment_index : segment_index + 2]
-    segment = shapely.LineString(project_points([start, end]))
-    target = shapely.Point(project_points([terminal])[0])
-    fraction = 0.0 if start == end else float(segment.project(target, normalized=True))
-    point = interpolate_point(start, end, fraction)
+def create_position(path: list[LatLng], segment_index: int, fraction: float) -> PathPosition:
+    point = interpolate_point(path[segment_index], path[segment_index + 1], fraction)
     nearest_index = segment_index + round(fraction)
     if measure_distance_m(point, path[nearest_index]) <= VERTEX_SNAP_DISTANCE_M:
         return PathPosition(nearest_index, 0, path[nearest_index])
