@@ -42,7 +42,9 @@ def list_changes(kind: ArtifactKind, old: Content, new: Content) -> list[Change]
     changes: list[Change] = []
     for name in list_changed_fields(old, new):
         if kind is ArtifactKind.DATASET and name in DATASET_COLLECTIONS:
-            changes += compare_items(DATASET_COLLECTIONS[name], old[name], new[name])
+            changes += compare_items(
+                DATASET_COLLECTIONS[name], old.get(name, []), new.get(name, [])
+            )
         else:
             changes.append(Change("changed", "field", describe_field(name, old, new)))
     return changes

@@ -21,6 +21,7 @@ DECIMAL_NUMBER = re.compile(r"[+-]?(\d{1,9}([.,]\d*)?|[.,]\d+)(e[+-]?\d{1,2})?",
 GROUPED_THOUSANDS = re.compile(r"[1-9]\d{0,2},\d{3}")
 PESO_UNIT = re.compile(r"^(₱|php|p)\s*|\s*(₱|php|pesos?)$", re.IGNORECASE)
 KILOMETRE_UNIT = re.compile(r"\s*km$", re.IGNORECASE)
+FORMULA_ERROR = re.compile(r"#(N/A|NAME\?|(DIV/0|NULL|NUM|REF|VALUE|ERROR)!)")
 TRUE_WORDS = frozenset({"yes", "y", "true", "1"})
 FALSE_WORDS = frozenset({"no", "n", "false", "0"})
 # A date that lacks its day, month or year parses differently under these two defaults.
@@ -35,6 +36,8 @@ def normalize_cell(cell: str) -> str:
 def parse_text(cell: str) -> str:
     if not cell:
         raise ValueError("must not be empty")
+    if FORMULA_ERROR.fullmatch(cell):
+        raise ValueError("is a spreadsheet's formula error")
     if len(cell) > MAX_TEXT_LENGTH:
         raise ValueError(f"is longer than {MAX_TEXT_LENGTH} characters")
     return cell

@@ -79,9 +79,6 @@ def read_source(directory: Path) -> Source:
 
 def read_attribution(directory: Path) -> tuple[str, list[Problem]]:
     try:
-        attribution = normalize_cell(read_text_file(directory / ATTRIBUTION_FILE_NAME))
+        return normalize_cell(read_text_file(directory / ATTRIBUTION_FILE_NAME)), []
     except UnreadableFileError as error:
         return "", [Problem(ATTRIBUTION_FILE_NAME, None, str(error))]
-    if not attribution:
-        return "", [Problem(ATTRIBUTION_FILE_NAME, None, "file is empty")]
-    return attribution, []

@@ -13,6 +13,7 @@ from pakadto.source.cells import normalize_cell
 MAX_FILE_BYTES = 5_000_000
 MAX_HEADER_ROW_NUMBER = 20
 DELIMITERS = ",;\t|"
+COLUMN_SYNONYMS = {"latitude": "lat", "longitude": "lng", "lon": "lng", "colour": "color"}
 
 
 class UnreadableFileError(Exception):
@@ -38,13 +39,17 @@ def read_text_file(path: Path) -> str:
     if path.stat().st_size > MAX_FILE_BYTES:
         raise UnreadableFileError(f"file exceeds the limit of {MAX_FILE_BYTES:,} bytes")
     try:
-        return path.read_text(encoding="utf-8-sig")
+        text = path.read_text(encoding="utf-8-sig")
     except UnicodeDecodeError:
         raise UnreadableFileError('file is not UTF-8; save it as "CSV UTF-8"') from None
+    if not text.strip():
+        raise UnreadableFileError("file is empty")
+    return text
 
 
 def normalize_column_name(name: str) -> str:
-    return re.sub(r"[\W_]", "", name.lower())
+    letters = re.sub(r"[\W_]", "", name.lower())
+    return COLUMN_SYNONYMS.get(letters, letters)
 
 
 def find_header(text: str, columns: list[str]) -> Header:

@@ -14,6 +14,8 @@ MAX_DUPLICATE_DISTANCE_M = 100
 
 
 def check_landmarks(landmarks: Table[LandmarkRow], service_area: Region) -> Iterator[Problem]:
+    if not landmarks.rows and not landmarks.problems:
+        yield landmarks.create_problem(None, "the table has no landmarks")
     yield from check_coordinates(landmarks, service_area)
     rows_by_name: dict[str, list[LandmarkRow]] = defaultdict(list)
     for row in landmarks.select_rows("name", "lat", "lng"):
