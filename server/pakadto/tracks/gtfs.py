@@ -19,7 +19,7 @@ def read_gtfs_tracks(feed: Path) -> Iterator[Track]:
     }
     # Route id -> shape id -> direction id, in the order of the feed's trips.
     directions: dict[str | None, dict[str, str | None]] = defaultdict(dict)
-    for trip in read_features(dataset, "trips"):
+    for trip in read_features(dataset, "trips", read_geometry=False):
         if (shape_id := trip.fields.get("shape_id", "")) in shapes:
             directions[trip.fields.get("route_id")][shape_id] = trip.fields.get("direction_id")
 
@@ -36,10 +36,10 @@ def read_gtfs_tracks(feed: Path) -> Iterator[Track]:
 def locate_feed(feed: Path) -> str:
     """Return the name under which GDAL opens the directory or zip archive `feed`."""
     if (feed / "shapes.txt").is_file():
-        return f"GTFS:{feed.resolve()}"
+        return f"GTFS:{feed}"
     if feed.is_file():
         with zipfile.ZipFile(feed) as archive:
             for member in map(PurePosixPath, archive.namelist()):
                 if member.name == "shapes.txt":
-                    return "/".join([f"GTFS:/vsizip/{{{feed.resolve()}}}", *member.parent.parts])
+                    return "/".join([f"GTFS:/vsizip/{{{feed}}}", *member.parent.parts])
     raise PakadtoError(f"{feed} is not a GTFS feed with a shapes.txt")

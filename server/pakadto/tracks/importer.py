@@ -11,7 +11,7 @@ from pakadto.schemas.dataset import LatLng
 from pakadto.source.directory import read_source
 from pakadto.source.rows import PathRow
 from pakadto.tracks.reader import read_tracks
-from pakadto.tracks.simplify import find_turning_points, is_round_trip, join_parts
+from pakadto.tracks.simplify import close_loop, find_turning_points, is_round_trip, join_parts
 from pakadto.tracks.streets import find_street_names
 from pakadto.tracks.track import select_tracks
 
@@ -46,6 +46,6 @@ def import_path(
     points = join_parts([part for track in tracks for part in track.parts])
     if is_loop is None:
         is_loop = is_round_trip(points)
-    turning_points = find_turning_points([*points, points[0]] if is_loop else points)
+    turning_points = find_turning_points(close_loop(points) if is_loop else points)
     known_paths = read_source(source_directory).paths.values()
     return ImportedPath(turning_points, find_street_names(turning_points, known_paths))

@@ -20,11 +20,10 @@ class Feature:
         return [self.fields[name] for name in field_names if self.fields.get(name)]
 
 
-def read_features(
-    dataset: Path | str, layer: int | str, read_geometry: bool = True
-) -> list[Feature]:
+def read_features(dataset: Path | str, layer: int | str, **read_options: object) -> list[Feature]:
+    """`read_options` are passed to pyogrio.raw.read."""
     metadata, ids, geometries, columns = pyogrio.raw.read(
-        dataset, layer=layer, read_geometry=read_geometry, return_fids=True
+        dataset, layer=layer, return_fids=True, **read_options
     )
     column_by_name = dict(zip(map(str.lower, metadata["fields"]), columns, strict=True))
     return [

@@ -4,6 +4,7 @@ import zipfile
 from collections import defaultdict
 from collections.abc import Iterator
 from pathlib import Path
+from tempfile import TemporaryDirectory
 
 import pyogrio
 from pyogrio.errors import DataLayerError, DataSourceError
@@ -16,6 +17,7 @@ from pakadto.tracks.layers import list_line_parts, list_points, read_features
 from pakadto.tracks.track import Track
 
 MAX_UNCOMPRESSED_BYTES = 100_000_000
+READ_ERRORS = (DataLayerError, DataSourceError, GEOSException, ValueError, zipfile.BadZipFile)
 
 
 def read_drawn_tracks(file: Path) -> Iterator[Track]:
@@ -51,19 +53,18 @@ def read_tracks(path: Path) -> list[Track]:
     reader = read_gtfs_tracks if path.is_dir() else READERS_BY_SUFFIX.get(path.suffix.lower())
     if reader is None:
         raise PakadtoError(f"the name of {path} must end in one of: {', '.join(READERS_BY_SUFFIX)}")
-    try:
-        if measure_uncompressed_bytes(path) > MAX_UNCOMPRESSED_BYTES:
-            raise PakadtoError(f"{path} exceeds {MAX_UNCOMPRESSED_BYTES:,} uncompressed bytes")
-        tracks = [track for track in reader(path.resolve()) if track.parts]
-    except (
-        DataLayerError,
-        DataSourceError,
-        GEOSException,
-        ValueError,
-        zipfile.BadZipFile,
-    ) as error:
-        cause = str(error).partition(";")[0]
-        raise PakadtoError(f"cannot read {path}: {cause}") from error
+    if measure_uncompressed_bytes(path) > MAX_UNCOMPRESSED_BYTES:
+        raise PakadtoError(f"{path} exceeds {MAX_UNCOMPRESSED_BYTES:,} uncompressed bytes")
+    with TemporaryDirectory() as directory:
+        # pyogrio takes a "!" in a path for the separator between an archive and its member.
+        link = Path(directory) / f"track{path.suffix.lower()}"
+        link.symlink_to(path.resolve())
+        try:
+            tracks = [track for track in reader(link) if track.parts]
+        except READ_ERRORS as error:
+            # After the semicolon, pyogrio gives advice on its own API.
+            cause = str(error).replace(str(link), path.name).partition(";")[0]
+            raise PakadtoError(f"cannot read {path}: {cause}") from error
     if not tracks:
         raise PakadtoError(f"{path} contains no line; points and polygons cannot be imported")
     return tracks
@@ -72,7 +73,8 @@ def read_tracks(path: Path) -> list[Track]:
 def measure_uncompressed_bytes(path: Path) -> int:
     if path.is_dir():
         return sum(file.stat().st_size for file in path.glob("*.txt"))
-    if zipfile.is_zipfile(path):
+    try:
         with zipfile.ZipFile(path) as archive:
             return sum(member.file_size for member in archive.infolist())
-    return path.stat().st_size
+    except zipfile.BadZipFile:
+        return path.stat().st_size

@@ -45,10 +45,15 @@ def is_round_trip(points: list[LatLng]) -> bool:
     return gap_m <= min(MAX_GAP_M, reach_m / 2)
 
 
+def close_loop(points: list[LatLng]) -> list[LatLng]:
+    check_gap(points[-1], points[0], MAX_GAP_M)
+    return [*points, points[0]]
+
+
 def find_turning_points(points: list[LatLng]) -> list[LatLng]:
     line = shapely.LineString(project_points(points))
     simplified = line.simplify(SIMPLIFICATION_TOLERANCE_M, preserve_topology=False)
     # Splits a long straight road, which `validate` would otherwise report as a jump.
     return unproject_points(
-        shapely.get_coordinates(simplified.segmentize(MAX_SEGMENT_LENGTH_M / 2))
+        shapely.get_coordinates(simplified.segmentize(0.9 * MAX_SEGMENT_LENGTH_M))
     )
