@@ -1,35 +1,23 @@
 /** Writes the files generated from the server. With --check, fails if one of them is stale. */
-import { spawnSync } from 'node:child_process';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import openapiTS, { astToString, COMMENT_HEADER } from 'openapi-typescript';
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
-const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
-const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
-
-/** Returns the command's output, or exits if it fails: the command prints its own errors. */
-function runServerCommand(...args: string[]): string {
-  const { error, status, stdout } = spawnSync(PYTHON_PATH, ['-m', 'pakadto', ...args], {
-    cwd: SERVER_DIRECTORY,
-    encoding: 'utf8',
-    maxBuffer: Infinity,
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  if (error) throw error;
-  if (status !== 0) process.exit(1);
-  return stdout;
-}
+import { PROJECT_DIRECTORY } from './support/paths';
+import { runServerCommand } from './support/serverCli';
 
 /** Returns the expected content of each generated file, by its path in the project. */
 async function generateFiles(): Promise<Record<string, string>> {
-  const openApiDocument = runServerCommand('openapi');
+  const [openApiDocument, bundledDataset] = await Promise.all([
+    runServerCommand(['openapi']),
+    runServerCommand(['bundle', 'data']),
+  ]);
   return {
     'server/openapi.json': openApiDocument,
     'src/api/schema.ts': COMMENT_HEADER + astToString(await openapiTS(openApiDocument)),
-    'assets/data/dataset.json': runServerCommand('bundle', 'data'),
+    'assets/data/dataset.json': bundledDataset,
   };
 }
 
@@ -50,4 +38,7 @@ async function main(): Promise<void> {
   }
 }
 
-void main();
+main().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});
