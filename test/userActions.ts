@@ -34,3 +34,7 @@ export async function openTrip(fromName: string, toName: string) {
   await pressButton(/^Recommended/);
   await screen.findByRole('button', { name: 'Start guidance' });
 }
+
+export function getRecommendedOption() {
+  return screen.getByRole('button', { name: /^Recommended/ });
+}

@@ -1,12 +1,134 @@
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { TripMap } from '@/components/map/TripMap';
+import { SavePlaceSheet } from '@/components/saved/SavePlaceSheet';
+import { TripTimeline } from '@/components/trip/TripTimeline';
+import { TripTitle } from '@/components/trip/TripTitle';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Divider';
+import { Hint } from '@/components/ui/Hint';
+import { IconButton } from '@/components/ui/IconButton';
+import { MapSheetLayout } from '@/components/ui/MapSheetLayout';
+import type { TripOption } from '@/domain/planner/types';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useIsPlaceSaved } from '@/hooks/useIsPlaceSaved';
+import { usePassengerType } from '@/hooks/usePassengerType';
+import { useTranslate } from '@/hooks/useTranslate';
+import { useTripActions } from '@/hooks/useTripActions';
+import { summarizeTrip } from '@/i18n/describeTrip';
+import { getSelectedOption } from '@/store/tripStore';
+import { spacing } from '@/theme/metrics';
 
-export function TripDetailScreen(): ReactElement {
+function TripTotals({ option }: { option: TripOption }): ReactElement {
+  const t = useTranslate();
+  const passengerType = usePassengerType();
+  const { fare, duration, totals } = summarizeTrip(t, option, passengerType);
   return (
-    <Screen>
-      <ScreenHeader title="TripDetail" />
-    </Screen>
+    <View accessible style={styles.totals}>
+      <View style={styles.hero}>
+        <AppText variant="hero" isTabular maxFontSizeMultiplier={1.4}>
+          {fare}
+        </AppText>
+        <AppText variant="header">{duration}</AppText>
+      </View>
+      <AppText variant="secondary" color="secondaryText">
+        {totals}
+      </AppText>
+      {passengerType === 'discounted' && (
+        <Hint icon="pricetag-outline" text={t('trip.discountedFare')} />
+      )}
+    </View>
   );
 }
+
+function TripFooter({
+  option,
+  onStart,
+}: {
+  option: TripOption;
+  onStart: () => void;
+}): ReactElement {
+  const t = useTranslate();
+  const isSaved = useIsPlaceSaved(option.to);
+  const [isSaveSheetOpen, setIsSaveSheetOpen] = useState(false);
+  return (
+    <View style={styles.footer}>
+      <Button
+        icon="navigate"
+        label={t('trip.startGuidance')}
+        onPress={onStart}
+        style={styles.startButton}
+      />
+      <Button
+        isCompact
+        variant="tinted"
+        icon={isSaved ? 'bookmark' : 'bookmark-outline'}
+        label={t(isSaved ? 'trip.saved' : 'trip.save')}
+        accessibilityLabel={t(isSaved ? 'trip.saved' : 'trip.saveDestination')}
+        isDisabled={isSaved}
+        onPress={() => setIsSaveSheetOpen(true)}
+        style={styles.saveButton}
+      />
+      {isSaveSheetOpen && (
+        <SavePlaceSheet place={option.to} onClose={() => setIsSaveSheetOpen(false)} />
+      )}
+    </View>
+  );
+}
+
+function TripDetail({ option }: { option: TripOption }): ReactElement {
+  const t = useTranslate();
+  const { startTrip, shareTrip, avoidRoute } = useTripActions(option);
+  const mapOptions = useMemo(() => [option], [option]);
+  const { from, to } = option;
+
+  return (
+    <MapSheetLayout
+      renderMap={(padding) => (
+        <TripMap
+          from={from}
+          to={to}
+          options={mapOptions}
+          selectedOptionId={option.id}
+          padding={padding}
+        />
+      )}
+      topBar={
+        <>
+          <TripTitle from={from} to={to} />
+          <IconButton
+            icon="share-social-outline"
+            variant="floating"
+            accessibilityLabel={t('trip.share')}
+            onPress={shareTrip}
+          />
+        </>
+      }
+      footer={<TripFooter option={option} onStart={startTrip} />}
+    >
+      <View style={styles.content}>
+        <TripTotals option={option} />
+        <Divider />
+        <TripTimeline option={option} onAvoidRoute={avoidRoute} />
+        {option.rides > 0 && <Hint text={t('trip.estimateNote')} />}
+      </View>
+    </MapSheetLayout>
+  );
+}
+
+export function TripDetailScreen(): ReactElement | null {
+  const option = useAppStore('trip', getSelectedOption);
+  // Avoiding the only route leaves no option during the transition back to Results.
+  return option ? <TripDetail option={option} /> : null;
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.gutter, paddingHorizontal: spacing.sheetGutter },
+  totals: { gap: spacing.xxs },
+  hero: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  startButton: { flexGrow: 6 },
+  saveButton: { flexGrow: 1 },
+});

@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand';
 
 import type { AppServices } from '@/services/appServices';
 
+import { createBaseMapStore, type BaseMapState } from './baseMapStore';
 import type { DatasetState } from './datasetStore';
 import { createGuidanceStore, type GuidanceState } from './guidanceStore';
 import type { IndexesState } from './indexesStore';
@@ -11,9 +12,11 @@ import { createPlaceSelectionStore, type PlaceSelectionState } from './placeSele
 import type { PreferencesState } from './preferencesStore';
 import type { SavedState } from './savedStore';
 import { createToastStore, type ToastState } from './toastStore';
+import { createTripStore, type TripState } from './tripStore';
 import type { UpdateState } from './updateStore';
 
 export interface StateByStoreName {
+  baseMap: BaseMapState;
   dataset: DatasetState;
   guidance: GuidanceState;
   indexes: IndexesState;
@@ -22,6 +25,7 @@ export interface StateByStoreName {
   preferences: PreferencesState;
   saved: SavedState;
   toast: ToastState;
+  trip: TripState;
   update: UpdateState;
 }
 
@@ -34,9 +38,11 @@ export async function loadStores(services: AppServices): Promise<AppStores> {
   const placeSelection = createPlaceSelectionStore();
   return {
     ...persistedStores,
+    baseMap: createBaseMapStore(persistedStores.dataset, services.writeMapSource),
     guidance: createGuidanceStore(),
     locationRequest: createLocationRequestStore(services.location, placeSelection),
     placeSelection,
     toast,
+    trip: createTripStore({ ...persistedStores, placeSelection }),
   };
 }

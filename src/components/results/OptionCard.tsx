@@ -1,0 +1,125 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Divider } from '@/components/ui/Divider';
+import { IconButton } from '@/components/ui/IconButton';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { Touchable } from '@/components/ui/Touchable';
+import { compareOptions } from '@/domain/planner/compareOptions';
+import { getRideLegs } from '@/domain/planner/tripOption';
+import type { TripOption } from '@/domain/planner/types';
+import { usePassengerType } from '@/hooks/usePassengerType';
+import { createStylesHook } from '@/hooks/useTheme';
+import { useTranslate } from '@/hooks/useTranslate';
+import { describeTradeOffs } from '@/i18n/describeTradeOffs';
+import { summarizeTrip } from '@/i18n/describeTrip';
+import { formatRouteName } from '@/i18n/format';
+import { iconSizes, radii, spacing } from '@/theme/metrics';
+
+import { LegStrip } from './LegStrip';
+import { RideSummary } from './RideSummary';
+
+interface OptionCardProps {
+  option: TripOption;
+  recommendedOption: TripOption;
+  isSelected: boolean;
+  onOpen: () => void;
+  onShowOnMap: () => void;
+}
+
+export function OptionCard({
+  option,
+  recommendedOption,
+  isSelected,
+  onOpen,
+  onShowOnMap,
+}: OptionCardProps): ReactElement {
+  const t = useTranslate();
+  const styles = useStyles();
+  const passengerType = usePassengerType();
+
+  const rides = getRideLegs(option);
+  const { fare, duration, totals } = summarizeTrip(t, option, passengerType);
+  const tradeOffs = option.isRecommended
+    ? []
+    : describeTradeOffs(t, compareOptions(option, recommendedOption, passengerType));
+  const accessibilityLabel = [
+    t(option.isRecommended ? 'results.recommended' : 'results.alternative'),
+    ...rides.map((ride) => formatRouteName(ride.route)),
+    fare,
+    duration,
+    ...tradeOffs.map((tradeOff) => tradeOff.text),
+  ].join(', ');
+
+  return (
+    // The whole card opens the trip; a screen reader gets that action once, from the summary.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={onOpen}
+      style={[styles.card, isSelected && styles.selectedCard]}
+    >
+      <Touchable accessibilityLabel={accessibilityLabel} onPress={onOpen} style={styles.summary}>
+        <View style={styles.overview}>
+          <LegStrip legs={option.legs} />
+          <View style={styles.badges}>
+            {option.isRecommended && (
+              <Badge tone="accent" icon="star" label={t('results.recommended')} />
+            )}
+            {tradeOffs.map(({ text, isGain }) => (
+              <Badge key={text} label={text} tone={isGain ? 'success' : 'neutral'} />
+            ))}
+          </View>
+        </View>
+        <View style={styles.price}>
+          <AppText variant="fare" isTabular>
+            {fare}
+          </AppText>
+          <AppText variant="secondary" color="secondaryText" style={styles.duration}>
+            {duration}
+          </AppText>
+        </View>
+      </Touchable>
+      {rides.map((ride) => (
+        <RideSummary key={ride.route.id} option={option} ride={ride} />
+      ))}
+      <View>
+        <Divider />
+        <View style={layoutStyles.row}>
+          <AppText variant="secondary" color="secondaryText" style={styles.totals}>
+            {totals}
+          </AppText>
+          <IconButton
+            icon={isSelected ? 'map' : 'map-outline'}
+            iconSize={iconSizes.row}
+            color={isSelected ? 'accent' : 'secondaryText'}
+            accessibilityLabel={t('results.showOnMap')}
+            onPress={onShowOnMap}
+            style={styles.mapButton}
+          />
+        </View>
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+  },
+  selectedCard: { borderColor: colors.brand },
+  summary: { flexDirection: 'row', gap: spacing.xs },
+  overview: { flex: 1, gap: 8 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+  price: { alignItems: 'flex-end', maxWidth: '40%' },
+  duration: { textAlign: 'right' },
+  totals: { flex: 1, paddingVertical: spacing.xs },
+  mapButton: { marginRight: -spacing.md },
+}));

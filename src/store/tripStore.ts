@@ -1,0 +1,102 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { VehicleKind } from '@/domain/dataset/types';
+import type { PlaceRef } from '@/domain/places/types';
+import { planTrips } from '@/domain/planner/planTrips';
+import { selectVehicle } from '@/domain/planner/tripOption';
+import type { NoTripCause, PlanRequest, TripOption } from '@/domain/planner/types';
+import { validateEndpoints, type EndpointError } from '@/domain/planner/validateEndpoints';
+
+import type { AppStores } from './loadStores';
+import type { PreferencesState } from './preferencesStore';
+
+export type TripQuery = Pick<PlanRequest, 'from' | 'to' | 'allowsRoundabout'>;
+
+export interface TripState {
+  query: TripQuery | null;
+  /** Why the last search was refused. Cleared when an endpoint changes. */
+  endpointError: EndpointError | null;
+  /** True while `query` waits for the route index. */
+  isSearching: boolean;
+  options: TripOption[];
+  noTripCause: NoTripCause | null;
+  selectedOptionId: string | null;
+  /** Returns false, and sets `endpointError`, when the endpoints are invalid. */
+  searchTrips: (from: PlaceRef, to: PlaceRef) => boolean;
+  allowRoundabout: () => void;
+  selectOption: (optionId: string) => void;
+  setRideVehicle: (optionId: string, legIndex: number, vehicleKind: VehicleKind) => void;
+}
+
+type Dependencies = Pick<AppStores, 'dataset' | 'indexes' | 'placeSelection' | 'preferences'>;
+
+export function getSelectedOption({
+  options,
+  selectedOptionId,
+}: TripState): TripOption | undefined {
+  return options.find((option) => option.id === selectedOptionId);
+}
+
+export function createTripStore(dependencies: Dependencies): StoreApi<TripState> {
+  const { dataset, indexes, placeSelection, preferences } = dependencies;
+
+  const store = createStore<TripState>((set, get) => ({
+    query: null,
+    endpointError: null,
+    isSearching: false,
+    options: [],
+    noTripCause: null,
+    selectedOptionId: null,
+    searchTrips(from, to) {
+      const endpointError = validateEndpoints(dataset.getState().dataset.areas, from, to);
+      set({ endpointError });
+      if (!endpointError) runQuery({ from, to, allowsRoundabout: false });
+      return !endpointError;
+    },
+    allowRoundabout() {
+      const { query } = get();
+      if (query) runQuery({ ...query, allowsRoundabout: true });
+    },
+    selectOption: (selectedOptionId) => set({ selectedOptionId }),
+    setRideVehicle(optionId, legIndex, vehicleKind) {
+      // The order is kept, so that the list does not move under the user's finger.
+      const options = get().options.map((option) =>
+        option.id === optionId ? selectVehicle(option, legIndex, vehicleKind) : option,
+      );
+      set({ options, selectedOptionId: optionId });
+    },
+  }));
+
+  function runQuery(query: TripQuery): void {
+    const { routeIndex } = indexes.getState();
+    const { ridePreference, avoidedRouteIds } = preferences.getState();
+    const result = routeIndex
+      ? planTrips(routeIndex, { ...query, ridePreference, avoidedRouteIds })
+      : { options: [], noTripCause: null };
+    const selectedOptionId = result.options.at(0)?.id ?? null;
+    store.setState({ query, ...result, selectedOptionId, isSearching: !routeIndex });
+  }
+
+  /** Omits routes that left the dataset, so that an update does not re-plan an open trip. */
+  function serializeSearchPreferences({
+    ridePreference,
+    avoidedRouteIds,
+  }: PreferencesState): string {
+    const { routes } = dataset.getState().dataset;
+    const existingIds = avoidedRouteIds.filter((id) => routes.some((route) => route.id === id));
+    return JSON.stringify([ridePreference, existingIds]);
+  }
+
+  preferences.subscribe((current, previous) => {
+    const { query } = store.getState();
+    const hasChanged = serializeSearchPreferences(current) !== serializeSearchPreferences(previous);
+    if (query && hasChanged) runQuery(query);
+  });
+  indexes.subscribe(() => {
+    const { query, isSearching } = store.getState();
+    if (query && isSearching) runQuery(query);
+  });
+  placeSelection.subscribe(() => store.setState({ endpointError: null }));
+
+  return store;
+}
