@@ -6,6 +6,8 @@ import { getDeviceLanguage } from '@/services/deviceLanguage';
 import { createFileDownloader } from '@/services/updater/releaseClient';
 
 import { getDatasetBaseUrl } from './datasetBaseUrl';
+import { MapLibreMapView } from './map/MapLibreMapView';
+import { writeBlobMapSource } from './map/previewSources';
 import { previewConnectivity } from './previewConnectivity';
 import { previewFileStorage } from './previewFileStorage';
 import { selectPlaceSearch } from './previewPlaceSearch';
@@ -23,6 +25,8 @@ export function createPreviewServices(): AppServices {
     fileStorage: previewFileStorage,
     connectivity: previewConnectivity,
     downloadFile: createFileDownloader(getDatasetBaseUrl()),
+    MapView: MapLibreMapView,
+    writeMapSource: writeBlobMapSource,
     location: previewLocation,
     speech: previewSpeech,
     acquireWakeLock: () => () => undefined,

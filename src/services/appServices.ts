@@ -4,6 +4,7 @@ import type { Language } from '@/i18n/language';
 import type { Connectivity } from './connectivity';
 import type { PlayHaptic } from './haptics';
 import type { LocationService } from './location/types';
+import type { MapViewComponent, WriteMapSource } from './map/types';
 import type { CreatePlaceSearch } from './placeSearch';
 import type { ShareText } from './share';
 import type { SpeechService } from './speech';
@@ -23,6 +24,8 @@ export interface AppServices {
   fileStorage: FileStorage;
   connectivity: Connectivity;
   downloadFile: DownloadFile;
+  MapView: MapViewComponent;
+  writeMapSource: WriteMapSource;
   location: LocationService;
   speech: SpeechService;
   acquireWakeLock: AcquireWakeLock;

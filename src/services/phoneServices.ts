@@ -7,6 +7,8 @@ import { createPhoneConnectivity } from './connectivity';
 import { getDeviceLanguage } from './deviceLanguage';
 import { playHaptic } from './haptics';
 import { phoneLocation } from './location/phoneLocation';
+import { createMapboxMapView } from './map/mapbox/createMapboxMapView';
+import { createMapSourceWriter } from './map/mapbox/mapFiles';
 import { createPlaceSearch } from './placeSearch';
 import { shareText } from './share';
 import { createSpeechService } from './speech';
@@ -25,6 +27,8 @@ export function createPhoneServices(): AppServices {
     fileStorage: createPhoneFileStorage(),
     connectivity: createPhoneConnectivity(),
     downloadFile: createFileDownloader(getAppConfig().datasetBaseUrl),
+    MapView: createMapboxMapView(getAppConfig().mapboxToken),
+    writeMapSource: createMapSourceWriter(),
     location: phoneLocation,
     speech: createSpeechService(),
     acquireWakeLock,

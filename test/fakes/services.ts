@@ -4,6 +4,7 @@ import { createPlaceSearch } from '@/services/placeSearch';
 import { createDataset } from '@test/fixtures/dataset';
 
 import { createFakeLocation } from './location';
+import { createFakeMap, writeFakeMapSource } from './map';
 import { createFakeReleaseServer } from './releaseServer';
 import { createFakeFileStorage, createFakeKeyValueStorage } from './storage';
 
@@ -18,6 +19,8 @@ export function createFakeServices(overrides: Partial<AppServices> = {}): AppSer
     fileStorage: createFakeFileStorage(),
     connectivity: createConnectivityStore(),
     downloadFile: createFakeReleaseServer().downloadFile,
+    MapView: createFakeMap().MapView,
+    writeMapSource: writeFakeMapSource,
     location: createFakeLocation(),
     speech: { speakUtterance: jest.fn(() => Promise.resolve()), stopSpeaking: jest.fn() },
     acquireWakeLock: () => jest.fn(),

@@ -1,0 +1,69 @@
+import { useCallback, useMemo, type ReactElement } from 'react';
+import type { EdgeInsets } from 'react-native-safe-area-context';
+
+import { toLatLng } from '@/domain/geo/coordinates';
+import { createPositionFeature, type UserPosition } from '@/domain/map/positionFeature';
+import type { TripOption } from '@/domain/planner/types';
+import { useTranslate } from '@/hooks/useTranslate';
+import { createPositionLayers } from '@/services/map/layers/positionLayers';
+import type { CameraChange } from '@/services/map/types';
+
+import { MapCanvas } from './MapCanvas';
+import { useOverlays } from './useOverlays';
+import { useTripOverlays } from './useTripOverlays';
+
+const FOLLOW_ZOOM_BY_LEG_KIND = { walk: 16.5, ride: 15 };
+
+interface GuidanceMapProps {
+  option: TripOption;
+  /** Earlier legs fade. The leg count means that the trip is over. */
+  currentLegIndex: number;
+  position: UserPosition | null;
+  isFollowing: boolean;
+  onUserPan: () => void;
+  padding: EdgeInsets;
+}
+
+/** Follows the rider along the trip. Without a position it shows the whole current leg. */
+export function GuidanceMap({
+  option: { from, to, legs },
+  currentLegIndex,
+  position,
+  isFollowing,
+  onUserPan,
+  padding,
+}: GuidanceMapProps): ReactElement {
+  const t = useTranslate();
+  const isLegFaded = useCallback(
+    (legIndex: number) => legIndex < currentLegIndex,
+    [currentLegIndex],
+  );
+  const positions = useMemo(() => (position ? [createPositionFeature(position)] : []), [position]);
+  const overlays = [
+    ...useTripOverlays(from, to, legs, isLegFaded),
+    ...useOverlays('position', positions, createPositionLayers),
+  ];
+
+  const detectPan = useCallback(
+    ({ isGesture }: CameraChange) => {
+      if (isGesture) onUserPan();
+    },
+    [onUserPan],
+  );
+
+  const leg = legs.at(currentLegIndex);
+  const legPoints = leg?.geometry ?? [toLatLng(to)];
+  return (
+    <MapCanvas
+      accessibilityLabel={t('map.tripMap', { from: from.label, to: to.label })}
+      overlays={overlays}
+      target={{
+        points: position ? [position.point] : legPoints,
+        maxZoom: FOLLOW_ZOOM_BY_LEG_KIND[leg?.kind ?? 'walk'],
+      }}
+      padding={padding}
+      isCameraPaused={!isFollowing}
+      onCameraChange={isFollowing ? detectPan : undefined}
+    />
+  );
+}

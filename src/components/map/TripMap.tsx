@@ -1,0 +1,70 @@
+import type { Feature } from 'geojson';
+import { useCallback, useMemo, type ReactElement } from 'react';
+import type { EdgeInsets } from 'react-native-safe-area-context';
+
+import { toLatLng } from '@/domain/geo/coordinates';
+import { createAlternativeFeatures } from '@/domain/map/tripFeatures';
+import type { PlaceRef } from '@/domain/places/types';
+import type { Leg, TripOption } from '@/domain/planner/types';
+import { useTranslate } from '@/hooks/useTranslate';
+import { createAlternativeLayers } from '@/services/map/layers/legLayers';
+
+import { MapCanvas } from './MapCanvas';
+import { useOverlays } from './useOverlays';
+import { useTripOverlays } from './useTripOverlays';
+
+const MAX_FIT_ZOOM = 17;
+const NO_LEGS: Leg[] = [];
+
+interface TripMapProps {
+  from: PlaceRef;
+  to: PlaceRef;
+  options: TripOption[];
+  selectedOptionId: string | null;
+  /** The camera fits this leg of the selected option, and the other legs fade. */
+  focusedLegIndex?: number | null;
+  padding: EdgeInsets;
+  onSelectOption?: (optionId: string) => void;
+}
+
+/** The selected option over the faded rides of the others. */
+export function TripMap({
+  from,
+  to,
+  options,
+  selectedOptionId,
+  focusedLegIndex = null,
+  padding,
+  onSelectOption,
+}: TripMapProps): ReactElement {
+  const t = useTranslate();
+  const legs = options.find(({ id }) => id === selectedOptionId)?.legs ?? NO_LEGS;
+  const focusedLeg = focusedLegIndex === null ? undefined : legs.at(focusedLegIndex);
+  const isLegFaded = useCallback(
+    (legIndex: number) => focusedLeg !== undefined && legIndex !== focusedLegIndex,
+    [focusedLeg, focusedLegIndex],
+  );
+
+  const alternatives = useMemo(
+    () => createAlternativeFeatures(options.filter(({ id }) => id !== selectedOptionId)),
+    [options, selectedOptionId],
+  );
+  const onPress = useCallback(
+    ({ properties }: Feature) => onSelectOption?.(String(properties?.optionId)),
+    [onSelectOption],
+  );
+  const overlays = [
+    ...useOverlays('alternatives', alternatives, createAlternativeLayers, { onPress }),
+    ...useTripOverlays(from, to, legs, isLegFaded),
+  ];
+
+  const tripPoints = [toLatLng(from), toLatLng(to), ...legs.flatMap((leg) => leg.geometry)];
+  return (
+    <MapCanvas
+      accessibilityLabel={t('map.tripMap', { from: from.label, to: to.label })}
+      overlays={overlays}
+      target={{ points: focusedLeg?.geometry ?? tripPoints, maxZoom: MAX_FIT_ZOOM }}
+      padding={padding}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type { Feature } from 'geojson';
+import { useMemo } from 'react';
+
+import { createFeatureCollection } from '@/domain/map/geoJson';
+import { useScheme } from '@/hooks/useTheme';
+import type { MapOverlay, OverlayLayer } from '@/services/map/types';
+import { mapColorsByScheme, type MapColors } from '@/theme/mapColors';
+
+/**
+ * Returns the overlays that draw `features`, which the caller memoises. Symbol layers get their own
+ * source: while a tile waits for glyphs or images, none of its source's layers is drawn.
+ */
+export function useOverlays(
+  id: string,
+  features: Feature[],
+  createLayers: (colors: MapColors) => OverlayLayer[],
+  options?: Pick<MapOverlay, 'isBelowBaseLabels' | 'onPress'>,
+): MapOverlay[] {
+  const scheme = useScheme();
+  const data = useMemo(() => createFeatureCollection(features), [features]);
+  const layerGroups = useMemo(() => {
+    const layers = createLayers(mapColorsByScheme[scheme]);
+    return [
+      { id, layers: layers.filter((layer) => layer.type !== 'symbol') },
+      { id: `${id}-symbols`, layers: layers.filter((layer) => layer.type === 'symbol') },
+    ].filter((group) => group.layers.length > 0);
+  }, [id, createLayers, scheme]);
+
+  return layerGroups.map((group) => ({ ...group, ...options, data }));
+}

@@ -1,0 +1,37 @@
+import { useMemo } from 'react';
+
+import {
+  createLegFeatures,
+  createMarkerFeatures,
+  createRideCodeFeatures,
+  type IsLegFaded,
+} from '@/domain/map/tripFeatures';
+import type { PlaceRef } from '@/domain/places/types';
+import type { Leg } from '@/domain/planner/types';
+import { createLabelMaskLayers, createLegLayers } from '@/services/map/layers/legLayers';
+import { createMarkerLayers } from '@/services/map/layers/markerLayers';
+import { createRouteCodeLayers } from '@/services/map/layers/routeLayers';
+import type { MapOverlay } from '@/services/map/types';
+
+import { useOverlays } from './useOverlays';
+
+/** Returns the overlays of one trip. `legs` and `isLegFaded` must be referentially stable. */
+export function useTripOverlays(
+  from: PlaceRef,
+  to: PlaceRef,
+  legs: Leg[],
+  isLegFaded: IsLegFaded,
+): MapOverlay[] {
+  const lines = useMemo(() => createLegFeatures(legs, isLegFaded), [legs, isLegFaded]);
+  const codes = useMemo(() => createRideCodeFeatures(legs, isLegFaded), [legs, isLegFaded]);
+  const markers = useMemo(
+    () => createMarkerFeatures(from, to, legs, isLegFaded),
+    [from, to, legs, isLegFaded],
+  );
+  return [
+    ...useOverlays('legs', lines, createLegLayers),
+    ...useOverlays('markers', markers, createMarkerLayers),
+    ...useOverlays('label-mask', lines, createLabelMaskLayers),
+    ...useOverlays('route-codes', codes, createRouteCodeLayers),
+  ];
+}

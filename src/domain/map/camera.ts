@@ -1,0 +1,73 @@
+import { computeBounds } from '@/domain/geo/bounds';
+import type { LatLng } from '@/domain/geo/coordinates';
+import { createProjection } from '@/domain/geo/projection';
+
+export const MIN_ZOOM = 8;
+export const MAX_ZOOM = 18.5;
+
+const EQUATOR_LENGTH_M = 40_075_017;
+const TILE_SIZE = 512;
+
+/** Space around the fitted points for their markers and labels, in dp. */
+const FIT_MARGIN = 48;
+const MAX_MARGIN_FRACTION = 0.2;
+
+/** Padding that leaves less than this many dp does not zoom the map out any further. */
+const MIN_VISIBLE_SIZE = 96;
+
+export interface CameraPosition {
+  /** The point at the centre of the whole map view, padding included. */
+  center: LatLng;
+  zoom: number;
+}
+
+/** What the camera must show. */
+export interface CameraTarget {
+  points: LatLng[];
+  /** Also the zoom for a single point. */
+  maxZoom: number;
+}
+
+/** The map view's size, and the part of it that other views cover, in dp. */
+export interface Viewport {
+  width: number;
+  height: number;
+  padding: { top: number; right: number; bottom: number; left: number };
+}
+
+export function computeMetresPerDp(lat: number, zoom: number): number {
+  return (EQUATOR_LENGTH_M * Math.cos((lat * Math.PI) / 180)) / (TILE_SIZE * 2 ** zoom);
+}
+
+function computeFitSize(uncoveredSize: number): number {
+  const visibleSize = Math.max(uncoveredSize, MIN_VISIBLE_SIZE);
+  return visibleSize - 2 * Math.min(FIT_MARGIN, visibleSize * MAX_MARGIN_FRACTION);
+}
+
+/**
+ * Centres `points` in the uncovered part of the viewport. Mapbox's own bounds fitting has no zoom
+ * limit, and zooms out to the whole world when the padding leaves no room.
+ */
+export function fitCamera(
+  { points, maxZoom }: CameraTarget,
+  { width, height, padding }: Viewport,
+): CameraPosition {
+  const { south, west, north, east } = computeBounds(points);
+  const middleLat = (south + north) / 2;
+  const { project, unproject } = createProjection([middleLat, (west + east) / 2]);
+  const halfExtentM = project([north, east]);
+
+  const requiredMetresPerDp = Math.max(
+    (2 * halfExtentM.x) / computeFitSize(width - padding.left - padding.right),
+    (2 * halfExtentM.y) / computeFitSize(height - padding.top - padding.bottom),
+  );
+  const exactZoom = Math.log2(computeMetresPerDp(middleLat, 0) / requiredMetresPerDp);
+  const zoom = Math.max(MIN_ZOOM, Math.min(exactZoom, maxZoom));
+
+  const metresPerDp = computeMetresPerDp(middleLat, zoom);
+  const center = unproject({
+    x: ((padding.right - padding.left) / 2) * metresPerDp,
+    y: ((padding.top - padding.bottom) / 2) * metresPerDp,
+  });
+  return { center, zoom };
+}

@@ -1,0 +1,77 @@
+import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
+
+import type { MapColors } from '@/theme/mapColors';
+
+import { mapImageNames } from '../assetTypes';
+import type { OverlayLayer } from '../types';
+import { createArrowLayer, createLineLayer } from './lineLayers';
+import { matchProperty, selectByFade } from './expressions';
+
+const RIDE_WIDTH = 7;
+const FADED_OPACITY = 0.35;
+
+const IS_RIDE = matchProperty('kind', 'ride');
+const IS_WALK = matchProperty('kind', 'walk');
+const IS_PROMINENT = matchProperty('isFaded', false);
+const IS_PROMINENT_RIDE: ExpressionSpecification = ['all', IS_RIDE, IS_PROMINENT];
+
+export function createLegLayers(colors: MapColors): OverlayLayer[] {
+  return [
+    createLineLayer('walk-casings', ['all', IS_WALK, IS_PROMINENT], {
+      'line-color': colors.lineCasing,
+      'line-width': RIDE_WIDTH,
+      'line-opacity': 0.8,
+    }),
+    createLineLayer('walks', IS_WALK, {
+      'line-color': colors.walk,
+      'line-width': 3.5,
+      'line-dasharray': [0.8, 1.9],
+      'line-opacity': selectByFade(FADED_OPACITY, 1),
+    }),
+    createLineLayer('faded-rides', ['all', IS_RIDE, matchProperty('isFaded', true)], {
+      'line-color': ['get', 'color'],
+      'line-width': RIDE_WIDTH - 1,
+      'line-opacity': FADED_OPACITY,
+    }),
+    createLineLayer('ride-casings', IS_PROMINENT_RIDE, {
+      'line-color': colors.lineCasing,
+      'line-width': RIDE_WIDTH + 4,
+    }),
+    createLineLayer('rides', IS_PROMINENT_RIDE, {
+      'line-color': ['get', 'color'],
+      'line-width': RIDE_WIDTH,
+    }),
+    createArrowLayer('ride-arrows', IS_PROMINENT_RIDE),
+  ];
+}
+
+export function createAlternativeLayers(): OverlayLayer[] {
+  return [
+    createLineLayer('alternative-rides', ['has', 'optionId'], {
+      'line-color': ['get', 'color'],
+      'line-width': 3.5,
+      'line-opacity': 0.45,
+    }),
+  ];
+}
+
+/**
+ * Labels avoid other symbols but not lines. Transparent symbols along each line, placed first,
+ * keep the labels of every lower layer off it.
+ */
+export function createLabelMaskLayers(): OverlayLayer[] {
+  return [
+    {
+      id: 'label-mask',
+      type: 'symbol',
+      filter: ['any', IS_PROMINENT_RIDE, matchProperty('kind', 'route')],
+      layout: {
+        'symbol-placement': 'line',
+        'symbol-spacing': 8,
+        'icon-image': mapImageNames.blank,
+        'icon-allow-overlap': true,
+        'icon-padding': 0,
+      },
+    },
+  ];
+}

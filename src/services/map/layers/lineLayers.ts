@@ -1,0 +1,34 @@
+import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
+
+import { mapImageNames } from '../assetTypes';
+import type { LineLayer, SymbolLayer } from '../types';
+import { ROUND_LINE_LAYOUT } from './expressions';
+
+export function createLineLayer(
+  id: string,
+  filter: ExpressionSpecification,
+  paint: LineLayer['paint'],
+): LineLayer {
+  return { id, type: 'line', filter, layout: ROUND_LINE_LAYOUT, paint };
+}
+
+/** `lineOffset` is the `line-offset` of the line that the arrows are drawn on. */
+export function createArrowLayer(
+  id: string,
+  filter: ExpressionSpecification,
+  lineOffset = 0,
+): SymbolLayer {
+  return {
+    id,
+    type: 'symbol',
+    filter,
+    layout: {
+      'symbol-placement': 'line',
+      'symbol-spacing': 44,
+      'icon-image': mapImageNames.arrow,
+      'icon-offset': [0, lineOffset],
+      'icon-allow-overlap': true,
+      'icon-ignore-placement': true,
+    },
+  };
+}

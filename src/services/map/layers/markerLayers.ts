@@ -1,0 +1,95 @@
+import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
+
+import type { MapColors } from '@/theme/mapColors';
+
+import { mapFonts, mapImageNames } from '../assetTypes';
+import type { CircleLayer, OverlayLayer, SymbolLayer } from '../types';
+import { matchProperty, selectByFade } from './expressions';
+import { createLabelPaint } from './labelPaint';
+
+const RING_WIDTH = 3;
+
+/** Returns a white-ringed disc over a soft shadow. */
+export function createDiscLayers(
+  colors: MapColors,
+  kind: string,
+  fillColor: string | ExpressionSpecification,
+  radius: number,
+): CircleLayer[] {
+  const filter = matchProperty('kind', kind);
+  const shadowPaint: CircleLayer['paint'] = {
+    'circle-color': colors.markerShadow,
+    'circle-radius': radius + RING_WIDTH + 4,
+    'circle-blur': 0.6,
+    'circle-opacity': selectByFade(0, 0.45),
+  };
+  const discPaint: CircleLayer['paint'] = {
+    'circle-color': fillColor,
+    'circle-radius': selectByFade(radius - 1.5, radius),
+    'circle-opacity': selectByFade(0.5, 1),
+    'circle-stroke-color': colors.markerRing,
+    'circle-stroke-width': selectByFade(RING_WIDTH - 1, RING_WIDTH),
+    'circle-stroke-opacity': selectByFade(0.5, 1),
+  };
+  return [
+    { id: `${kind}-shadows`, type: 'circle', filter, paint: shadowPaint },
+    { id: `${kind}-discs`, type: 'circle', filter, paint: discPaint },
+  ];
+}
+
+function createOriginLayer(colors: MapColors): CircleLayer {
+  return {
+    id: 'origin-ring',
+    type: 'circle',
+    filter: matchProperty('kind', 'origin'),
+    paint: {
+      'circle-color': colors.lineCasing,
+      'circle-radius': 4,
+      'circle-stroke-color': colors.markerLabel,
+      'circle-stroke-width': 3.5,
+    },
+  };
+}
+
+const DESTINATION_PIN_LAYER: SymbolLayer = {
+  id: 'destination-pin',
+  type: 'symbol',
+  filter: matchProperty('kind', 'destination'),
+  layout: { 'icon-image': mapImageNames.pin, 'icon-anchor': 'bottom', 'icon-allow-overlap': true },
+};
+
+function createLabelLayer(colors: MapColors, kind: string): SymbolLayer {
+  return {
+    id: `${kind}-labels`,
+    type: 'symbol',
+    filter: matchProperty('kind', kind),
+    layout: {
+      'text-field': ['get', 'label'],
+      'text-font': [mapFonts.bold],
+      'text-size': 12,
+      'text-line-height': 1.15,
+      'text-max-width': 8,
+      // prettier-ignore
+      'text-variable-anchor': [
+        'left', 'right', 'top', 'bottom', 'top-left', 'top-right', 'bottom-left', 'bottom-right',
+      ],
+      'text-radial-offset': 1.3,
+      'text-justify': 'auto',
+      'text-padding': 1,
+    },
+    paint: createLabelPaint(colors, colors.markerLabel, 2),
+  };
+}
+
+/** Draws a trip's endpoints, and its stops or a route's terminals. */
+export function createMarkerLayers(colors: MapColors): OverlayLayer[] {
+  return [
+    ...createDiscLayers(colors, 'stop', ['get', 'color'], 5.5),
+    createOriginLayer(colors),
+    ...createDiscLayers(colors, 'destination', colors.brand, 2),
+    createLabelLayer(colors, 'origin'),
+    createLabelLayer(colors, 'destination'),
+    createLabelLayer(colors, 'stop'),
+    DESTINATION_PIN_LAYER,
+  ];
+}

@@ -1,0 +1,104 @@
+import type {
+  ExpressionSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
+
+import type { MapColors } from '@/theme/mapColors';
+
+import { mapFonts, PLACE_IMAGE_PREFIX } from '../assetTypes';
+import type { SymbolLayer } from '../types';
+import { interpolateByZoom, matchProperty } from './expressions';
+import { createLabelPaint } from './labelPaint';
+
+function selectCategoryColor(colors: MapColors): ExpressionSpecification {
+  // prettier-ignore
+  return [
+    'match', ['get', 'category'],
+    ['mall', 'market', 'food'], colors.shoppingPlace,
+    ['attraction', 'hotel'], colors.leisurePlace,
+    'school', colors.educationPlace,
+    'hospital', colors.healthPlace,
+    'terminal', colors.transportPlace,
+    'park', colors.parkPlace,
+    colors.civicPlace,
+  ];
+}
+
+/** Where labels collide, the place with the lowest `minZoom` stays. */
+function createPlaceLayer(
+  kind: string,
+  layout: SymbolLayer['layout'],
+  paint: SymbolLayer['paint'],
+): SymbolLayerSpecification {
+  return {
+    id: `${kind}-names`,
+    type: 'symbol',
+    source: 'places',
+    filter: ['all', matchProperty('kind', kind), ['>=', ['zoom'], ['get', 'minZoom']]],
+    layout: {
+      'symbol-sort-key': ['get', 'minZoom'],
+      'text-field': ['get', 'name'],
+      'text-font': [mapFonts.medium],
+      'text-line-height': 1.15,
+      'text-max-width': 8,
+      'text-padding': 6,
+      ...layout,
+    },
+    paint,
+  };
+}
+
+function createLandmarkLayer(colors: MapColors): SymbolLayerSpecification {
+  const color = selectCategoryColor(colors);
+  return createPlaceLayer(
+    'landmark',
+    {
+      'icon-image': ['concat', PLACE_IMAGE_PREFIX, ['get', 'category']],
+      'icon-padding': 0,
+      'text-size': interpolateByZoom([12, 10], [17, 11.5]),
+      'text-variable-anchor': ['left', 'right', 'top', 'bottom'],
+      'text-radial-offset': 0.95,
+      'text-justify': 'auto',
+    },
+    {
+      ...createLabelPaint(colors, color),
+      'icon-color': color,
+      'icon-halo-color': colors.labelHalo,
+      'icon-halo-width': 1.4,
+    },
+  );
+}
+
+function createTownLayer(colors: MapColors): SymbolLayerSpecification {
+  return {
+    id: 'town-names',
+    type: 'symbol',
+    source: 'places',
+    maxzoom: 12.5,
+    filter: matchProperty('kind', 'town'),
+    layout: {
+      'text-field': ['get', 'name'],
+      'text-font': [mapFonts.bold],
+      'text-size': interpolateByZoom([8, 12], [12, 16]),
+      'text-variable-anchor': ['right', 'left', 'top', 'bottom'],
+      'text-radial-offset': 1,
+    },
+    paint: createLabelPaint(colors, colors.townLabel, 1.8),
+  };
+}
+
+/** In ascending priority: the renderer places the top layer's labels first. */
+export function createPlaceLayers(colors: MapColors): SymbolLayerSpecification[] {
+  const districtPaint = createLabelPaint(colors, colors.districtLabel);
+  const barangayLayout: SymbolLayer['layout'] = {
+    'text-size': interpolateByZoom([11, 8.5], [15, 11]),
+    'text-transform': 'uppercase',
+    'text-letter-spacing': 0.12,
+  };
+  return [
+    createPlaceLayer('subdivision', { 'text-size': 10.5 }, districtPaint),
+    createPlaceLayer('barangay', barangayLayout, districtPaint),
+    createLandmarkLayer(colors),
+    createTownLayer(colors),
+  ];
+}

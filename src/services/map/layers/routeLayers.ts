@@ -1,0 +1,69 @@
+import type { MapColors } from '@/theme/mapColors';
+
+import { mapFonts, mapImageNames } from '../assetTypes';
+import type { OverlayLayer } from '../types';
+import { interpolateByZoom, matchProperty } from './expressions';
+import { createArrowLayer, createLineLayer } from './lineLayers';
+
+const IS_ROUTE = matchProperty('kind', 'route');
+
+const ROUTE_WIDTH = 5.5;
+
+/** Traffic keeps right, so a loop's two passes of one street are drawn side by side. */
+const LANE_OFFSET = 3.25;
+
+/** Draws one route with its direction of travel. */
+export function createRouteLayers(colors: MapColors): OverlayLayer[] {
+  return [
+    createLineLayer('route-casing', IS_ROUTE, {
+      'line-color': colors.lineCasing,
+      'line-width': ROUTE_WIDTH + 3,
+      'line-offset': LANE_OFFSET,
+    }),
+    createLineLayer('route', IS_ROUTE, {
+      'line-color': ['get', 'color'],
+      'line-width': ROUTE_WIDTH,
+      'line-offset': LANE_OFFSET,
+    }),
+    createArrowLayer('route-arrows', IS_ROUTE, LANE_OFFSET),
+  ];
+}
+
+/** Draws every route as a thin line. */
+export function createNetworkLayers(colors: MapColors): OverlayLayer[] {
+  return [
+    createLineLayer('network-casings', IS_ROUTE, {
+      'line-color': colors.lineCasing,
+      'line-width': interpolateByZoom([9, 2.5], [12, 4.5], [16, 6]),
+    }),
+    createLineLayer('network-routes', IS_ROUTE, {
+      'line-color': ['get', 'color'],
+      'line-width': interpolateByZoom([9, 1.4], [12, 2.5], [16, 3.5]),
+    }),
+  ];
+}
+
+/** Draws a route's code on a chip of its colour. */
+export function createRouteCodeLayers(colors: MapColors): OverlayLayer[] {
+  return [
+    {
+      id: 'route-codes',
+      type: 'symbol',
+      layout: {
+        'icon-image': mapImageNames.chip,
+        'icon-text-fit': 'width',
+        'icon-text-fit-padding': [0, 9, 0, 9],
+        'icon-padding': 0,
+        'text-field': ['get', 'code'],
+        'text-font': [mapFonts.bold],
+        'text-size': 11.5,
+      },
+      paint: {
+        'icon-color': ['get', 'color'],
+        'icon-halo-color': colors.lineCasing,
+        'icon-halo-width': 1.5,
+        'text-color': ['get', 'textColor'],
+      },
+    },
+  ];
+}

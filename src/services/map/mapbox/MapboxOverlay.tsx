@@ -1,0 +1,69 @@
+import {
+  CircleLayer,
+  LineLayer,
+  ShapeSource,
+  SymbolLayer,
+  type LineLayerStyle,
+  type CircleLayerStyle,
+  type SymbolLayerStyle,
+} from '@rnmapbox/maps';
+import { memo, type ComponentProps, type ComponentType, type ReactElement } from 'react';
+
+import { LOWEST_LABEL_LAYER_ID } from '../layers/streetNameLayers';
+import type { MapOverlay, OverlayLayer } from '../types';
+
+/** A hosted style loads its glyphs from Mapbox, which does not serve our font names. */
+const HOSTED_FONT_STACK = ['DIN Pro Bold', 'Arial Unicode MS Bold'];
+
+type LayerStyle = CircleLayerStyle & LineLayerStyle & SymbolLayerStyle;
+type LayerProps = ComponentProps<typeof LineLayer> & { style: LayerStyle };
+
+const COMPONENTS_BY_LAYER_TYPE: Record<OverlayLayer['type'], ComponentType<LayerProps>> = {
+  circle: CircleLayer,
+  line: LineLayer,
+  symbol: SymbolLayer,
+};
+
+/** The library takes layout and paint properties as one object with camel-case keys. */
+function toLayerStyle({ layout, paint }: OverlayLayer, isOnHostedStyle: boolean): LayerStyle {
+  const style: LayerStyle = Object.fromEntries(
+    Object.entries({ ...layout, ...paint }).map(([name, value]) => [
+      name.replace(/-(\w)/g, (_, letter: string) => letter.toUpperCase()),
+      value,
+    ]),
+  );
+  return isOnHostedStyle && style.textFont ? { ...style, textFont: HOSTED_FONT_STACK } : style;
+}
+
+interface MapboxOverlayProps extends MapOverlay {
+  isOnHostedStyle: boolean;
+}
+
+/** Memoised, because ShapeSource stringifies its shape on every render. */
+export const MapboxOverlay = memo(function MapboxOverlay({
+  id,
+  data,
+  layers,
+  isBelowBaseLabels,
+  isOnHostedStyle,
+  onPress,
+}: MapboxOverlayProps): ReactElement {
+  // A layer that names an absent layer waits for it forever, so no hosted layer is named.
+  const belowLayerId = isBelowBaseLabels && !isOnHostedStyle ? LOWEST_LABEL_LAYER_ID : undefined;
+  return (
+    <ShapeSource id={id} shape={data} onPress={onPress && (({ features }) => onPress(features[0]))}>
+      {layers.map((layer) => {
+        const Layer = COMPONENTS_BY_LAYER_TYPE[layer.type];
+        return (
+          <Layer
+            key={layer.id}
+            id={layer.id}
+            belowLayerID={belowLayerId}
+            filter={layer.filter as LayerProps['filter']}
+            style={toLayerStyle(layer, isOnHostedStyle)}
+          />
+        );
+      })}
+    </ShapeSource>
+  );
+});

@@ -1,0 +1,58 @@
+import type {
+  CircleLayerSpecification,
+  LineLayerSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
+import type { Feature, FeatureCollection } from 'geojson';
+import type { ComponentType } from 'react';
+
+import type { LatLng } from '@/domain/geo/coordinates';
+import type { IncrementalTask } from '@/domain/incrementalTask';
+import type { BaseSourceId } from '@/domain/map/baseFeatures';
+import type { CameraPosition } from '@/domain/map/camera';
+import type { ColorScheme } from '@/theme/colors';
+
+/** The URL of each base source's GeoJSON. A source without a URL is drawn empty. */
+export type BaseMap = Partial<Record<BaseSourceId, string>>;
+
+/** Stores GeoJSON text where the renderer can load it, and returns a URL that is new each time. */
+export type WriteMapSource = (chunks: Iterable<string>) => IncrementalTask<string>;
+
+export type LineLayer = Omit<LineLayerSpecification, 'source'>;
+export type CircleLayer = Omit<CircleLayerSpecification, 'source'>;
+export type SymbolLayer = Omit<SymbolLayerSpecification, 'source'>;
+export type OverlayLayer = LineLayer | CircleLayer | SymbolLayer;
+
+/** A GeoJSON source over the base map, with the layers that draw it. */
+export interface MapOverlay {
+  id: string;
+  /** Sent to the renderer only when its identity changes. */
+  data: FeatureCollection;
+  layers: OverlayLayer[];
+  isBelowBaseLabels?: boolean;
+  onPress?: (feature: Feature) => void;
+}
+
+export interface MapCamera extends CameraPosition {
+  transitionMs: number;
+}
+
+export interface CameraChange {
+  center: LatLng;
+  isGesture: boolean;
+}
+
+export interface MapViewProps {
+  scheme: ColorScheme;
+  baseMap: BaseMap;
+  /** From bottom to top. The list of ids must not change while the map is mounted. */
+  overlays: MapOverlay[];
+  /** The camera moves when this object's identity changes. */
+  camera: MapCamera;
+  /** The height at the bottom of the map that other views cover, in dp. */
+  bottomInset: number;
+  /** Called on every frame in which the camera moves. */
+  onCameraChange?: (change: CameraChange) => void;
+}
+
+export type MapViewComponent = ComponentType<MapViewProps>;

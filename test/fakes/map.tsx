@@ -1,0 +1,38 @@
+import { screen } from '@testing-library/react-native';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+
+import type { IncrementalTask } from '@/domain/incrementalTask';
+import type { MapViewProps } from '@/services/map/types';
+
+/** Returns a map component that draws nothing and counts its mounts. */
+export function createFakeMap() {
+  let mountCount = 0;
+
+  function MapView(props: MapViewProps) {
+    useEffect(() => {
+      mountCount++;
+    }, []);
+    return <View testID="map" {...{ mapProps: props }} />;
+  }
+
+  return { MapView, getMountCount: () => mountCount };
+}
+
+/** Returns the props of the map on the visible screen. */
+export function getMapProps() {
+  return screen.getByTestId('map').props.mapProps as MapViewProps;
+}
+
+/** Returns an overlay of the visible map: "network", "alternatives", "legs", "markers"… */
+export function getMapOverlay(overlayId: string) {
+  const overlay = getMapProps().overlays.find(({ id }) => id === overlayId);
+  if (!overlay) throw new Error(`The map has no overlay with id "${overlayId}".`);
+  return overlay;
+}
+
+/** Returns the source's GeoJSON text in place of a URL. */
+export function* writeFakeMapSource(chunks: Iterable<string>): IncrementalTask<string> {
+  yield;
+  return [...chunks].join('');
+}
