@@ -1,0 +1,72 @@
+import type { Locator, Page } from '@playwright/test';
+
+import type { Translate } from '@/i18n/translate';
+
+import type { DatasetServer } from './datasetServer';
+import { waitUntilIdle } from './idle';
+
+export function matchPrefix(prefix: string): RegExp {
+  return new RegExp(`^${prefix.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&')}`);
+}
+
+/** The user's actions on the preview. A string `name` matches an accessible name exactly. */
+export class AppPage {
+  constructor(
+    private readonly page: Page,
+    private readonly t: Translate,
+  ) {}
+
+  /** Starts the app. With a `server`, also waits until the app has applied its releases. */
+  async open(server?: DatasetServer, query: Record<string, string> = {}): Promise<void> {
+    const parameters = new URLSearchParams(query);
+    if (server) parameters.set('datasetBaseUrl', server.url);
+    await this.page.goto(`/?${parameters}`);
+    await this.page.getByRole('tablist').waitFor();
+    if (server) {
+      await this.page.waitForLoadState('networkidle');
+      await waitUntilIdle(this.page);
+    }
+  }
+
+  getButton(name: string | RegExp): Locator {
+    return this.page.getByRole('button', { name, exact: true }).first();
+  }
+
+  async pressButton(name: string | RegExp): Promise<void> {
+    await this.getButton(name).click();
+  }
+
+  async pressRadio(name: string | RegExp): Promise<void> {
+    await this.page.getByRole('radio', { name, exact: true }).first().click();
+  }
+
+  async openTab(tab: 'plan' | 'routes' | 'saved' | 'settings'): Promise<void> {
+    await this.page.getByRole('tab', { name: this.t(`common.tabs.${tab}`) }).click();
+  }
+
+  /** Opens Place search for a Plan field. */
+  async openPlaceSearch(field: 'from' | 'to'): Promise<void> {
+    await this.pressButton(matchPrefix(`${this.t(`plan.field.${field}`)}:`));
+  }
+
+  async pickPlace(field: 'from' | 'to', placeName: string): Promise<void> {
+    await this.openPlaceSearch(field);
+    await this.page.getByPlaceholder(/.+/).filter({ visible: true }).fill(placeName);
+    await this.pressButton(matchPrefix(`${placeName},`));
+  }
+
+  /** Goes from Plan to Results. */
+  async searchTrip(fromName: string, toName: string): Promise<void> {
+    await this.pickPlace('from', fromName);
+    await this.pickPlace('to', toName);
+    await this.pressButton(this.t('plan.search'));
+    await this.getButton(this.t('results.options.title')).waitFor();
+  }
+
+  /** Goes from Plan to the recommended option's Trip detail. */
+  async openTrip(fromName: string, toName: string): Promise<void> {
+    await this.searchTrip(fromName, toName);
+    await this.pressButton(matchPrefix(this.t('results.recommended')));
+    await this.getButton(this.t('trip.startGuidance')).waitFor();
+  }
+}

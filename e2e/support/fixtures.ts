@@ -1,0 +1,84 @@
+import path from 'node:path';
+
+import { test as baseTest, expect } from '@playwright/test';
+
+import type { Language } from '@/i18n/language';
+import { translators, type Translate } from '@/i18n/translate';
+
+import { BUILD_DIRECTORY, HAS_SHARED_DATA } from '../../scripts/support/paths';
+import { AppPage } from './AppPage';
+import { withDatasetServer, type DatasetServer } from './datasetServer';
+import { emulateFontScale } from './fontScale';
+import { waitUntilIdle } from './idle';
+
+const SCREENSHOT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
+
+export interface PhoneOptions {
+  language: Language;
+  fontScale: number;
+  safeAreaInsets: { top: number; bottom: number };
+}
+
+interface TestFixtures {
+  app: AppPage;
+  /** Translates into the phone's language. */
+  t: Translate;
+  /** This test's own server. */
+  server: DatasetServer;
+  /** Saves the current screen in light and dark. */
+  capture: (name: string) => Promise<void>;
+}
+
+interface WorkerFixtures {
+  /** A server that tests share and must not change. It has the map pack where ../shared exists. */
+  sharedServer: DatasetServer;
+}
+
+export const test = baseTest.extend<PhoneOptions & TestFixtures, WorkerFixtures>({
+  language: ['en', { option: true }],
+  fontScale: [1, { option: true }],
+  safeAreaInsets: [{ top: 47, bottom: 34 }, { option: true }],
+
+  locale: ({ language }, provide) => provide(`${language}-PH`),
+  t: ({ language }, provide) => provide(translators[language]),
+
+  app: async ({ page, t, fontScale, safeAreaInsets }, provide) => {
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+    if (fontScale !== 1) await page.addInitScript(emulateFontScale, fontScale);
+    // Against a running Metro, an edit to a source file must not reload the page.
+    await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
+
+    const uncaughtErrors: Error[] = [];
+    page.on('pageerror', (error) => uncaughtErrors.push(error));
+    page.on('console', (message) => {
+      if (message.type() === 'error') console.error(`Browser console: ${message.text()}`);
+    });
+    await provide(new AppPage(page, t));
+    expect(uncaughtErrors).toEqual([]);
+  },
+
+  server: ({}, provide) => withDatasetServer(provide),
+
+  sharedServer: [
+    ({}, provide) =>
+      withDatasetServer(async (server) => {
+        if (HAS_SHARED_DATA) await server.publishMapPack();
+        await provide(server);
+      }),
+    { scope: 'worker', timeout: 300_000 },
+  ],
+
+  capture: ({ page }, provide, { project }) =>
+    provide(async (name) => {
+      const directory = path.join(SCREENSHOT_DIRECTORY, project.name.replace('screenshots-', ''));
+      await page.addStyleTag({ path: path.join(__dirname, 'systemBars.css') });
+      for (const colorScheme of ['light', 'dark'] as const) {
+        await page.emulateMedia({ colorScheme });
+        await waitUntilIdle(page);
+        await page.screenshot({ path: path.join(directory, `${name}-${colorScheme}.png`) });
+      }
+    }),
+});
+
+export { expect };

@@ -1,0 +1,59 @@
+import path from 'node:path';
+
+import { defineConfig } from '@playwright/test';
+
+import type { PhoneOptions } from './e2e/support/fixtures';
+import { findChromium } from './scripts/support/chromium';
+import { EXPO_ENVIRONMENT } from './scripts/support/expoCli';
+import { BUILD_DIRECTORY, PYTHON_PATH } from './scripts/support/paths';
+
+/** Exports the preview and serves it on a free port. The named group sets PAKADTO_PREVIEW_URL. */
+const exportedPreview = {
+  command: [
+    'npx expo export dev --platform web',
+    `"${PYTHON_PATH}" -u -m http.server 0 --bind 127.0.0.1 --directory dev/dist 2>&1`,
+  ].join(' && '),
+  env: EXPO_ENVIRONMENT,
+  wait: { stdout: /\((?<pakadto_preview_url>http:\/\/127\.0\.0\.1:\d+)\/\)/ },
+  timeout: 600_000,
+};
+
+export default defineConfig<PhoneOptions>({
+  outputDir: path.join(BUILD_DIRECTORY, 'test-results'),
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  webServer: process.env.PAKADTO_PREVIEW_URL ? undefined : exportedPreview,
+  use: {
+    baseURL: process.env.PAKADTO_PREVIEW_URL,
+    launchOptions: { executablePath: findChromium() },
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    timezoneId: 'Asia/Manila',
+    viewport: { width: 390, height: 844 },
+    isMobile: true,
+    hasTouch: true,
+  },
+  projects: [
+    { name: 'browser', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    {
+      name: 'screenshots-standard',
+      testDir: 'e2e/screenshots',
+      use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+    },
+    {
+      name: 'screenshots-compact',
+      testDir: 'e2e/screenshots',
+      grep: /@main/,
+      use: {
+        deviceScaleFactor: 2,
+        contextOptions: { reducedMotion: 'reduce' },
+        viewport: { width: 320, height: 568 },
+        safeAreaInsets: { top: 20, bottom: 0 },
+        language: 'hil',
+        fontScale: 1.5,
+      },
+    },
+  ],
+});

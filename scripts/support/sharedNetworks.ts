@@ -1,0 +1,11 @@
+import path from 'node:path';
+
+import type { Dataset } from '@/domain/dataset/types';
+
+import { readRoutesFile } from '../planCommand/inputFiles';
+import { SHARED_DIRECTORY } from './paths';
+
+/** Returns the public route network of `city` as a dataset. */
+export function readSharedNetwork(city: string): Dataset {
+  return readRoutesFile(path.join(SHARED_DIRECTORY, 'networks', `${city}.geojson`));
+}
