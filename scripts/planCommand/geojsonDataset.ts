@@ -19,20 +19,36 @@ const routeFeatureSchema = z.object({
   }),
 });
 
-export const routeCollectionSchema = z.object({
-  features: z
-    .array(routeFeatureSchema)
-    .refine(
-      (features) =>
-        new Set(features.map(({ properties }) => properties.id)).size === features.length,
-      'properties.id must be unique',
-    ),
+type RouteFeature = z.infer<typeof routeFeatureSchema>;
+
+const markerFeatureSchema = z.object({
+  geometry: z
+    .object({ type: z.enum(['Point', 'MultiPoint', 'Polygon', 'MultiPolygon']) })
+    .nullable(),
 });
 
-export type RouteCollection = z.infer<typeof routeCollectionSchema>;
+/** Route files often hold terminals and areas too, which are skipped. */
+const featureSchema = z.preprocess(
+  (feature) => (markerFeatureSchema.safeParse(feature).success ? null : feature),
+  routeFeatureSchema.nullable(),
+);
+
+function hasUniqueIds(features: RouteFeature[]): boolean {
+  return new Set(features.map(({ properties }) => properties.id)).size === features.length;
+}
+
+export const routeCollectionSchema = z.object({
+  features: z
+    .array(featureSchema)
+    .transform((features) => features.filter((feature) => feature !== null))
+    .refine((features) => features.length > 0, 'Expected at least one LineString')
+    .refine(hasUniqueIds, 'Expected a different properties.id on each LineString'),
+});
+
+type RouteCollection = z.infer<typeof routeCollectionSchema>;
 
 function toRouteLine(
-  { properties: { id }, geometry }: RouteCollection['features'][number],
+  { properties: { id }, geometry }: RouteFeature,
   sourceDate: string,
 ): RouteLine {
   const path = geometry.coordinates.map(([lng, lat]) => fromLngLat([lng, lat]));
@@ -51,7 +67,7 @@ function toRouteLine(
     fareZoneId: 'city',
     active: true,
     terminals: [],
-    streets: [],
+    streets: [{ name: null, startIndex: 0 }],
     pathQuality: 'traced',
     source: 'GeoJSON',
     sourceDate,

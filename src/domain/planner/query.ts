@@ -4,12 +4,9 @@ import type { PlaceRef } from '@/domain/places/types';
 import type { WalkTree } from '@/domain/walking/walkModel';
 
 import { MAX_ACCESS_WALK_M } from './limits';
-import { SAMPLE_SPACING_M } from './network/sampleTrack';
+import { WALK_SLACK_M } from './network/sampleTrack';
 import type { RouteIndex } from './routeIndex';
 import type { PlanRequest } from './types';
-
-/** A route can be within the walk limit at a point between two stops that both exceed it. */
-const WALK_TREE_RADIUS_M = MAX_ACCESS_WALK_M + SAMPLE_SPACING_M / 2;
 
 export interface QueryEndpoint {
   place: PlaceRef;
@@ -24,10 +21,15 @@ export interface Query extends Omit<PlanRequest, 'from' | 'to'> {
   index: RouteIndex;
   from: QueryEndpoint;
   to: QueryEndpoint;
+  /** Added to the walk limits during the search. Refinement enforces the exact limits. */
+  walkSlackM: number;
 }
 
 function resolveEndpoint(index: RouteIndex, place: PlaceRef): QueryEndpoint {
-  const walkTree = index.walkRouter.buildWalkTree(toLatLng(place), WALK_TREE_RADIUS_M);
+  const walkTree = index.walkRouter.buildWalkTree(
+    toLatLng(place),
+    MAX_ACCESS_WALK_M + WALK_SLACK_M,
+  );
   return {
     place,
     position: index.projection.project(toLatLng(place)),
@@ -42,5 +44,6 @@ export function createQuery(index: RouteIndex, request: PlanRequest): Query {
     index,
     from: resolveEndpoint(index, request.from),
     to: resolveEndpoint(index, request.to),
+    walkSlackM: WALK_SLACK_M,
   };
 }

@@ -9,7 +9,7 @@ import type { NearbyStops, WalkModel, WalkRouter } from '@/domain/walking/walkMo
 import { buildPricing } from './cost';
 import { MAX_TRANSFER_WALK_M, MIN_RIDE_M } from './limits';
 import { buildTracks } from './network/buildTracks';
-import { sampleTrack } from './network/sampleTrack';
+import { sampleTrack, WALK_SLACK_M } from './network/sampleTrack';
 import { createStopRegistry, type StopRegistry } from './network/stopRegistry';
 import type { Pattern, Stop } from './network/types';
 
@@ -73,7 +73,7 @@ export function* buildRouteIndex(
   const walkRouter = yield* walkModel.buildRouter(stops.map(projection.unproject));
   const transfers: NearbyStops[] = [];
   for (let stopIndex = 0; stopIndex < stops.length; stopIndex++) {
-    transfers.push(walkRouter.findNearbyStops(stopIndex, MAX_TRANSFER_WALK_M));
+    transfers.push(walkRouter.findNearbyStops(stopIndex, MAX_TRANSFER_WALK_M + WALK_SLACK_M));
     yield;
   }
   return { projection, patterns, stops, transfers, walkRouter, landmarkIndex };

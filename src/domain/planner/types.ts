@@ -40,6 +40,8 @@ export interface RideLeg extends LegBase {
   route: RouteLine;
   /** Other routes that serve the same ride. */
   interchangeableRoutes: RouteLine[];
+  /** The path of each interchangeable route, which may take other streets between the ends. */
+  interchangeableGeometries: LatLng[][];
   vehicleKind: VehicleKind;
   /** The regular fare of `vehicleKind`, in pesos. */
   fare: number;

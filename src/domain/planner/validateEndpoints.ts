@@ -8,6 +8,10 @@ import type { Endpoint } from './types';
 
 export type EndpointError = { kind: 'tooClose' } | { kind: 'outsideArea'; endpoint: Endpoint };
 
+export function areEndpointsTooClose(from: GeoPoint, to: GeoPoint): boolean {
+  return measureDistanceM(toLatLng(from), toLatLng(to)) <= MIN_ENDPOINT_DISTANCE_M;
+}
+
 export function validateEndpoints(
   areas: Area[],
   from: GeoPoint,
@@ -15,6 +19,5 @@ export function validateEndpoints(
 ): EndpointError | null {
   if (!findArea(areas, toLatLng(from))) return { kind: 'outsideArea', endpoint: 'from' };
   if (!findArea(areas, toLatLng(to))) return { kind: 'outsideArea', endpoint: 'to' };
-  const distanceM = measureDistanceM(toLatLng(from), toLatLng(to));
-  return distanceM > MIN_ENDPOINT_DISTANCE_M ? null : { kind: 'tooClose' };
+  return areEndpointsTooClose(from, to) ? { kind: 'tooClose' } : null;
 }

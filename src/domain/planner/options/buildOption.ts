@@ -1,6 +1,5 @@
-import type { RouteLine } from '@/domain/dataset/types';
 import { computeFare, computeFareQuote } from '@/domain/fares/computeFare';
-import { toLatLng } from '@/domain/geo/coordinates';
+import type { LatLng } from '@/domain/geo/coordinates';
 import { sumBy } from '@/domain/sumBy';
 import type { Walk } from '@/domain/walking/walkModel';
 
@@ -8,12 +7,19 @@ import { estimateRideDurationMin, estimateWalkDurationMin } from '../duration';
 import { getVerticesBetween } from '../network/trackGeometry';
 import type { Query } from '../query';
 import type { Ride } from '../ride';
-import type { Trip } from '../selection/selectTrips';
+import type { Trip } from '../selection/trip';
 import type { Leg, RideLeg, TripOption, WalkLeg } from '../types';
 import { findRideTerminals } from './terminals';
 import { buildEndpointWaypoint, buildTrackWaypoint } from './waypoints';
 
-function buildRideLeg(query: Query, ride: Ride, interchangeableRoutes: RouteLine[]): RideLeg {
+function buildRideGeometry({ index }: Query, { pattern, board, alight }: Ride): LatLng[] {
+  const { unproject } = index.projection;
+  return [unproject(board)].concat(getVerticesBetween(pattern.track, board, alight), [
+    unproject(alight),
+  ]);
+}
+
+function buildRideLeg(query: Query, ride: Ride, interchangeableRides: Ride[]): RideLeg {
   const { pattern, board, alight, distanceM } = ride;
   const { fareRule } = pattern.pricing[query.ridePreference];
   const from = buildTrackWaypoint(query.index, pattern.track, board);
@@ -24,9 +30,10 @@ function buildRideLeg(query: Query, ride: Ride, interchangeableRoutes: RouteLine
     to,
     distanceM,
     durationMin: estimateRideDurationMin(distanceM),
-    geometry: [toLatLng(from), ...getVerticesBetween(pattern.track, board, alight), toLatLng(to)],
+    geometry: buildRideGeometry(query, ride),
     route: pattern.route,
-    interchangeableRoutes,
+    interchangeableRoutes: interchangeableRides.map((other) => other.pattern.route),
+    interchangeableGeometries: interchangeableRides.map((other) => buildRideGeometry(query, other)),
     vehicleKind: fareRule.vehicleKind,
     fare: computeFare(fareRule, distanceM, 'regular'),
     faresByVehicle: Object.fromEntries(
@@ -67,7 +74,7 @@ function buildWalkLeg(
 
 export function buildOption(query: Query, trip: Trip, isRecommended: boolean): TripOption {
   const rideLegs = trip.rides.map((ride, index) =>
-    buildRideLeg(query, ride, trip.interchangeableRoutes[index]),
+    buildRideLeg(query, ride, trip.interchangeableRides[index]),
   );
   const legs: Leg[] = [];
   trip.walks.forEach((walk, index) => {

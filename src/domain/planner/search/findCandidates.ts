@@ -1,5 +1,6 @@
 import { sumBy } from '@/domain/sumBy';
 
+import { MAX_ACCESS_WALK_M, MAX_TRANSFER_WALK_M } from '../limits';
 import type { Query, QueryEndpoint } from '../query';
 import { joinRides } from './joinRides';
 import type { LabelTable } from './labelTable';
@@ -55,6 +56,7 @@ function labelTransfers(
     ridesByPattern,
     remainingCosts,
     search.getCostLimit(),
+    MAX_TRANSFER_WALK_M + search.query.walkSlackM,
   );
 }
 
@@ -90,6 +92,7 @@ function* findThreeRideTrips(search: Search): Generator<Candidate> {
 const SEARCHES_BY_RIDE_COUNT = { 1: findOneRideTrips, 2: findTwoRideTrips, 3: findThreeRideTrips };
 
 export const RIDE_COUNTS = [1, 2, 3] as const;
+export type RideCount = (typeof RIDE_COUNTS)[number];
 
 /**
  * Yields trips of `rideCount` rides, starting with the cheapest. `getCostLimit` may fall as the
@@ -97,7 +100,7 @@ export const RIDE_COUNTS = [1, 2, 3] as const;
  */
 export function* findCandidates(
   query: Query,
-  rideCount: (typeof RIDE_COUNTS)[number],
+  rideCount: RideCount,
   getCostLimit: () => number,
 ): Generator<Candidate> {
   const { index, from, to } = query;
@@ -111,7 +114,7 @@ export function* findCandidates(
     labels: labelAccessWalks(
       index,
       endpoint.walkTree.nearbyStops,
-      endpoint.shortestWalkM + spareWalkM,
+      Math.min(endpoint.shortestWalkM + spareWalkM, MAX_ACCESS_WALK_M + query.walkSlackM),
     ),
   });
   const countPatternStops = ({ labels }: Frontier): number =>

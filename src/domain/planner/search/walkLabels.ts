@@ -1,15 +1,11 @@
 import type { NearbyStops } from '@/domain/walking/walkModel';
 
 import { COST_PER_POINT, WALK_COST_PER_M } from '../cost';
-import { MAX_ACCESS_WALK_M } from '../limits';
 import type { Stop } from '../network/types';
 import type { RouteIndex } from '../routeIndex';
 import { enforceLoopGuard } from './enforceLoopGuard';
 import { createLabelTable, insertLabel, type LabelTable } from './labelTable';
 import type { SearchRide } from './types';
-
-/** Refinement may fail to bring a walk under the limit, so a stop beyond it is a last resort. */
-const OVER_LIMIT_PENALTY = 4 * COST_PER_POINT;
 
 const MINOR_LANDMARK_PENALTY = COST_PER_POINT / 20;
 const NO_LANDMARK_PENALTY = COST_PER_POINT / 5;
@@ -32,9 +28,8 @@ export function labelAccessWalks(
   nearbyStops.stopIndexes.forEach((stopIndex, position) => {
     const distanceM = nearbyStops.distancesM[position];
     if (distanceM > maxDistanceM) return;
-    const penalty = distanceM > MAX_ACCESS_WALK_M ? OVER_LIMIT_PENALTY : 0;
     labels.stopIndexes.push(stopIndex);
-    labels.bestCosts[stopIndex] = distanceM * WALK_COST_PER_M + penalty;
+    labels.bestCosts[stopIndex] = distanceM * WALK_COST_PER_M;
   });
   return labels;
 }
@@ -77,6 +72,7 @@ export function labelTransferWalks(
   ridesByPattern: SearchRide[][],
   remainingCosts: number[],
   costLimit: number,
+  maxDistanceM: number,
 ): LabelTable {
   const arrivals = labelRideEnds(ridesByPattern, remainingCosts, costLimit);
   const labels = createLabelTable(index.stops.length);
@@ -89,7 +85,7 @@ export function labelTransferWalks(
     for (let position = 0; position < stopIndexes.length; position++) {
       const target = stopIndexes[position];
       const cost = sourceCost + distancesM[position] * WALK_COST_PER_M;
-      if (cost >= runnerUpCosts[target]) continue;
+      if (cost >= runnerUpCosts[target] || distancesM[position] > maxDistanceM) continue;
       insertLabel(labels, target, cost, bestRide);
       if (!runnerUpRide) continue;
       const runnerUpCost = cost + runnerUpRide.cost - bestRide.cost;

@@ -1,7 +1,7 @@
 import { COST_PER_POINT, UNREACHABLE_COST } from '../cost';
 import { MAX_OPTION_COUNT } from '../limits';
 import type { RidePreference } from '../types';
-import type { Trip } from './selectTrips';
+import type { Trip } from './trip';
 
 /** How much more an alternative may cost than a kept trip: the equivalent of an 800 m walk. */
 const ALTERNATIVE_MARGIN = 8 * COST_PER_POINT;

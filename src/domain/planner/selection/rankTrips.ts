@@ -1,7 +1,7 @@
 import { MAX_OPTION_COUNT } from '../limits';
 import type { RidePreference } from '../types';
 import { isAirconUpgrade } from './dominance';
-import type { Trip } from './selectTrips';
+import type { Trip } from './trip';
 
 function compareByScore({ metrics: a }: Trip, { metrics: b }: Trip): number {
   return a.score - b.score || a.rideM + a.walkM - (b.rideM + b.walkM);

@@ -1,0 +1,43 @@
+import type { VehicleKind } from '@/domain/dataset/types';
+import type { PlaceRef } from '@/domain/places/types';
+import type { Leg, TripOption } from '@/domain/planner/types';
+import { describeLeg } from '@/i18n/describeLeg';
+import { translators } from '@/i18n/translate';
+
+interface LegJson extends Pick<Leg, 'kind' | 'distanceM' | 'geometry'> {
+  routeId?: string;
+  vehicleKind?: VehicleKind;
+  fare?: number;
+  from: PlaceRef;
+  to: PlaceRef;
+  instruction: string;
+}
+
+export interface TripOptionJson extends Omit<TripOption, 'from' | 'to' | 'legs' | 'durationMin'> {
+  legs: LegJson[];
+}
+
+function serializePlace({ label, lat, lng, source }: PlaceRef): PlaceRef {
+  return { label, lat, lng, source };
+}
+
+function serializeLeg(leg: Leg): LegJson {
+  return {
+    kind: leg.kind,
+    ...(leg.kind === 'ride' && {
+      routeId: leg.route.id,
+      vehicleKind: leg.vehicleKind,
+      fare: leg.fare,
+    }),
+    from: serializePlace(leg.from),
+    to: serializePlace(leg.to),
+    distanceM: leg.distanceM,
+    instruction: describeLeg(translators.en, leg, 'regular'),
+    geometry: leg.geometry,
+  };
+}
+
+export function serializeOption(option: TripOption): TripOptionJson {
+  const { id, rides, totalKm, walkM, fare, score, isRecommended, legs } = option;
+  return { id, rides, totalKm, walkM, fare, score, isRecommended, legs: legs.map(serializeLeg) };
+}

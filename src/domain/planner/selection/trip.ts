@@ -1,0 +1,49 @@
+import { toLatLng } from '@/domain/geo/coordinates';
+import { sumBy } from '@/domain/sumBy';
+
+import { MAX_ACCESS_WALK_M } from '../limits';
+import type { Query } from '../query';
+import { refineTrip, type RefinedTrip } from '../refinement/refineTrip';
+import type { Ride } from '../ride';
+import type { Candidate } from '../search/types';
+import { findInterchangeableRides } from './interchangeableRides';
+import { measureTrip, type TripMetrics } from './tripMetrics';
+
+export interface Trip extends RefinedTrip {
+  metrics: TripMetrics;
+  /** For each ride, the rides on other routes that can replace it. */
+  interchangeableRides: Ride[][];
+}
+
+export function buildWalkOnlyTrip({ from, to, ridePreference }: Query): Trip | null {
+  const walk = from.walkTree.findWalkTo(toLatLng(to.place));
+  if (!walk || walk.distanceM > MAX_ACCESS_WALK_M) return null;
+  const metrics = measureTrip([], Math.round(walk.distanceM), ridePreference);
+  return { rides: [], walks: [walk], metrics, interchangeableRides: [] };
+}
+
+/** Returns null if a walk of `candidate`, measured exactly, exceeds its limit. */
+export function buildRideTrip(query: Query, candidate: Candidate): Trip | null {
+  const refinedTrip = refineTrip(query, candidate.rides);
+  if (!refinedTrip) return null;
+  const { rides, walks } = refinedTrip;
+  const walkM = sumBy(walks, (walk) => Math.round(walk.distanceM));
+  return {
+    rides,
+    walks,
+    metrics: measureTrip(rides, walkM, query.ridePreference),
+    interchangeableRides: candidate.rides.map((ride) => findInterchangeableRides(query, ride)),
+  };
+}
+
+/** Checks whether the card of `trip` lists the route sequence of `rides`. */
+export function listsRoutesOf(trip: Trip, rides: Ride[]): boolean {
+  return (
+    rides.length === trip.rides.length &&
+    rides.every(
+      ({ pattern: { route } }, index) =>
+        trip.rides[index].pattern.route === route ||
+        trip.interchangeableRides[index].some((ride) => ride.pattern.route === route),
+    )
+  );
+}
