@@ -9,6 +9,7 @@ from pathlib import Path
 import shapely
 
 from pakadto.errors import PakadtoError
+from pakadto.map_pack.compounds import build_compounds
 from pakadto.map_pack.coverage import Coverage
 from pakadto.map_pack.directory_reader import read_directory
 from pakadto.map_pack.extract import Extract
@@ -26,7 +27,7 @@ class BuildStage(StrEnum):
     EXTRACT = "Reading the map"
     STREETS = "Connecting streets"
     PLACES = "Selecting places"
-    POLYGONS = "Simplifying barangays, water and parks"
+    POLYGONS = "Simplifying outlines"
 
 
 def compile_map_pack(
@@ -38,7 +39,8 @@ def compile_map_pack(
     extract = read_extract(source, coverage.extent)
 
     report_stage(BuildStage.STREETS)
-    network = build_network(coverage.select_ways(extract.ways))
+    ways = coverage.select_ways(extract.ways)
+    network = build_network(ways)
     if not network.street_groups:
         area_names = ", ".join(area.name for area in dataset.areas)
         raise PakadtoError(f"{source} has no walkable street in the covered areas ({area_names})")
@@ -55,6 +57,7 @@ def compile_map_pack(
         node_count=network.node_count,
         edges=network.edges,
         grade_separated_edges=network.grade_separated_edges,
+        compounds=build_compounds(extract.compounds, ways),
         places=places,
         barangays=build_barangays(extract.barangays, coverage),
         water_polygons=encode_polygons(extract.water, coverage.extent),

@@ -13,7 +13,7 @@ from pakadto.map_pack.features import (
     list_ways,
     read_layer,
 )
-from pakadto.map_pack.tags import is_park
+from pakadto.map_pack.tags import is_compound, is_park
 from pakadto.tracks.layers import Feature
 
 ATTRIBUTION = (
@@ -37,13 +37,15 @@ def read_directory(directory: Path, extent: shapely.Polygon) -> Extract:
             for feature in read_layer(file, 0, extent, columns=PROPERTY_NAMES)
         ]
 
-    land_uses = map(restore_tag, read_layers("landuse"))
+    land_uses = [restore_tag(feature) for feature in read_layers("landuse")]
+    compounds = read_layers("campuses") + [area for area in land_uses if is_compound(area.fields)]
     return Extract(
         ways=list_ways(read_layers("streets", "footpaths")),
         places=list_places(map(restore_tag, read_layers("places", "named_areas"))),
         barangays=list_boundaries(read_layers("barangays")),
-        water=list_polygons(feature.geometry for feature in read_layers("water")),
-        parks=list_polygons(feature.geometry for feature in land_uses if is_park(feature.fields)),
+        water=list_polygons(area.geometry for area in read_layers("water")),
+        parks=list_polygons(area.geometry for area in land_uses if is_park(area.fields)),
+        compounds=list_polygons(area.geometry for area in compounds),
         attribution=ATTRIBUTION,
     )
 

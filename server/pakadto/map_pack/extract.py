@@ -40,4 +40,6 @@ class Extract:
     barangays: list[Boundary]
     water: list[shapely.Polygon]
     parks: list[shapely.Polygon]
+    compounds: list[shapely.Polygon]
+    """The grounds of campuses, malls and the like."""
     attribution: str

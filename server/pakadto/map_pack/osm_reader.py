@@ -13,7 +13,7 @@ from pakadto.map_pack.features import (
     list_ways,
     read_layer,
 )
-from pakadto.map_pack.tags import is_barangay, is_grade_separated, is_park, is_water
+from pakadto.map_pack.tags import is_barangay, is_compound, is_grade_separated, is_park, is_water
 from pakadto.tracks.layers import Feature
 
 ATTRIBUTION = "© OpenStreetMap contributors (ODbL)."
@@ -32,6 +32,7 @@ def read_osm_file(file: Path, extent: shapely.Polygon) -> Extract:
         barangays=list_boundaries(area for area in areas if is_barangay(area.fields)),
         water=list_polygons(water_areas + buffer_waterways(lines)),
         parks=list_polygons(area.geometry for area in areas if is_park(area.fields)),
+        compounds=list_polygons(area.geometry for area in areas if is_compound(area.fields)),
         attribution=ATTRIBUTION,
     )
 

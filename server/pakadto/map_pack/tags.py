@@ -51,6 +51,15 @@ CATEGORY_BY_VALUE = {
     value: category for category, values in PLACE_VALUES.items() for value in values.split()
 }
 
+COMPOUND_CATEGORIES = frozenset(
+    {
+        LandmarkCategory.HOSPITAL,
+        LandmarkCategory.MALL,
+        LandmarkCategory.MARKET,
+        LandmarkCategory.PARK,
+        LandmarkCategory.SCHOOL,
+    }
+)
 PARK_VALUES = frozenset(
     {
         "cemetery",
@@ -71,6 +80,10 @@ def classify_place(tags: Mapping[str, str]) -> LandmarkCategory | None:
         if category := CATEGORY_BY_VALUE.get(tags.get(key, "")):
             return category
     return LandmarkCategory.BUSINESS if any(key in tags for key in BUSINESS_KEYS) else None
+
+
+def is_compound(tags: Mapping[str, str]) -> bool:
+    return classify_place(tags) in COMPOUND_CATEGORIES
 
 
 def is_park(tags: Mapping[str, str]) -> bool:

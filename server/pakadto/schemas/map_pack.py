@@ -41,6 +41,15 @@ class EdgeTable(WireModel):
     end_nodes: list[int]
 
 
+class Compound(WireModel):
+    """The grounds of a campus, mall, hospital, market or park."""
+
+    outline: str
+    """Encoded closed ring, inset so that it excludes the streets around the compound."""
+    gates: str
+    """Encoded points on those streets, where an entrance is assumed."""
+
+
 class Barangay(WireModel):
     name: str
     area: AreaId
@@ -58,6 +67,7 @@ class MapPack(WireModel):
     edges: EdgeTable
     grade_separated_edges: list[int]
     """Indexes of the edges on a bridge or in a tunnel, which are entered only at their ends."""
+    compounds: list[Compound]
     places: list[Landmark]
     """Places that the dataset's landmarks do not include."""
     barangays: list[Barangay]

@@ -5,7 +5,7 @@ import type { IncrementalTask } from '@/domain/incrementalTask';
 
 import { decodeStreets, type DecodedStreets } from './decodeStreets';
 import { findNearestStreet } from './nearestStreet';
-import type { Barangay, MapPack, PolygonRings, StreetMap } from './types';
+import type { MapPack, StreetLayer, StreetMap } from './types';
 import { sliceVertices } from './vertices';
 
 const MIN_RING_VERTEX_COUNT = 4;
@@ -14,53 +14,49 @@ const MIN_RING_VERTEX_COUNT = 4;
 export function* decodeMapPack(pack: MapPack): IncrementalTask<StreetMap> {
   const streets = yield* decodeStreets(pack);
   return {
-    ...createStreetAccessors(streets),
+    ...createStreetLayer(streets),
     places: pack.places,
-    barangays: yield* decodeBarangays(pack.barangays),
-    waterPolygons: yield* decodePolygons(pack.waterPolygons),
-    parkPolygons: yield* decodePolygons(pack.parkPolygons),
+    compounds: yield* mapIncrementally(pack.compounds, ({ outline, gates }) => ({
+      outline: decodeRing(outline),
+      gates: decode(gates),
+    })),
+    barangays: yield* mapIncrementally(pack.barangays, ({ name, area, outline }) => ({
+      name,
+      area,
+      outline: decodeRing(outline),
+    })),
+    waterPolygons: yield* mapIncrementally(pack.waterPolygons, (rings) => rings.map(decodeRing)),
+    parkPolygons: yield* mapIncrementally(pack.parkPolygons, (rings) => rings.map(decodeRing)),
   };
 }
 
 /** A separate function, so that its closures do not keep the encoded pack on the heap. */
-function createStreetAccessors(
-  streets: DecodedStreets,
-): Omit<StreetMap, 'places' | 'barangays' | 'waterPolygons' | 'parkPolygons'> {
+function createStreetLayer(streets: DecodedStreets): StreetLayer {
   const { labels, firstVertices, network } = streets;
   return {
     network,
     streetCount: labels.length,
-    getStreetLabel: (streetIndex) => labels[streetIndex],
-    getStreet: (streetIndex) => ({
-      name: labels[streetIndex].name,
-      roadClass: labels[streetIndex].roadClass,
-      path: sliceVertices(
-        network.vertices,
-        firstVertices[streetIndex],
-        firstVertices[streetIndex + 1],
-      ),
+    getStreetLabel: (index) => labels[index],
+    getStreet: (index) => ({
+      name: labels[index].name,
+      roadClass: labels[index].roadClass,
+      path: sliceVertices(network.vertices, firstVertices[index], firstVertices[index + 1]),
     }),
     findNearestStreet: (point, maxDistanceM, isEligible) =>
       findNearestStreet(streets, point, maxDistanceM, isEligible),
   };
 }
 
-function* decodeBarangays(encodedBarangays: MapPack['barangays']): IncrementalTask<Barangay[]> {
-  const barangays: Barangay[] = [];
-  for (const { name, area, outline } of encodedBarangays) {
-    barangays.push({ name, area, outline: decodeRing(outline) });
+function* mapIncrementally<Item, Result>(
+  items: Item[],
+  mapItem: (item: Item) => Result,
+): IncrementalTask<Result[]> {
+  const results: Result[] = [];
+  for (const item of items) {
+    results.push(mapItem(item));
     yield;
   }
-  return barangays;
-}
-
-function* decodePolygons(encodedPolygons: string[][]): IncrementalTask<PolygonRings[]> {
-  const polygons: PolygonRings[] = [];
-  for (const rings of encodedPolygons) {
-    polygons.push(rings.map(decodeRing));
-    yield;
-  }
-  return polygons;
+  return results;
 }
 
 function decodeRing(encodedRing: string): LatLng[] {

@@ -31,6 +31,7 @@ export const mapPackSchema = z.object({
     endNodes: indexColumnSchema,
   }),
   gradeSeparatedEdges: indexColumnSchema,
+  compounds: z.array(z.object({ outline: z.string(), gates: z.string() })),
   places: z.array(landmarkSchema),
   barangays: z.array(z.object({ name: z.string(), area: areaIdSchema, outline: z.string() })),
   waterPolygons: polygonsSchema,

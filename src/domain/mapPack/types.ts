@@ -33,6 +33,14 @@ export interface Barangay {
   outline: LatLng[];
 }
 
+/** The grounds of a campus, mall, hospital, market or park. */
+export interface Compound {
+  /** Inset, so that it excludes the streets around the compound. */
+  outline: LatLng[];
+  /** Points on the surrounding streets where an entrance is assumed. */
+  gates: LatLng[];
+}
+
 /** The vertices of all streets, concatenated. Segment `i` joins vertices `i` and `i + 1`. */
 export interface VertexTable {
   lats: Float64Array;
@@ -63,8 +71,7 @@ export interface StreetNetwork {
   segmentGrid: SegmentGrid;
 }
 
-/** A decoded map pack. */
-export interface StreetMap {
+export interface StreetLayer {
   streetCount: number;
   /** Allocates the street on each call, so that the heap holds no object per vertex. */
   getStreet: (streetIndex: number) => Street;
@@ -75,6 +82,11 @@ export interface StreetMap {
     isEligible?: (street: StreetLabel) => boolean,
   ) => NearestStreet | null;
   network: StreetNetwork;
+}
+
+/** A decoded map pack. */
+export interface StreetMap extends StreetLayer {
+  compounds: Compound[];
   places: Landmark[];
   barangays: Barangay[];
   waterPolygons: PolygonRings[];

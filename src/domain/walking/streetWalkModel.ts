@@ -3,11 +3,12 @@ import type { LatLng } from '@/domain/geo/coordinates';
 import { measurePlanarDistanceM } from '@/domain/geo/projection';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 import type { StreetMap } from '@/domain/mapPack/types';
+import { createRegionLookup } from '@/domain/places/coverage';
 import { buildLandmarkIndex } from '@/domain/places/landmarkIndex';
 
+import { snapThroughGates } from './streets/gates';
 import { buildShoreline } from './streets/shoreline';
 import { buildShortestPathTree } from './streets/shortestPaths';
-import { snapPoint } from './streets/snapping';
 import { buildStopTable, collectNearbyStops } from './streets/stopTable';
 import { buildStreetGraph } from './streets/streetGraph';
 import { findTreeWalk } from './streets/streetWalk';
@@ -29,6 +30,7 @@ export function* buildStreetWalkModel(
     streetMap,
     graph: yield* buildStreetGraph(streetMap.network),
     shoreline: yield* buildShoreline(streetMap),
+    findCompound: createRegionLookup(streetMap.compounds),
     landmarkIndex: buildLandmarkIndex([...landmarks, ...streetMap.places]),
   };
   return { buildRouter: (stops) => buildRouter(context, stops) };
@@ -42,11 +44,11 @@ function* buildRouter(context: WalkContext, stops: LatLng[]): IncrementalTask<Wa
       return collectNearbyStops(context, stopTable, tree);
     },
     buildWalkTree(root, maxDistanceM) {
-      const tree = buildShortestPathTree(context.graph, snapPoint(context, root), maxDistanceM);
+      const tree = buildShortestPathTree(context.graph, snapThroughGates(context, root), maxDistanceM);
       return {
         nearbyStops: collectNearbyStops(context, stopTable, tree),
-        findWalkTo: (point) => findTreeWalk(context, tree, snapPoint(context, point), 'fromSource'),
-        findWalkFrom: (point) => findTreeWalk(context, tree, snapPoint(context, point), 'toSource'),
+        findWalkTo: (point) => findTreeWalk(context, tree, snapThroughGates(context, point), 'fromSource'),
+        findWalkFrom: (point) => findTreeWalk(context, tree, snapThroughGates(context, point), 'toSource'),
       };
     },
     findWalk: (from, to, maxDistanceM) => findWalk(context, from, to, maxDistanceM),
@@ -59,8 +61,8 @@ function findWalk(
   to: LatLng,
   maxDistanceM: number,
 ): Walk | null {
-  const source = snapPoint(context, from);
-  const target = snapPoint(context, to);
+  const source = snapThroughGates(context, from);
+  const target = snapThroughGates(context, to);
   const searchWithin = (radiusM: number): Walk | null =>
     findTreeWalk(
       context,

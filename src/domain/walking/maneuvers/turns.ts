@@ -3,7 +3,7 @@ import { measurePlanarDistanceM, type PlanarPoint } from '@/domain/geo/projectio
 import type { TurnKind } from '../types';
 
 /** Directions are measured over this length, so that a rounded corner reads as one turn. */
-const BEARING_BASELINE_M = 20;
+const BEARING_BASELINE_M = 30;
 
 const MAX_STRAIGHT_DEG = 30;
 const MAX_SLIGHT_TURN_DEG = 55;

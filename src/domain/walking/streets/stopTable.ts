@@ -4,8 +4,9 @@ import { appendValue } from '@/domain/collections';
 
 import { straightLineWalkModel } from '../straightLineWalkModel';
 import type { NearbyStops, WalkRouter } from '../walkModel';
+import { snapThroughGates } from './gates';
 import { findPath, listNodeLinks, type ShortestPathTree } from './shortestPaths';
-import { snapPoint, type SnappedPoint } from './snapping';
+import type { SnappedPoint } from './snapping';
 import { isDirectlyWalkable } from './streetWalk';
 import type { WalkContext } from './walkContext';
 
@@ -39,7 +40,7 @@ export function* buildStopTable(
   };
   for (let stopIndex = 0; stopIndex < points.length; stopIndex++) {
     if (stopIndex % STOPS_PER_SLICE === 0) yield;
-    const stop = snapPoint(context, points[stopIndex]);
+    const stop = snapThroughGates(context, points[stopIndex]);
     table.stops.push(stop);
     table.maxGapM = Math.max(table.maxGapM, stop.gapM);
     for (const anchor of stop.anchors) {

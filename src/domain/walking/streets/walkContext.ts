@@ -1,4 +1,5 @@
-import type { StreetMap } from '@/domain/mapPack/types';
+import type { LatLng } from '@/domain/geo/coordinates';
+import type { Compound, StreetMap } from '@/domain/mapPack/types';
 import type { LandmarkIndex } from '@/domain/places/landmarkIndex';
 
 import type { Shoreline } from './shoreline';
@@ -9,5 +10,6 @@ export interface WalkContext {
   streetMap: StreetMap;
   graph: StreetGraph;
   shoreline: Shoreline;
+  findCompound: (point: LatLng) => Compound | undefined;
   landmarkIndex: LandmarkIndex;
 }

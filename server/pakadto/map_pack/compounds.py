@@ -1,0 +1,54 @@
+"""Finds the likely gates of campuses, malls and the like. Maps rarely record the real ones."""
+
+from collections import defaultdict
+
+import shapely
+
+from pakadto.map_pack.coverage import MAIN_ROAD_CLASSES
+from pakadto.map_pack.extract import Way
+from pakadto.map_pack.features import list_lines, list_polygons
+from pakadto.map_pack.polyline import encode_polyline
+from pakadto.schemas.map_pack import Compound, RoadClass
+
+INSET_M = 20
+SIMPLIFY_TOLERANCE_M = 4
+MAX_SETBACK_M = 25
+# Longer than the part of a street that only passes a corner or ends at the wall.
+MIN_FRONTAGE_M = 2 * MAX_SETBACK_M + 10
+
+
+def build_compounds(polygons: list[shapely.Polygon], ways: list[Way]) -> list[Compound]:
+    main_roads = shapely.STRtree([way.line for way in ways if way.road_class in MAIN_ROAD_CLASSES])
+    local_roads = shapely.STRtree([way.line for way in ways if way.road_class == RoadClass.LOCAL])
+    compounds = []
+    for polygon in drop_nested_polygons(polygons):
+        # Without a main road, only the longest frontage: the others are back and side walls.
+        frontages = find_frontages(polygon, main_roads) or find_frontages(polygon, local_roads)[:1]
+        gates = [frontage.interpolate(0.5, normalized=True).coords[0] for frontage in frontages]
+        interiors = list_polygons([polygon.buffer(-INSET_M).simplify(SIMPLIFY_TOLERANCE_M)])
+        compounds += [
+            Compound(outline=encode_polyline(part.exterior.coords), gates=encode_polyline(gates))
+            for part in interiors
+            if gates
+        ]
+    return sorted(compounds, key=lambda compound: compound.outline)
+
+
+def drop_nested_polygons(polygons: list[shapely.Polygon]) -> list[shapely.Polygon]:
+    """Drop each polygon whose centre is in a larger one, such as a campus's own playing field."""
+    polygons = sorted(polygons, key=shapely.area, reverse=True)
+    tree = shapely.STRtree(polygons)
+    return [
+        polygon
+        for index, polygon in enumerate(polygons)
+        if all(tree.query(polygon.point_on_surface(), "within") >= index)
+    ]
+
+
+def find_frontages(polygon: shapely.Polygon, roads: shapely.STRtree) -> list[shapely.LineString]:
+    """Return the stretches of `roads` that run along or through `polygon`, longest first."""
+    surroundings = polygon.buffer(MAX_SETBACK_M)
+    nearby_roads = roads.geometries[roads.query(surroundings)]
+    pieces = shapely.GeometryCollection(list(shapely.intersection(nearby_roads, surroundings)))
+    stretches = sorted(list_lines(shapely.line_merge(pieces)), key=shapely.length, reverse=True)
+    return [stretch for stretch in stretches if stretch.length >= MIN_FRONTAGE_M]
