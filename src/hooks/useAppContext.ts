@@ -21,6 +21,11 @@ export function useServices(): AppServices {
   return useAppContext().services;
 }
 
+/** Returns the stores without subscribing, for reads in callbacks. */
+export function useStores(): AppStores {
+  return useAppContext().stores;
+}
+
 /** Subscribes to the part of the named store that `selector` returns. */
 export function useAppStore<Name extends keyof AppStores, Selection>(
   name: Name,
