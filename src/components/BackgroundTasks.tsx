@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { useAppStore } from '@/hooks/useAppContext';
+import { useIsInForeground } from '@/hooks/useIsInForeground';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 /**
@@ -9,26 +9,20 @@ import { useIsOnline } from '@/hooks/useIsOnline';
  * to the foreground and on reconnection. Throws a loading failure to the nearest error boundary.
  */
 export function BackgroundTasks(): null {
+  const isInForeground = useIsInForeground();
   const isOnline = useIsOnline();
   const checkForUpdatesIfDue = useAppStore('update', (state) => state.checkForUpdatesIfDue);
   const [loadingError, setLoadingError] = useState<Error | null>(null);
 
   useEffect(() => {
-    function startCheck(): void {
+    if (!isInForeground) return;
+    const frameId = requestAnimationFrame(() => {
       checkForUpdatesIfDue().catch((cause: unknown) =>
         setLoadingError(new Error('Building the indexes failed.', { cause })),
       );
-    }
-
-    const frameId = requestAnimationFrame(startCheck);
-    const subscription = AppState.addEventListener('change', (status) => {
-      if (status === 'active') startCheck();
     });
-    return () => {
-      cancelAnimationFrame(frameId);
-      subscription.remove();
-    };
-  }, [checkForUpdatesIfDue, isOnline]);
+    return () => cancelAnimationFrame(frameId);
+  }, [checkForUpdatesIfDue, isInForeground, isOnline]);
 
   if (loadingError) throw loadingError;
   return null;

@@ -1,4 +1,4 @@
-export const CHECK_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const CHECK_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
 /** `lastCheckedAt` is the ISO timestamp of the last completed check, or null before the first. */
 export function isCheckDue(lastCheckedAt: string | null, nowMs: number): boolean {

@@ -5,7 +5,7 @@ import type { PlaceRef } from '@/domain/places/types';
 
 import { isSameLocation } from './savedPlace';
 
-export const MAX_RECENT_COUNT = 20;
+const MAX_RECENT_COUNT = 20;
 
 const placeRefSchema = geoPointSchema.extend({
   label: z.string(),

@@ -1,5 +1,6 @@
 import axios, { isAxiosError } from 'axios';
 
+import { readBlob } from './readBlob';
 import { UpdateError } from './updateError';
 
 /**
@@ -7,8 +8,8 @@ import { UpdateError } from './updateError';
  * `TIMEOUT_MS`. Axios's own `timeout` limits the whole transfer on Android, which a map pack on a
  * slow connection exceeds, and only the idle time on iOS, which a trickling response never does.
  */
-export const TIMEOUT_MS = 10_000;
-export const MIN_PROGRESS_BYTES = 10_000;
+const TIMEOUT_MS = 10_000;
+const MIN_PROGRESS_BYTES = 10_000;
 
 function createSizeError(url: string, maxBytes: number): UpdateError {
   return new UpdateError('tooLarge', `The body of ${url} exceeds ${maxBytes} bytes.`);
@@ -47,8 +48,8 @@ export async function downloadBytes(
 
   restartTimer(0);
   const { data } = await axios
-    .get<ArrayBuffer>(url, {
-      responseType: 'arraybuffer',
+    .get<Blob>(url, {
+      responseType: 'blob',
       signal: controller.signal,
       // React Native sends and stores cookies by default.
       withCredentials: false,
@@ -63,8 +64,7 @@ export async function downloadBytes(
     .catch((error: unknown) => Promise.reject(abortReason ?? classifyRequestError(url, error)))
     .finally(() => clearTimeout(timer));
 
-  const bytes = new Uint8Array(data);
   // Android reports progress in compressed bytes.
-  if (bytes.length > maxBytes) throw createSizeError(url, maxBytes);
-  return bytes;
+  if (data.size > maxBytes) throw createSizeError(url, maxBytes);
+  return readBlob(data);
 }
