@@ -1,12 +1,86 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 
+import { LabelSheet } from '@/components/saved/LabelSheet';
+import { PlacesHeader } from '@/components/saved/PlacesHeader';
+import { SavedList } from '@/components/saved/SavedList';
+import { SavedNotices } from '@/components/saved/SavedNotices';
+import { SavePlaceSheet } from '@/components/saved/SavePlaceSheet';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import type { RecentSearch } from '@/domain/saved/recentSearch';
+import { toPlaceRef, type SavedPlace } from '@/domain/saved/savedPlace';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useTranslate } from '@/hooks/useTranslate';
+import { getNextEndpoint } from '@/store/placeSelectionStore';
 
 export function SavedScreen(): ReactElement {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
+  const hasPlaces = useAppStore('saved', (state) => state.places.length > 0);
+  const upsertPlace = useAppStore('saved', (state) => state.upsertPlace);
+  const setPlace = useAppStore('placeSelection', (state) => state.setPlace);
+  const nextEndpoint = useAppStore('placeSelection', getNextEndpoint);
+  const placeToSave = useAppStore('placeSelection', (state) => state.savedPlace);
+  const [placeToRename, setPlaceToRename] = useState<SavedPlace | null>(null);
+
+  function openPlaceSearch(): void {
+    navigation.navigate('PlaceSearch', { target: 'savedPlace' });
+  }
+
+  function openPlan(): void {
+    navigation.navigate('PlanTab', { screen: 'Plan', pop: true });
+  }
+
+  function fillPlanWithPlace(place: SavedPlace): void {
+    setPlace(nextEndpoint, toPlaceRef(place));
+    openPlan();
+  }
+
+  function fillPlanWithRecent({ from, to }: RecentSearch): void {
+    setPlace('from', from);
+    setPlace('to', to);
+    openPlan();
+  }
+
   return (
     <Screen>
-      <ScreenHeader title="Saved" />
+      <ScreenHeader
+        title={t('common.tabs.saved')}
+        action={
+          hasPlaces && (
+            <IconButton
+              icon="add"
+              variant="inset"
+              color="accent"
+              accessibilityLabel={t('saved.addPlace')}
+              onPress={openPlaceSearch}
+            />
+          )
+        }
+      />
+      <SavedNotices />
+      <SavedList
+        header={<PlacesHeader onAddPlace={openPlaceSearch} />}
+        onPressPlace={fillPlanWithPlace}
+        onRenamePlace={setPlaceToRename}
+        onPressRecent={fillPlanWithRecent}
+      />
+      {placeToSave && isFocused && (
+        <SavePlaceSheet place={placeToSave} onClose={() => setPlace('savedPlace', null)} />
+      )}
+      {placeToRename && (
+        <LabelSheet
+          title={t('saved.renameTitle')}
+          address={placeToRename.address}
+          initialLabel={placeToRename.label}
+          onSubmit={(label) => upsertPlace({ ...placeToRename, label })}
+          onClose={() => setPlaceToRename(null)}
+        />
+      )}
     </Screen>
   );
 }

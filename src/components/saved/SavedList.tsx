@@ -1,0 +1,89 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Divider, ROW_TITLE_INSET } from '@/components/ui/Divider';
+import type { RecentSearch } from '@/domain/saved/recentSearch';
+import type { SavedPlace } from '@/domain/saved/savedPlace';
+import { useAppStore } from '@/hooks/useAppContext';
+import { spacing } from '@/theme/metrics';
+
+import { RecentSearchItem } from './RecentSearchItem';
+import { RecentsHeader } from './RecentsHeader';
+import { SavedPlaceItem } from './SavedPlaceItem';
+
+type Entry =
+  | { type: 'place'; key: string; place: SavedPlace }
+  | { type: 'recentsHeader'; key: string }
+  | { type: 'recent'; key: string; recent: RecentSearch };
+
+interface SavedListProps {
+  header: ReactElement;
+  onPressPlace: (place: SavedPlace) => void;
+  onRenamePlace: (place: SavedPlace) => void;
+  onPressRecent: (recent: RecentSearch) => void;
+}
+
+function listEntries(places: SavedPlace[], recents: RecentSearch[]): Entry[] {
+  const placeEntries = places.map((place): Entry => ({ type: 'place', key: place.id, place }));
+  if (recents.length === 0) return placeEntries;
+  return [
+    ...placeEntries,
+    { type: 'recentsHeader', key: 'recentsHeader' },
+    ...recents.map((recent): Entry => ({ type: 'recent', key: recent.id, recent })),
+  ];
+}
+
+function Separator({
+  leadingItem,
+  trailingItem,
+}: Record<'leadingItem' | 'trailingItem', Entry>): ReactElement | null {
+  if (trailingItem.type === 'recentsHeader') return <View style={styles.sectionGap} />;
+  return leadingItem.type === trailingItem.type ? <Divider inset={ROW_TITLE_INSET} /> : null;
+}
+
+export function SavedList({
+  header,
+  onPressPlace,
+  onRenamePlace,
+  onPressRecent,
+}: SavedListProps): ReactElement {
+  const places = useAppStore('saved', (state) => state.places);
+  const recents = useAppStore('saved', (state) => state.recents);
+
+  function renderEntry({ item }: { item: Entry }): ReactElement {
+    switch (item.type) {
+      case 'place':
+        return (
+          <SavedPlaceItem
+            place={item.place}
+            onPress={() => onPressPlace(item.place)}
+            onRename={() => onRenamePlace(item.place)}
+          />
+        );
+      case 'recentsHeader':
+        return <RecentsHeader />;
+      case 'recent':
+        return <RecentSearchItem recent={item.recent} onPress={() => onPressRecent(item.recent)} />;
+    }
+  }
+
+  return (
+    <FlashList
+      data={listEntries(places, recents)}
+      renderItem={renderEntry}
+      keyExtractor={(entry) => entry.key}
+      getItemType={(entry) => entry.type}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponent={header}
+      // The default would scroll a restored first row out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.section },
+  sectionGap: { height: spacing.md },
+});
