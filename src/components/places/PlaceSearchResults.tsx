@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { Illustration } from '@/components/illustrations/Illustration';
 import { SavedPlaceRow } from '@/components/saved/SavedPlaceRow';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconTile } from '@/components/ui/IconTile';
 import { Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { PlaceMatch } from '@/domain/places/types';
@@ -111,7 +111,7 @@ function NoMatch({ query, onMapPick }: { query: string; onMapPick: () => void })
   useAnnouncement(t('placeSearch.matchCount', { count: 0 }));
   return (
     <EmptyState
-      illustration={<IconTile icon="search" shape="disc" size={64} />}
+      illustration={<Illustration name="noMatch" width={160} />}
       title={t('placeSearch.noMatch', { query })}
       message={t('placeSearch.noMatchHint')}
     >

@@ -4,6 +4,7 @@ import type { PlaceMatch } from './types';
 /** Abbreviations, and Filipino and Hiligaynon words, mapped to the word that the index holds. */
 const CANONICAL_WORDS = new Map(
   Object.entries({
+    711: '7eleven',
     ave: 'avenue',
     bgy: 'barangay',
     bldg: 'building',
@@ -24,11 +25,13 @@ const CANONICAL_WORDS = new Map(
     ospital: 'hospital',
     paaralan: 'school',
     palengke: 'market',
+    pta: 'punta',
     rd: 'road',
     sementeryo: 'cemetery',
     simbahan: 'church',
     st: 'saint',
     sta: 'santa',
+    stn: 'station',
     sto: 'santo',
     subd: 'subdivision',
   }),
@@ -48,7 +51,20 @@ const CANONICAL_SUFFIXES = new Map(
   }),
 );
 
-const STOP_WORDS = new Set(['and', 'de', 'ng', 'ni', 'of', 'sa', 'sang', 'the']);
+const STOP_WORDS = new Set([
+  'and',
+  'at',
+  'cor',
+  'corner',
+  'de',
+  'kanto',
+  'ng',
+  'ni',
+  'of',
+  'sa',
+  'sang',
+  'the',
+]);
 
 /** Words that riders add to a name to say what kind of place it is. */
 export const CATEGORY_WORDS: Record<PlaceMatch['category'], string[]> = {
@@ -73,6 +89,8 @@ export const CATEGORY_WORDS: Record<PlaceMatch['category'], string[]> = {
 /** Drops stop words, except at the end, where "sa" may be the start of "San". */
 export function tokenizeQuery(query: string): string[] {
   const words = splitWords(query);
+  // An address ends in "Bacolod City", and the area is named "Bacolod".
+  if (words.length > 2 && words.at(-1) === 'city') words.pop();
   return words.filter((word, index) => index === words.length - 1 || !STOP_WORDS.has(word));
 }
 

@@ -8,6 +8,7 @@ import { buildVocabulary, type Vocabulary } from './vocabulary';
 /** The label or one alias of an entry. */
 export interface IndexedName {
   entry: GazetteerEntry;
+  isAlias: boolean;
   words: string[];
   /** Each pair of adjacent words without the space, as in "lasalle" and "sumag". */
   compounds: string[];
@@ -26,15 +27,21 @@ export function* buildNameIndex(entries: GazetteerEntry[]): IncrementalTask<Name
   let nameCount = 0;
   yield* forEachInBatches(entries, (entry) => {
     const contextWords = listContextWords(entry);
-    for (const text of [entry.match.label, ...entry.aliases]) {
+    for (const text of listNames(entry)) {
       const words = tokenizeName(text);
-      const name = { entry, words, compounds: listCompounds(words), contextWords };
+      const isAlias = text !== entry.match.label;
+      const name = { entry, isAlias, words, compounds: listCompounds(words), contextWords };
       for (const word of words.concat(name.compounds)) appendValue(namesByWord, word, name);
       nameCount += 1;
     }
   });
   const vocabulary = yield* buildVocabulary([...namesByWord.keys()]);
   return { nameCount, namesByWord, vocabulary };
+}
+
+function listNames({ match, aliases }: GazetteerEntry): string[] {
+  const titledNames = match.category === 'barangay' ? [`Barangay ${match.label}`] : [];
+  return [match.label, ...aliases, ...titledNames];
 }
 
 export function listCompounds(words: string[]): string[] {

@@ -2,43 +2,44 @@ import FlatQueue from 'flatqueue';
 
 import { tokenizeQuery } from './lexicon';
 import { listCompounds, type IndexedName, type NameIndex } from './nameIndex';
+import { computeTermWeight, scoreName } from './scoring';
 import type { PlaceMatch } from './types';
 import { matchWord, type WordMatches } from './vocabulary';
 
 const MAX_MATCH_COUNT = 20;
 const MAX_QUERY_WORD_COUNT = 10;
 
-/** Value of a query word found in a place's category or address, relative to its name. */
-const CONTEXT_FACTOR = 0.8;
-/** Score added for a name that the query spells out in full. */
-const COVERAGE_BONUS = 0.2;
-const MIN_RELEVANCE = 0.45;
 /** A match that scores this much below the best one is noise. */
 const MAX_SCORE_GAP = 0.4;
+const MIN_COMPLETE_MATCH_SCORE = 0.8;
 
-interface QueryTerm {
-  matches: WordMatches;
-  /** Inverse document frequency: "libertad" says more than "street". */
-  weight: number;
-}
+/** Priorities are negated scores. */
+type MatchQueue = FlatQueue<PlaceMatch>;
 
 /** Returns the best matches of `query`, one per place, in descending order of score. */
 export function rankMatches(index: NameIndex, query: string): PlaceMatch[] {
   const queryWords = tokenizeQuery(query).slice(0, MAX_QUERY_WORD_COUNT);
+  const queue: MatchQueue = new FlatQueue();
+  enqueueMatches(queue, index, joinSplitWords(index, queryWords));
+  // No name accounts for every word, so they may be one misspelt word: "magic land".
+  if (queryWords.length === 2 && getBestScore(queue) < MIN_COMPLETE_MATCH_SCORE) {
+    enqueueMatches(queue, index, listCompounds(queryWords));
+  }
+  return takeBestMatches(queue);
+}
+
+function enqueueMatches(queue: MatchQueue, index: NameIndex, queryWords: string[]): void {
   const candidates = new Set<IndexedName>();
-  const terms = joinSplitWords(index, queryWords).map((word) => {
+  const terms = [...new Set(queryWords)].map((word) => {
     const matches = matchWord(index.vocabulary, word);
     const names = findNames(index, matches);
     names.forEach((name) => candidates.add(name));
     return { matches, weight: computeTermWeight(index.nameCount, names.size) };
   });
-
-  const queue = new FlatQueue<PlaceMatch>();
   candidates.forEach((name) => {
     const score = scoreName(name, terms);
     if (score !== null) queue.push(name.entry.match, -score);
   });
-  return takeBestMatches(queue);
 }
 
 /** Rewrites "city mall" as "citymall" where a name has the two as one word. */
@@ -58,47 +59,17 @@ function findNames(index: NameIndex, matches: WordMatches): Set<IndexedName> {
   return names;
 }
 
-/** Words in under 1% of the names weigh alike, so an unknown word cannot outweigh a rare one. */
-function computeTermWeight(nameCount: number, matchedNameCount: number): number {
-  return Math.log(1 + 1 / Math.max(matchedNameCount / nameCount, 0.01));
+function getBestScore(queue: MatchQueue): number {
+  return -(queue.peekValue() ?? 0);
 }
 
-/** Returns null when `name` accounts for too little of the query. */
-function scoreName(name: IndexedName, terms: QueryTerm[]): number | null {
-  let totalWeight = 0;
-  let matchedWeight = 0;
-  let matchedWordCount = 0;
-  for (const { matches, weight } of terms) {
-    const wordSimilarity = findBestSimilarity(name.words, matches);
-    const compoundSimilarity = findBestSimilarity(name.compounds, matches);
-    const contextSimilarity = CONTEXT_FACTOR * findBestSimilarity(name.contextWords, matches);
-    totalWeight += weight;
-    matchedWeight += weight * Math.max(wordSimilarity, compoundSimilarity, contextSimilarity);
-    if (compoundSimilarity > wordSimilarity) matchedWordCount += 2;
-    else if (wordSimilarity > 0) matchedWordCount += 1;
-  }
-  const relevance = matchedWeight / totalWeight;
-  if (relevance < MIN_RELEVANCE) return null;
-  const coverage = Math.min(1, matchedWordCount / name.words.length);
-  return relevance * (1 + COVERAGE_BONUS * coverage + name.entry.prominence);
-}
-
-function findBestSimilarity(words: string[], matches: WordMatches): number {
-  let bestSimilarity = 0;
-  for (const word of words) {
-    const similarity = matches.get(word) ?? 0;
-    if (similarity > bestSimilarity) bestSimilarity = similarity;
-  }
-  return bestSimilarity;
-}
-
-/** The priorities in `queue` are negated scores. */
-function takeBestMatches(queue: FlatQueue<PlaceMatch>): PlaceMatch[] {
-  const maxPriority = (queue.peekValue() ?? 0) + MAX_SCORE_GAP;
+function takeBestMatches(queue: MatchQueue): PlaceMatch[] {
+  const minScore = getBestScore(queue) - MAX_SCORE_GAP;
   const matches = new Set<PlaceMatch>();
-  while (matches.size < MAX_MATCH_COUNT && (queue.peekValue() ?? Infinity) <= maxPriority) {
+  while (matches.size < MAX_MATCH_COUNT && getBestScore(queue) >= minScore) {
     const match = queue.pop();
-    if (match) matches.add(match);
+    if (!match) break;
+    matches.add(match);
   }
   return [...matches];
 }

@@ -8,7 +8,7 @@ export interface PlaceRef extends GeoPoint {
 
 export interface PlaceMatch extends PlaceRef {
   category: LandmarkCategory | 'street';
-  /** For a street, a landmark near the point that stands for it. */
+  /** A landmark that locates a street's point or one branch of a chain. */
   landmarkName: string | null;
   barangay: string | null;
   areaName: string;
