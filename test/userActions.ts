@@ -12,12 +12,26 @@ export async function openTab(name: string) {
   fireEvent.press(await screen.findByRole('tab', { name }));
 }
 
-/** Fills a Plan field through place search. */
-export async function pickPlace(field: 'From' | 'To', placeName: string) {
-  await pressButton(new RegExp(`^${field}:`));
+/** Types `placeName` into the open Place search and presses its first match. */
+async function selectMatch(placeName: string) {
   fireEvent.changeText(await screen.findByPlaceholderText(/.+/), placeName);
   const [firstMatch] = await screen.findAllByRole('button', { name: new RegExp(`^${placeName}`) });
   fireEvent.press(firstMatch);
+}
+
+/** Fills a Plan field through place search. */
+export async function pickPlace(field: 'From' | 'To', placeName: string) {
+  await pressButton(new RegExp(`^${field}:`));
+  await selectMatch(placeName);
+}
+
+/** Saves `placeName` as `label` on the Saved tab, and stays there. */
+export async function savePlace(placeName: string, label: string) {
+  await openTab('Saved');
+  await pressButton('Add a place');
+  await selectMatch(placeName);
+  fireEvent.changeText(await screen.findByLabelText('Name'), label);
+  await pressButton('Save');
 }
 
 /** Goes from Plan to Results. */

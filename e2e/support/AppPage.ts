@@ -51,6 +51,20 @@ export class AppPage {
 
   async pickPlace(field: 'from' | 'to', placeName: string): Promise<void> {
     await this.openPlaceSearch(field);
+    await this.selectMatch(placeName);
+  }
+
+  /** Saves `placeName` as `label` on the Saved tab, and stays there. */
+  async savePlace(placeName: string, label: string): Promise<void> {
+    await this.openTab('saved');
+    await this.pressButton(this.t('saved.addPlace'));
+    await this.selectMatch(placeName);
+    await this.page.getByRole('textbox', { name: this.t('saved.label'), exact: true }).fill(label);
+    await this.pressButton(this.t('saved.save'));
+  }
+
+  /** Types `placeName` into the open Place search and presses its match. */
+  async selectMatch(placeName: string): Promise<void> {
     await this.page.getByPlaceholder(/.+/).filter({ visible: true }).fill(placeName);
     await this.pressButton(matchPrefix(`${placeName},`));
   }
