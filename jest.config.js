@@ -29,6 +29,8 @@ const sharedConfig = {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@assets/(.*)$': '<rootDir>/assets/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',
+    // Metro's entry point. Worklets in the CommonJS build capture the whole react-native module.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
   modulePathIgnorePatterns: ['<rootDir>/(build|dist|dev/dist|server)/'],
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
