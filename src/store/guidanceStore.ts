@@ -1,15 +1,31 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { buildItinerary } from '@/domain/guidance/itinerary';
+import { createSession, reduceSession } from '@/domain/guidance/session';
+import type { Guidance, GuidanceEvent } from '@/domain/guidance/types';
 import type { TripOption } from '@/domain/planner/types';
 
 export interface GuidanceState {
-  option: TripOption | null;
+  /** The most recently started trip. */
+  guidance: Guidance | null;
   startGuidance: (option: TripOption) => void;
+  dispatchEvent: (event: GuidanceEvent) => void;
 }
 
 export function createGuidanceStore(): StoreApi<GuidanceState> {
-  return createStore<GuidanceState>((set) => ({
-    option: null,
-    startGuidance: (option) => set({ option }),
+  return createStore<GuidanceState>((set, get) => ({
+    guidance: null,
+
+    startGuidance(option) {
+      const itinerary = buildItinerary(option);
+      set({ guidance: { itinerary, session: createSession(itinerary, Date.now()) } });
+    },
+
+    dispatchEvent(event) {
+      const { guidance } = get();
+      if (!guidance) return;
+      const session = reduceSession(guidance.itinerary, guidance.session, event);
+      if (session !== guidance.session) set({ guidance: { ...guidance, session } });
+    },
   }));
 }

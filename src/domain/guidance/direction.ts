@@ -1,0 +1,20 @@
+import { toCompassDirection, type CompassDirection } from '@/domain/geo/compass';
+import { toLatLng, toLngLat } from '@/domain/geo/coordinates';
+import { createRuler, measureBearingDeg } from '@/domain/geo/distance';
+import type { LocationFix } from '@/domain/geo/locationFix';
+import type { Leg, RideLeg } from '@/domain/planner/types';
+
+/** Long enough to skip a jog at the kerb, and short enough to be in the rider's sight. */
+const DEPARTURE_LOOKAHEAD_M = 50;
+
+/** Returns the direction in which the vehicle leaves the boarding point. */
+export function getDepartureDirection({ geometry }: RideLeg): CompassDirection {
+  const ruler = createRuler(geometry[0]);
+  const line = geometry.map(toLngLat);
+  return toCompassDirection(ruler.bearing(line[0], ruler.along(line, DEPARTURE_LOOKAHEAD_M)));
+}
+
+/** Returns the direction to the end of `leg` from `fix`, or from its start without a fix. */
+export function getDirectionToEnd(leg: Leg, fix: LocationFix | null): CompassDirection {
+  return toCompassDirection(measureBearingDeg(fix?.point ?? toLatLng(leg.from), toLatLng(leg.to)));
+}
