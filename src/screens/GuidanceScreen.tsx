@@ -1,12 +1,112 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ArrivalSummary } from '@/components/guidance/ArrivalSummary';
+import { DriverCard } from '@/components/guidance/DriverCard';
+import { GuidanceLayout } from '@/components/guidance/GuidanceLayout';
+import { GuidanceWarning } from '@/components/guidance/GuidanceWarning';
+import { TripControls } from '@/components/guidance/TripControls';
+import { LocationAccessSheet } from '@/components/location/LocationAccessSheet';
+import { ConfirmSheet } from '@/components/saved/ConfirmSheet';
+import { SavePlaceSheet } from '@/components/saved/SavePlaceSheet';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { getCurrentStep } from '@/domain/guidance/session';
+import type { Guidance } from '@/domain/guidance/types';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useGuidanceCues } from '@/hooks/useGuidanceCues';
+import { useGuidanceTracking } from '@/hooks/useGuidanceTracking';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useIsInForeground } from '@/hooks/useIsInForeground';
+import { useLocationAccess } from '@/hooks/useLocationAccess';
+import { useTranslate } from '@/hooks/useTranslate';
+import { useWakeLock } from '@/hooks/useWakeLock';
 
-export function GuidanceScreen(): ReactElement {
-  return (
-    <Screen>
-      <ScreenHeader title="Guidance" />
-    </Screen>
+type ModalName = 'driverCard' | 'confirmEnd' | 'savePlace' | 'locationAccess';
+
+function ActiveGuidance({ guidance }: { guidance: Guidance }): ReactElement {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const [modalName, setModalName] = useState<ModalName | null>(null);
+  const closeModal = (): void => setModalName(null);
+
+  const destination = guidance.itinerary.option.to;
+  const hasEnded = guidance.session.state === 'ended';
+  const step = getCurrentStep(guidance);
+  const dropOff = step.kind === 'wait' || step.kind === 'ride' ? step.leg.to : null;
+
+  const isFocused = useIsFocused();
+  const isVisible = useIsInForeground() && isFocused;
+  const access = useLocationAccess(isVisible);
+  const accessProblem = access === 'granted' ? null : access;
+  useGuidanceTracking(isVisible && access === 'granted');
+  useGuidanceCues(guidance, isFocused);
+  useWakeLock(isFocused && !hasEnded);
+
+  // A modal closes with its subject: the driver card must not hide the instruction to get off.
+  if (modalName === 'driverCard' && !dropOff) closeModal();
+  if (modalName === 'locationAccess' && !accessProblem) closeModal();
+
+  // A swipe in a crowded jeep can trigger Back, so it asks before ending the alerts.
+  useHardwareBack(
+    () => (hasEnded ? navigation.popToTop() : setModalName('confirmEnd')),
+    isFocused && modalName === null,
   );
+
+  function endGuidance(): void {
+    closeModal();
+    navigation.goBack();
+  }
+
+  return (
+    <View style={layoutStyles.fill}>
+      <View aria-hidden={modalName === 'driverCard'} collapsable={false} style={layoutStyles.fill}>
+        <GuidanceLayout
+          guidance={guidance}
+          onShowDriverCard={dropOff ? () => setModalName('driverCard') : undefined}
+          warning={
+            <GuidanceWarning
+              guidance={guidance}
+              accessProblem={accessProblem}
+              onResolveAccess={() => setModalName('locationAccess')}
+            />
+          }
+        >
+          {hasEnded ? (
+            <ArrivalSummary
+              destination={destination}
+              onSave={() => setModalName('savePlace')}
+              onDone={() => navigation.popToTop()}
+            />
+          ) : (
+            <TripControls guidance={guidance} onEnd={endGuidance} />
+          )}
+        </GuidanceLayout>
+      </View>
+
+      {modalName === 'driverCard' && dropOff && (
+        <DriverCard dropOff={dropOff} onClose={closeModal} />
+      )}
+      {modalName === 'savePlace' && <SavePlaceSheet place={destination} onClose={closeModal} />}
+      {modalName === 'locationAccess' && accessProblem && (
+        <LocationAccessSheet problem={accessProblem} onClose={closeModal} />
+      )}
+      {modalName === 'confirmEnd' && (
+        <ConfirmSheet
+          title={t('guidance.confirmEnd.title')}
+          message={t('guidance.confirmEnd.message')}
+          confirmLabel={t('guidance.end')}
+          cancelLabel={t('guidance.confirmEnd.cancel')}
+          onConfirm={endGuidance}
+          onCancel={closeModal}
+        />
+      )}
+    </View>
+  );
+}
+
+export function GuidanceScreen(): ReactElement | null {
+  const guidance = useAppStore('guidance', (state) => state.guidance);
+  return guidance && <ActiveGuidance guidance={guidance} />;
 }

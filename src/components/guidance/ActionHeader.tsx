@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { createStylesHook } from '@/hooks/useTheme';
+import { radii, spacing } from '@/theme/metrics';
+
+export const ACTION_ICON_SIZE = 32;
+
+interface ActionHeaderProps {
+  /** Drawn in `onAccent`, or in `accent` when `isUrgent`. */
+  icon: ReactNode;
+  /** Usually the distance to the action. */
+  headline: string;
+  action: string;
+  detail?: string | null;
+  /** Fills the header with the accent colour. */
+  isUrgent?: boolean;
+}
+
+/** The next action and the distance to it: what the rider reads at a glance. */
+export function ActionHeader({
+  icon,
+  headline,
+  action,
+  detail,
+  isUrgent = false,
+}: ActionHeaderProps): ReactElement {
+  const styles = useStyles();
+  const color = isUrgent ? 'onAccent' : 'text';
+  return (
+    <View accessible style={[styles.header, isUrgent && styles.urgentHeader]}>
+      <View style={[styles.tile, isUrgent && styles.urgentTile]}>{icon}</View>
+      <View style={[layoutStyles.fill, styles.lines]}>
+        <AppText variant="hero" color={color} isTabular maxFontSizeMultiplier={1.3}>
+          {headline}
+        </AppText>
+        <AppText role="heading" variant="header" color={color}>
+          {action}
+        </AppText>
+        {detail ? <AppText color={isUrgent ? color : 'secondaryText'}>{detail}</AppText> : null}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  header: { flexDirection: 'row', gap: spacing.md, padding: spacing.gutter },
+  urgentHeader: { backgroundColor: colors.accent },
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 56,
+    height: 56,
+    borderRadius: radii.card,
+    backgroundColor: colors.accent,
+  },
+  urgentTile: { backgroundColor: colors.onAccent },
+  lines: { gap: spacing.xxs, marginTop: -spacing.xxs },
+}));

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Illustration } from '@/components/illustrations/Illustration';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import type { PlaceRef } from '@/domain/places/types';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useIsPlaceSaved } from '@/hooks/useIsPlaceSaved';
+import { useTranslate } from '@/hooks/useTranslate';
+import { spacing } from '@/theme/metrics';
+
+interface ArrivalSummaryProps {
+  destination: PlaceRef;
+  onSave: () => void;
+  onDone: () => void;
+}
+
+export function ArrivalSummary({ destination, onSave, onDone }: ArrivalSummaryProps): ReactElement {
+  const t = useTranslate();
+  const isSaved = useIsPlaceSaved(destination);
+  const dispatchEvent = useAppStore('guidance', (state) => state.dispatchEvent);
+  return (
+    <>
+      <View style={styles.summary}>
+        <Illustration name="arrived" width={150} />
+        <View style={layoutStyles.tightRow}>
+          <Icon name="checkmark-circle" color="success" />
+          <AppText role="heading" variant="header" color="success" style={layoutStyles.shrink}>
+            {t('guidance.arrived')}
+          </AppText>
+        </View>
+        <AppText variant="title" isCentered maxFontSizeMultiplier={1.2} numberOfLines={2}>
+          {destination.label}
+        </AppText>
+        <IconButton
+          icon="chevron-back"
+          variant="inset"
+          accessibilityLabel={t('guidance.previous')}
+          onPress={() => dispatchEvent({ type: 'previous' })}
+          style={styles.previousButton}
+        />
+      </View>
+      <Button
+        variant="tinted"
+        icon={isSaved ? 'bookmark' : 'bookmark-outline'}
+        label={t(isSaved ? 'trip.saved' : 'trip.saveDestination')}
+        isDisabled={isSaved}
+        onPress={onSave}
+      />
+      <Button label={t('guidance.done')} onPress={onDone} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.xs },
+  previousButton: { position: 'absolute', top: 0, left: 0 },
+});

@@ -1,0 +1,117 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Hint } from '@/components/ui/Hint';
+import { Screen } from '@/components/ui/Screen';
+import { toLatLng } from '@/domain/geo/coordinates';
+import type { Waypoint } from '@/domain/planner/types';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { createStylesHook } from '@/hooks/useTheme';
+import { useTranslate } from '@/hooks/useTranslate';
+import { translators } from '@/i18n/translate';
+import { radii, spacing } from '@/theme/metrics';
+
+const translateForDriver = translators.hil;
+
+interface DriverCardProps {
+  dropOff: Waypoint;
+  onClose: () => void;
+}
+
+/** Returns the names that identify `dropOff` to a driver, the most specific first. */
+function useDropOffNames(dropOff: Waypoint): string[] {
+  const addressIndex = useAppStore('indexes', (state) => state.addressIndex);
+  const address = addressIndex?.findAddress(toLatLng(dropOff));
+  const names = [
+    dropOff.landmarkName ?? address?.landmarkName,
+    dropOff.streetName,
+    address?.barangay,
+  ];
+  return [...new Set(names.flatMap((name) => name ?? []))];
+}
+
+/** Fills the screen with a request in Hiligaynon, for the rider to hold up to the driver. */
+export function DriverCard({ dropOff, onClose }: DriverCardProps): ReactElement {
+  const t = useTranslate();
+  const styles = useStyles();
+  const marginBottom = useSafeAreaInsets().bottom + spacing.md;
+  const [name = translateForDriver('steps.markedSpot'), ...otherNames] = useDropOffNames(dropOff);
+  const translation = `${t('guidance.driver.request')} ${name}. ${t('guidance.driver.thanks')}`;
+  useHardwareBack(onClose);
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Screen>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <View accessible style={styles.request}>
+            <AppText variant="hero" isCentered maxFontSizeMultiplier={1.2}>
+              {translateForDriver('guidance.driver.request')}
+            </AppText>
+            <View style={styles.plate}>
+              <View style={styles.pinstripe}>
+                <AppText
+                  variant="hero"
+                  color="onSignboard"
+                  isCentered
+                  maxFontSizeMultiplier={1}
+                  style={styles.name}
+                >
+                  {name}
+                </AppText>
+                {otherNames.length > 0 && (
+                  <AppText
+                    variant="header"
+                    color="onSignboard"
+                    isCentered
+                    maxFontSizeMultiplier={1.2}
+                  >
+                    {otherNames.join(', ')}
+                  </AppText>
+                )}
+              </View>
+            </View>
+            <AppText variant="title" isCentered maxFontSizeMultiplier={1.2}>
+              {translateForDriver('guidance.driver.thanks')}
+            </AppText>
+          </View>
+          {t !== translateForDriver && (
+            <Hint icon="language" text={t('guidance.driver.meaning', { text: translation })} />
+          )}
+        </ScrollView>
+        <Button
+          variant="neutral"
+          label={t('common.close')}
+          onPress={onClose}
+          style={[styles.closeButton, { marginBottom }]}
+        />
+      </Screen>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  content: { flexGrow: 1, gap: spacing.section, padding: spacing.gutter },
+  request: { flexGrow: 1, justifyContent: 'center', gap: spacing.sheetGutter },
+  plate: {
+    padding: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.signboardBorder,
+    borderRadius: radii.banner,
+    backgroundColor: colors.signboard,
+  },
+  pinstripe: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.section,
+    borderWidth: 2,
+    borderColor: colors.brand,
+    borderRadius: radii.tile,
+  },
+  // Legible from the driver's seat.
+  name: { fontSize: 38, lineHeight: 44 },
+  closeButton: { marginHorizontal: spacing.gutter },
+}));

@@ -1,0 +1,86 @@
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GuidanceMap } from '@/components/map/GuidanceMap';
+import { getCurrentStep } from '@/domain/guidance/session';
+import type { Guidance } from '@/domain/guidance/types';
+import { useLayoutHeight } from '@/hooks/useLayoutHeight';
+import { createStylesHook } from '@/hooks/useTheme';
+import { radii, shadows, spacing } from '@/theme/metrics';
+
+import { MapControls } from './MapControls';
+import { StepCard } from './StepCard';
+
+const ESTIMATED_OVERLAY_HEIGHT = 190;
+
+interface GuidanceLayoutProps {
+  guidance: Guidance;
+  /** Floats above the bottom panel, within reach of a thumb. */
+  warning: ReactNode;
+  onShowDriverCard?: () => void;
+  /** The content of the bottom panel. */
+  children: ReactNode;
+}
+
+/** The follow-me map, centred between the step card and the bottom panel. */
+export function GuidanceLayout({
+  guidance,
+  warning,
+  onShowDriverCard,
+  children,
+}: GuidanceLayoutProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [topHeight, measureTop] = useLayoutHeight(ESTIMATED_OVERLAY_HEIGHT);
+  const [bottomHeight, measureBottom] = useLayoutHeight(ESTIMATED_OVERLAY_HEIGHT);
+  const [isFollowing, setIsFollowing] = useState(true);
+  const stopFollowing = useCallback(() => setIsFollowing(false), []);
+
+  const { option } = guidance.itinerary;
+  const { state, fix, isAlighting } = guidance.session;
+  const hasEnded = state === 'ended';
+
+  return (
+    <>
+      <GuidanceMap
+        option={option}
+        currentLegIndex={hasEnded ? option.legs.length : getCurrentStep(guidance).legIndex}
+        position={fix}
+        isFollowing={isFollowing}
+        onUserPan={stopFollowing}
+        padding={{ top: topHeight, bottom: bottomHeight, left: 0, right: 0 }}
+      />
+      <View onLayout={measureTop} style={[styles.top, { paddingTop: insets.top + spacing.xs }]}>
+        {(!hasEnded || isAlighting) && <StepCard guidance={guidance} />}
+      </View>
+      {!hasEnded && (
+        <MapControls
+          isFollowing={isFollowing}
+          onRecentre={() => setIsFollowing(true)}
+          onShowDriverCard={onShowDriverCard}
+        />
+      )}
+      <View onLayout={measureBottom} style={styles.bottom}>
+        {warning}
+        <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+          {children}
+        </View>
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  top: { flexShrink: 1, paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
+  bottom: { marginTop: 'auto', pointerEvents: 'box-none' },
+  panel: {
+    gap: spacing.sm,
+    paddingTop: spacing.gutter,
+    paddingHorizontal: spacing.sheetGutter,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+    boxShadow: shadows.overMap,
+  },
+}));

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { useAppStore, useServices } from '@/hooks/useAppContext';
+import { createStylesHook } from '@/hooks/useTheme';
+import { useTranslate } from '@/hooks/useTranslate';
+import { shadows, spacing } from '@/theme/metrics';
+
+const MAP_ATTRIBUTION_HEIGHT = 28;
+
+interface MapControlsProps {
+  isFollowing: boolean;
+  onRecentre: () => void;
+  /** Absent unless the rider is waiting or riding. */
+  onShowDriverCard?: () => void;
+}
+
+/** The buttons that float along the bottom of the visible map. */
+export function MapControls({
+  isFollowing,
+  onRecentre,
+  onShowDriverCard,
+}: MapControlsProps): ReactElement {
+  const t = useTranslate();
+  const styles = useStyles();
+  const { playHaptic } = useServices();
+  const isVoiceMuted = useAppStore('preferences', (state) => state.isVoiceMuted);
+  const setVoiceMuted = useAppStore('preferences', (state) => state.setVoiceMuted);
+
+  function toggleVoice(): void {
+    playHaptic('selection');
+    setVoiceMuted(!isVoiceMuted);
+  }
+
+  return (
+    <View style={styles.row}>
+      {onShowDriverCard && (
+        <Button
+          isCompact
+          variant="neutral"
+          icon="chatbox-ellipses-outline"
+          label={t('guidance.driver.show')}
+          onPress={onShowDriverCard}
+          style={styles.driverButton}
+        />
+      )}
+      <IconButton
+        variant="floating"
+        icon={isVoiceMuted ? 'volume-mute' : 'volume-high'}
+        color={isVoiceMuted ? 'secondaryText' : 'text'}
+        accessibilityLabel={t(isVoiceMuted ? 'guidance.unmute' : 'guidance.mute')}
+        onPress={toggleVoice}
+      />
+      <IconButton
+        variant="floating"
+        icon={isFollowing ? 'navigate' : 'navigate-outline'}
+        color={isFollowing ? 'accent' : 'text'}
+        accessibilityLabel={t('guidance.recentre')}
+        onPress={onRecentre}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: MAP_ATTRIBUTION_HEIGHT,
+    pointerEvents: 'box-none',
+  },
+  driverButton: {
+    flexShrink: 1,
+    marginRight: 'auto',
+    backgroundColor: colors.card,
+    boxShadow: shadows.overMap,
+  },
+}));

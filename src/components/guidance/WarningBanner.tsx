@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { useColors } from '@/hooks/useTheme';
+import { radii, shadows, spacing } from '@/theme/metrics';
+
+const COLOR_NAMES_BY_SEVERITY = {
+  error: { foreground: 'onAccent', background: 'warning' },
+  notice: { foreground: 'onToast', background: 'toast' },
+} as const;
+
+interface WarningBannerProps {
+  severity: keyof typeof COLOR_NAMES_BY_SEVERITY;
+  icon: IconName;
+  title: string;
+  advice: string;
+  action?: { label: string; onPress: () => void };
+}
+
+/** A solid banner: a tinted one does not stand out from the map in sunlight. */
+export function WarningBanner({
+  severity,
+  icon,
+  title,
+  advice,
+  action,
+}: WarningBannerProps): ReactElement {
+  const { foreground, background } = COLOR_NAMES_BY_SEVERITY[severity];
+  return (
+    <View style={[styles.banner, { backgroundColor: useColors()[background] }]}>
+      <View accessible style={layoutStyles.row}>
+        <Icon name={icon} size={28} color={foreground} />
+        <View style={layoutStyles.fill}>
+          <AppText variant="header" color={foreground} maxFontSizeMultiplier={1.3}>
+            {title}
+          </AppText>
+          <AppText variant="secondary" color={foreground} maxFontSizeMultiplier={1.3}>
+            {advice}
+          </AppText>
+        </View>
+      </View>
+      {action && <Button isCompact variant="neutral" {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    gap: spacing.sm,
+    marginHorizontal: spacing.md,
+    marginBottom: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.banner,
+    boxShadow: shadows.overMap,
+  },
+});

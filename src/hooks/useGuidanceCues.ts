@@ -1,0 +1,47 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { findCues, type Cue } from '@/domain/guidance/cues';
+import type { Guidance, GuidanceSession } from '@/domain/guidance/types';
+import { describeCues } from '@/i18n/describeCues';
+import { translators } from '@/i18n/translate';
+import type { HapticKind } from '@/services/haptics';
+
+import { useAppStore, useServices } from './useAppContext';
+import { usePassengerType } from './usePassengerType';
+
+function selectHaptic(cues: Cue[], session: GuidanceSession): HapticKind {
+  if (cues.some((cue) => cue !== 'step' && cue !== 'maneuver')) return 'warning';
+  return session.state === 'ended' ? 'success' : 'selection';
+}
+
+/** Tells the rider of each change by vibration, voice and screen reader, while `isEnabled`. */
+export function useGuidanceCues(guidance: Guidance, isEnabled: boolean): void {
+  const { playHaptic, speech } = useServices();
+  const language = useAppStore('preferences', (state) => state.language);
+  const isVoiceMuted = useAppStore('preferences', (state) => state.isVoiceMuted);
+  const passengerType = usePassengerType();
+  const previousSessionRef = useRef<GuidanceSession | null>(null);
+
+  const playCues = useEffectEvent((cues: Cue[]) => {
+    const text = describeCues(translators[language], cues, guidance, passengerType);
+    playHaptic(selectHaptic(cues, guidance.session));
+    AccessibilityInfo.announceForAccessibility(text);
+    if (isVoiceMuted) return;
+
+    // A cue supersedes the one being spoken, unless that one is the instruction to get off.
+    if (cues.includes('getOff') || !guidance.session.isAlighting) speech.stopSpeaking();
+    const englishText = describeCues(translators.en, cues, guidance, passengerType);
+    void speech.speakUtterance({ text, language, englishText });
+  });
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    const cues = findCues(guidance.itinerary, previousSessionRef.current, guidance.session);
+    previousSessionRef.current = guidance.session;
+    if (cues.length > 0) playCues(cues);
+  }, [guidance, isEnabled]);
+
+  const isVoiceEnabled = isEnabled && !isVoiceMuted;
+  useEffect(() => (isVoiceEnabled ? speech.stopSpeaking : undefined), [isVoiceEnabled, speech]);
+}

@@ -1,0 +1,9 @@
+import { useEffect } from 'react';
+
+import { useServices } from './useAppContext';
+
+/** Keeps the screen on while `isEnabled`. */
+export function useWakeLock(isEnabled: boolean): void {
+  const { acquireWakeLock } = useServices();
+  useEffect(() => (isEnabled ? acquireWakeLock() : undefined), [isEnabled, acquireWakeLock]);
+}
