@@ -6,13 +6,13 @@ import { getDeviceLanguage } from '@/services/deviceLanguage';
 import { createFileDownloader } from '@/services/updater/releaseClient';
 
 import { getDatasetBaseUrl } from './datasetBaseUrl';
-import { MapLibreMapView } from './map/MapLibreMapView';
 import { writeBlobMapSource } from './map/previewSources';
 import { previewConnectivity } from './previewConnectivity';
 import { previewFileStorage } from './previewFileStorage';
 import { selectPlaceSearch } from './previewPlaceSearch';
 import { previewSpeech } from './previewSpeech';
 import { previewLocation } from './scenario/previewLocation';
+import { ScenarioMapView } from './scenario/ScenarioMapView';
 
 export function createPreviewServices(): AppServices {
   return {
@@ -25,7 +25,7 @@ export function createPreviewServices(): AppServices {
     fileStorage: previewFileStorage,
     connectivity: previewConnectivity,
     downloadFile: createFileDownloader(getDatasetBaseUrl()),
-    MapView: MapLibreMapView,
+    MapView: ScenarioMapView,
     writeMapSource: writeBlobMapSource,
     location: previewLocation,
     speech: previewSpeech,
