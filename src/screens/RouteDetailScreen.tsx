@@ -1,12 +1,76 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { Illustration } from '@/components/illustrations/Illustration';
+import { RouteMap } from '@/components/map/RouteMap';
+import { FareRuleCard } from '@/components/routes/FareRuleCard';
+import { RouteHeader } from '@/components/routes/RouteHeader';
+import { RouteItinerary } from '@/components/routes/RouteItinerary';
+import { RouteSummary } from '@/components/routes/RouteSummary';
+import { AppText } from '@/components/ui/AppText';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Hint } from '@/components/ui/Hint';
+import { MapSheetLayout } from '@/components/ui/MapSheetLayout';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { findFareRule } from '@/domain/fares/computeFare';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useTranslate } from '@/hooks/useTranslate';
+import { formatDate } from '@/i18n/format';
+import type { ScreenProps } from '@/navigation/types';
+import { spacing } from '@/theme/metrics';
 
-export function RouteDetailScreen(): ReactElement {
+/** Shown when a dataset update removes the route while its screen is open. */
+function RemovedRoute(): ReactElement {
+  const t = useTranslate();
   return (
     <Screen>
-      <ScreenHeader title="RouteDetail" />
+      <ScreenHeader title={t('common.tabs.routes')} hasBackButton />
+      <EmptyState
+        illustration={<Illustration name="noTrip" />}
+        title={t('routes.removed')}
+        message={t('routes.removedHint')}
+      />
     </Screen>
   );
 }
+
+export function RouteDetailScreen({ route: { params } }: ScreenProps<'RouteDetail'>): ReactElement {
+  const t = useTranslate();
+  const { routes, fareRules } = useAppStore('dataset', (state) => state.dataset);
+  const route = routes.find(({ id, active }) => id === params.routeId && active);
+  if (!route) return <RemovedRoute />;
+
+  const rules = route.vehicleKinds.flatMap(
+    (kind) => findFareRule(fareRules, route.fareZoneId, kind) ?? [],
+  );
+  return (
+    <MapSheetLayout
+      renderMap={(padding) => <RouteMap route={route} padding={padding} />}
+      collapsedFraction={0.44}
+    >
+      <View style={styles.content}>
+        <RouteHeader route={route} />
+        <RouteSummary route={route} />
+        <AppText role="heading" variant="header" style={styles.sectionTitle}>
+          {t('routes.fares')}
+        </AppText>
+        {rules.map((rule) => (
+          <FareRuleCard key={rule.id} route={route} rule={rule} />
+        ))}
+        <AppText role="heading" variant="header" style={styles.sectionTitle}>
+          {t('routes.itinerary')}
+        </AppText>
+        <RouteItinerary route={route} />
+        <Hint
+          text={t('routes.source', { source: route.source, date: formatDate(t, route.sourceDate) })}
+        />
+      </View>
+    </MapSheetLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.sheetGutter },
+  sectionTitle: { marginTop: spacing.xs },
+});

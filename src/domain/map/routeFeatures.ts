@@ -39,3 +39,10 @@ export function createOuterCodeFeatures(routes: RouteLine[], hub: LatLng): Featu
     return createRouteCodeFeature(route, route.path[distancesM.indexOf(Math.max(...distancesM))]);
   });
 }
+
+/** Returns one line for each direction in which the route is driven. */
+export function createDirectionFeatures(route: RouteLine): Feature[] {
+  const paths =
+    route.direction === 'bidirectional' ? [route.path, [...route.path].reverse()] : [route.path];
+  return paths.map((path) => createRouteLineFeature({ ...route, path }));
+}

@@ -7,7 +7,7 @@ import {
   type CircleLayerStyle,
   type SymbolLayerStyle,
 } from '@rnmapbox/maps';
-import { memo, type ComponentProps, type ComponentType, type ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 
 import { LOWEST_LABEL_LAYER_ID } from '../layers/streetNameLayers';
 import type { MapOverlay, OverlayLayer } from '../types';
@@ -16,13 +16,7 @@ import type { MapOverlay, OverlayLayer } from '../types';
 const HOSTED_FONT_STACK = ['DIN Pro Bold', 'Arial Unicode MS Bold'];
 
 type LayerStyle = CircleLayerStyle & LineLayerStyle & SymbolLayerStyle;
-type LayerProps = ComponentProps<typeof LineLayer> & { style: LayerStyle };
-
-const COMPONENTS_BY_LAYER_TYPE: Record<OverlayLayer['type'], ComponentType<LayerProps>> = {
-  circle: CircleLayer,
-  line: LineLayer,
-  symbol: SymbolLayer,
-};
+type LayerFilter = ComponentProps<typeof LineLayer>['filter'];
 
 /** The library takes layout and paint properties as one object with camel-case keys. */
 function toLayerStyle({ layout, paint }: OverlayLayer, isOnHostedStyle: boolean): LayerStyle {
@@ -53,16 +47,15 @@ export const MapboxOverlay = memo(function MapboxOverlay({
   return (
     <ShapeSource id={id} shape={data} onPress={onPress && (({ features }) => onPress(features[0]))}>
       {layers.map((layer) => {
-        const Layer = COMPONENTS_BY_LAYER_TYPE[layer.type];
-        return (
-          <Layer
-            key={layer.id}
-            id={layer.id}
-            belowLayerID={belowLayerId}
-            filter={layer.filter as LayerProps['filter']}
-            style={toLayerStyle(layer, isOnHostedStyle)}
-          />
-        );
+        const props = {
+          id: layer.id,
+          belowLayerID: belowLayerId,
+          filter: layer.filter as LayerFilter,
+          style: toLayerStyle(layer, isOnHostedStyle),
+        };
+        if (layer.type === 'line') return <LineLayer key={layer.id} {...props} />;
+        if (layer.type === 'circle') return <CircleLayer key={layer.id} {...props} />;
+        return <SymbolLayer key={layer.id} {...props} />;
       })}
     </ShapeSource>
   );

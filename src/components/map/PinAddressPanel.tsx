@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { IconTile } from '@/components/ui/IconTile';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAppStore } from '@/hooks/useAppContext';
+import type { PinState } from '@/hooks/useMapPin';
+import { createStylesHook } from '@/hooks/useTheme';
+import { useTranslate } from '@/hooks/useTranslate';
+import type { PlaceRef } from '@/domain/places/types';
+import type { Translate } from '@/i18n/translate';
+import { radii, shadows, spacing } from '@/theme/metrics';
+
+/** Larger text would let the panel cover the pin on a small phone. */
+const MAX_FONT_SCALE = 1.3;
+
+interface PinAddressPanelProps extends Pick<ViewProps, 'onLayout'> {
+  pin: PinState;
+  onConfirm: (place: PlaceRef) => void;
+}
+
+function describePin(t: Translate, pin: PinState): string {
+  if (pin.status === 'settled') return pin.place.label;
+  return t(pin.status === 'outsideArea' ? 'common.outsideArea' : 'map.findingAddress');
+}
+
+export function PinAddressPanel({ pin, onConfirm, onLayout }: PinAddressPanelProps): ReactElement {
+  const t = useTranslate();
+  const styles = useStyles();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.gutter);
+  const areaNames = useAppStore('dataset', (state) => state.dataset.areas).map(({ name }) => name);
+  const isOutside = pin.status === 'outsideArea';
+  const title = describePin(t, pin);
+  useAnnouncement(pin.status === 'moving' ? null : title);
+
+  return (
+    <View onLayout={onLayout} style={[styles.panel, { paddingBottom }]}>
+      <View style={styles.address}>
+        <IconTile
+          shape="disc"
+          icon={isOutside ? 'alert' : 'location'}
+          tone={isOutside ? 'warning' : 'accent'}
+        />
+        <View style={layoutStyles.fill}>
+          <AppText
+            variant="header"
+            color={pin.status === 'moving' ? 'secondaryText' : 'text'}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            numberOfLines={3}
+          >
+            {title}
+          </AppText>
+          <AppText variant="secondary" color="secondaryText" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {isOutside ? t('map.coveredAreas', { areas: areaNames.join(', ') }) : t('map.pickHint')}
+          </AppText>
+        </View>
+      </View>
+      <Button
+        label={t('map.confirm')}
+        isDisabled={pin.status !== 'settled'}
+        onPress={() => pin.status === 'settled' && onConfirm(pin.place)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  panel: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    gap: spacing.md,
+    paddingTop: spacing.gutter,
+    paddingHorizontal: spacing.sheetGutter,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+    boxShadow: shadows.overMap,
+  },
+  // Two lines of address fit, so the panel rarely changes height between pins.
+  address: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 64 },
+}));

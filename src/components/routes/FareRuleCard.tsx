@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import type { FareRule, RouteLine } from '@/domain/dataset/types';
+import { listFareExamples } from '@/domain/routes/fareExamples';
+import { useColors } from '@/hooks/useTheme';
+import { useTranslate } from '@/hooks/useTranslate';
+import { formatDate, formatFare } from '@/i18n/format';
+import type { Translate } from '@/i18n/translate';
+import { radii, spacing } from '@/theme/metrics';
+
+import { FareExampleTable } from './FareExampleTable';
+import { vehicleIcons } from './RouteFacts';
+
+function describeFareRule(t: Translate, { baseFare, baseKm, perKm, minFare }: FareRule): string {
+  const rate = t('routes.fareRule', {
+    baseFare: formatFare(baseFare),
+    baseKm,
+    perKm: formatFare(perKm),
+  });
+  if (minFare <= baseFare) return rate;
+  return `${rate} ${t('routes.minimumFare', { minFare: formatFare(minFare) })}`;
+}
+
+export function FareRuleCard({ route, rule }: { route: RouteLine; rule: FareRule }): ReactElement {
+  const t = useTranslate();
+  const { vehicleKind } = rule;
+  return (
+    <View style={[styles.card, { backgroundColor: useColors().inset }]}>
+      <View style={layoutStyles.wrappingRow}>
+        <Icon
+          name={vehicleIcons[vehicleKind]}
+          color={vehicleKind === 'modern' ? 'aircon' : 'text'}
+        />
+        <AppText variant="button" style={styles.title}>
+          {t(`common.vehicle.${vehicleKind}`)}
+        </AppText>
+        {rule.isEstimated && <Badge tone="accent" label={t('trip.estimatedFare')} />}
+      </View>
+      <AppText variant="body">{describeFareRule(t, rule)}</AppText>
+      <FareExampleTable examples={listFareExamples(route, rule)} />
+      <AppText variant="secondary" color="secondaryText">
+        {t('routes.fareSource', { source: rule.source, date: formatDate(t, rule.effectiveDate) })}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, padding: spacing.md + spacing.xxs, borderRadius: radii.card },
+  title: { flexGrow: 1 },
+});

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RouteChip } from '@/components/trip/RouteChip';
+import { AppText } from '@/components/ui/AppText';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { Touchable } from '@/components/ui/Touchable';
+import type { RouteListItem } from '@/domain/routes/listRoutes';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useTranslate } from '@/hooks/useTranslate';
+import { formatDistance } from '@/i18n/format';
+import type { Translate } from '@/i18n/translate';
+import { spacing } from '@/theme/metrics';
+
+import { AvoidSwitch, useIsRouteAvoided } from './AvoidSwitch';
+import { formatFullName } from './formatFullName';
+import { listRouteFacts, RouteFacts, type RouteFact } from './RouteFacts';
+
+const CHIP_COLUMN_WIDTH = 44;
+
+/** Keeps a rider who stands on the route from reading "0 m away". */
+const MIN_SHOWN_DISTANCE_M = 10;
+
+export const ROUTE_TITLE_INSET = spacing.gutter + CHIP_COLUMN_WIDTH + spacing.sm;
+
+/** Returns why the row passed the search and the near-me filter. */
+function listReasons(t: Translate, { matchedFeatures, distanceM }: RouteListItem): RouteFact[] {
+  const reasons = matchedFeatures.map(({ kind, name }): RouteFact => ({
+    text: t(`routes.match.${kind}`, { name }),
+    icon: kind === 'street' ? 'trail-sign' : 'location',
+    color: 'accent',
+  }));
+  if (distanceM === null) return reasons;
+  const distance = formatDistance(Math.max(distanceM, MIN_SHOWN_DISTANCE_M));
+  return [
+    ...reasons,
+    { text: t('routes.distanceAway', { distance }), icon: 'walk', color: 'accent' },
+  ];
+}
+
+export function RouteRow({ item }: { item: RouteListItem }): ReactElement {
+  const { route } = item;
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const areas = useAppStore('dataset', (state) => state.dataset.areas);
+  const isAvoided = useIsRouteAvoided(route);
+
+  const name = formatFullName(route);
+  const facts = listRouteFacts(t, areas, route);
+  const notes = listReasons(t, item);
+  if (isAvoided) notes.push({ text: t('routes.avoided'), icon: 'ban', color: 'warning' });
+  const description = [...facts, ...notes].map(({ text }) => text).join(', ');
+
+  return (
+    <View style={[layoutStyles.row, styles.row]}>
+      <Touchable
+        accessibilityLabel={`${route.code}, ${name}, ${description}`}
+        onPress={() => navigation.navigate('RouteDetail', { routeId: route.id })}
+        style={[layoutStyles.row, styles.target]}
+      >
+        <View style={styles.chipColumn}>
+          <RouteChip route={route} />
+        </View>
+        <View style={styles.texts}>
+          <AppText color={isAvoided ? 'secondaryText' : 'text'}>{name}</AppText>
+          <RouteFacts facts={facts} />
+          {notes.length > 0 && <RouteFacts facts={notes} />}
+        </View>
+      </Touchable>
+      <AvoidSwitch route={route} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingRight: spacing.gutter },
+  target: { flex: 1, paddingLeft: spacing.gutter, paddingVertical: spacing.md },
+  chipColumn: { minWidth: CHIP_COLUMN_WIDTH, alignItems: 'center' },
+  texts: { flex: 1, gap: spacing.xxs },
+});

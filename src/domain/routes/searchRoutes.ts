@@ -1,0 +1,95 @@
+import type { RouteLine } from '@/domain/dataset/types';
+import { tokenizeQuery } from '@/domain/places/lexicon';
+import { matchWord } from '@/domain/places/vocabulary';
+
+import type { RouteFeature, RouteSearchIndex, SearchEntry } from './routeSearchIndex';
+
+const MAX_QUERY_WORD_COUNT = 10;
+
+/** Drops the misspelt readings of a query that also has an exact one. */
+const MAX_SIMILARITY_GAP = 0.2;
+
+/** The score for matching a whole name rather than a small part of it. */
+const COVERAGE_WEIGHT = 0.2;
+
+export interface RouteMatch {
+  score: number;
+  /** What matched, if not the route's own code or name. */
+  features: RouteFeature[];
+}
+
+type RouteMatches = Map<RouteLine, RouteMatch>;
+
+/** The similarity, from 0 to 1, of one query word to the best word of each entry. */
+type EntrySimilarities = Map<SearchEntry, number>;
+
+function matchEntries(index: RouteSearchIndex, queryWord: string): EntrySimilarities {
+  const similarities: EntrySimilarities = new Map();
+  matchWord(index.vocabulary, queryWord).forEach((similarity, word) => {
+    for (const entry of index.entriesByWord.get(word) ?? []) {
+      if (similarity > (similarities.get(entry) ?? 0)) similarities.set(entry, similarity);
+    }
+  });
+  return similarities;
+}
+
+/** Finds the routes of the entries that match every word of a phrase. */
+function matchPhrase(phrase: EntrySimilarities[]): RouteMatches {
+  const candidates: { entry: SearchEntry; similarity: number }[] = [];
+  let bestSimilarity = 0;
+  phrase[0].forEach((_, entry) => {
+    const similarity = Math.min(...phrase.map((word) => word.get(entry) ?? 0));
+    if (similarity > 0) candidates.push({ entry, similarity });
+    bestSimilarity = Math.max(bestSimilarity, similarity);
+  });
+
+  const matches: RouteMatches = new Map();
+  for (const { entry, similarity } of candidates) {
+    if (similarity < bestSimilarity - MAX_SIMILARITY_GAP) continue;
+    const coverage = Math.min(1, phrase.length / entry.wordCount);
+    const score = similarity + entry.bonus + COVERAGE_WEIGHT * coverage;
+    const match = { score, features: entry.feature ? [entry.feature] : [] };
+    for (const route of entry.routes) {
+      if (score > (matches.get(route)?.score ?? 0)) matches.set(route, match);
+    }
+  }
+  return matches;
+}
+
+/** Reads the query as two places, such as "sm libertad", and finds the routes that serve both. */
+function matchPhrasePair(words: EntrySimilarities[]): RouteMatches {
+  const matches: RouteMatches = new Map();
+  for (let splitIndex = 1; splitIndex < words.length; splitIndex++) {
+    const secondMatches = matchPhrase(words.slice(splitIndex));
+    matchPhrase(words.slice(0, splitIndex)).forEach((first, route) => {
+      const second = secondMatches.get(route);
+      if (!second || first.score + second.score <= (matches.get(route)?.score ?? 0)) return;
+      const features = [...first.features, ...second.features];
+      matches.set(route, { score: first.score + second.score, features });
+    });
+  }
+  return matches;
+}
+
+/** A number is a route code, not Barangay 1 or 1st Street, whenever a code starts with it. */
+function matchCodes(routes: RouteLine[], text: string): RouteMatches {
+  if (!/^\d/.test(text)) return new Map();
+  return new Map(
+    routes
+      .filter((route) => route.code.toLowerCase().startsWith(text))
+      .map((route) => [route, { score: 1, features: [] }]),
+  );
+}
+
+/** Returns the routes that match `query`, or null if the query has no letter or digit. */
+export function searchRoutes(index: RouteSearchIndex, query: string): RouteMatches | null {
+  const queryWords = tokenizeQuery(query).slice(0, MAX_QUERY_WORD_COUNT);
+  if (queryWords.length === 0) return null;
+
+  const codeMatches = matchCodes(index.routes, queryWords.join(''));
+  if (codeMatches.size > 0) return codeMatches;
+
+  const words = queryWords.map((word) => matchEntries(index, word));
+  const matches = matchPhrase(words);
+  return matches.size > 0 ? matches : matchPhrasePair(words);
+}

@@ -1,0 +1,33 @@
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+
+import {
+  listRoutes,
+  sortActiveRoutes,
+  type RouteFilter,
+  type RouteListItem,
+} from '@/domain/routes/listRoutes';
+import { buildRouteSearchIndex, type RouteSearchIndex } from '@/domain/routes/routeSearchIndex';
+import { runInSlices } from '@/services/runInSlices';
+
+import { useAppStore } from './useAppContext';
+
+/** Returns the rows for `filter`. The search index is built in the background on first use. */
+export function useRouteList(filter: RouteFilter): RouteListItem[] {
+  const dataset = useAppStore('dataset', (state) => state.dataset);
+  const routes = useMemo(() => sortActiveRoutes(dataset.routes), [dataset]);
+  const [index, setIndex] = useState<RouteSearchIndex | null>(null);
+
+  useEffect(() => {
+    const build = new AbortController();
+    void runInSlices(buildRouteSearchIndex(routes, dataset.landmarks), build.signal).then(setIndex);
+    return () => build.abort();
+  }, [routes, dataset]);
+
+  // After a dataset update, the previous routes stay listed until their index is replaced.
+  const listedRoutes = index?.routes ?? routes;
+  const deferredFilter = useDeferredValue(filter);
+  return useMemo(
+    () => listRoutes(listedRoutes, index, deferredFilter),
+    [listedRoutes, index, deferredFilter],
+  );
+}
