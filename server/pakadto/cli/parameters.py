@@ -8,4 +8,3 @@ import typer
 SourceDirectory = Annotated[
     Path, typer.Argument(metavar="DIR", help="Source directory, such as data.")
 ]
-DryRun = Annotated[bool, typer.Option("--dry-run", help="Print the changes and store nothing.")]

@@ -7,35 +7,43 @@ from typing import TYPE_CHECKING, Annotated
 
 import typer
 
-from pakadto.cli.parameters import DryRun, SourceDirectory
+from pakadto.cli.parameters import SourceDirectory
 from pakadto.releases.artifacts import ArtifactKind
 
 if TYPE_CHECKING:
     from pakadto.releases.publisher import Publication, Publisher
 
-MAX_VERSION = 2**31 - 1
+MAX_VERSION = 1_000_000
+
+DryRun = Annotated[bool, typer.Option("--dry-run", help="Print the changes and store nothing.")]
+MinVersion = Annotated[
+    int, typer.Option(min=1, max=MAX_VERSION, help="Lowest version to use, after a lost database.")
+]
 
 
-def publish_dataset(directory: SourceDirectory, is_dry_run: DryRun = False) -> None:
+def publish_dataset(
+    directory: SourceDirectory, is_dry_run: DryRun = False, min_version: MinVersion = 1
+) -> None:
     """Validate a source directory and store it as the current dataset release."""
     from pakadto.releases.content import dump_content
     from pakadto.source.compiler import compile_dataset
 
     content = dump_content(compile_dataset(directory))
-    with open_publisher(is_dry_run) as publisher:
+    with open_publisher(is_dry_run, min_version) as publisher:
         print_publication(publisher.publish(ArtifactKind.DATASET, content), is_dry_run)
 
 
 def publish_map_pack(
     file: Annotated[Path, typer.Argument(metavar="FILE", help="Output of build-map.")],
     is_dry_run: DryRun = False,
+    min_version: MinVersion = 1,
 ) -> None:
     """Store a built map pack as the current map pack release."""
     from pakadto.releases.content import dump_content, read_document
     from pakadto.schemas.map_pack import MapPack
 
     content = dump_content(read_document(file, ArtifactKind.MAP_PACK, MapPack))
-    with open_publisher(is_dry_run) as publisher:
+    with open_publisher(is_dry_run, min_version) as publisher:
         print_publication(publisher.publish(ArtifactKind.MAP_PACK, content), is_dry_run)
 
 
@@ -69,15 +77,16 @@ def print_history() -> None:
 
 
 @contextmanager
-def open_publisher(is_dry_run: bool) -> Iterator["Publisher"]:
+def open_publisher(is_dry_run: bool, min_version: int = 1) -> Iterator["Publisher"]:
     from pakadto.releases.content import get_publication_date
     from pakadto.releases.database import open_database
     from pakadto.releases.publisher import Publisher
     from pakadto.settings import Settings
 
     settings = Settings()
+    today = get_publication_date()
     with open_database(settings.database_url) as engine:
-        yield Publisher(engine, settings.bundled_dataset, get_publication_date(), is_dry_run)
+        yield Publisher(engine, settings.bundled_dataset, today, is_dry_run, min_version)
 
 
 def print_publication(publication: "Publication", is_dry_run: bool) -> None:

@@ -34,6 +34,8 @@ class Publisher:
     bundled_dataset: Path
     today: date
     is_dry_run: bool = False
+    min_version: int = 1
+    """Continues the versions that phones hold after the database has been lost."""
 
     def publish(self, kind: ArtifactKind, content: Content, summary: str = "") -> Publication:
         """Store `content` in one transaction. `summary` defaults to counts of the changes."""
@@ -42,7 +44,7 @@ class Publisher:
         with begin_write(self.engine) as session:
             latest = find_latest_release(session, kind)
             known_releases = [release for release in (latest, bundled) if release]
-            release = resolve_release(kind, content, known_releases, self.today)
+            release = resolve_release(kind, content, known_releases, self.today, self.min_version)
             is_new = release is not latest
             previous = latest or bundled
             changes = list_changes(kind, load_content(previous), content) if previous else []

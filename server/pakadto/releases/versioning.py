@@ -13,7 +13,11 @@ from pakadto.releases.models import Release
 
 
 def resolve_release(
-    kind: ArtifactKind, content: Content, known_releases: list[Release], today: date
+    kind: ArtifactKind,
+    content: Content,
+    known_releases: list[Release],
+    today: date,
+    min_version: int = 1,
 ) -> Release:
     """Return the highest of `known_releases` if it has `content`, or else a new release above it.
 
@@ -21,6 +25,6 @@ def resolve_release(
     """
     highest_version = max((release.version for release in known_releases), default=0)
     highest = [release for release in known_releases if release.version == highest_version]
-    if highest and all(load_content(release) == content for release in highest):
+    if highest_version >= min_version and all(load_content(item) == content for item in highest):
         return highest[0]
-    return create_release(kind, content, highest_version + 1, today)
+    return create_release(kind, content, max(highest_version + 1, min_version), today)

@@ -43,6 +43,10 @@ def test_dry_run_leaves_the_history_empty(run_cli, edited_source):
     assert run_cli("history").stdout == "No releases.\n"
 
 
+def test_min_version_continues_the_versions_of_a_lost_database(run_cli, source):
+    assert "Published dataset version 12 " in run_cli("publish", source, "--min-version", 12).stdout
+
+
 def test_history_summarizes_each_release(run_cli, source_template, edited_source):
     run_cli("publish", source_template)
     run_cli("publish", edited_source)
