@@ -8,7 +8,7 @@ from pakadto.errors import PakadtoError
 from pakadto.schemas.dataset import AreaId
 from pakadto.source.cells import normalize_cell
 from pakadto.source.problems import Problem
-from pakadto.source.records import UnreadableFileError, read_text_file
+from pakadto.source.records import MAX_FILE_BYTES, UnreadableFileError, read_text_file
 from pakadto.source.rows import (
     AreaRow,
     FareRow,
@@ -56,10 +56,7 @@ class Source:
 def read_source(directory: Path) -> Source:
     if not directory.is_dir():
         raise PakadtoError(f"source directory {directory} does not exist")
-    # Excludes the hidden and lock files that macOS and spreadsheets leave beside a table.
-    path_files = sorted((directory / "paths").glob("[!.~]*.csv"))
-    if len(path_files) > MAX_ROUTE_COUNT:
-        raise PakadtoError(f"{directory / 'paths'} exceeds the limit of {MAX_ROUTE_COUNT:,} routes")
+    path_files = list_path_files(directory / "paths")
     attribution, attribution_problems = read_attribution(directory)
     return Source(
         routes=read_table(directory, "routes.csv", RouteRow),
@@ -75,6 +72,16 @@ def read_source(directory: Path) -> Source:
         attribution=attribution,
         attribution_problems=attribution_problems,
     )
+
+
+def list_path_files(directory: Path) -> list[Path]:
+    # Excludes the hidden and lock files that macOS and spreadsheets leave beside a table.
+    files = sorted(directory.glob("[!.~]*.csv"))
+    if len(files) > MAX_ROUTE_COUNT:
+        raise PakadtoError(f"{directory} exceeds the limit of {MAX_ROUTE_COUNT:,} routes")
+    if sum(file.stat().st_size for file in files) > MAX_FILE_BYTES:
+        raise PakadtoError(f"{directory} exceeds the limit of {MAX_FILE_BYTES:,} bytes in total")
+    return files
 
 
 def read_attribution(directory: Path) -> tuple[str, list[Problem]]:

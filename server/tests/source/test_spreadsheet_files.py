@@ -2,6 +2,7 @@ import re
 
 import pytest
 
+from pakadto.errors import PakadtoError
 from pakadto.source.records import MAX_FILE_BYTES
 from pakadto.source.table import MAX_ROW_COUNT
 from tests.support import compile_content, list_problems, replace_text
@@ -93,6 +94,12 @@ def test_missing_file_is_one_problem(source, file_name):
 def test_file_over_the_size_limit_is_refused(source):
     (source / "fares.csv").write_bytes(bytes(MAX_FILE_BYTES + 1))
     assert list_problems(source) == ["fares.csv: file exceeds the limit of 5,000,000 bytes"]
+
+
+def test_paths_over_the_total_size_limit_are_refused(source):
+    (source / "paths/square.csv").write_bytes(bytes(MAX_FILE_BYTES))
+    with pytest.raises(PakadtoError, match="5,000,000 bytes in total"):
+        list_problems(source)
 
 
 def test_table_over_the_row_limit_is_refused(source):
