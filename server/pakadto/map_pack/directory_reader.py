@@ -20,7 +20,7 @@ ATTRIBUTION = (
     "© OpenStreetMap contributors (ODbL), in part through the Overture Maps Foundation. "
     "Barangays from NAMRIA and PSA (CC BY-IGO)."
 )
-PROPERTY_NAMES = ["name", "highway", "bridge", "tunnel", "tag", "class"]
+PROPERTY_NAMES = ["name", "highway", "bridge", "tunnel", "layer", "tag", "class"]
 
 
 def read_directory(directory: Path, extent: shapely.Polygon) -> Extract:

@@ -1,5 +1,6 @@
 """Maps OpenStreetMap tags to the pack's road classes and place categories."""
 
+import re
 from collections.abc import Mapping
 
 from pakadto.schemas.dataset import LandmarkCategory
@@ -99,4 +100,6 @@ def is_barangay(tags: Mapping[str, str]) -> bool:
 
 
 def is_grade_separated(tags: Mapping[str, str]) -> bool:
-    return tags.get("bridge", "no") != "no" or tags.get("tunnel", "no") != "no"
+    """A flyover's ramps have only a non-zero `layer`."""
+    has_layer = re.match(r"-?[1-9]", tags.get("layer", "0")) is not None
+    return has_layer or tags.get("bridge", "no") != "no" or tags.get("tunnel", "no") != "no"

@@ -6,9 +6,10 @@ import type { StreetMap } from '@/domain/mapPack/types';
 import { createRegionLookup } from '@/domain/places/coverage';
 import { buildLandmarkIndex } from '@/domain/places/landmarkIndex';
 
-import { snapThroughGates } from './streets/gates';
 import { buildShoreline } from './streets/shoreline';
 import { buildShortestPathTree } from './streets/shortestPaths';
+import { snapPin } from './streets/snapPin';
+import { snapRoutePoint } from './streets/snapRoutePoint';
 import { buildStopTable, collectNearbyStops } from './streets/stopTable';
 import { buildStreetGraph } from './streets/streetGraph';
 import { findTreeWalk } from './streets/streetWalk';
@@ -44,11 +45,15 @@ function* buildRouter(context: WalkContext, stops: LatLng[]): IncrementalTask<Wa
       return collectNearbyStops(context, stopTable, tree);
     },
     buildWalkTree(root, maxDistanceM) {
-      const tree = buildShortestPathTree(context.graph, snapThroughGates(context, root), maxDistanceM);
+      const tree = buildShortestPathTree(context.graph, snapPin(context, root), maxDistanceM);
       return {
         nearbyStops: collectNearbyStops(context, stopTable, tree),
-        findWalkTo: (point) => findTreeWalk(context, tree, snapThroughGates(context, point), 'fromSource'),
-        findWalkFrom: (point) => findTreeWalk(context, tree, snapThroughGates(context, point), 'toSource'),
+        findDirectWalk: (destination: LatLng) =>
+          findTreeWalk(context, tree, snapPin(context, destination), 'fromSource'),
+        findWalkTo: (point) =>
+          findTreeWalk(context, tree, snapRoutePoint(context, point), 'fromSource'),
+        findWalkFrom: (point) =>
+          findTreeWalk(context, tree, snapRoutePoint(context, point), 'toSource'),
       };
     },
     findWalk: (from, to, maxDistanceM) => findWalk(context, from, to, maxDistanceM),
@@ -61,8 +66,8 @@ function findWalk(
   to: LatLng,
   maxDistanceM: number,
 ): Walk | null {
-  const source = snapThroughGates(context, from);
-  const target = snapThroughGates(context, to);
+  const source = snapRoutePoint(context, from);
+  const target = snapRoutePoint(context, to);
   const searchWithin = (radiusM: number): Walk | null =>
     findTreeWalk(
       context,

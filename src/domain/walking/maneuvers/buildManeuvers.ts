@@ -1,9 +1,12 @@
 import { toCompassDirection } from '@/domain/geo/compass';
+import { toLatLng, type LatLng } from '@/domain/geo/coordinates';
+import { measureDistanceM } from '@/domain/geo/distance';
+import { sumBy } from '@/domain/sumBy';
 
 import type { WalkSection } from '../streets/pathSections';
 import type { WalkContext } from '../streets/walkContext';
 import type { TurnKind, WalkManeuver } from '../types';
-import { groupSections, type WalkStep } from './steps';
+import { splitIntoSteps, type WalkStep } from './steps';
 import { classifyTurn, measureInitialBearingDeg } from './turns';
 
 /** A shorter step, such as the offset of a staggered crossing, gets no instruction. */
@@ -11,34 +14,33 @@ const MIN_STREET_STEP_M = 18;
 /** The way between a door and the street in front of it needs no instruction. */
 const MIN_OFF_STREET_STEP_M = 35;
 const MAX_TURN_LANDMARK_DISTANCE_M = 50;
+/** A landmark this close to the start is the place being left, which does not locate a turn. */
+const MIN_LANDMARK_DISTANCE_FROM_START_M = 15;
+
+interface Turn {
+  kind: TurnKind;
+  /** The step that follows the turn. */
+  step: WalkStep;
+}
 
 /** Returns the instructions of a walk. Their distances add up to its rounded length. */
 export function buildManeuvers(context: WalkContext, sections: WalkSection[]): WalkManeuver[] {
-  const steps = groupSections(context.streetMap, sections);
-  const announcedSteps = selectAnnouncedSteps(steps);
+  const steps = splitIntoSteps(context.streetMap, sections);
+  const turns = listTurns(selectSignificantSteps(steps));
+  const turnOffsetsM = turns.map(({ kind, step }) => (kind === 'depart' ? 0 : step.startM));
+  const boundariesM = [...turnOffsetsM, sumBy(steps, (step) => step.distanceM)].map(Math.round);
+  const landmarkNames = turns.map((turn) => findLandmarkName(context, turn, sections[0].points[0]));
 
-  const maneuvers: WalkManeuver[] = [];
-  let previousStep: WalkStep | null = null;
-  let maneuverStartM = 0;
-  let walkedM = 0;
-  for (const step of steps) {
-    if (announcedSteps.includes(step)) {
-      const turn = previousStep ? classifyTurn(previousStep.points, step.points) : 'depart';
-      if (!continuesManeuver(maneuvers[maneuvers.length - 1], turn, step)) {
-        maneuverStartM = previousStep ? Math.round(walkedM) : 0;
-        maneuvers.push(createManeuver(context, turn, step));
-      }
-      previousStep = step;
-    }
-    walkedM += step.distanceM;
-    if (previousStep) {
-      maneuvers[maneuvers.length - 1].distanceM = Math.round(walkedM) - maneuverStartM;
-    }
-  }
-  return maneuvers;
+  return turns.map(({ kind, step }, index) => ({
+    turn: kind,
+    heading: toCompassDirection(measureInitialBearingDeg(step.points)),
+    streetName: step.streetName,
+    landmarkName: landmarkNames[index] === landmarkNames[index - 1] ? null : landmarkNames[index],
+    distanceM: boundariesM[index + 1] - boundariesM[index],
+  }));
 }
 
-function selectAnnouncedSteps(steps: WalkStep[]): WalkStep[] {
+function selectSignificantSteps(steps: WalkStep[]): WalkStep[] {
   const longSteps = steps.filter(
     ({ streetIndex, distanceM }) =>
       distanceM >= (streetIndex === null ? MIN_OFF_STREET_STEP_M : MIN_STREET_STEP_M),
@@ -47,23 +49,27 @@ function selectAnnouncedSteps(steps: WalkStep[]): WalkStep[] {
   return [steps.reduce((longest, step) => (step.distanceM > longest.distanceM ? step : longest))];
 }
 
-function continuesManeuver(maneuver: WalkManeuver, turn: TurnKind, step: WalkStep): boolean {
-  return (
-    turn === 'straight' && (step.streetName === null || step.streetName === maneuver.streetName)
-  );
+/** Lists the changes of direction and of street name. A street's own gentle bends are neither. */
+function listTurns(steps: WalkStep[]): Turn[] {
+  const turns: Turn[] = [{ kind: 'depart', step: steps[0] }];
+  for (let index = 1; index < steps.length; index++) {
+    const previous = steps[index - 1];
+    const step = steps[index];
+    const kind = classifyTurn(previous.points, step.points);
+    const isNamed = step.streetName !== null;
+    const hasNewName = isNamed && step.streetName !== turns[turns.length - 1].step.streetName;
+    const isSlight = kind === 'slightLeft' || kind === 'slightRight';
+    const isBend = isSlight && step.streetIndex === previous.streetIndex;
+    if (hasNewName || !(kind === 'straight' || isBend)) turns.push({ kind, step });
+  }
+  return turns;
 }
 
-function createManeuver(context: WalkContext, turn: TurnKind, step: WalkStep): WalkManeuver {
-  const corner = context.streetMap.network.projection.unproject(step.points[0]);
-  const landmark =
-    turn === 'depart'
-      ? null
-      : context.landmarkIndex.findLandmark(corner, MAX_TURN_LANDMARK_DISTANCE_M);
-  return {
-    turn,
-    heading: toCompassDirection(measureInitialBearingDeg(step.points)),
-    streetName: step.streetName,
-    landmarkName: landmark?.name ?? null,
-    distanceM: 0,
-  };
+function findLandmarkName(context: WalkContext, turn: Turn, walkStart: LatLng): string | null {
+  if (turn.kind === 'depart') return null;
+  const corner = context.streetMap.network.projection.unproject(turn.step.points[0]);
+  const landmark = context.landmarkIndex.findLandmark(corner, MAX_TURN_LANDMARK_DISTANCE_M);
+  if (!landmark) return null;
+  const distanceFromStartM = measureDistanceM(walkStart, toLatLng(landmark));
+  return distanceFromStartM >= MIN_LANDMARK_DISTANCE_FROM_START_M ? landmark.name : null;
 }

@@ -3,7 +3,7 @@ import type { StreetNetwork } from '@/domain/mapPack/types';
 import { getMatchedPoint, sliceVertices } from '@/domain/mapPack/vertices';
 
 import type { PathLabel, StreetPath } from './shortestPaths';
-import type { Anchor } from './snapping';
+import type { Anchor } from './anchors';
 import { getArcEdge, isForwardArc } from './streetGraph';
 
 /** The part of a walk on one edge, or between a point and its street. */

@@ -1,6 +1,6 @@
 import FlatQueue from 'flatqueue';
 
-import type { Anchor, SnappedPoint } from './snapping';
+import type { Anchor, SnappedPoint } from './anchors';
 import { getEdgeArcs, NO_ARC, type StreetGraph } from './streetGraph';
 
 /** The end of a path, linked backward to its start. */

@@ -4,9 +4,9 @@ import { appendValue } from '@/domain/collections';
 
 import { straightLineWalkModel } from '../straightLineWalkModel';
 import type { NearbyStops, WalkRouter } from '../walkModel';
-import { snapThroughGates } from './gates';
+import { snapRoutePoint } from './snapRoutePoint';
 import { findPath, listNodeLinks, type ShortestPathTree } from './shortestPaths';
-import type { SnappedPoint } from './snapping';
+import type { SnappedPoint } from './anchors';
 import { isDirectlyWalkable } from './streetWalk';
 import type { WalkContext } from './walkContext';
 
@@ -40,7 +40,7 @@ export function* buildStopTable(
   };
   for (let stopIndex = 0; stopIndex < points.length; stopIndex++) {
     if (stopIndex % STOPS_PER_SLICE === 0) yield;
-    const stop = snapThroughGates(context, points[stopIndex]);
+    const stop = snapRoutePoint(context, points[stopIndex]);
     table.stops.push(stop);
     table.maxGapM = Math.max(table.maxGapM, stop.gapM);
     for (const anchor of stop.anchors) {

@@ -5,7 +5,7 @@ import { findStraightLineWalk } from '../straightLineWalkModel';
 import type { Walk } from '../walkModel';
 import { joinSections, reverseSections, traceSections, type WalkSection } from './pathSections';
 import { findPath, type ShortestPathTree } from './shortestPaths';
-import type { SnappedPoint } from './snapping';
+import type { SnappedPoint } from './anchors';
 import type { WalkContext } from './walkContext';
 
 /** A shorter direct walk, such as across a road, is not worth calling an estimate. */
