@@ -1,6 +1,6 @@
 import type { AppServices } from '@/services/appServices';
 
-import { createDevice, createRelease, type Device } from './device';
+import { createDevice, createRelease, type Device } from '@test/fakes/device';
 
 /** The writes of one update, in order. */
 const WRITES = [

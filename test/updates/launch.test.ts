@@ -1,7 +1,7 @@
 import { datasetArtifact } from '@/services/updater/artifacts';
 import { createDataset } from '@test/fixtures/dataset';
 
-import { createDevice, createRelease, type Device } from './device';
+import { createDevice, createRelease, type Device } from '@test/fakes/device';
 
 let device: Device;
 

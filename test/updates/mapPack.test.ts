@@ -1,7 +1,7 @@
 import { createDataset, createLandmark } from '@test/fixtures/dataset';
 import { createMapPack } from '@test/fixtures/mapPack';
 
-import { createDevice, createRelease, type Device } from './device';
+import { createDevice, createRelease, type Device } from '@test/fakes/device';
 
 let device: Device;
 let app: Awaited<ReturnType<Device['launchApp']>>;

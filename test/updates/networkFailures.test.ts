@@ -4,7 +4,7 @@ import type { ServerResponse } from 'node:http';
 
 import { createFileDownloader } from '@/services/updater/releaseClient';
 
-import { createDevice, createRelease, type Device } from './device';
+import { createDevice, createRelease, type Device } from '@test/fakes/device';
 import { startHttpServer } from './httpServer';
 
 type SendResponse = (response: ServerResponse, body: Buffer) => void;

@@ -1,4 +1,4 @@
-import { createDevice, createRelease } from './device';
+import { createDevice, createRelease } from '@test/fakes/device';
 
 const HOUR_MS = 60 * 60 * 1000;
 

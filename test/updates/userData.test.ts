@@ -1,6 +1,6 @@
 import { createDataset, createPlace } from '@test/fixtures/dataset';
 
-import { createDevice, createRelease, type Device } from './device';
+import { createDevice, createRelease, type Device } from '@test/fakes/device';
 
 let device: Device;
 

@@ -1,6 +1,6 @@
 import { createDataset } from '@test/fixtures/dataset';
 
-import { createDevice, createRelease } from './device';
+import { createDevice, createRelease } from '@test/fakes/device';
 
 const RELEASE = createRelease(2);
 

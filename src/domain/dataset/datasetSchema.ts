@@ -1,21 +1,44 @@
 /** Runtime counterparts of the generated API types. Every object schema ignores unknown fields. */
 import { z } from 'zod';
 
+import type { LatLng } from '@/domain/geo/coordinates';
+
 import type { Area, FareRule, Landmark, RouteLine } from './types';
 
+function isLatitude(value: unknown): boolean {
+  return typeof value === 'number' && value >= -90 && value <= 90;
+}
+
+function isLongitude(value: unknown): boolean {
+  return typeof value === 'number' && value >= -180 && value <= 180;
+}
+
+function isLatLng(value: unknown): boolean {
+  return (
+    Array.isArray(value) && value.length === 2 && isLatitude(value[0]) && isLongitude(value[1])
+  );
+}
+
+/** Uses a plain predicate, because a `z.tuple` per vertex would dominate the validation time. */
+function createPathSchema(minVertexCount: number): z.ZodType<LatLng[]> {
+  return z.custom<LatLng[]>(
+    (value) => Array.isArray(value) && value.length >= minVertexCount && value.every(isLatLng),
+    `Expected at least ${minVertexCount} [lat, lng] vertices`,
+  );
+}
+
 export const geoPointSchema = z.object({
-  lat: z.number().min(-90).max(90),
-  lng: z.number().min(-180).max(180),
+  lat: z.custom<number>(isLatitude),
+  lng: z.custom<number>(isLongitude),
 });
 
-const latLngSchema = z.tuple([geoPointSchema.shape.lat, geoPointSchema.shape.lng]);
 const vehicleKindSchema = z.enum(['traditional', 'modern']);
 const idSchema = z.string().min(1);
 const indexSchema = z.int().nonnegative();
 
 export const areaIdSchema = z.enum(['city', 'silay', 'talisay', 'murcia']);
 
-export const ringSchema = z.array(latLngSchema).min(4);
+export const ringSchema = createPathSchema(4);
 
 export const routeSchema = z.object({
   id: idSchema,
@@ -24,7 +47,7 @@ export const routeSchema = z.object({
   signboard: z.string(),
   area: areaIdSchema,
   vehicleKinds: z.array(vehicleKindSchema).min(1),
-  path: z.array(latLngSchema).min(2),
+  path: createPathSchema(2),
   direction: z.enum(['loop', 'bidirectional', 'oneway']),
   color: z.string().regex(/^#[0-9a-f]{6}$/i),
   fareZoneId: idSchema,

@@ -23,7 +23,7 @@ const topLevelSchema = z.object({
   routes: z.array(z.unknown()).min(1),
   fareRules: z.array(fareRuleSchema),
   landmarks: z.array(z.unknown()),
-  areas: z.array(z.unknown()),
+  areas: z.array(areaSchema),
   seaOutline: ringSchema,
   attribution: z.string(),
 });
@@ -56,8 +56,7 @@ export function* parseDataset(json: unknown): IncrementalTask<Dataset> {
   const fields = topLevelSchema.parse(json);
   const routes = yield* parseItems(routeSchema, fields.routes);
   const landmarks = yield* parseItems(landmarkSchema, fields.landmarks);
-  const areas = yield* parseItems(areaSchema, fields.areas);
-  const dataset = { ...fields, routes, landmarks, areas };
+  const dataset = { ...fields, routes, landmarks };
 
   const routeIds = routes.map((route) => route.id);
   const fareKeys = dataset.fareRules.map((rule) => `${rule.zoneId}/${rule.vehicleKind}`);

@@ -1,0 +1,47 @@
+import { runInSlices } from './runInSlices';
+
+const STEP_MS = 5;
+
+let stepCount: number;
+
+/** Each step advances the mocked clock by `STEP_MS`. */
+function* countSteps(totalStepCount: number) {
+  while (stepCount < totalStepCount) {
+    stepCount++;
+    yield;
+  }
+  return 'done';
+}
+
+function waitForNextTurn() {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+beforeEach(() => {
+  stepCount = 0;
+  jest.spyOn(performance, 'now').mockImplementation(() => stepCount * STEP_MS);
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+test('resolves to the result of the task', async () => {
+  expect(await runInSlices(countSteps(10))).toBe('done');
+});
+
+test('yields to the event loop within one frame', async () => {
+  const run = runInSlices(countSteps(10));
+  await waitForNextTurn();
+  expect(stepCount * STEP_MS).toBe(15);
+  await run;
+});
+
+test('stops the task when the signal aborts', async () => {
+  const controller = new AbortController();
+  void runInSlices(countSteps(10), controller.signal);
+  await waitForNextTurn();
+
+  controller.abort();
+  await waitForNextTurn();
+
+  expect(stepCount).toBe(3);
+});
