@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { reloadAppAsync } from 'expo';
 
 import type { AppServices } from '@/services/appServices';
 import { bundledDataset } from '@/services/bundledDataset';
 import { getDeviceLanguage } from '@/services/deviceLanguage';
 import { createFileDownloader } from '@/services/updater/releaseClient';
 
+import { version } from '../package.json';
 import { getDatasetBaseUrl } from './datasetBaseUrl';
 import { writeBlobMapSource } from './map/previewSources';
 import { previewConnectivity } from './previewConnectivity';
@@ -16,6 +18,8 @@ import { ScenarioMapView } from './scenario/ScenarioMapView';
 
 export function createPreviewServices(): AppServices {
   return {
+    appVersion: version,
+    restartApp: reloadAppAsync,
     bundledDataset,
     deviceLanguage: getDeviceLanguage(),
     createPlaceSearch: selectPlaceSearch(),

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { AppErrorBoundary } from '@/AppErrorBoundary';
 import { BackgroundTasks } from '@/components/BackgroundTasks';
 import { ModalSheetHost } from '@/components/ui/ModalSheetHost';
 import { ToastHost } from '@/components/ui/ToastHost';
@@ -21,11 +22,13 @@ function AppContent({ services }: AppProps): ReactElement | null {
 
   return (
     <AppContext value={contextValue}>
-      <ModalSheetHost>
-        <RootNavigator />
-      </ModalSheetHost>
-      <ToastHost />
-      <BackgroundTasks />
+      <AppErrorBoundary services={services}>
+        <ModalSheetHost>
+          <RootNavigator />
+        </ModalSheetHost>
+        <ToastHost />
+        <BackgroundTasks />
+      </AppErrorBoundary>
     </AppContext>
   );
 }
@@ -35,7 +38,9 @@ export function App({ services }: AppProps): ReactElement {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <StatusBar style="auto" />
-        <AppContent services={services} />
+        <AppErrorBoundary services={services}>
+          <AppContent services={services} />
+        </AppErrorBoundary>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,10 +1,12 @@
 import { aboutMessages } from './messages/about';
 import { commonMessages } from './messages/common';
 import { guidanceMessages } from './messages/guidance';
+import { howToRideMessages } from './messages/howToRide';
 import { locationMessages } from './messages/location';
 import { mapMessages } from './messages/map';
 import { placeSearchMessages } from './messages/placeSearch';
 import { planMessages } from './messages/plan';
+import { privacyMessages } from './messages/privacy';
 import { resultsMessages } from './messages/results';
 import { routesMessages } from './messages/routes';
 import { savedMessages } from './messages/saved';
@@ -16,10 +18,12 @@ export const catalog = {
   about: aboutMessages,
   common: commonMessages,
   guidance: guidanceMessages,
+  howToRide: howToRideMessages,
   location: locationMessages,
   map: mapMessages,
   placeSearch: placeSearchMessages,
   plan: planMessages,
+  privacy: privacyMessages,
   results: resultsMessages,
   routes: routesMessages,
   saved: savedMessages,

@@ -15,6 +15,8 @@ import type { AcquireWakeLock } from './wakeLock';
 
 /** Everything that the app needs from its platform. Each entry point supplies its own set. */
 export interface AppServices {
+  appVersion: string;
+  restartApp: () => Promise<void>;
   bundledDataset: Dataset;
   deviceLanguage: Language;
   createPlaceSearch: CreatePlaceSearch;

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { reloadAppAsync } from 'expo';
 
 import { getAppConfig } from './appConfig';
 import type { AppServices } from './appServices';
@@ -18,6 +19,8 @@ import { acquireWakeLock } from './wakeLock';
 
 export function createPhoneServices(): AppServices {
   return {
+    appVersion: getAppConfig().version,
+    restartApp: reloadAppAsync,
     bundledDataset,
     deviceLanguage: getDeviceLanguage(),
     createPlaceSearch,

@@ -10,6 +10,8 @@ import { createFakeFileStorage, createFakeKeyValueStorage } from './storage';
 
 export function createFakeServices(overrides: Partial<AppServices> = {}): AppServices {
   return {
+    appVersion: '1.0.0',
+    restartApp: jest.fn(() => Promise.resolve()),
     bundledDataset: createDataset(),
     deviceLanguage: 'en',
     createPlaceSearch,

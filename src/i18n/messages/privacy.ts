@@ -1,0 +1,61 @@
+import { defineMessages } from '../defineMessages';
+
+export const privacyMessages = defineMessages({
+  en: {
+    title: 'Your privacy',
+    account: {
+      title: 'No account, no analytics',
+      text: 'Pakadto collects no data about you and shows no ads.',
+    },
+    device: {
+      title: 'Your trips stay on this phone',
+      text: 'Your location, searches and saved places are never sent to us. Location is used only while the app is open.',
+    },
+    updates: {
+      title: 'Route updates',
+      text: 'The app downloads new routes and the street map. Our server sees your internet address and keeps no record of it.',
+    },
+    tiles: {
+      title: 'The online map',
+      text: 'Map images come from Mapbox, which sees your internet address and the area on your screen. During guidance, that is roughly where you are. Its telemetry is off, but it counts installs with a random ID.',
+    },
+  },
+  fil: {
+    title: 'Ang privacy mo',
+    account: {
+      title: 'Walang account, walang analytics',
+      text: 'Hindi nangongolekta ang Pakadto ng datos tungkol sa iyo, at wala itong ads.',
+    },
+    device: {
+      title: 'Nasa telepono lang ang biyahe mo',
+      text: 'Hindi ipinapadala sa amin ang lokasyon mo, mga hinanap at naka-save na lugar. Ginagamit lang ang lokasyon habang bukas ang app.',
+    },
+    updates: {
+      title: 'Mga update sa ruta',
+      text: 'Nagda-download ang app ng bagong ruta at mapa ng kalye. Nakikita ng server namin ang internet address mo pero hindi ito itinatala.',
+    },
+    tiles: {
+      title: 'Ang online na mapa',
+      text: 'Galing sa Mapbox ang larawan ng mapa. Nakikita nito ang internet address mo at ang lugar sa screen. Habang may gabay, halos iyon na ang kinaroroonan mo. Naka-off ang telemetry nito, pero binibilang nito ang mga install gamit ang random na ID.',
+    },
+  },
+  hil: {
+    title: 'Ang imo privacy',
+    account: {
+      title: 'Wala account, wala analytics',
+      text: 'Wala nagakolekta ang Pakadto sang datos parte sa imo, kag wala ini sing ads.',
+    },
+    device: {
+      title: 'Sa telepono lang ang imo biyahe',
+      text: 'Wala ginapadala sa amon ang imo lokasyon, mga ginpangita kag natago nga lugar. Ginagamit lang ang lokasyon samtang bukas ang app.',
+    },
+    updates: {
+      title: 'Mga update sa ruta',
+      text: 'Naga-download ang app sang bag-o nga ruta kag mapa sang dalan. Makita sang amon server ang imo internet address pero wala ini ginalista.',
+    },
+    tiles: {
+      title: 'Ang online nga mapa',
+      text: 'Halin sa Mapbox ang laragway sang mapa. Makita sini ang imo internet address kag ang lugar sa screen. Samtang may giya, halos amo na ina ang imo nahamtangan. Naka-off ang telemetry sini, pero ginaisip sini ang mga install gamit ang random nga ID.',
+    },
+  },
+});
