@@ -3,12 +3,18 @@ import type { ReactElement } from 'react';
 
 import { App } from '@/App';
 
+import { PhoneFrame } from './PhoneFrame';
 import { createPreviewServices } from './previewServices';
+import { ScenarioPanel } from './scenario/ScenarioPanel';
 
 const services = createPreviewServices();
 
 function Preview(): ReactElement {
-  return <App services={services} />;
+  return (
+    <PhoneFrame panel={<ScenarioPanel />}>
+      <App services={services} />
+    </PhoneFrame>
+  );
 }
 
 registerRootComponent(Preview);
