@@ -1,7 +1,9 @@
-"""File output."""
+"""File locations and output."""
 
 import os
 from pathlib import Path
+
+SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 
 
 def write_atomically(file: Path, body: bytes) -> None:

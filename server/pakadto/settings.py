@@ -4,7 +4,7 @@ from pathlib import Path
 
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
-SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
+from pakadto.files import SERVER_DIRECTORY
 
 
 class Settings(BaseSettings):

@@ -5,25 +5,25 @@ from collections import defaultdict
 from collections.abc import Iterator
 from pathlib import Path, PurePosixPath
 
-from pakadto.errors import PakadtoError
-from pakadto.tracks.layers import list_points, read_features
+from pakadto.schemas.dataset import LatLng
+from pakadto.tracks.layers import read_features
 from pakadto.tracks.track import Track
+
+SHAPE_COLUMNS = ["shape_id", "shape_pt_sequence", "shape_pt_lat", "shape_pt_lon"]
 
 
 def read_gtfs_tracks(feed: Path) -> Iterator[Track]:
     """Yield a route's directions as one track, or each shape alone if a direction has variants."""
-    dataset = locate_feed(feed)
-    shapes = {
-        shape.fields.get("shape_id", ""): list_points(shape.geometry)
-        for shape in read_features(dataset, "shapes_geom")
-    }
+    # GDAL's GTFS driver refuses a valid feed that has no calendar.txt; its CSV driver does not.
+    prefix = f"CSV:{locate_feed(feed)}"
+    shapes = read_shapes(f"{prefix}/shapes.txt")
     # Route id -> shape id -> direction id, in the order of the feed's trips.
     directions: dict[str | None, dict[str, str | None]] = defaultdict(dict)
-    for trip in read_features(dataset, "trips", read_geometry=False):
+    for trip in read_features(f"{prefix}/trips.txt", 0):
         if (shape_id := trip.fields.get("shape_id", "")) in shapes:
             directions[trip.fields.get("route_id")][shape_id] = trip.fields.get("direction_id")
 
-    for route in read_features(dataset, "routes"):
+    for route in read_features(f"{prefix}/routes.txt", 0):
         names = route.get_values("route_id", "route_short_name", "route_long_name")
         direction_by_shape = directions[route.fields.get("route_id")]
         if len(set(direction_by_shape.values())) == len(direction_by_shape):
@@ -33,13 +33,24 @@ def read_gtfs_tracks(feed: Path) -> Iterator[Track]:
                 yield Track([shape_id, *names], [shapes[shape_id]])
 
 
+def read_shapes(dataset: str) -> dict[str, list[LatLng]]:
+    rows_by_shape = defaultdict(list)
+    for row in read_features(dataset, 0, columns=SHAPE_COLUMNS):
+        values = row.get_values(*SHAPE_COLUMNS)
+        if len(values) < len(SHAPE_COLUMNS):
+            raise ValueError(f"each row of shapes.txt needs {', '.join(SHAPE_COLUMNS)}")
+        shape_id, sequence, lat, lng = values
+        rows_by_shape[shape_id].append((int(sequence), (float(lat), float(lng))))
+    return {key: [point for _, point in sorted(rows)] for key, rows in rows_by_shape.items()}
+
+
 def locate_feed(feed: Path) -> str:
-    """Return the name under which GDAL opens the directory or zip archive `feed`."""
+    """Return the GDAL path of the tables in the directory or zip archive `feed`."""
     if (feed / "shapes.txt").is_file():
-        return f"GTFS:{feed}"
+        return str(feed)
     if feed.is_file():
         with zipfile.ZipFile(feed) as archive:
             for member in map(PurePosixPath, archive.namelist()):
                 if member.name == "shapes.txt":
-                    return "/".join([f"GTFS:/vsizip/{{{feed}}}", *member.parent.parts])
-    raise PakadtoError(f"{feed} is not a GTFS feed with a shapes.txt")
+                    return "/".join([f"/vsizip/{{{feed}}}", *member.parent.parts])
+    raise ValueError("it is not a GTFS feed with a shapes.txt")

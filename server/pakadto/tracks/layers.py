@@ -22,10 +22,11 @@ class Feature:
 
 def read_features(dataset: Path | str, layer: int | str, **read_options: object) -> list[Feature]:
     """`read_options` are passed to pyogrio.raw.read."""
-    metadata, ids, geometries, columns = pyogrio.raw.read(
+    metadata, ids, wkb, columns = pyogrio.raw.read(
         dataset, layer=layer, return_fids=True, **read_options
     )
     column_by_name = dict(zip(map(str.lower, metadata["fields"]), columns, strict=True))
+    geometries = [None] * len(ids) if wkb is None else shapely.from_wkb(wkb)
     return [
         Feature(
             {
@@ -33,9 +34,9 @@ def read_features(dataset: Path | str, layer: int | str, **read_options: object)
                 for name, column in column_by_name.items()
                 if column[index] is not None
             },
-            None if geometries is None else shapely.from_wkb(geometries[index]),
+            geometry,
         )
-        for index in range(len(ids))
+        for index, geometry in enumerate(geometries)
     ]
 
 

@@ -31,7 +31,8 @@ def read_gpx_tracks(file: Path) -> Iterator[Track]:
     for element in ("track", "route"):
         # Line index -> segment index -> points.
         segments: dict[int, dict[str | None, list[LatLng]]] = defaultdict(lambda: defaultdict(list))
-        for point in read_features(file, f"{element}_points"):
+        columns = [f"{element}_fid", "track_seg_id"]
+        for point in read_features(file, f"{element}_points", columns=columns):
             line_index = int(point.fields[f"{element}_fid"])
             segments[line_index][point.fields.get("track_seg_id")] += list_points(point.geometry)
         for line_index, line in enumerate(read_features(file, f"{element}s", read_geometry=False)):

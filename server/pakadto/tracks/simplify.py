@@ -10,8 +10,9 @@ from pakadto.schemas.dataset import LatLng
 from pakadto.validation.coordinates import NEGROS_REGION, describe_outlier
 from pakadto.validation.paths import MAX_SEGMENT_LENGTH_M
 
-# Above a phone's GPS noise, and within the 15 m by which a path may leave the road.
-SIMPLIFICATION_TOLERANCE_M = 8
+# Above a phone's GPS noise, which would lengthen the path and so raise its fares, and within the
+# 15 m by which a path may leave the road.
+SIMPLIFICATION_TOLERANCE_M = 12
 MAX_GAP_M = 500
 
 

@@ -5,8 +5,8 @@ import pytest
 import shapely
 
 from pakadto.errors import PakadtoError
+from pakadto.files import SERVER_DIRECTORY
 from pakadto.geometry import project_points
-from pakadto.settings import SERVER_DIRECTORY
 from pakadto.tracks import reader
 from pakadto.tracks.reader import READERS_BY_SUFFIX, read_tracks
 from pakadto.tracks.simplify import find_turning_points, join_parts
@@ -78,6 +78,13 @@ def test_gtfs_directions_form_one_track(tmp_path):
 def test_gtfs_variants_are_separate_tracks(tmp_path):
     track_files.write_gtfs(tmp_path / "feed.zip", OUTBOUND, INBOUND, OUTBOUND[:2])
     assert [track.names[0] for track in read_tracks(tmp_path / "feed.zip")] == ["S0", "S1", "S2"]
+
+
+def test_gtfs_feed_without_shapes_is_refused(tmp_path):
+    with zipfile.ZipFile(tmp_path / "feed.zip", "w") as archive:
+        archive.writestr("routes.txt", "route_id\nR1\n")
+    with pytest.raises(PakadtoError, match=r"feed\.zip: it is not a GTFS feed with a shapes\.txt"):
+        read_tracks(tmp_path / "feed.zip")
 
 
 def test_unzipped_gtfs_feed_gives_the_line(tmp_path):
