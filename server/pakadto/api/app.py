@@ -16,7 +16,8 @@ from pakadto.api.routes import router
 def create_app(engine: Engine) -> FastAPI:
     @asynccontextmanager
     async def provide_catalog(_app: FastAPI) -> AsyncIterator[dict[str, ReleaseCatalog]]:
-        yield {"catalog": ReleaseCatalog(engine)}
+        with engine.connect() as connection:
+            yield {"catalog": ReleaseCatalog(connection)}
 
     app = FastAPI(
         title="Pakadto",
@@ -27,6 +28,7 @@ def create_app(engine: Engine) -> FastAPI:
         # Both documentation pages load scripts from a third-party host.
         docs_url=None,
         redoc_url=None,
+        telemetry={"auto_configure": False, "tracing": False, "metrics": False, "logs": False},
     )
     app.add_middleware(
         CORSMiddleware, allow_origins=["*"], allow_methods=["GET", "HEAD"], allow_headers=["*"]

@@ -3,7 +3,7 @@
 import asyncio
 
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import Engine
+from sqlalchemy import Connection
 from sqlmodel import Session, func, select
 
 from pakadto.api.cached_file import CachedFile
@@ -23,8 +23,8 @@ COUNT_RELEASES = select(func.count()).select_from(Release)
 class ReleaseCatalog:
     """Call its methods from the event loop only."""
 
-    def __init__(self, engine: Engine) -> None:
-        self._engine = engine
+    def __init__(self, connection: Connection) -> None:
+        self._connection = connection
         self._keys: set[ReleaseKey] = set()
         self._manifest: CachedFile | None = None
         self._files: dict[ReleaseKey, CachedFile] = {}
@@ -56,16 +56,16 @@ class ReleaseCatalog:
         The table is append-only, so its row count identifies its state. Counting takes less time
         than a switch to a worker thread, so it runs on the event loop.
         """
-        with self._engine.connect() as connection:
-            if connection.scalar(COUNT_RELEASES) == len(self._keys):
+        with self._connection.begin():
+            if self._connection.scalar(COUNT_RELEASES) == len(self._keys):
                 return
-        with Session(self._engine) as session:
+        with Session(self._connection.engine) as session:
             releases = list_releases(session)
         body = build_manifest_body(releases)
         self._manifest = CachedFile(body, MANIFEST_CACHE_CONTROL) if body else None
         self._keys = {(release.kind, release.version) for release in releases}
 
     def _load_release(self, key: ReleaseKey) -> CachedFile:
-        with Session(self._engine) as session:
+        with Session(self._connection.engine) as session:
             body = session.get_one(Release, key).body
         return CachedFile(body, RELEASE_CACHE_CONTROL)

@@ -6,8 +6,7 @@ from typing import Annotated
 import typer
 
 from pakadto.errors import PakadtoError
-from pakadto.files import write_atomically
-from pakadto.settings import SERVER_DIRECTORY
+from pakadto.files import SERVER_DIRECTORY, write_atomically
 
 
 def build_map_pack(

@@ -12,7 +12,7 @@ from sqlalchemy.exc import ArgumentError, DBAPIError
 from sqlmodel import Session, create_engine
 
 from pakadto.errors import PakadtoError
-from pakadto.settings import SERVER_DIRECTORY
+from pakadto.files import SERVER_DIRECTORY
 
 LOCK_TIMEOUT_MS = 30_000
 

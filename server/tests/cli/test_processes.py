@@ -8,7 +8,7 @@ import sys
 import httpx2
 import pytest
 
-from pakadto.settings import SERVER_DIRECTORY
+from pakadto.files import SERVER_DIRECTORY
 
 pytestmark = pytest.mark.usefixtures("environment")
 

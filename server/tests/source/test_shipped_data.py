@@ -1,8 +1,9 @@
 import shutil
 
+from pakadto.files import SERVER_DIRECTORY
 from pakadto.releases.artifacts import ArtifactKind
 from pakadto.releases.publisher import Publisher
-from pakadto.settings import SERVER_DIRECTORY, Settings
+from pakadto.settings import Settings
 from pakadto.source.compiler import compile_dataset
 from tests.support import TODAY, compile_content
 
