@@ -1,2 +1,21 @@
-/** Makes Expo's command line work without internet access. */
-export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+
+import { PROJECT_DIRECTORY } from './paths';
+
+/** Makes Expo's command line work without internet access. Headless mode downloads no DevTools. */
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
+
+/** Runs `expo` and returns its stdout. A failure's message includes its stderr. */
+export async function runExpoCommand(args: string[]): Promise<string> {
+  const { stdout } = await promisify(execFile)('npx', ['expo', ...args], {
+    cwd: PROJECT_DIRECTORY,
+    env: { ...process.env, ...EXPO_ENVIRONMENT },
+    maxBuffer: Infinity,
+  });
+  return stdout;
+}

@@ -1,9 +1,12 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import { promisify } from 'node:util';
 
 import { PYTHON_PATH, SERVER_DIRECTORY } from './paths';
 
+const INSTALL_COMMAND =
+  'python3 -m venv server/.venv && server/.venv/bin/pip install -r server/requirements.txt';
 const LISTENING_URL_PATTERN = /running on (http:\S+)\s/;
 
 interface ServerOptions {
@@ -32,11 +35,16 @@ export async function runServerCommand(
   args: string[],
   options: ServerOptions = {},
 ): Promise<string> {
-  const { stdout } = await promisify(execFile)(PYTHON_PATH, ['-m', 'pakadto', ...args], {
-    ...createProcessOptions(options),
-    maxBuffer: Infinity,
-  });
-  return stdout;
+  try {
+    const { stdout } = await promisify(execFile)(PYTHON_PATH, ['-m', 'pakadto', ...args], {
+      ...createProcessOptions(options),
+      maxBuffer: Infinity,
+    });
+    return stdout;
+  } catch (cause) {
+    if (existsSync(PYTHON_PATH) && !String(cause).includes('ModuleNotFoundError')) throw cause;
+    throw new Error(`The server's packages are missing. Run:\n\n  ${INSTALL_COMMAND}\n`, { cause });
+  }
 }
 
 /** Starts the server on a free loopback port and resolves once it listens. */
