@@ -3,9 +3,8 @@ import type { PlanarPoint } from '@/domain/geo/projection';
 import type { PlaceRef } from '@/domain/places/types';
 import type { WalkTree } from '@/domain/walking/walkModel';
 
-import { MAX_ACCESS_WALK_M } from './limits';
-import { WALK_SLACK_M } from './network/sampleTrack';
 import type { RouteIndex } from './routeIndex';
+import { RELAXED_WALK_LIMITS, type WalkLimits } from './search/walkLimits';
 import type { PlanRequest } from './types';
 
 export interface QueryEndpoint {
@@ -21,15 +20,11 @@ export interface Query extends Omit<PlanRequest, 'from' | 'to'> {
   index: RouteIndex;
   from: QueryEndpoint;
   to: QueryEndpoint;
-  /** Added to the walk limits during the search. Refinement enforces the exact limits. */
-  walkSlackM: number;
+  walkLimits: WalkLimits;
 }
 
 function resolveEndpoint(index: RouteIndex, place: PlaceRef): QueryEndpoint {
-  const walkTree = index.walkRouter.buildWalkTree(
-    toLatLng(place),
-    MAX_ACCESS_WALK_M + WALK_SLACK_M,
-  );
+  const walkTree = index.walkRouter.buildWalkTree(toLatLng(place), RELAXED_WALK_LIMITS.accessM);
   return {
     place,
     position: index.projection.project(toLatLng(place)),
@@ -44,6 +39,6 @@ export function createQuery(index: RouteIndex, request: PlanRequest): Query {
     index,
     from: resolveEndpoint(index, request.from),
     to: resolveEndpoint(index, request.to),
-    walkSlackM: WALK_SLACK_M,
+    walkLimits: RELAXED_WALK_LIMITS,
   };
 }

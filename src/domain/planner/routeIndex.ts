@@ -7,11 +7,12 @@ import { buildLandmarkIndex, type LandmarkIndex } from '@/domain/places/landmark
 import type { NearbyStops, WalkModel, WalkRouter } from '@/domain/walking/walkModel';
 
 import { buildPricing } from './cost';
-import { MAX_TRANSFER_WALK_M, MIN_RIDE_M } from './limits';
+import { MIN_RIDE_M } from './limits';
 import { buildTracks } from './network/buildTracks';
-import { sampleTrack, WALK_SLACK_M } from './network/sampleTrack';
+import { sampleTrack } from './network/sampleTrack';
 import { createStopRegistry, type StopRegistry } from './network/stopRegistry';
 import type { Pattern, Stop } from './network/types';
+import { RELAXED_WALK_LIMITS } from './search/walkLimits';
 
 /** Everything that `planTrips` precomputes from a dataset. It does not depend on preferences. */
 export interface RouteIndex {
@@ -73,7 +74,7 @@ export function* buildRouteIndex(
   const walkRouter = yield* walkModel.buildRouter(stops.map(projection.unproject));
   const transfers: NearbyStops[] = [];
   for (let stopIndex = 0; stopIndex < stops.length; stopIndex++) {
-    transfers.push(walkRouter.findNearbyStops(stopIndex, MAX_TRANSFER_WALK_M + WALK_SLACK_M));
+    transfers.push(walkRouter.findNearbyStops(stopIndex, RELAXED_WALK_LIMITS.transferM));
     yield;
   }
   return { projection, patterns, stops, transfers, walkRouter, landmarkIndex };

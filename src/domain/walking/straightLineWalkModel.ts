@@ -10,7 +10,7 @@ import type { IncrementalTask } from '@/domain/incrementalTask';
 
 import type { NearbyStops, Walk, WalkModel, WalkRouter } from './walkModel';
 
-const GRID_CELL_SIZE_M = 400;
+const GRID_CELL_SIZE_M = 300;
 const STOPS_PER_SLICE = 1000;
 
 interface StopPoint extends PlanarPoint {
@@ -36,10 +36,13 @@ function* buildRouter(stops: LatLng[]): IncrementalTask<WalkRouter> {
 
   function findStopsAround(center: PlanarPoint, maxDistanceM: number): NearbyStops {
     const points = grid.findPointsWithin(center, maxDistanceM);
-    return {
-      stopIndexes: points.map((point) => point.stopIndex),
-      distancesM: points.map((point) => Math.round(measurePlanarDistanceM(center, point))),
-    };
+    const stopIndexes = new Array<number>(points.length);
+    const distancesM = new Array<number>(points.length);
+    for (let index = 0; index < points.length; index++) {
+      stopIndexes[index] = points[index].stopIndex;
+      distancesM[index] = Math.round(measurePlanarDistanceM(center, points[index]));
+    }
+    return { stopIndexes, distancesM };
   }
 
   return {

@@ -3,11 +3,7 @@ import { measurePlanarDistanceM } from '@/domain/geo/projection';
 import { interpolateSegment } from './trackGeometry';
 import type { Track, TrackPoint } from './types';
 
-export const SAMPLE_SPACING_M = 100;
-
-/** A walk to a stop may exceed its limit by this much, as the route passes closer between stops. */
-export const WALK_SLACK_M = SAMPLE_SPACING_M / 2;
-
+export const SAMPLE_SPACING_M = 125;
 const MIN_SAMPLE_GAP_M = 20;
 const CORNER_COSINE = Math.cos((40 * Math.PI) / 180);
 

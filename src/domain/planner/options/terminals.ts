@@ -2,7 +2,7 @@ import type { Ride } from '../ride';
 import type { RideLeg } from '../types';
 
 /** A vehicle this close to a terminal is at it, neither heading for it nor riding through it. */
-const TERMINAL_RADIUS_M = 60;
+const TERMINAL_RADIUS_M = 100;
 
 type RideTerminals = Pick<RideLeg, 'towardTerminalName' | 'viaTerminalNames'>;
 

@@ -1,7 +1,8 @@
 import { measurePlanarDistanceM } from '@/domain/geo/projection';
 
 import { computeRideCost, RIDE_COST_PER_M, WALK_COST_PER_M, type CostCurve } from '../cost';
-import type { Query, QueryEndpoint } from '../query';
+import type { Query } from '../query';
+import type { Frontier } from './frontier';
 
 /** Returns a curve below the cost of covering any distance in `rideCount` rides. */
 function buildLowestCurve({ index, ridePreference }: Query, rideCount: number): CostCurve {
@@ -13,12 +14,8 @@ function buildLowestCurve({ index, ridePreference }: Query, rideCount: number): 
   };
 }
 
-/** For each stop, the least that `rideCount` rides from it and the walk to `endpoint` can cost. */
-export function estimateRemainingCosts(
-  query: Query,
-  endpoint: QueryEndpoint,
-  rideCount: number,
-): number[] {
+/** For each stop, the least that it costs to reach a frontier's endpoint in `rideCount` rides. */
+export function estimateRemainingCosts({ query, endpoint }: Frontier, rideCount: number): number[] {
   const curve = buildLowestCurve(query, rideCount);
   const { position, shortestWalkM } = endpoint;
   const walkCost = shortestWalkM * WALK_COST_PER_M;

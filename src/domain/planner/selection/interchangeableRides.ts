@@ -1,46 +1,70 @@
-import type { PatternStop } from '../network/types';
+import { computeFare } from '@/domain/fares/computeFare';
+import { measurePlanarDistanceM, type PlanarPoint } from '@/domain/geo/projection';
+
+import { SAMPLE_SPACING_M } from '../network/sampleTrack';
+import type { Pattern, PatternStop, Stop } from '../network/types';
 import type { Query } from '../query';
 import { createRide, isRideAllowed, type Ride } from '../ride';
-import type { RouteIndex } from '../routeIndex';
 
-const MAX_END_DISTANCE_M = 100;
+const MAX_END_DISTANCE_M = 110;
 const LENGTH_TOLERANCE_M = 300;
 const LENGTH_TOLERANCE_RATIO = 0.1;
 
-function findPatternStopsNear(index: RouteIndex, { stopIndex }: PatternStop): PatternStop[] {
-  const { stopIndexes, distancesM } = index.transfers[stopIndex];
+/** Returns the stops around `point`, which lies near `anchor`, that are also a short walk away. */
+function findStopsAround({ index }: Query, point: PlanarPoint, anchor: PatternStop): Stop[] {
+  const { stopIndexes, distancesM } = index.transfers[anchor.stopIndex];
   return stopIndexes
-    .filter((_, position) => distancesM[position] <= MAX_END_DISTANCE_M)
-    .flatMap((nearbyIndex) => index.stops[nearbyIndex].patternStops);
+    .filter((_, position) => distancesM[position] <= MAX_END_DISTANCE_M + SAMPLE_SPACING_M / 2)
+    .map((stopIndex) => index.stops[stopIndex])
+    .filter((stop) => measurePlanarDistanceM(stop, point) <= MAX_END_DISTANCE_M);
 }
 
-/** Returns every ride from near the boarding of `ride` to near its alighting, in route order. */
-function findParallelRides(index: RouteIndex, ride: Ride<PatternStop>): Ride<PatternStop>[] {
-  const alightingsByPattern: (PatternStop[] | undefined)[] = [];
-  findPatternStopsNear(index, ride.alight).forEach((alight) => {
-    (alightingsByPattern[alight.patternIndex] ??= []).push(alight);
-  });
-  const rides: Ride<PatternStop>[] = [];
-  findPatternStopsNear(index, ride.board).forEach((board) => {
-    alightingsByPattern[board.patternIndex]?.forEach((alight) => {
-      rides.push(createRide(index.patterns[board.patternIndex], board, alight));
-    });
-  });
-  return rides.sort((a, b) => a.board.patternIndex - b.board.patternIndex);
+function hasSameFare({ ridePreference }: Query, ride: Ride, other: Pattern): boolean {
+  const computePatternFare = ({ pricing }: Pattern): number =>
+    computeFare(pricing[ridePreference].fareRule, ride.distanceM, 'regular');
+  return (
+    other.route.fareZoneId === ride.pattern.route.fareZoneId ||
+    computePatternFare(other) === computePatternFare(ride.pattern)
+  );
 }
 
-/** Returns one ride on each other route of the same fare zone that can replace `ride`. */
-export function findInterchangeableRides(query: Query, ride: Ride<PatternStop>): Ride[] {
-  const ownRoute = ride.pattern.route;
+function isInterchangeable(query: Query, ride: Ride, other: Ride): boolean {
   const toleranceM = Math.max(LENGTH_TOLERANCE_M, ride.distanceM * LENGTH_TOLERANCE_RATIO);
-  return findParallelRides(query.index, ride)
-    .filter(
-      ({ pattern: { route }, board, alight, distanceM }) =>
-        Math.abs(distanceM - ride.distanceM) <= toleranceM &&
-        route !== ownRoute &&
-        route.fareZoneId === ownRoute.fareZoneId &&
-        !query.avoidedRouteIds.includes(route.id) &&
-        isRideAllowed(board, alight, distanceM),
-    )
-    .filter(({ pattern }, index, rides) => pattern.route !== rides[index - 1]?.pattern.route);
+  return (
+    Math.abs(other.distanceM - ride.distanceM) <= toleranceM &&
+    other.pattern.route !== ride.pattern.route &&
+    !query.avoidedRouteIds.includes(other.pattern.route.id) &&
+    isRideAllowed(other.board, other.alight, other.distanceM) &&
+    hasSameFare(query, ride, other.pattern)
+  );
+}
+
+/**
+ * Returns one ride on each other route that can replace `ride`, in route order.
+ * `stopRide` is `ride` before its refinement.
+ */
+export function findInterchangeableRides(
+  query: Query,
+  ride: Ride,
+  stopRide: Ride<PatternStop>,
+): Ride[] {
+  const alightingsByPattern: (PatternStop[] | undefined)[] = [];
+  for (const stop of findStopsAround(query, ride.alight, stopRide.alight)) {
+    stop.patternStops.forEach((alight) =>
+      (alightingsByPattern[alight.patternIndex] ??= []).push(alight),
+    );
+  }
+
+  const ridesByPattern: Ride[] = [];
+  for (const stop of findStopsAround(query, ride.board, stopRide.board)) {
+    stop.patternStops.forEach((board) => {
+      const { patternIndex } = board;
+      if (ridesByPattern[patternIndex]) return;
+      const other = alightingsByPattern[patternIndex]
+        ?.map((alight) => createRide(query.index.patterns[patternIndex], board, alight))
+        .find((candidate) => isInterchangeable(query, ride, candidate));
+      if (other) ridesByPattern[patternIndex] = other;
+    });
+  }
+  return Object.values(ridesByPattern);
 }

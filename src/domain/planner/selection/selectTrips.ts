@@ -1,14 +1,14 @@
 import { sumBy } from '@/domain/sumBy';
 
 import { computeRideCost, WALK_COST_PER_M } from '../cost';
-import { MIN_WALK_M } from '../limits';
 import type { Query } from '../query';
-import { isRoundabout } from '../ride';
 import { findCandidates, RIDE_COUNTS, type RideCount } from '../search/findCandidates';
 import type { Candidate } from '../search/types';
+import { STRICT_WALK_LIMITS } from '../search/walkLimits';
 import { computeCostLimit } from './costLimit';
 import { isDominated } from './dominance';
-import { buildRideTrip, buildWalkOnlyTrip, listsRoutesOf, type Trip } from './trip';
+import { insertTrip, listsRoutesOf } from './insertTrip';
+import { buildRideTrip, buildWalkOnlyTrip, type Trip } from './trip';
 import { measureTrip } from './tripMetrics';
 
 interface Selection {
@@ -23,25 +23,15 @@ function isWorthRefining(
   { rides, cost }: Candidate,
   trips: Trip[],
 ): boolean {
-  if (trips.some((trip) => listsRoutesOf(trip, rides))) return false;
   const rideCost = sumBy(rides, (ride) =>
     computeRideCost(ride.pattern.pricing[ridePreference], ride.distanceM),
   );
   const metrics = measureTrip(rides, (cost - rideCost) / WALK_COST_PER_M, ridePreference);
-  return !trips.some((trip) => isDominated(metrics, trip.metrics, ridePreference));
-}
-
-function insertTrip(
-  { allowsRoundabout, ridePreference }: Query,
-  trips: Trip[],
-  newTrip: Trip,
-): Trip[] {
-  if (!allowsRoundabout && isRoundabout(newTrip.rides)) return trips;
-  if (trips.some((trip) => isDominated(newTrip.metrics, trip.metrics, ridePreference)))
-    return trips;
-  return trips
-    .filter((trip) => !isDominated(trip.metrics, newTrip.metrics, ridePreference))
-    .concat(newTrip);
+  return !trips.some(
+    (trip) =>
+      (trip.metrics.cost <= metrics.cost && listsRoutesOf(trip, rides)) ||
+      isDominated(metrics, trip.metrics, ridePreference),
+  );
 }
 
 function addTrips(query: Query, rideCount: RideCount, initialTrips: Trip[]): Selection {
@@ -70,9 +60,9 @@ export function selectTrips(query: Query): Trip[] {
   let trips = walkOnlyTrip ? [walkOnlyTrip] : [];
   for (const rideCount of RIDE_COUNTS) {
     const selection = addTrips(query, rideCount, trips);
-    // A candidate over a walk limit hides dearer ones within it, so the search repeats without slack.
+    // A candidate over a walk limit hides costlier ones within it, which strict limits reveal.
     trips = selection.hasLostBestTrip
-      ? addTrips({ ...query, walkSlackM: -MIN_WALK_M }, rideCount, selection.trips).trips
+      ? addTrips({ ...query, walkLimits: STRICT_WALK_LIMITS }, rideCount, selection.trips).trips
       : selection.trips;
   }
   return trips;

@@ -32,18 +32,8 @@ export function buildRideTrip(query: Query, candidate: Candidate): Trip | null {
     rides,
     walks,
     metrics: measureTrip(rides, walkM, query.ridePreference),
-    interchangeableRides: candidate.rides.map((ride) => findInterchangeableRides(query, ride)),
+    interchangeableRides: rides.map((ride, index) =>
+      findInterchangeableRides(query, ride, candidate.rides[index]),
+    ),
   };
-}
-
-/** Checks whether the card of `trip` lists the route sequence of `rides`. */
-export function listsRoutesOf(trip: Trip, rides: Ride[]): boolean {
-  return (
-    rides.length === trip.rides.length &&
-    rides.every(
-      ({ pattern: { route } }, index) =>
-        trip.rides[index].pattern.route === route ||
-        trip.interchangeableRides[index].some((ride) => ride.pattern.route === route),
-    )
-  );
 }
