@@ -1,35 +1,34 @@
-import { measurePlanarDistanceM, type PlanarPoint } from '@/domain/geo/projection';
+import { measurePlanarDistanceM } from '@/domain/geo/projection';
 
 import { MAX_ACCESS_WALK_M } from './limits';
 import { projectOntoTrack } from './network/trackGeometry';
-import type { Track } from './network/types';
+import { buildTrackWaypoint } from './options/waypoints';
 import type { Query } from './query';
 import { selectTrips } from './selection/selectTrips';
 import type { DistantEndpoint, Endpoint, NoTripCause } from './types';
 
 const ENDPOINTS: Endpoint[] = ['from', 'to'];
 
-function measureDistanceToTrackM(track: Track, position: PlanarPoint): number {
-  const closest = projectOntoTrack(track, position, track.vertices[0], track.lengthM);
-  return measurePlanarDistanceM(position, closest);
-}
-
 function describeDistantEndpoint(query: Query, endpoint: Endpoint): DistantEndpoint {
-  const distancesM = query.index.patterns.map(({ track }) =>
-    measureDistanceToTrackM(track, query[endpoint].position),
-  );
-  const distanceM = Math.ceil(Math.min(...distancesM));
-  return { endpoint, nearestRouteDistanceM: distanceM > MAX_ACCESS_WALK_M ? distanceM : null };
+  const { index, avoidedRouteIds } = query;
+  const { position } = query[endpoint];
+  const allowedPatterns = index.patterns.filter(({ route }) => !avoidedRouteIds.includes(route.id));
+  const nearest = (allowedPatterns.length > 0 ? allowedPatterns : index.patterns)
+    .map(({ track }) => {
+      const point = projectOntoTrack(track, position, track.vertices[0], track.lengthM);
+      return { track, point, distanceM: Math.round(measurePlanarDistanceM(position, point)) };
+    })
+    .reduce((best, other) => (other.distanceM < best.distanceM ? other : best));
+  return {
+    endpoint,
+    nearestRouteDistanceM: nearest.distanceM > MAX_ACCESS_WALK_M ? nearest.distanceM : null,
+    nearestRoutePoint: buildTrackWaypoint(index, nearest.track, nearest.point),
+  };
 }
 
 /** Explains why `query` has no trip, by lifting one constraint at a time. */
 export function findNoTripCause(query: Query): NoTripCause {
   if (query.index.patterns.length === 0) return { kind: 'noConnection' };
-
-  const distantEndpoints = ENDPOINTS.filter(
-    (endpoint) => query[endpoint].shortestWalkM > MAX_ACCESS_WALK_M,
-  ).map((endpoint) => describeDistantEndpoint(query, endpoint));
-  if (distantEndpoints.length > 0) return { kind: 'tooFarFromRoute', distantEndpoints };
 
   const hasTrip = (avoidedRouteIds: string[]): boolean =>
     selectTrips({ ...query, allowsRoundabout: true, avoidedRouteIds }).length > 0;
@@ -37,5 +36,11 @@ export function findNoTripCause(query: Query): NoTripCause {
 
   const avoidedRouteCount = query.avoidedRouteIds.length;
   if (avoidedRouteCount > 0 && hasTrip([])) return { kind: 'avoidedRoutes', avoidedRouteCount };
-  return { kind: 'noConnection' };
+
+  const distantEndpoints = ENDPOINTS.filter(
+    (endpoint) => query[endpoint].shortestWalkM > MAX_ACCESS_WALK_M,
+  ).map((endpoint) => describeDistantEndpoint(query, endpoint));
+  return distantEndpoints.length > 0
+    ? { kind: 'tooFarFromRoute', distantEndpoints }
+    : { kind: 'noConnection' };
 }

@@ -1,6 +1,5 @@
 import type { Dataset, RouteLine } from '@/domain/dataset/types';
 import { findFareRule } from '@/domain/fares/computeFare';
-import { toLatLng } from '@/domain/geo/coordinates';
 import { createProjection, type Projection } from '@/domain/geo/projection';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 import { buildLandmarkIndex, type LandmarkIndex } from '@/domain/places/landmarkIndex';
@@ -11,6 +10,7 @@ import { MIN_RIDE_M } from './limits';
 import { buildTracks } from './network/buildTracks';
 import { sampleTrack } from './network/sampleTrack';
 import { createStopRegistry, type StopRegistry } from './network/stopRegistry';
+import { computeTransferPenalties } from './network/transferPenalties';
 import type { Pattern, Stop } from './network/types';
 import { RELAXED_WALK_LIMITS } from './search/walkLimits';
 
@@ -21,6 +21,8 @@ export interface RouteIndex {
   stops: Stop[];
   /** For each stop, the stops within a transfer walk. */
   transfers: NearbyStops[];
+  /** For each stop, the tie-breaking cost of a transfer there. */
+  transferPenalties: number[];
   walkRouter: WalkRouter;
   landmarkIndex: LandmarkIndex;
 }
@@ -64,11 +66,7 @@ export function* buildRouteIndex(
 
   const landmarkIndex = buildLandmarkIndex(dataset.landmarks);
   yield;
-  for (const landmark of dataset.landmarks) {
-    if (landmark.category === 'barangay') continue;
-    registry.addLandmark(landmark, projection.project(toLatLng(landmark)));
-  }
-  yield;
+  const transferPenalties = yield* computeTransferPenalties(dataset, projection, registry);
 
   const { stops } = registry;
   const walkRouter = yield* walkModel.buildRouter(stops.map(projection.unproject));
@@ -77,5 +75,5 @@ export function* buildRouteIndex(
     transfers.push(walkRouter.findNearbyStops(stopIndex, RELAXED_WALK_LIMITS.transferM));
     yield;
   }
-  return { projection, patterns, stops, transfers, walkRouter, landmarkIndex };
+  return { projection, patterns, stops, transfers, transferPenalties, walkRouter, landmarkIndex };
 }

@@ -84,6 +84,8 @@ export interface DistantEndpoint {
   endpoint: Endpoint;
   /** Distance to the nearest route; null when only the street walk exceeds the limit. */
   nearestRouteDistanceM: number | null;
+  /** On the nearest route that is not avoided, unless all are. */
+  nearestRoutePoint: Waypoint;
 }
 
 export type NoTripCause =

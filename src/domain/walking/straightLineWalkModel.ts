@@ -51,6 +51,7 @@ function* buildRouter(stops: LatLng[]): IncrementalTask<WalkRouter> {
     buildWalkTree: (root, maxDistanceM) => ({
       nearbyStops: findStopsAround(project(root), maxDistanceM),
       findWalkTo: (point) => findStraightLineWalk(root, point, maxDistanceM),
+      findDirectWalk: (point) => findStraightLineWalk(root, point, maxDistanceM),
       findWalkFrom: (point) => findStraightLineWalk(point, root, maxDistanceM),
     }),
     findWalk: findStraightLineWalk,

@@ -19,13 +19,13 @@ export interface NearbyStops {
   distancesM: number[];
 }
 
-/** The shortest walks between one root point and everything within a distance limit. */
+/** The shortest walks from and to one root point. A walk beyond the distance limit is null. */
 export interface WalkTree {
   nearbyStops: NearbyStops;
-  /** Returns the walk from the root to `point`, or null if it exceeds the limit. */
-  findWalkTo: (point: LatLng) => Walk | null;
-  /** Returns the walk from `point` to the root, or null if it exceeds the limit. */
-  findWalkFrom: (point: LatLng) => Walk | null;
+  findWalkTo: (routePoint: LatLng) => Walk | null;
+  findWalkFrom: (routePoint: LatLng) => Walk | null;
+  /** Unlike a point on a route's path, `destination` can lie off the street. */
+  findDirectWalk: (destination: LatLng) => Walk | null;
 }
 
 /** Walking queries over a fixed list of stops. A walk is equally long in both directions. */
@@ -34,7 +34,7 @@ export interface WalkRouter {
   findNearbyStops: (stopIndex: number, maxDistanceM: number) => NearbyStops;
   /** The tree stays valid across later calls: a search holds one for each endpoint. */
   buildWalkTree: (root: LatLng, maxDistanceM: number) => WalkTree;
-  /** Returns the shortest walk, or null if it exceeds `maxDistanceM`. */
+  /** Returns the shortest walk between two route points, or null if it exceeds `maxDistanceM`. */
   findWalk: (from: LatLng, to: LatLng, maxDistanceM: number) => Walk | null;
 }
 

@@ -1,4 +1,4 @@
-import type { FareRule, Landmark, RouteLine } from '@/domain/dataset/types';
+import type { FareRule, RouteLine } from '@/domain/dataset/types';
 import type { LatLng } from '@/domain/geo/coordinates';
 import type { PlanarPoint } from '@/domain/geo/projection';
 
@@ -45,6 +45,4 @@ export interface Pattern {
 export interface Stop extends PlanarPoint {
   stopIndex: number;
   patternStops: PatternStop[];
-  /** A landmark within sight of the stop. */
-  landmark: Landmark | null;
 }

@@ -1,8 +1,11 @@
 import type { Ride } from '../ride';
 import type { RideLeg } from '../types';
 
-/** A vehicle this close to a terminal is at it, neither heading for it nor riding through it. */
-const TERMINAL_RADIUS_M = 100;
+/** A vehicle that is boarded this close to a terminal is leaving it, not heading for it. */
+const DEPARTURE_RADIUS_M = 100;
+
+/** A ride that ends this soon after a terminal goes to it, not through it. */
+const ARRIVAL_RADIUS_M = 300;
 
 type RideTerminals = Pick<RideLeg, 'towardTerminalName' | 'viaTerminalNames'>;
 
@@ -10,14 +13,13 @@ export function findRideTerminals({ pattern, board, distanceM }: Ride): RideTerm
   const { terminals, vertices, isLoop, lengthM } = pattern.track;
   const terminalsAhead = terminals
     .map(({ name, pathIndex }) => {
-      const deltaM = vertices[pathIndex].offsetM - board.offsetM - TERMINAL_RADIUS_M;
-      const wrappedDeltaM = isLoop ? (deltaM + 2 * lengthM) % lengthM : deltaM;
-      return { name, aheadM: wrappedDeltaM + TERMINAL_RADIUS_M };
+      const deltaM = vertices[pathIndex].offsetM - board.offsetM;
+      return { name, aheadM: isLoop ? (deltaM + lengthM) % lengthM : deltaM };
     })
-    .filter(({ aheadM }) => aheadM >= TERMINAL_RADIUS_M)
+    .filter(({ aheadM }) => aheadM >= DEPARTURE_RADIUS_M)
     .sort((a, b) => a.aheadM - b.aheadM);
   const passedTerminals = terminalsAhead.filter(
-    ({ aheadM }) => aheadM < distanceM - TERMINAL_RADIUS_M,
+    ({ aheadM }) => aheadM < distanceM - ARRIVAL_RADIUS_M,
   );
   return {
     towardTerminalName: terminalsAhead[0]?.name ?? null,

@@ -1,20 +1,8 @@
-import { COST_PER_POINT, WALK_COST_PER_M } from '../cost';
-import type { Stop } from '../network/types';
+import { WALK_COST_PER_M } from '../cost';
 import type { Query } from '../query';
 import { enforceLoopGuard } from './enforceLoopGuard';
 import { createLabelTable, insertLabel, type LabelTable } from './labelTable';
 import type { SearchRide } from './types';
-
-const MINOR_LANDMARK_PENALTY = 0.05 * COST_PER_POINT;
-const NO_LANDMARK_PENALTY = 0.2 * COST_PER_POINT;
-const SINGLE_ROUTE_PENALTY = 0.1 * COST_PER_POINT;
-
-/** Breaks ties along a shared street in favour of a landmark, then of a stop with many routes. */
-function computeTransferPenalty({ landmark, patternStops }: Stop): number {
-  const routePenalty = Math.round(SINGLE_ROUTE_PENALTY / patternStops.length);
-  if (!landmark) return routePenalty + NO_LANDMARK_PENALTY;
-  return routePenalty + (landmark.isMajor ? 0 : MINOR_LANDMARK_PENALTY);
-}
 
 /** Labels the end of each ride whose cost, plus its stop's remaining cost, is under the limit. */
 export function labelArrivals(
@@ -55,7 +43,7 @@ export function labelTransfers({ index, walkLimits }: Query, arrivals: LabelTabl
     const { stopIndexes, distancesM } = index.transfers[source];
     const runnerUpRide = arrivals.runnerUpRides[source];
     const runnerUpExtraCost = arrivals.runnerUpCosts[source] - bestRide.cost;
-    const sourceCost = bestRide.cost + computeTransferPenalty(index.stops[source]);
+    const sourceCost = bestRide.cost + index.transferPenalties[source];
     for (let position = 0; position < stopIndexes.length; position++) {
       const target = stopIndexes[position];
       const cost = sourceCost + distancesM[position] * WALK_COST_PER_M;

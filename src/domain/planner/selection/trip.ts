@@ -16,7 +16,7 @@ export interface Trip extends RefinedTrip {
 }
 
 export function buildWalkOnlyTrip({ from, to, ridePreference }: Query): Trip | null {
-  const walk = from.walkTree.findWalkTo(toLatLng(to.place));
+  const walk = from.walkTree.findDirectWalk(toLatLng(to.place));
   if (!walk || walk.distanceM > MAX_ACCESS_WALK_M) return null;
   const metrics = measureTrip([], Math.round(walk.distanceM), ridePreference);
   return { rides: [], walks: [walk], metrics, interchangeableRides: [] };
