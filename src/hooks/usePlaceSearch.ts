@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { filterSavedPlaces } from '@/domain/places/suggestions';
-import type { PlaceMatch } from '@/domain/places/types';
+import type { PlaceMatch, PlaceRef } from '@/domain/places/types';
 import type { SavedPlace } from '@/domain/saved/savedPlace';
 import { OfflineError } from '@/services/placeSearch';
 
@@ -12,7 +12,7 @@ type PlaceSearchResult =
   | { status: 'idle' | 'offline' | 'loading' | 'noMatch' }
   | { status: 'matches'; savedPlaces: SavedPlace[]; matches: PlaceMatch[] };
 
-export function usePlaceSearch(query: string): PlaceSearchResult {
+export function usePlaceSearch(query: string, origin: PlaceRef | null): PlaceSearchResult {
   const { createPlaceSearch } = useServices();
   const gazetteer = useAppStore('indexes', (state) => state.gazetteer);
   const allSavedPlaces = useAppStore('saved', (state) => state.places);
@@ -22,7 +22,7 @@ export function usePlaceSearch(query: string): PlaceSearchResult {
     let matches: PlaceMatch[];
     try {
       // An empty query is searched too, so that the offline message precedes any typing.
-      matches = createPlaceSearch({ gazetteer, isOnline }).search(query);
+      matches = createPlaceSearch({ gazetteer, isOnline }).search(query, origin);
     } catch (error) {
       if (error instanceof OfflineError) return { status: 'offline' };
       throw error;
@@ -31,5 +31,5 @@ export function usePlaceSearch(query: string): PlaceSearchResult {
     const savedPlaces = filterSavedPlaces(allSavedPlaces, query);
     if (savedPlaces.length + matches.length > 0) return { status: 'matches', savedPlaces, matches };
     return { status: gazetteer ? 'noMatch' : 'loading' };
-  }, [createPlaceSearch, gazetteer, isOnline, allSavedPlaces, query]);
+  }, [createPlaceSearch, gazetteer, isOnline, allSavedPlaces, query, origin]);
 }

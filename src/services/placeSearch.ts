@@ -1,8 +1,8 @@
-import type { Gazetteer, PlaceMatch } from '@/domain/places/types';
+import type { Gazetteer } from '@/domain/places/types';
 
 export interface PlaceSearch {
-  /** Returns the matches of `query`, best first. Throws `OfflineError` without a connection. */
-  search: (query: string) => PlaceMatch[];
+  /** Throws `OfflineError` without a connection. */
+  search: Gazetteer['search'];
 }
 
 interface PlaceSearchContext {
@@ -21,11 +21,11 @@ export class OfflineError extends Error {
 
 export function createPlaceSearch({ gazetteer, isOnline }: PlaceSearchContext): PlaceSearch {
   return {
-    search(query) {
+    search(query, origin) {
       // A product rule, not a technical need: the gazetteer is local, and deleting this check
       // enables search offline.
       if (!isOnline) throw new OfflineError();
-      return gazetteer?.search(query) ?? [];
+      return gazetteer?.search(query, origin) ?? [];
     },
   };
 }

@@ -36,7 +36,7 @@ export const PlaceSearchResults = memo(function PlaceSearchResults({
   const t = useTranslate();
   const colors = useColors();
   const picker = usePlacePicker(target);
-  const result = usePlaceSearch(query);
+  const result = usePlaceSearch(query, picker.otherEndpoint);
 
   switch (result.status) {
     case 'idle':

@@ -5,7 +5,7 @@ import { toLatLng } from '@/domain/geo/coordinates';
 import { measureDistanceM } from '@/domain/geo/distance';
 import { runToCompletion } from '@/domain/incrementalTask';
 import type { StreetMap } from '@/domain/mapPack/types';
-import { createDataset, createLandmark, createPoint } from '@test/fixtures/dataset';
+import { createDataset, createLandmark, createPlace, createPoint } from '@test/fixtures/dataset';
 import { createStreetMap, encodeStreets, type Offset } from '@test/fixtures/mapPack';
 
 import { buildGazetteer } from './gazetteer';
@@ -122,6 +122,15 @@ describe('ranking', () => {
     ];
 
     expect(searchLandmarks(landmarks, query)[0]).toBe('Rizal Annex');
+  });
+
+  test('orders equal matches by their distance from the origin', () => {
+    const branches = [3000, 1000, 2000].map((northM) => createLandmark('Jollibee', 0, northM));
+    const gazetteer = runToCompletion(buildGazetteer(createDataset({ landmarks: branches }), null));
+
+    const matches = gazetteer.search('jollibee', createPlace('Origin', 0, 0));
+
+    expect(matches.map(({ lat }) => lat)).toEqual([1, 2, 0].map((index) => branches[index].lat));
   });
 
   test('returns at most 20 places', () => {

@@ -8,7 +8,7 @@ import { rankMatches } from './ranking';
 import type { Gazetteer } from './types';
 
 /** Characters of a query past this length are ignored. */
-export const MAX_QUERY_LENGTH = 100;
+const MAX_QUERY_LENGTH = 100;
 
 /** Indexes the landmarks, streets and barangays of the dataset and, if given, of the map pack. */
 export function* buildGazetteer(
@@ -17,5 +17,7 @@ export function* buildGazetteer(
 ): IncrementalTask<Gazetteer> {
   const entries = yield* listGazetteerEntries(dataset, streetMap);
   const index = yield* buildNameIndex(entries);
-  return { search: (query) => rankMatches(index, query.slice(0, MAX_QUERY_LENGTH)) };
+  return {
+    search: (query, origin = null) => rankMatches(index, query.slice(0, MAX_QUERY_LENGTH), origin),
+  };
 }

@@ -1,8 +1,10 @@
 import FlatQueue from 'flatqueue';
 
+import type { GeoPoint } from '@/domain/geo/coordinates';
+
 import { tokenizeQuery } from './lexicon';
 import { listCompounds, type IndexedName, type NameIndex } from './nameIndex';
-import { computeTermWeight, scoreName } from './scoring';
+import { computeDistancePenalty, computeTermWeight, scoreName } from './scoring';
 import type { PlaceMatch } from './types';
 import { matchWord, type WordMatches } from './vocabulary';
 
@@ -17,18 +19,27 @@ const MIN_COMPLETE_MATCH_SCORE = 0.8;
 type MatchQueue = FlatQueue<PlaceMatch>;
 
 /** Returns the best matches of `query`, one per place, in descending order of score. */
-export function rankMatches(index: NameIndex, query: string): PlaceMatch[] {
+export function rankMatches(
+  index: NameIndex,
+  query: string,
+  origin: GeoPoint | null,
+): PlaceMatch[] {
   const queryWords = tokenizeQuery(query).slice(0, MAX_QUERY_WORD_COUNT);
   const queue: MatchQueue = new FlatQueue();
-  enqueueMatches(queue, index, joinSplitWords(index, queryWords));
+  enqueueMatches(queue, index, joinSplitWords(index, queryWords), origin);
   // No name accounts for every word, so they may be one misspelt word: "magic land".
   if (queryWords.length === 2 && getBestScore(queue) < MIN_COMPLETE_MATCH_SCORE) {
-    enqueueMatches(queue, index, listCompounds(queryWords));
+    enqueueMatches(queue, index, listCompounds(queryWords), origin);
   }
   return takeBestMatches(queue);
 }
 
-function enqueueMatches(queue: MatchQueue, index: NameIndex, queryWords: string[]): void {
+function enqueueMatches(
+  queue: MatchQueue,
+  index: NameIndex,
+  queryWords: string[],
+  origin: GeoPoint | null,
+): void {
   const candidates = new Set<IndexedName>();
   const terms = [...new Set(queryWords)].map((word) => {
     const matches = matchWord(index.vocabulary, word);
@@ -38,7 +49,8 @@ function enqueueMatches(queue: MatchQueue, index: NameIndex, queryWords: string[
   });
   candidates.forEach((name) => {
     const score = scoreName(name, terms);
-    if (score !== null) queue.push(name.entry.match, -score);
+    const { match } = name.entry;
+    if (score !== null) queue.push(match, computeDistancePenalty(match, origin) - score);
   });
 }
 

@@ -1,3 +1,5 @@
+import type { GeoPoint } from '@/domain/geo/coordinates';
+
 import type { IndexedName } from './nameIndex';
 import type { WordMatches } from './vocabulary';
 
@@ -6,6 +8,8 @@ const CONTEXT_FACTOR = 0.8;
 /** Score added for a name that the query spells out in full. */
 const COVERAGE_BONUS = 0.2;
 const MIN_RELEVANCE = 0.45;
+/** About 0.001 per 10 km, which orders the branches of a chain and little else. */
+const PENALTY_PER_DEGREE = 0.01;
 
 interface QueryTerm {
   matches: WordMatches;
@@ -38,6 +42,11 @@ export function scoreName(name: IndexedName, terms: QueryTerm[]): number | null 
   // Part of an alias is often only a qualifier: "araneta" means the avenue, not "Gaisano Araneta".
   const coverageBonus = name.isAlias && coverage < 1 ? 0 : COVERAGE_BONUS * coverage;
   return relevance * (1 + coverageBonus + name.entry.prominence);
+}
+
+export function computeDistancePenalty(place: GeoPoint, origin: GeoPoint | null): number {
+  if (!origin) return 0;
+  return PENALTY_PER_DEGREE * Math.hypot(place.lat - origin.lat, place.lng - origin.lng);
 }
 
 function findBestSimilarity(words: string[], matches: WordMatches): number {

@@ -15,8 +15,8 @@ export interface PlaceMatch extends PlaceRef {
 }
 
 export interface Gazetteer {
-  /** Returns the places that match `query`, best match first. */
-  search: (query: string) => PlaceMatch[];
+  /** Returns the matches of `query`, best first. Of equal matches, the nearer to `origin` leads. */
+  search: (query: string, origin?: GeoPoint | null) => PlaceMatch[];
 }
 
 export interface Address {
