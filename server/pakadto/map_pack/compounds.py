@@ -1,6 +1,5 @@
 """Finds the likely gates of campuses, malls and the like. Maps rarely record the real ones."""
 
-from collections import defaultdict
 
 import shapely
 

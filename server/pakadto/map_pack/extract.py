@@ -25,6 +25,7 @@ class Place:
     name: str
     category: LandmarkCategory
     point: shapely.Point
+    aliases: tuple[str, ...] = ()
 
 
 @dataclass(frozen=True)

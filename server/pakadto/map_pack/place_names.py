@@ -26,6 +26,7 @@ GENERIC_WORD_PATTERN = re.compile(
     |vulcanizing|warehouse|wash|water|west|wing|yard)s?""",
     re.VERBOSE,
 )
+MIDDLE_INITIAL_PATTERN = re.compile(r"(?<=[a-z]) [A-Z]\. ")
 NUMBER_PATTERN = re.compile(r"\d+[a-z]?|[ivx]+")
 
 
@@ -33,7 +34,8 @@ NUMBER_PATTERN = re.compile(r"\d+[a-z]?|[ivx]+")
 def split_words(name: str) -> tuple[str, ...]:
     """Return the significant words in lowercase ASCII, with abbreviations expanded."""
     ascii_name = unicodedata.normalize("NFKD", name).encode("ascii", "ignore").decode()
-    words = re.findall(r"[a-z0-9]+", ascii_name.lower().replace("'", ""))
+    without_initials = MIDDLE_INITIAL_PATTERN.sub(" ", ascii_name)
+    words = re.findall(r"[a-z0-9]+", without_initials.lower().replace("'", ""))
     return tuple(ABBREVIATIONS.get(word, word) for word in words if word not in STOP_WORDS)
 
 
@@ -51,6 +53,10 @@ def is_distinctive_name(name: str) -> bool:
 def is_same_name(first: str, second: str) -> bool:
     """Ignore case, accents, punctuation and spacing."""
     return "".join(split_words(first)) == "".join(split_words(second))
+
+
+def has_same_first_word(first: str, second: str) -> bool:
+    return split_words(first)[:1] == split_words(second)[:1]
 
 
 def is_name_variant(first: str, second: str) -> bool:

@@ -1,11 +1,14 @@
 """Selects the places that add something to the dataset's landmarks."""
 
+import unicodedata
+
 import shapely
 
 from pakadto.geometry import project_points, unproject_points
 from pakadto.map_pack.coverage import Coverage
 from pakadto.map_pack.extract import Boundary, Extract, Place
 from pakadto.map_pack.place_names import (
+    has_same_first_word,
     is_distinctive_name,
     is_name_variant,
     is_same_name,
@@ -17,6 +20,7 @@ from pakadto.schemas.dataset import AreaId, Dataset, Landmark, LandmarkCategory
 STOREFRONT_CATEGORIES = frozenset({LandmarkCategory.FOOD, LandmarkCategory.BUSINESS})
 STOREFRONT_RADIUS_M = 100
 SITE_RADIUS_M = 400
+ADJACENT_RADIUS_M = 30
 SAME_POSITION_RADIUS_M = 10
 
 
@@ -39,12 +43,12 @@ def build_places(extract: Extract, dataset: Dataset, coverage: Coverage) -> list
 
 def drop_duplicates(candidates: list[Place], landmarks: list[Landmark]) -> list[Place]:
     """Of several records of one place, a landmark wins, and otherwise the longest name."""
+    points = shapely.points(
+        project_points([(landmark.lat, landmark.lng) for landmark in landmarks])
+    )
     known_places = [
-        Place(
-            name, landmark.category, shapely.Point(project_points([(landmark.lat, landmark.lng)]))
-        )
-        for landmark in landmarks
-        for name in (landmark.name, *landmark.aliases)
+        Place(landmark.name, landmark.category, point, tuple(landmark.aliases))
+        for landmark, point in zip(landmarks, points, strict=True)
     ]
     places = known_places + sorted(
         candidates,
@@ -60,25 +64,35 @@ def drop_duplicates(candidates: list[Place], landmarks: list[Landmark]) -> list[
     return [places[index] for index in sorted(kept_indexes)[len(known_places) :]]
 
 
-def is_same_place(first: Place, second: Place) -> bool:
-    """`first` and `second` are within SITE_RADIUS_M of each other."""
-    if {first.category, second.category} <= STOREFRONT_CATEGORIES:
-        return first.point.distance(second.point) <= STOREFRONT_RADIUS_M and (
-            is_same_name(first.name, second.name) or is_name_variant(first.name, second.name)
-        )
-    if is_same_name(first.name, second.name):
+def is_same_place(place: Place, kept: Place) -> bool:
+    """`place` and `kept` are within SITE_RADIUS_M of each other."""
+    distance_m = place.point.distance(kept.point)
+    are_storefronts = {place.category, kept.category} <= STOREFRONT_CATEGORIES
+    if are_storefronts and distance_m > STOREFRONT_RADIUS_M:
+        return False
+    if any(is_same_name(place.name, name) for name in (kept.name, *kept.aliases)):
         return True
-    return first.category == second.category and (
-        first.point.distance(second.point) <= SAME_POSITION_RADIUS_M
-        or is_name_variant(first.name, second.name)
+    is_same_kind = are_storefronts or place.category == kept.category
+    if (is_same_kind or distance_m <= ADJACENT_RADIUS_M) and has_name_variant(kept, place.name):
+        return True
+    # One building holds many shops, but only one school or church, whatever it is called.
+    return bool(distance_m <= SAME_POSITION_RADIUS_M) and (
+        has_same_first_word(place.name, kept.name) or (is_same_kind and not are_storefronts)
     )
+
+
+def has_name_variant(place: Place, name: str) -> bool:
+    # A one-word alias, such as "Silay" for its plaza, is part of too many other names.
+    long_aliases = [alias for alias in place.aliases if len(split_words(alias)) > 1]
+    return any(is_name_variant(name, own_name) for own_name in (place.name, *long_aliases))
 
 
 def build_landmark(place: Place, area: AreaId, barangays: list[Boundary]) -> Landmark:
     [(lat, lng)] = unproject_points(shapely.get_coordinates(place.point))
     is_inside = shapely.covers([barangay.polygon for barangay in barangays], place.point)
     return Landmark(
-        name=place.name,
+        # Spells out signs such as the one-character Roman numerals, which few fonts have.
+        name=unicodedata.normalize("NFKC", place.name),
         aliases=[],
         category=place.category,
         lat=lat,
