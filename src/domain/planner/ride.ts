@@ -24,6 +24,10 @@ export function createRide<Point extends TrackPoint>(
   return { pattern, board, alight, distanceM: isLoop && deltaM < 0 ? deltaM + lengthM : deltaM };
 }
 
+export function getRouteSequenceId(rides: Ride[]): string {
+  return rides.map((ride) => ride.pattern.route.id).join('>');
+}
+
 /** Checks the minimum ride length and the loop guard. */
 export function isRideAllowed(board: PlanarPoint, alight: PlanarPoint, distanceM: number): boolean {
   if (distanceM < MIN_RIDE_M) return false;

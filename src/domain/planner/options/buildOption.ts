@@ -6,7 +6,7 @@ import type { Walk } from '@/domain/walking/walkModel';
 import { estimateRideDurationMin, estimateWalkDurationMin } from '../duration';
 import { getVerticesBetween } from '../network/trackGeometry';
 import type { Query } from '../query';
-import type { Ride } from '../ride';
+import { getRouteSequenceId, type Ride } from '../ride';
 import type { Trip } from '../selection/trip';
 import type { Leg, RideLeg, TripOption, WalkLeg } from '../types';
 import { findRideTerminals } from './terminals';
@@ -84,7 +84,7 @@ export function buildOption(query: Query, trip: Trip, isRecommended: boolean): T
   });
   const { rideCount, rideM, walkM, fare, score } = trip.metrics;
   return {
-    id: rideCount === 0 ? 'walk' : `ride:${rideLegs.map((leg) => leg.route.id).join('>')}`,
+    id: rideCount === 0 ? 'walk' : `ride:${getRouteSequenceId(trip.rides)}`,
     from: query.from.place,
     to: query.to.place,
     legs,

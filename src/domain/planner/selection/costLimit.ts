@@ -1,10 +1,8 @@
 import { COST_PER_POINT, UNREACHABLE_COST } from '../cost';
 import { MAX_OPTION_COUNT } from '../limits';
 import type { RidePreference } from '../types';
+import { ALTERNATIVE_MARGIN } from './dominance';
 import type { Trip } from './trip';
-
-/** How much more an alternative may cost than a kept trip: the equivalent of an 800 m walk. */
-const ALTERNATIVE_MARGIN = 8 * COST_PER_POINT;
 
 /** A first or second ride costs 23 points, yet riders do pay that to be spared a long walk. */
 const EXTRA_RIDE_MARGIN = 20 * COST_PER_POINT;
@@ -16,13 +14,13 @@ export function computeCostLimit(
   preference: RidePreference,
 ): number {
   // The cheapest trip with a modern ride must be found, however much it costs.
-  const benchmarks = trips
+  const keptMetrics = trips
     .map((trip) => trip.metrics)
     .filter((trip) => preference !== 'aircon' || trip.modernRideM > 0 || trip.rideCount < rideCount)
     .sort((a, b) => a.cost - b.cost);
-  const limits = benchmarks.map((trip) => {
+  const limits = keptMetrics.map((trip) => {
     const addsRide = trip.rideCount < rideCount && rideCount < 3;
     return trip.cost + (addsRide ? EXTRA_RIDE_MARGIN : ALTERNATIVE_MARGIN);
   });
-  return Math.min(...limits, benchmarks[MAX_OPTION_COUNT - 1]?.cost ?? UNREACHABLE_COST);
+  return Math.min(...limits, keptMetrics[MAX_OPTION_COUNT - 1]?.cost ?? UNREACHABLE_COST);
 }

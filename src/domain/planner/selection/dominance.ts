@@ -1,3 +1,4 @@
+import { COST_PER_POINT } from '../cost';
 import type { RidePreference } from '../types';
 import type { TripMetrics } from './tripMetrics';
 
@@ -7,6 +8,10 @@ const MIN_FARE_GAIN = 1;
 const MIN_DURATION_GAIN_MIN = 3;
 const MIN_AIRCON_GAIN_M = 1000;
 
+/** How much more an alternative may cost than another trip: the equivalent of a 900 m walk. */
+export const ALTERNATIVE_MARGIN = 9 * COST_PER_POINT;
+
+/** Riding this much further than another trip must improve the score by over the tolerance. */
 const MAX_EXTRA_RIDE_M = 1000;
 const SCORE_TOLERANCE = 1;
 
@@ -23,9 +28,18 @@ function hasGain(trip: TripMetrics, other: TripMetrics, preference: RidePreferen
   );
 }
 
-/** Checks whether `trip` has a modern ride where `other` has none, without adding a ride. */
-export function isAirconUpgrade(trip: TripMetrics, other: TripMetrics): boolean {
-  return trip.modernRideM > 0 && other.modernRideM === 0 && trip.rideCount <= other.rideCount;
+/** Checks whether `trip` gives a rider who prefers aircon the modern ride that `other` lacks. */
+export function isAirconUpgrade(
+  trip: TripMetrics,
+  other: TripMetrics,
+  preference: RidePreference,
+): boolean {
+  return (
+    preference === 'aircon' &&
+    trip.modernRideM > 0 &&
+    other.modernRideM === 0 &&
+    trip.rideCount <= other.rideCount
+  );
 }
 
 /** Checks whether `trip` is pointless to show beside `other`. */
@@ -34,9 +48,11 @@ export function isDominated(
   other: TripMetrics,
   preference: RidePreference,
 ): boolean {
-  if (other.rideCount > trip.rideCount) return false;
+  if (other.rideCount > trip.rideCount || isAirconUpgrade(trip, other, preference)) return false;
   const isDetour =
     trip.rideM > other.rideM + MAX_EXTRA_RIDE_M && other.score <= trip.score + SCORE_TOLERANCE;
   if (isDetour) return true;
-  return trip.rideCount > other.rideCount && !hasGain(trip, other, preference);
+  return trip.rideCount > other.rideCount
+    ? !hasGain(trip, other, preference)
+    : trip.cost > other.cost + ALTERNATIVE_MARGIN;
 }

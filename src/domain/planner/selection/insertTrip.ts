@@ -1,7 +1,7 @@
 import { COST_PER_POINT } from '../cost';
-import type { Query } from '../query';
-import { isRoundabout, type Ride } from '../ride';
-import { isDominated } from './dominance';
+import type { Ride } from '../ride';
+import type { RidePreference } from '../types';
+import { isAirconUpgrade, isDominated } from './dominance';
 import type { Trip } from './trip';
 
 /** A card that lists more routes means a shorter wait, which is worth this much extra cost. */
@@ -32,7 +32,8 @@ function listsAllRoutesOf(trip: Trip, other: Trip): boolean {
 }
 
 /** Checks whether the card of `trip` makes the card of `other` a duplicate. */
-function replacesCard(trip: Trip, other: Trip): boolean {
+function replacesCard(trip: Trip, other: Trip, preference: RidePreference): boolean {
+  if (isAirconUpgrade(other.metrics, trip.metrics, preference)) return false;
   if (!listsRoutesOf(trip, other.rides)) return false;
   const isWider = listsAllRoutesOf(trip, other) && !listsRoutesOf(other, trip.rides);
   return trip.metrics.cost <= other.metrics.cost + (isWider ? WIDER_CARD_MARGIN : 0);
@@ -51,11 +52,10 @@ function removeListedRides(trip: Trip, trips: Trip[]): Trip {
 }
 
 /** Returns `trips` with `newTrip`, unless it is redundant, and without the trips that it makes so. */
-export function insertTrip(query: Query, trips: Trip[], newTrip: Trip): Trip[] {
+export function insertTrip(trips: Trip[], newTrip: Trip, preference: RidePreference): Trip[] {
   const isRedundant = (trip: Trip, other: Trip): boolean =>
-    replacesCard(other, trip) || isDominated(trip.metrics, other.metrics, query.ridePreference);
+    replacesCard(other, trip, preference) || isDominated(trip.metrics, other.metrics, preference);
 
-  if (!query.allowsRoundabout && isRoundabout(newTrip.rides)) return trips;
   if (trips.some((trip) => isRedundant(newTrip, trip))) return trips;
   const keptTrips = trips.filter((trip) => !isRedundant(trip, newTrip));
   return [...keptTrips, removeListedRides(newTrip, keptTrips)];

@@ -9,8 +9,7 @@ function compareByScore({ metrics: a }: Trip, { metrics: b }: Trip): number {
 
 function findRecommendedTrip(trips: Trip[], preference: RidePreference): Trip {
   const [best, ...others] = [...trips].sort(compareByScore);
-  if (preference !== 'aircon') return best;
-  return others.find((trip) => isAirconUpgrade(trip.metrics, best.metrics)) ?? best;
+  return others.find((trip) => isAirconUpgrade(trip.metrics, best.metrics, preference)) ?? best;
 }
 
 /** Returns the recommended trip, then the alternatives of lowest search cost, ordered by score. */

@@ -2,11 +2,12 @@ import { sumBy } from '@/domain/sumBy';
 
 import { computeRideCost, WALK_COST_PER_M } from '../cost';
 import type { Query } from '../query';
+import { getRouteSequenceId, isRoundabout } from '../ride';
 import { findCandidates, RIDE_COUNTS, type RideCount } from '../search/findCandidates';
 import type { Candidate } from '../search/types';
 import { STRICT_WALK_LIMITS } from '../search/walkLimits';
 import { computeCostLimit } from './costLimit';
-import { isDominated } from './dominance';
+import { isAirconUpgrade, isDominated } from './dominance';
 import { insertTrip, listsRoutesOf } from './insertTrip';
 import { buildRideTrip, buildWalkOnlyTrip, type Trip } from './trip';
 import { measureTrip } from './tripMetrics';
@@ -27,10 +28,12 @@ function isWorthRefining(
     computeRideCost(ride.pattern.pricing[ridePreference], ride.distanceM),
   );
   const metrics = measureTrip(rides, (cost - rideCost) / WALK_COST_PER_M, ridePreference);
+  const isListedBy = (trip: Trip): boolean =>
+    trip.metrics.cost <= metrics.cost &&
+    listsRoutesOf(trip, rides) &&
+    !isAirconUpgrade(metrics, trip.metrics, ridePreference);
   return !trips.some(
-    (trip) =>
-      (trip.metrics.cost <= metrics.cost && listsRoutesOf(trip, rides)) ||
-      isDominated(metrics, trip.metrics, ridePreference),
+    (trip) => isListedBy(trip) || isDominated(metrics, trip.metrics, ridePreference),
   );
 }
 
@@ -38,20 +41,25 @@ function addTrips(query: Query, rideCount: RideCount, initialTrips: Trip[]): Sel
   let trips = initialTrips;
   let costLimit = computeCostLimit(trips, rideCount, query.ridePreference);
   let lowestLostCost = Infinity;
+  // Once a sequence's best trip is roundabout, its other trips are not tried in order to pass.
+  const roundaboutSequenceIds = new Set<string>();
   for (const candidate of findCandidates(query, rideCount, () => costLimit)) {
     if (candidate.cost >= costLimit || !isWorthRefining(query, candidate, trips)) continue;
+    const sequenceId = getRouteSequenceId(candidate.rides);
+    if (roundaboutSequenceIds.has(sequenceId)) continue;
+
     const trip = buildRideTrip(query, candidate);
-    if (trip) {
-      trips = insertTrip(query, trips, trip);
-      costLimit = computeCostLimit(trips, rideCount, query.ridePreference);
-    } else {
+    if (!trip) {
       lowestLostCost = Math.min(lowestLostCost, candidate.cost);
+    } else if (!query.allowsRoundabout && isRoundabout(trip.rides)) {
+      roundaboutSequenceIds.add(sequenceId);
+    } else {
+      trips = insertTrip(trips, trip, query.ridePreference);
+      costLimit = computeCostLimit(trips, rideCount, query.ridePreference);
     }
   }
-  return {
-    trips,
-    hasLostBestTrip: lowestLostCost < Math.min(...trips.map((trip) => trip.metrics.cost)),
-  };
+  const lowestKeptCost = Math.min(...trips.map((trip) => trip.metrics.cost));
+  return { trips, hasLostBestTrip: lowestLostCost < lowestKeptCost };
 }
 
 /** Returns the trips that are worth comparing, in no particular order. */
