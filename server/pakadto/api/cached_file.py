@@ -6,6 +6,8 @@ import re
 
 from fastapi import Request, Response, status
 
+# The files are public, so the header is a constant and a shared cache needs no copy per origin.
+CORS_HEADERS = {"Access-Control-Allow-Origin": "*"}
 ACCEPTS_GZIP = re.compile(r"\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))", re.IGNORECASE)
 
 
@@ -21,6 +23,7 @@ class CachedFile:
             "ETag": f"W/{self._entity_tag}",
             "Cache-Control": cache_control,
             "Vary": "Accept-Encoding",
+            **CORS_HEADERS,
         }
 
     def create_response(self, request: Request) -> Response:

@@ -4,6 +4,7 @@ from typing import Any
 
 from fastapi import APIRouter, HTTPException, Request, Response, status
 
+from pakadto.api.cached_file import CORS_HEADERS
 from pakadto.api.catalog import ReleaseCatalog
 from pakadto.releases.artifacts import ArtifactKind
 from pakadto.releases.manifest import NO_RELEASE_MESSAGE
@@ -49,10 +50,18 @@ async def get_map_pack(version: int, request: Request) -> Response:
 
 @router.head("/health", include_in_schema=False)
 @router.get("/health")
-async def get_health(request: Request) -> Health:
+async def get_health(request: Request, response: Response) -> Health:
     """Succeed while the database is readable, even before the first release."""
     get_catalog(request).refresh()
+    response.headers.update(CORS_HEADERS)
     return Health(status="ok")
+
+
+@router.options("/{name}.json", include_in_schema=False)
+async def allow_preflight() -> Response:
+    """Let a browser on another origin send headers such as If-None-Match."""
+    headers = {"Access-Control-Allow-Headers": "*", **CORS_HEADERS}
+    return Response(status_code=status.HTTP_204_NO_CONTENT, headers=headers)
 
 
 async def serve_release(request: Request, kind: ArtifactKind, version: int) -> Response:
@@ -64,4 +73,5 @@ async def serve_release(request: Request, kind: ArtifactKind, version: int) -> R
 
 def create_not_found_error(detail: str) -> HTTPException:
     # The next publish can create the file, so no cache may keep this response.
-    return HTTPException(status.HTTP_404_NOT_FOUND, detail, {"Cache-Control": "no-store"})
+    headers = {"Cache-Control": "no-store", **CORS_HEADERS}
+    return HTTPException(status.HTTP_404_NOT_FOUND, detail, headers)

@@ -70,7 +70,11 @@ def test_api_is_read_only(client, method, url):
 
 
 @pytest.mark.usefixtures("release")
-@pytest.mark.parametrize("url", ["/manifest.json", "/dataset-5.json", "/dataset-6.json"])
+@pytest.mark.parametrize("url", ["/manifest.json", "/dataset-5.json", "/dataset-6.json", "/health"])
 def test_any_origin_may_read(client, url):
     response = client.get(url, headers={"Origin": "http://localhost:8081"})
     assert response.headers["Access-Control-Allow-Origin"] == "*"
+
+
+def test_preflight_allows_any_request_header(client):
+    assert client.options("/manifest.json").headers["Access-Control-Allow-Headers"] == "*"
