@@ -4,19 +4,7 @@ import { defineConfig } from '@playwright/test';
 
 import type { PhoneOptions } from './e2e/support/fixtures';
 import { findChromium } from './scripts/support/chromium';
-import { EXPO_ENVIRONMENT } from './scripts/support/expoCli';
-import { BUILD_DIRECTORY, PYTHON_PATH } from './scripts/support/paths';
-
-/** Exports the preview and serves it on a free port. The named group sets PAKADTO_PREVIEW_URL. */
-const exportedPreview = {
-  command: [
-    'npx expo export dev --platform web',
-    `"${PYTHON_PATH}" -u -m http.server 0 --bind 127.0.0.1 --directory dev/dist 2>&1`,
-  ].join(' && '),
-  env: EXPO_ENVIRONMENT,
-  wait: { stdout: /\((?<pakadto_preview_url>http:\/\/127\.0\.0\.1:\d+)\/\)/ },
-  timeout: 600_000,
-};
+import { BUILD_DIRECTORY } from './scripts/support/paths';
 
 export default defineConfig<PhoneOptions>({
   outputDir: path.join(BUILD_DIRECTORY, 'test-results'),
@@ -24,7 +12,7 @@ export default defineConfig<PhoneOptions>({
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 30_000 },
-  webServer: process.env.PAKADTO_PREVIEW_URL ? undefined : exportedPreview,
+  globalSetup: './e2e/support/globalSetup.ts',
   use: {
     baseURL: process.env.PAKADTO_PREVIEW_URL,
     launchOptions: { executablePath: findChromium() },

@@ -6,7 +6,8 @@ import { test } from '@playwright/test';
 
 import { ensureMapPack } from '../../scripts/support/mapPack';
 import { HAS_SHARED_DATA, SHARED_DATA_SKIP_REASON } from '../../scripts/support/paths';
-import { runServerCommand, startServer, type RunningServer } from '../../scripts/support/serverCli';
+import { runServerCommand, startServer } from '../../scripts/support/serverCli';
+import type { RunningServer } from '../../scripts/support/serverProcess';
 
 export interface DatasetServer extends RunningServer {
   /** Runs `python -m pakadto` on this server's database. */
