@@ -5,7 +5,9 @@ import { exportPhoneBundles } from './support/phoneBundles';
 async function main(): Promise<void> {
   for (const bundle of await exportPhoneBundles()) {
     const { platform, modulePaths, assets } = bundle;
-    console.log(`The ${platform} bundle has ${modulePaths.length} modules and ${assets.length} assets.`);
+    console.log(
+      `The ${platform} bundle has ${modulePaths.length} modules and ${assets.length} assets.`,
+    );
     for (const problem of findBundleProblems(bundle)) {
       console.error(`The ${platform} bundle ${problem}.`);
       process.exitCode = 1;
