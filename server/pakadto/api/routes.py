@@ -57,8 +57,8 @@ async def get_health(request: Request, response: Response) -> Health:
     return Health(status="ok")
 
 
-@router.options("/{name}.json", include_in_schema=False)
-async def allow_preflight() -> Response:
+@router.options("/{_stem}.json", include_in_schema=False)
+async def allow_preflight(_stem: str) -> Response:
     """Let a browser on another origin send headers such as If-None-Match."""
     headers = {"Access-Control-Allow-Headers": "*", **CORS_HEADERS}
     return Response(status_code=status.HTTP_204_NO_CONTENT, headers=headers)
