@@ -1,5 +1,5 @@
 import { toCompassDirection, type CompassDirection } from '@/domain/geo/compass';
-import { toLatLng, toLngLat } from '@/domain/geo/coordinates';
+import { fromLngLat, toLatLng, toLngLat, type LatLng } from '@/domain/geo/coordinates';
 import { createRuler, measureBearingDeg } from '@/domain/geo/distance';
 import type { LocationFix } from '@/domain/geo/locationFix';
 import type { Leg, RideLeg } from '@/domain/planner/types';
@@ -17,4 +17,10 @@ export function getDepartureDirection({ geometry }: RideLeg): CompassDirection {
 /** Returns the direction to the end of `leg` from `fix`, or from its start without a fix. */
 export function getDirectionToEnd(leg: Leg, fix: LocationFix | null): CompassDirection {
   return toCompassDirection(measureBearingDeg(fix?.point ?? toLatLng(leg.from), toLatLng(leg.to)));
+}
+
+/** Returns the point of `leg` that is nearest to `fix`. */
+export function findRejoinPoint({ geometry }: Leg, fix: LocationFix): LatLng {
+  const ruler = createRuler(fix.point);
+  return fromLngLat(ruler.pointOnLine(geometry.map(toLngLat), toLngLat(fix.point)).point);
 }

@@ -3,10 +3,16 @@ import { measureDistanceM } from '@/domain/geo/distance';
 import type { LocationFix } from '@/domain/geo/locationFix';
 
 import { isInVehicle, isOnPath, matchFix, type PathMatch } from './matchFix';
-import { GET_READY_DISTANCE_M, STEP_END_RADIUS_M } from './thresholds';
+import { STEP_END_RADIUS_M } from './thresholds';
 import type { GuidanceSession, Itinerary, Step } from './types';
 
 const BOARDED_DISTANCE_M = { inVehicle: 50, otherwise: 150 };
+
+/** A leg may pass beside its end long before it gets there: a loop, or a walk around a wall. */
+const FINAL_APPROACH_M = 150;
+
+/** A pedestrian this close to the end is there, by whichever way. */
+const SHORTCUT_RADIUS_M = 15;
 
 /** A fix that projects this close to the end of a ride is level with the drop-off, or past it. */
 const PASSED_END_TOLERANCE_M = 20;
@@ -21,19 +27,26 @@ export function measureDistanceToEndM({ leg }: Step, fix: LocationFix): number {
   return measureDistanceM(fix.point, toLatLng(leg.to));
 }
 
-function hasBoarded(session: GuidanceSession, fix: LocationFix, match: PathMatch): boolean {
+function hasBoarded(
+  step: Step,
+  session: GuidanceSession,
+  fix: LocationFix,
+  match: PathMatch,
+): boolean {
   // While alighting, the vehicle may still be the previous one, slowing to a stop.
   const isInNextVehicle = isInVehicle(fix) && !session.isAlighting;
   const minDistanceM = BOARDED_DISTANCE_M[isInNextVehicle ? 'inVehicle' : 'otherwise'];
-  const travelledM = match.offsetM - session.progress.initialOffsetM;
+  // The direct distance matters where the ride passes its own boarding point again.
+  const travelledM = Math.min(
+    match.offsetM - session.progress.initialOffsetM,
+    measureDistanceM(fix.point, toLatLng(step.leg.from)),
+  );
   return isOnPath(match) && !match.isReversed && travelledM >= minDistanceM;
 }
 
-function hasReachedDropOff(step: Step, fix: LocationFix, match: PathMatch): boolean {
-  if (match.remainingM <= PASSED_END_TOLERANCE_M) return true;
-  // A loop may pass beside its drop-off long before it ends there.
-  const isFinalPass = match.remainingM <= GET_READY_DISTANCE_M;
-  return isFinalPass && measureDistanceToEndM(step, fix) <= STEP_END_RADIUS_M;
+function isAtLegEnd(step: Step, fix: LocationFix, match: PathMatch): boolean {
+  const isFinalApproach = match.remainingM <= FINAL_APPROACH_M;
+  return isFinalApproach && measureDistanceToEndM(step, fix) <= STEP_END_RADIUS_M;
 }
 
 function isStepComplete(
@@ -44,11 +57,11 @@ function isStepComplete(
 ): boolean {
   switch (step.kind) {
     case 'walk':
-      return measureDistanceToEndM(step, fix) <= STEP_END_RADIUS_M;
+      return isAtLegEnd(step, fix, match) || measureDistanceToEndM(step, fix) <= SHORTCUT_RADIUS_M;
     case 'wait':
-      return hasBoarded(session, fix, match);
+      return hasBoarded(step, session, fix, match);
     case 'ride':
-      return hasReachedDropOff(step, fix, match);
+      return isAtLegEnd(step, fix, match) || match.remainingM <= PASSED_END_TOLERANCE_M;
     case 'arrival':
       return false;
   }
