@@ -44,6 +44,11 @@ export class AppPage {
     await this.page.getByRole('tab', { name: this.t(`common.tabs.${tab}`) }).click();
   }
 
+  async expandSheet(): Promise<void> {
+    await this.pressButton(this.t('common.expandSheet'));
+    await this.getButton(this.t('common.collapseSheet')).waitFor();
+  }
+
   /** Opens Place search for a Plan field. */
   async openPlaceSearch(field: 'from' | 'to'): Promise<void> {
     await this.pressButton(matchPrefix(`${this.t(`plan.field.${field}`)}:`));

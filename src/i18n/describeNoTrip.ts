@@ -25,9 +25,10 @@ function describeDistantEndpoint(t: Translate, distantEndpoint: DistantEndpoint)
 export function describeNoTrip(t: Translate, cause: NoTripCause): string {
   switch (cause.kind) {
     case 'tooFarFromRoute':
-      return cause.distantEndpoints
-        .map((endpoint) => describeDistantEndpoint(t, endpoint))
-        .join(' ');
+      return [
+        ...cause.distantEndpoints.map((endpoint) => describeDistantEndpoint(t, endpoint)),
+        t('results.noTrip.remainingDistance'),
+      ].join(' ');
     case 'avoidedRoutes':
       return t('results.noTrip.avoidedRoutes', { count: cause.avoidedRouteCount });
     case 'roundaboutOnly':

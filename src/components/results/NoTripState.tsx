@@ -3,11 +3,14 @@ import type { ReactElement } from 'react';
 import { Illustration } from '@/components/illustrations/Illustration';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import type { Endpoint, NoTripCause } from '@/domain/planner/types';
+import type { DistantEndpoint, Endpoint, NoTripCause } from '@/domain/planner/types';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTranslate } from '@/hooks/useTranslate';
+import { useTripSearch } from '@/hooks/useTripSearch';
+import { describeWaypointAddress } from '@/i18n/describeLeg';
 import { describeNoTrip } from '@/i18n/describeNoTrip';
+import { capitalizeText } from '@/i18n/format';
 
 interface NoTripStateProps {
   cause: NoTripCause;
@@ -20,11 +23,36 @@ function MovePinButtons({ endpoints }: { endpoints: Endpoint[] }): ReactElement[
   return endpoints.map((endpoint) => (
     <Button
       key={endpoint}
-      variant={endpoints.length === 1 ? 'primary' : 'tinted'}
+      variant="tinted"
       label={t(`results.noTrip.movePin.${endpoint}`)}
       onPress={() => navigation.navigate('MapPick', { target: endpoint })}
     />
   ));
+}
+
+/** Repeats the search with each distant endpoint moved to the nearest point on a route. */
+function NearestRouteButton({
+  distantEndpoints,
+}: {
+  distantEndpoints: DistantEndpoint[];
+}): ReactElement | null {
+  const t = useTranslate();
+  const searchTrips = useTripSearch();
+  const query = useAppStore('trip', (state) => state.query);
+  if (!query) return null;
+
+  const places = { from: query.from, to: query.to };
+  for (const { endpoint, nearestRoutePoint } of distantEndpoints) {
+    const { lat, lng } = nearestRoutePoint;
+    const label = capitalizeText(describeWaypointAddress(t, nearestRoutePoint));
+    places[endpoint] = { label, lat, lng, source: 'pin' };
+  }
+  return (
+    <Button
+      label={t('results.noTrip.useNearestRoute')}
+      onPress={() => searchTrips(places.from, places.to)}
+    />
+  );
 }
 
 function RecoveryActions({ cause, onOpenOptions }: NoTripStateProps): ReactElement {
@@ -33,7 +61,12 @@ function RecoveryActions({ cause, onOpenOptions }: NoTripStateProps): ReactEleme
 
   switch (cause.kind) {
     case 'tooFarFromRoute':
-      return <MovePinButtons endpoints={cause.distantEndpoints.map(({ endpoint }) => endpoint)} />;
+      return (
+        <>
+          <NearestRouteButton distantEndpoints={cause.distantEndpoints} />
+          <MovePinButtons endpoints={cause.distantEndpoints.map(({ endpoint }) => endpoint)} />
+        </>
+      );
     case 'noConnection':
       return <MovePinButtons endpoints={['from', 'to']} />;
     case 'avoidedRoutes':

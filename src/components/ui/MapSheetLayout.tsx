@@ -24,7 +24,8 @@ import { MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
 
 import { BackButton } from './BackButton';
 import { layoutStyles } from './layoutStyles';
-import { useSheetAppearance } from './useSheetAppearance';
+import { SHEET_DEFAULTS } from './sheetDefaults';
+import { SheetToggle } from './SheetHandle';
 
 export interface MapSheetHandle {
   collapseSheet: () => void;
@@ -57,7 +58,6 @@ export function MapSheetLayout({
 }: MapSheetLayoutProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const appearance = useSheetAppearance();
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const [topBarHeight, onTopBarLayout] = useLayoutHeight(MIN_TARGET_SIZE);
@@ -74,6 +74,16 @@ export function MapSheetLayout({
   useImperativeHandle(ref, () => ({ collapseSheet }));
   useHardwareBack(collapseSheet, useIsFocused() && isExpanded);
 
+  const renderHandle = useCallback(
+    () => (
+      <SheetToggle
+        isExpanded={isExpanded}
+        onPress={() => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1)}
+      />
+    ),
+    [isExpanded],
+  );
+
   return (
     <View style={layoutStyles.fill}>
       <View style={layoutStyles.fill}>
@@ -86,10 +96,11 @@ export function MapSheetLayout({
           {topBar}
         </View>
         <BottomSheet
-          {...appearance}
+          {...SHEET_DEFAULTS}
           ref={sheetRef}
           animateOnMount={false}
           enableDynamicSizing={false}
+          handleComponent={renderHandle}
           onChange={(snapIndex) => setIsExpanded(snapIndex > 0)}
           snapPoints={snapPoints}
           topInset={mapPadding.top + spacing.sm}

@@ -18,7 +18,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { layoutStyles } from './layoutStyles';
 import { useSheetRegistration } from './ModalSheetHost';
-import { useSheetAppearance } from './useSheetAppearance';
+import { SHEET_DEFAULTS } from './sheetDefaults';
 
 interface ModalSheetProps {
   title: string;
@@ -39,7 +39,6 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 export function ModalSheet({ title, onClose, children }: ModalSheetProps): ReactElement {
   const t = useTranslate();
   const insets = useSafeAreaInsets();
-  const appearance = useSheetAppearance();
   useSheetRegistration();
   useHardwareBack(onClose);
   useAnnouncement(title);
@@ -48,7 +47,7 @@ export function ModalSheet({ title, onClose, children }: ModalSheetProps): React
     <Portal>
       <Animated.View exiting={FadeOut.duration(150)} style={StyleSheet.absoluteFill}>
         <BottomSheet
-          {...appearance}
+          {...SHEET_DEFAULTS}
           backdropComponent={Backdrop}
           enablePanDownToClose
           keyboardBlurBehavior="restore"

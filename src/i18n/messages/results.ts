@@ -45,6 +45,8 @@ export const resultsMessages = defineMessages({
       noConnection:
         'Up to three rides do not connect these places. Try moving a pin closer to a main road.',
       movePin: { from: 'Move the start pin', to: 'Move the destination pin' },
+      useNearestRoute: 'Use the nearest jeep route',
+      remainingDistance: 'You may need a tricycle or taxi for that part.',
       reviewAvoided: 'Review avoided routes',
       showLongWayRound: 'Show the long way round',
     },
@@ -93,6 +95,8 @@ export const resultsMessages = defineMessages({
       noConnection:
         'Hindi ito maaabot sa loob ng tatlong sakay. Subukang ilapit ang pin sa pangunahing kalsada.',
       movePin: { from: 'Ilipat ang panggagalingan', to: 'Ilipat ang pupuntahan' },
+      useNearestRoute: 'Gamitin ang pinakamalapit na ruta',
+      remainingDistance: 'Maaaring kailangan ng traysikel o taxi sa bahaging iyon.',
       reviewAvoided: 'Tingnan ang mga iniiwasan',
       showLongWayRound: 'Ipakita ang malayong ikot',
     },
@@ -141,6 +145,8 @@ export const resultsMessages = defineMessages({
       noConnection:
         'Indi ini malab-ot sa sulod sang tatlo ka sakay. Ipalapit ang pin sa dako nga dalan.',
       movePin: { from: 'Isaylo ang halinan', to: 'Isaylo ang kadtuan' },
+      useNearestRoute: 'Gamiton ang pinakamalapit nga ruta',
+      remainingDistance: 'Basi kinahanglan mo sang traysikol ukon taxi sa sina nga bahin.',
       reviewAvoided: 'Tan-awa ang mga ginalikawan',
       showLongWayRound: 'Ipakita ang malayo nga libot',
     },

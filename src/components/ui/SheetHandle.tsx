@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { createStylesHook } from '@/hooks/useTheme';
+import { useTranslate } from '@/hooks/useTranslate';
+import { radii, spacing } from '@/theme/metrics';
+
+/** Replaces the library's handle, whose accessibility label is always English. */
+export function SheetHandle(): ReactElement {
+  return <View style={useStyles().indicator} />;
+}
+
+interface SheetToggleProps {
+  isExpanded: boolean;
+  onPress: () => void;
+}
+
+/** A handle that also responds to a tap, for users who cannot drag. */
+export function SheetToggle({ isExpanded, onPress }: SheetToggleProps): ReactElement {
+  const t = useTranslate();
+  return (
+    <Pressable
+      role="button"
+      accessibilityLabel={t(isExpanded ? 'common.collapseSheet' : 'common.expandSheet')}
+      hitSlop={spacing.sm}
+      onPress={onPress}
+    >
+      <SheetHandle />
+    </Pressable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  indicator: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.outline,
+  },
+}));

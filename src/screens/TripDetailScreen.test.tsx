@@ -1,0 +1,122 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createFakeReleaseServer } from '@test/fakes/releaseServer';
+import { createMapPack } from '@test/fixtures/mapPack';
+import { renderApp } from '@test/renderApp';
+import {
+  getRecommendedOption,
+  openTab,
+  openTrip,
+  pressButton,
+  pressRadio,
+  searchTrip,
+} from '@test/userActions';
+
+test('the steps name the street, the direction and the drop-off', async () => {
+  await renderApp();
+
+  await openTrip('Libertad Market', 'Capitol Park');
+
+  expect(screen.getByText('Walk 220 m to Lacson Street')).toBeOnTheScreen();
+  expect(screen.getByText('Ride 12B toward Bata')).toBeOnTheScreen();
+  expect(screen.getByText(/^Get off at Capitol Park/)).toBeOnTheScreen();
+});
+
+test('without a map pack, each walk is labelled as a straight-line estimate', async () => {
+  await renderApp();
+
+  await openTrip('Libertad Market', 'Capitol Park');
+
+  expect(screen.getAllByText(/straight-line estimate/)).toHaveLength(2);
+});
+
+test('with a map pack, a walk expands to turn-by-turn directions', async () => {
+  const server = createFakeReleaseServer();
+  await renderApp({ downloadFile: server.downloadFile });
+  await openTab('Settings');
+  await waitFor(() => expect(server.downloadFile).toHaveBeenCalled());
+  server.publishMapPack(createMapPack());
+  await pressButton('Check for route updates');
+  await screen.findByText(/street map downloaded/i);
+  await openTab('Plan');
+  await openTrip('Libertad Market', 'Public Plaza');
+
+  await pressButton(/Show directions/);
+
+  expect(screen.getByText(/^Head /)).toBeOnTheScreen();
+});
+
+test('the vehicle chosen on Results carries over to the detail', async () => {
+  await renderApp();
+  await searchTrip('Libertad Market', 'Capitol Park');
+  await pressRadio('Aircon ₱15');
+
+  await pressButton(/^Recommended/);
+
+  expect(screen.getByLabelText(/^Ride 12B/)).toHaveTextContent(/₱15/);
+});
+
+test('the discounted passenger type takes 20% off the fare', async () => {
+  await renderApp();
+  await openTab('Settings');
+  await pressRadio(/Student/);
+  await openTab('Plan');
+
+  await openTrip('Libertad Market', 'Capitol Park');
+
+  expect(screen.getByLabelText(/^Ride 12B/)).toHaveTextContent(/₱10\.50/);
+});
+
+test('"Avoid this route" returns to results without that route', async () => {
+  await renderApp();
+  await openTrip('Libertad Market', 'Capitol Park');
+
+  await pressButton('Avoid this route: 12B');
+
+  expect(getRecommendedOption()).toHaveAccessibleName(/^Recommended, 7 /);
+});
+
+test('Undo restores the avoided route', async () => {
+  await renderApp();
+  await openTrip('Libertad Market', 'Capitol Park');
+  await pressButton('Avoid this route: 12B');
+
+  await pressButton('Undo');
+
+  expect(getRecommendedOption()).toHaveAccessibleName(/^Recommended, 12B /);
+});
+
+test('a saved destination is marked as saved', async () => {
+  await renderApp();
+  await openTrip('Libertad Market', 'Capitol Park');
+
+  await pressButton('Save destination');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: 'Saved' })).toBeDisabled();
+});
+
+test('Share passes the trip to the share sheet as plain text', async () => {
+  const { shareText } = await renderApp();
+  await openTrip('Libertad Market', 'Capitol Park');
+
+  await pressButton('Share trip');
+
+  expect(shareText).toHaveBeenCalledWith(`Libertad Market to Capitol Park
+₱13 · about 25 min · 1 ride · 4.3 km · 280 m walk
+
+1. Walk 220 m to Lacson Street
+2. Ride 12B (Bata – Downtown) toward Bata, get off at Capitol Park (4.0 km, ₱13)
+3. Walk 60 m to Capitol Park
+
+Planned with Pakadto`);
+});
+
+test('a failed share is reported', async () => {
+  await renderApp({ shareText: () => Promise.reject(new Error('No share target')) });
+  await openTrip('Libertad Market', 'Capitol Park');
+
+  await pressButton('Share trip');
+
+  expect(await screen.findByText(/^Couldn’t share the trip/)).toBeOnTheScreen();
+});
