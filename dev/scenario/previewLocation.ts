@@ -10,7 +10,7 @@ const PUBLIC_PLAZA: LatLng = [10.6696, 122.9463];
 const OFF_ROUTE_OFFSET_M = 220;
 const BEARINGS_DEG = [0, 45, 90, 135, 180, 225, 270, 315];
 
-const IDLE_FIX_INTERVAL_MS = 5000;
+const IDLE_FIX_INTERVAL_MS = 2000;
 const MIN_FIX_INTERVAL_MS = 200;
 
 /** Reports the position of the scenario's rider. */
@@ -37,26 +37,32 @@ function getRiderFix({ option, samples, sampleIndex, isOffRoute }: ScenarioState
 }
 
 function advancePlayback(elapsedMs: number): void {
-  const { samples, sampleIndex, isPlaying, playbackRate } = scenarioStore.getState();
-  const lastIndex = Math.max(0, samples.length - 1);
-  const sampleCount = isPlaying ? Math.round((elapsedMs / 1000) * playbackRate) : 0;
-  const nextIndex = Math.min(sampleIndex + sampleCount, lastIndex);
-  scenarioStore.setState({ sampleIndex: nextIndex, isPlaying: isPlaying && nextIndex < lastIndex });
+  const { samples, sampleIndex, playbackRate } = scenarioStore.getState();
+  const lastIndex = samples.length - 1;
+  const nextIndex = Math.min(
+    sampleIndex + Math.round((elapsedMs / 1000) * playbackRate),
+    lastIndex,
+  );
+  scenarioStore.setState({ sampleIndex: nextIndex, isPlaying: nextIndex < lastIndex });
 }
 
-let timer: ReturnType<typeof setTimeout> | undefined;
+function emitCurrentFix(): void {
+  if (previewLocation.currentFix) previewLocation.emitFix(previewLocation.currentFix);
+}
 
-/** Emits the fix for `state`, and schedules the state change that emits the next one. */
+let timer: ReturnType<typeof setInterval> | undefined;
+
+/** Emits the fix for `state`, and schedules the next one. */
 function publishScenario(state: ScenarioState): void {
   previewLocation.access = state.access;
   previewLocation.currentFix = state.hasSignal ? getRiderFix(state) : null;
-  if (previewLocation.currentFix) previewLocation.emitFix(previewLocation.currentFix);
+  emitCurrentFix();
 
-  const intervalMs = state.isPlaying
-    ? Math.max(MIN_FIX_INTERVAL_MS, 1000 / state.playbackRate)
-    : IDLE_FIX_INTERVAL_MS;
-  clearTimeout(timer);
-  timer = setTimeout(() => advancePlayback(intervalMs), intervalMs);
+  const playbackIntervalMs = Math.max(MIN_FIX_INTERVAL_MS, 1000 / state.playbackRate);
+  clearInterval(timer);
+  timer = state.isPlaying
+    ? setInterval(() => advancePlayback(playbackIntervalMs), playbackIntervalMs)
+    : setInterval(emitCurrentFix, IDLE_FIX_INTERVAL_MS);
 }
 
 scenarioStore.subscribe(publishScenario);

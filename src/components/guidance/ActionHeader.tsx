@@ -17,6 +17,8 @@ interface ActionHeaderProps {
   detail?: string | null;
   /** Fills the header with the accent colour. */
   isUrgent?: boolean;
+  /** Full-width rows below the action. */
+  children?: ReactNode;
 }
 
 /** The next action and the distance to it: what the rider reads at a glance. */
@@ -26,28 +28,33 @@ export function ActionHeader({
   action,
   detail,
   isUrgent = false,
+  children,
 }: ActionHeaderProps): ReactElement {
   const styles = useStyles();
   const color = isUrgent ? 'onAccent' : 'text';
   return (
-    <View accessible style={[styles.header, isUrgent && styles.urgentHeader]}>
-      <View style={[styles.tile, isUrgent && styles.urgentTile]}>{icon}</View>
-      <View style={[layoutStyles.fill, styles.lines]}>
-        <AppText variant="hero" color={color} isTabular maxFontSizeMultiplier={1.3}>
-          {headline}
-        </AppText>
-        <AppText role="heading" variant="header" color={color}>
-          {action}
-        </AppText>
-        {detail ? <AppText color={isUrgent ? color : 'secondaryText'}>{detail}</AppText> : null}
+    <View style={[styles.header, isUrgent && styles.urgentHeader]}>
+      <View accessible style={styles.action}>
+        <View style={[styles.tile, isUrgent && styles.urgentTile]}>{icon}</View>
+        <View style={[layoutStyles.fill, styles.lines]}>
+          <AppText variant="hero" color={color} isTabular maxFontSizeMultiplier={1.3}>
+            {headline}
+          </AppText>
+          <AppText role="heading" variant="header" color={color}>
+            {action}
+          </AppText>
+          {detail ? <AppText color={isUrgent ? color : 'secondaryText'}>{detail}</AppText> : null}
+        </View>
       </View>
+      {children}
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  header: { flexDirection: 'row', gap: spacing.md, padding: spacing.gutter },
+  header: { gap: spacing.sm, padding: spacing.gutter },
   urgentHeader: { backgroundColor: colors.accent },
+  action: { flexDirection: 'row', gap: spacing.md },
   tile: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GuidanceMap } from '@/components/map/GuidanceMap';
+import { findRejoinPoint } from '@/domain/guidance/direction';
 import { getCurrentStep } from '@/domain/guidance/session';
 import type { Guidance } from '@/domain/guidance/types';
 import { useLayoutHeight } from '@/hooks/useLayoutHeight';
@@ -16,7 +17,7 @@ const ESTIMATED_OVERLAY_HEIGHT = 190;
 
 interface GuidanceLayoutProps {
   guidance: Guidance;
-  /** Floats above the bottom panel, within reach of a thumb. */
+  /** Extends the bottom panel upwards, within reach of a thumb. */
   warning: ReactNode;
   onShowDriverCard?: () => void;
   /** The content of the bottom panel. */
@@ -38,15 +39,17 @@ export function GuidanceLayout({
   const stopFollowing = useCallback(() => setIsFollowing(false), []);
 
   const { option } = guidance.itinerary;
-  const { state, fix, isAlighting } = guidance.session;
+  const { state, fix, deviation, isAlighting } = guidance.session;
+  const { leg, legIndex } = getCurrentStep(guidance);
   const hasEnded = state === 'ended';
 
   return (
     <>
       <GuidanceMap
         option={option}
-        currentLegIndex={hasEnded ? option.legs.length : getCurrentStep(guidance).legIndex}
+        currentLegIndex={hasEnded ? option.legs.length : legIndex}
         position={fix}
+        rejoinPoint={deviation && fix && findRejoinPoint(leg, fix)}
         isFollowing={isFollowing}
         onUserPan={stopFollowing}
         padding={{ top: topHeight, bottom: bottomHeight, left: 0, right: 0 }}

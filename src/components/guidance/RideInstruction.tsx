@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { RouteLabel } from '@/components/trip/RouteLabel';
 import { AppText } from '@/components/ui/AppText';
@@ -14,7 +14,6 @@ import { usePassengerType } from '@/hooks/usePassengerType';
 import { useTranslate } from '@/hooks/useTranslate';
 import { describeDropOff } from '@/i18n/describeStep';
 import { formatDistance, formatFare } from '@/i18n/format';
-import { spacing } from '@/theme/metrics';
 
 import { ACTION_ICON_SIZE, ActionHeader } from './ActionHeader';
 
@@ -41,30 +40,23 @@ export function RideInstruction({ step, session }: RideInstructionProps): ReactE
     );
   }
   return (
-    <>
-      <ActionHeader
-        icon={<Icon name="bus" size={ACTION_ICON_SIZE} color="onAccent" />}
-        headline={formatDistance(distanceM)}
-        action={describeDropOff(t, ride)}
-      />
-      <View style={styles.details}>
-        <View style={layoutStyles.row}>
-          <View style={layoutStyles.fill}>
-            <RouteLabel route={ride.route} />
-          </View>
-          <AppText variant="fare" isTabular>
-            {formatFare(getRideFare(ride, passengerType))}
-          </AppText>
+    <ActionHeader
+      icon={<Icon name="bus" size={ACTION_ICON_SIZE} color="onAccent" />}
+      headline={formatDistance(distanceM)}
+      action={describeDropOff(t, ride)}
+    >
+      <View style={layoutStyles.row}>
+        <View style={layoutStyles.fill}>
+          <RouteLabel route={ride.route} />
         </View>
-        <Hint icon="megaphone-outline" text={t('guidance.stopHint')} />
-        {ride.viaTerminalNames.map((terminal) => (
-          <Hint key={terminal} text={t('trip.viaTerminal', { terminal })} />
-        ))}
+        <AppText variant="fare" isTabular>
+          {formatFare(getRideFare(ride, passengerType))}
+        </AppText>
       </View>
-    </>
+      <Hint icon="megaphone-outline" text={t('guidance.stopHint')} />
+      {ride.viaTerminalNames.map((terminal) => (
+        <Hint key={terminal} text={t('trip.viaTerminal', { terminal })} />
+      ))}
+    </ActionHeader>
   );
 }
-
-const styles = StyleSheet.create({
-  details: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
-});

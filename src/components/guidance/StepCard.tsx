@@ -1,21 +1,19 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { getCurrentStep } from '@/domain/guidance/session';
 import type { Guidance } from '@/domain/guidance/types';
-import { createStylesHook } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { describeWaypoint } from '@/i18n/describeLeg';
-import { describeUpcomingStep } from '@/i18n/describeStep';
 import { capitalizeText } from '@/i18n/format';
-import { radii, spacing } from '@/theme/metrics';
+import { radii } from '@/theme/metrics';
 
 import { ACTION_ICON_SIZE, ActionHeader } from './ActionHeader';
 import { RideInstruction } from './RideInstruction';
+import { UpcomingStep } from './UpcomingStep';
 import { WaitInstruction } from './WaitInstruction';
 import { WalkInstruction } from './WalkInstruction';
 
@@ -54,27 +52,8 @@ function CurrentInstruction({ guidance }: StepCardProps): ReactElement | null {
   }
 }
 
-function UpcomingStep({ guidance: { itinerary, session } }: StepCardProps): ReactElement | null {
-  const t = useTranslate();
-  const styles = useStyles();
-  const [step, nextStep] = itinerary.steps.slice(session.stepIndex);
-  const isLastWalk = step.kind === 'walk' && nextStep.kind === 'arrival';
-  if (step.kind === 'arrival' || isLastWalk) return null;
-  return (
-    <View accessible style={styles.upcoming}>
-      <AppText variant="label" color="secondaryText">
-        {t('guidance.then')}
-      </AppText>
-      <AppText variant="label" style={layoutStyles.fill}>
-        {describeUpcomingStep(t, nextStep, itinerary.option)}
-      </AppText>
-    </View>
-  );
-}
-
 /** The card above the map. It scrolls when a small screen or large text leaves it too little room. */
 export function StepCard({ guidance }: StepCardProps): ReactElement {
-  const styles = useStyles();
   return (
     <Card variant="floating" style={layoutStyles.shrink}>
       <ScrollView
@@ -91,13 +70,6 @@ export function StepCard({ guidance }: StepCardProps): ReactElement {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, borderRadius: radii.banner },
-  upcoming: {
-    flexDirection: 'row',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.sm,
-    backgroundColor: colors.inset,
-  },
-}));
+});

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { TurnIcon } from '@/components/trip/TurnIcon';
+import { Hint } from '@/components/ui/Hint';
 import { getDirectionToEnd } from '@/domain/guidance/direction';
 import { findNextManeuver, getLegRemainingM } from '@/domain/guidance/tripProgress';
 import type { GuidanceSession, Step } from '@/domain/guidance/types';
 import { useTranslate } from '@/hooks/useTranslate';
-import { describeManeuver, describeWalk } from '@/i18n/describeLeg';
-import { describeWalkTarget } from '@/i18n/describeStep';
-import { formatDistance } from '@/i18n/format';
+import { describeManeuver, describeWalk, describeWaypoint } from '@/i18n/describeLeg';
+import { capitalizeText, formatDistance } from '@/i18n/format';
 import type { Translate } from '@/i18n/translate';
 
 import { ACTION_ICON_SIZE, ActionHeader } from './ActionHeader';
@@ -32,19 +32,27 @@ export function WalkInstruction({ step, session }: WalkInstructionProps): ReactE
     <TurnIcon turn={next?.maneuver.turn ?? 'depart'} size={ACTION_ICON_SIZE} color="onAccent" />
   );
 
-  return next && step.kind === 'walk' ? (
-    <ActionHeader
-      icon={icon}
-      headline={formatDistance(next.distanceM)}
-      action={describeManeuver(t, next.maneuver)}
-      detail={describeWalk(t, { ...step.leg, distanceM: remainingM })}
-    />
-  ) : (
+  if (next && step.kind === 'walk') {
+    return (
+      <ActionHeader
+        icon={icon}
+        headline={formatDistance(next.distanceM)}
+        action={describeManeuver(t, next.maneuver)}
+        detail={describeWalk(t, { ...step.leg, distanceM: remainingM })}
+      />
+    );
+  }
+
+  const { streetName, landmarkName: landmark } = step.leg.to;
+  const direction = describeDirection(t, step, session);
+  return (
     <ActionHeader
       icon={icon}
       headline={formatDistance(remainingM)}
-      action={describeWalkTarget(t, step.leg)}
-      detail={describeDirection(t, step, session)}
-    />
+      action={t('guidance.walkTo', { place: streetName ?? describeWaypoint(t, step.leg.to) })}
+      detail={streetName && landmark && capitalizeText(t('common.near', { landmark }))}
+    >
+      {direction && <Hint icon="compass-outline" text={direction} />}
+    </ActionHeader>
   );
 }

@@ -51,10 +51,13 @@ export function WarningBanner({
 const styles = StyleSheet.create({
   banner: {
     gap: spacing.sm,
-    marginHorizontal: spacing.md,
-    marginBottom: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radii.banner,
+    // The bottom panel's rounded corners overlap the banner.
+    marginBottom: -radii.sheet,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.sheetGutter,
+    paddingBottom: radii.sheet + spacing.md,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
     boxShadow: shadows.overMap,
   },
 });

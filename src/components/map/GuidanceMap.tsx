@@ -1,7 +1,7 @@
 import { useCallback, useMemo, type ReactElement } from 'react';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
-import { toLatLng } from '@/domain/geo/coordinates';
+import { toLatLng, type LatLng } from '@/domain/geo/coordinates';
 import { createPositionFeature, type UserPosition } from '@/domain/map/positionFeature';
 import type { TripOption } from '@/domain/planner/types';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -19,6 +19,8 @@ interface GuidanceMapProps {
   /** Earlier legs fade. The leg count means that the trip is over. */
   currentLegIndex: number;
   position: UserPosition | null;
+  /** The nearest point of the leg while the rider is off it. The camera keeps it in view. */
+  rejoinPoint?: LatLng | null;
   isFollowing: boolean;
   onUserPan: () => void;
   padding: EdgeInsets;
@@ -29,6 +31,7 @@ export function GuidanceMap({
   option: { from, to, legs },
   currentLegIndex,
   position,
+  rejoinPoint,
   isFollowing,
   onUserPan,
   padding,
@@ -58,7 +61,7 @@ export function GuidanceMap({
       accessibilityLabel={t('map.tripMap', { from: from.label, to: to.label })}
       overlays={overlays}
       target={{
-        points: position ? [position.point] : legPoints,
+        points: position ? [position.point, rejoinPoint ?? position.point] : legPoints,
         maxZoom: FOLLOW_ZOOM_BY_LEG_KIND[leg?.kind ?? 'walk'],
       }}
       padding={padding}
