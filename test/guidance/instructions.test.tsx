@@ -1,0 +1,124 @@
+import { act, screen } from '@testing-library/react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { useStores } from '@/hooks/useAppContext';
+import type { AppStores } from '@/store/loadStores';
+import { DRIVING_SOUTH } from '@test/fixtures/guidedTrip';
+import { pressButton, pressRadio } from '@test/userActions';
+
+import { startGuidance } from './startGuidance';
+
+/** Guidance hides the tab bar, so these tests change a preference through its store. */
+async function startGuidanceWithPreferences() {
+  const onStores = jest.fn<void, [AppStores]>();
+  function MapView() {
+    const stores = useStores();
+    useEffect(() => onStores(stores), [stores]);
+    return null;
+  }
+  const { moveTo } = await startGuidance({ MapView });
+  moveTo(0, 0);
+  return onStores.mock.calls[0][0].preferences.getState();
+}
+
+describe('while waiting', () => {
+  test('the card shows the signboard, the direction and the fare', async () => {
+    const { moveTo } = await startGuidance();
+    moveTo(0, 0);
+    expect(screen.getByText('Bata – Downtown')).toBeOnTheScreen();
+    expect(screen.getByText('Going north, toward Bata')).toBeOnTheScreen();
+    expect(screen.getByText('Have ₱13 ready')).toBeOnTheScreen();
+  });
+
+  test('the fare is that of the chosen vehicle', async () => {
+    await startGuidance();
+    await pressButton('End');
+    await pressRadio(/^Aircon/);
+    await pressButton('Start guidance');
+    await pressButton('Next');
+    expect(screen.getByText('Have ₱15 ready')).toBeOnTheScreen();
+  });
+
+  test('the fare is that of the passenger type', async () => {
+    const { setPassengerType } = await startGuidanceWithPreferences();
+    act(() => setPassengerType('discounted'));
+    expect(screen.getByText('Have ₱10.50 ready')).toBeOnTheScreen();
+  });
+
+  test('a language change applies at once', async () => {
+    const { setLanguage } = await startGuidanceWithPreferences();
+    act(() => setLanguage('hil'));
+    expect(screen.getByText('Hulata ini nga jeep')).toBeOnTheScreen();
+  });
+});
+
+describe('300 m before the drop-off', () => {
+  const ALERT_TEXT = "Get ready. Say 'Lugar lang'. Get off at Capitol Park.";
+
+  test('the rider is alerted on screen, by vibration, by voice and by screen reader', async () => {
+    const { boardJeep, moveTo, playHaptic, speech } = await startGuidance();
+    boardJeep();
+    moveTo(0, 3720);
+
+    expect(screen.getByText("Get ready. Say 'Lugar lang'")).toBeOnTheScreen();
+    expect(playHaptic).toHaveBeenLastCalledWith('warning');
+    expect(speech.speakUtterance).toHaveBeenLastCalledWith(
+      expect.objectContaining({ text: ALERT_TEXT }),
+    );
+    expect(jest.spyOn(AccessibilityInfo, 'announceForAccessibility')).toHaveBeenLastCalledWith(
+      ALERT_TEXT,
+    );
+  });
+
+  test('a muted phone vibrates without speaking', async () => {
+    const { boardJeep, moveTo, playHaptic, speech } = await startGuidance();
+    await pressButton('Mute voice');
+    jest.mocked(speech.speakUtterance).mockClear();
+
+    boardJeep();
+    moveTo(0, 3720);
+
+    expect(playHaptic).toHaveBeenLastCalledWith('warning');
+    expect(speech.speakUtterance).not.toHaveBeenCalled();
+  });
+});
+
+describe('the driver card', () => {
+  test('names the drop-off in Hiligaynon', async () => {
+    const { boardJeep } = await startGuidance();
+    boardJeep();
+    await pressButton('Show the driver');
+    expect(screen.getByText('Manaog ko sa')).toBeOnTheScreen();
+    expect(screen.getByText('Capitol Park')).toBeOnTheScreen();
+  });
+
+  test('gives way to the instruction to get off', async () => {
+    const { boardJeep, moveTo } = await startGuidance();
+    boardJeep();
+    await pressButton('Show the driver');
+    moveTo(0, 3980);
+    expect(screen.getByText('Get off here')).toBeOnTheScreen();
+  });
+});
+
+test('"Plan again from here" searches from the rider’s position', async () => {
+  const { moveTo } = await startGuidance();
+  moveTo(0, 0);
+  moveTo(0, -400, DRIVING_SOUTH);
+  expect(screen.getByText('This jeep is going the wrong way')).toBeOnTheScreen();
+
+  await pressButton('Plan again from here');
+
+  expect(await screen.findByText(/4\.4\skm/)).toBeOnTheScreen();
+});
+
+test('the destination can be saved on arrival', async () => {
+  const { reachDestination } = await startGuidance();
+  reachDestination();
+
+  await pressButton('Save destination');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: 'Saved' })).toBeDisabled();
+});
