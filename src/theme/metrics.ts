@@ -11,5 +11,6 @@ export const MIN_TARGET_SIZE = 44;
 /** Values for the `boxShadow` style. */
 export const shadows = {
   card: '0 2px 8px rgba(0, 0, 0, 0.06)',
-  overMap: '0 2px 12px rgba(0, 0, 0, 0.18)',
+  /** The white ring separates the element from a dark map, where a shadow is invisible. */
+  overMap: '0 0 0 1px rgba(255, 255, 255, 0.14), 0 2px 12px rgba(0, 0, 0, 0.18)',
 };

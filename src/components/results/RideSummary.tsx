@@ -31,7 +31,7 @@ export function RideSummary({ option, ride }: { option: TripOption; ride: RideLe
     <View style={styles.ride}>
       <RouteLabel route={ride.route} />
       {interchangeableRoutes.length > 0 && (
-        <AppText variant="secondary" color="secondaryText">
+        <AppText variant="secondary" color="secondaryText" style={styles.otherRoutes}>
           {describeInterchangeableRoutes(t, interchangeableRoutes)}
         </AppText>
       )}
@@ -40,4 +40,8 @@ export function RideSummary({ option, ride }: { option: TripOption; ride: RideLe
   );
 }
 
-const styles = StyleSheet.create({ ride: { gap: spacing.xs } });
+const styles = StyleSheet.create({
+  ride: { gap: spacing.xs },
+  // Aligned with the signboard.
+  otherRoutes: { marginLeft: 38 },
+});
