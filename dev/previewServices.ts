@@ -28,7 +28,7 @@ export function createPreviewServices(): AppServices {
     keyValueStorage: AsyncStorage,
     fileStorage: previewFileStorage,
     connectivity: previewConnectivity,
-    downloadFile: createFileDownloader(getDatasetBaseUrl()),
+    downloadFile: createFileDownloader(getDatasetBaseUrl(), { allowsHttp: true }),
     MapView: ScenarioMapView,
     writeMapSource: writeBlobMapSource,
     location: previewLocation,

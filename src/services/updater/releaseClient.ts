@@ -9,7 +9,10 @@ export type DownloadFile = (url: string, maxBytes: number) => Promise<Uint8Array
 
 const MAX_MANIFEST_BYTES = 100_000;
 
-export function createFileDownloader(datasetBaseUrl: string | undefined): DownloadFile {
+export function createFileDownloader(
+  datasetBaseUrl: string | undefined,
+  { allowsHttp } = { allowsHttp: __DEV__ },
+): DownloadFile {
   return async (url, maxBytes) => {
     if (!datasetBaseUrl) throw new UpdateError('notConfigured', 'datasetBaseUrl is not set.');
     const baseUrl = new URL(`${datasetBaseUrl}/`);
@@ -17,7 +20,7 @@ export function createFileDownloader(datasetBaseUrl: string | undefined): Downlo
     if (origin !== baseUrl.origin) {
       throw new UpdateError('forbiddenUrl', `${href} is outside the origin ${baseUrl.origin}.`);
     }
-    if (protocol !== 'https:' && !__DEV__) {
+    if (protocol !== 'https:' && !allowsHttp) {
       throw new UpdateError('forbiddenUrl', `A release build requires HTTPS, received ${href}.`);
     }
     return downloadBytes(href, maxBytes);
