@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { Landmark } from '@/domain/dataset/types';
 import { toLatLng } from '@/domain/geo/coordinates';

@@ -56,7 +56,9 @@ function matchTypos(vocabulary: Vocabulary, queryWord: string): WordMatches {
     matches.set(item, MAX_TYPO_SIMILARITY * (1 - score));
   }
   // fuse.js counts two swapped letters as two errors, which rejects them in a short word.
-  for (const word of listTranspositions(queryWord)) matches.set(word, TRANSPOSITION_SIMILARITY);
+  for (const word of listTranspositions(queryWord)) {
+    matches.set(word, Math.max(TRANSPOSITION_SIMILARITY, matches.get(word) ?? 0));
+  }
   return matches;
 }
 
