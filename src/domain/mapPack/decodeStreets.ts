@@ -8,8 +8,6 @@ import { SegmentGrid } from './segmentGrid';
 import type { MapPack, StreetLabel, StreetNetwork } from './types';
 
 const VERTICES_PER_SLICE = 1000;
-/** A longer segment is corrupt data, and would fill a vast number of grid cells. */
-const MAX_SEGMENT_LENGTH_M = 20_000;
 
 export interface DecodedStreets {
   labels: StreetLabel[];
@@ -99,9 +97,6 @@ function addVertices(network: StreetNetwork, street: StreetRecord): void {
     lngs[vertex] = path[index][1];
     if (index === 0) continue;
     const lengthM = measurePlanarDistanceM(points[index - 1], points[index]);
-    if (lengthM > MAX_SEGMENT_LENGTH_M) {
-      throw new Error(`Map pack street ${streetIndex} has a segment of ${Math.round(lengthM)} m`);
-    }
     offsetsM[vertex] = offsetsM[vertex - 1] + lengthM;
     network.segmentGrid.addSegment(vertex - 1, points[index - 1], points[index]);
   }

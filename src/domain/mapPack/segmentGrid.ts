@@ -1,9 +1,11 @@
-import type { PlanarPoint } from '@/domain/geo/projection';
+import { measurePlanarDistanceM, type PlanarPoint } from '@/domain/geo/projection';
 
 const CELL_SIZE_M = 128;
 /** Rows beyond this count share cells, which costs time but never a wrong result. */
 const ROW_COUNT = 32_768;
 const VALUES_PER_SEGMENT = 4;
+/** A longer segment is corrupt data, and would fill a vast number of grid cells. */
+const MAX_SEGMENT_LENGTH_M = 20_000;
 
 /** The point of a segment that is nearest to a query point. */
 export interface SegmentMatch {
@@ -28,6 +30,10 @@ export class SegmentGrid {
   }
 
   addSegment(segmentIndex: number, start: PlanarPoint, end: PlanarPoint): void {
+    const lengthM = measurePlanarDistanceM(start, end);
+    if (lengthM > MAX_SEGMENT_LENGTH_M) {
+      throw new Error(`Map pack segment ${segmentIndex} is ${Math.round(lengthM)} m long`);
+    }
     const { cells, coordinates } = this;
     const offset = segmentIndex * VALUES_PER_SEGMENT;
     coordinates[offset] = start.x;

@@ -27,12 +27,16 @@ export function* buildStreetWalkModel(
   streetMap: StreetMap,
   landmarks: Landmark[],
 ): IncrementalTask<WalkModel> {
+  // A subdivision's centre is a computed point that no one can see from a corner.
+  const turnLandmarks = [...landmarks, ...streetMap.places].filter(
+    ({ category }) => category !== 'subdivision',
+  );
   const context: WalkContext = {
     streetMap,
     graph: yield* buildStreetGraph(streetMap.network),
     shoreline: yield* buildShoreline(streetMap),
     findCompound: createRegionLookup(streetMap.compounds),
-    landmarkIndex: buildLandmarkIndex([...landmarks, ...streetMap.places]),
+    landmarkIndex: buildLandmarkIndex(turnLandmarks),
   };
   return { buildRouter: (stops) => buildRouter(context, stops) };
 }
@@ -48,7 +52,7 @@ function* buildRouter(context: WalkContext, stops: LatLng[]): IncrementalTask<Wa
       const tree = buildShortestPathTree(context.graph, snapPin(context, root), maxDistanceM);
       return {
         nearbyStops: collectNearbyStops(context, stopTable, tree),
-        findDirectWalk: (destination: LatLng) =>
+        findDirectWalk: (destination) =>
           findTreeWalk(context, tree, snapPin(context, destination), 'fromSource'),
         findWalkTo: (point) =>
           findTreeWalk(context, tree, snapRoutePoint(context, point), 'fromSource'),

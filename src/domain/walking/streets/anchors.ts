@@ -93,10 +93,3 @@ export function isAcrossWater(
 export function isAtGroundLevel({ streetMap }: WalkContext, anchor: Anchor): boolean {
   return !streetMap.network.gradeSeparatedEdges.has(anchor.edgeIndex);
 }
-
-export function keepBestPerStreet(sortedAnchors: Anchor[]): Anchor[] {
-  const streetIndexes = sortedAnchors.map((anchor) => anchor.streetIndex);
-  return sortedAnchors.filter(
-    ({ streetIndex }, index) => streetIndexes.indexOf(streetIndex) === index,
-  );
-}

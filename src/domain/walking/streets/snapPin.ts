@@ -1,12 +1,11 @@
 import type { LatLng } from '@/domain/geo/coordinates';
-import { measurePlanarDistanceM, type PlanarPoint } from '@/domain/geo/projection';
+import { measurePlanarDistanceM } from '@/domain/geo/projection';
 
 import {
   createSnappedPoint,
   getAnchorPosition,
   isAcrossWater,
   isAtGroundLevel,
-  keepBestPerStreet,
   listAnchors,
   type Anchor,
   type SnappedPoint,
@@ -52,7 +51,7 @@ function snapToNearestStreets(context: WalkContext, point: LatLng): SnappedPoint
     exits = anchors.filter((anchor) => anchor.costM <= maxCostM && isAccessible(anchor));
     if (maxCostM <= radiusM) break;
   }
-  return createSnappedPoint(point, position, keepBestPerStreet(exits));
+  return createSnappedPoint(point, position, exits);
 }
 
 function findGateAnchor(context: WalkContext, pin: SnappedPoint, gatePoint: LatLng): Anchor | null {

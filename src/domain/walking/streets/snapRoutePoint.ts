@@ -5,7 +5,6 @@ import {
   createSnappedPoint,
   isAcrossWater,
   isAtGroundLevel,
-  keepBestPerStreet,
   listAnchors,
   type Anchor,
   type SnappedPoint,
@@ -47,4 +46,11 @@ export function snapRoutePoint(context: WalkContext, point: LatLng): SnappedPoin
   );
   const groundLanes = lanes.filter((anchor) => isAtGroundLevel(context, anchor));
   return createSnappedPoint(point, position, groundLanes.length > 0 ? groundLanes : lanes);
+}
+
+function keepBestPerStreet(sortedAnchors: Anchor[]): Anchor[] {
+  const streetIndexes = sortedAnchors.map((anchor) => anchor.streetIndex);
+  return sortedAnchors.filter(
+    ({ streetIndex }, index) => streetIndexes.indexOf(streetIndex) === index,
+  );
 }

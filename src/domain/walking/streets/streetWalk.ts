@@ -13,7 +13,7 @@ const MAX_CROSSING_M = 50;
 
 /**
  * Checks whether two points are nearer to each other than to the streets, as within one compound
- * or outside the pack. No street walk can then be shorter than the straight line.
+ * or outside the pack, with no water between them.
  */
 export function isDirectlyWalkable(
   { shoreline }: WalkContext,

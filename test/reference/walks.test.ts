@@ -1,0 +1,67 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { gzipSync } from 'node:zlib';
+
+import { buildPlannerIndexes } from '@/domain/dataset/buildIndexes';
+import type { GeoPoint } from '@/domain/geo/coordinates';
+import { runToCompletion } from '@/domain/incrementalTask';
+import { decodeMapPack } from '@/domain/mapPack/decodeMapPack';
+import { mapPackSchema } from '@/domain/mapPack/mapPackSchema';
+import { planTrips } from '@/domain/planner/planTrips';
+import type { RouteIndex } from '@/domain/planner/routeIndex';
+import { bundledDataset } from '@/services/bundledDataset';
+import { describeWithSharedData } from '@test/sharedData';
+
+import { ensureMapPack } from '../../scripts/support/mapPack';
+import { SHARED_DIRECTORY } from '../../scripts/support/paths';
+
+const BUILD_TIMEOUT_MS = 180_000;
+
+interface ReferenceWalk {
+  from: GeoPoint;
+  to: GeoPoint;
+  walkM: number;
+}
+
+describeWithSharedData('walks on the Bacolod map pack', () => {
+  const casesPath = path.join(SHARED_DIRECTORY, 'cases/walks.json');
+  const referenceWalks = JSON.parse(readFileSync(casesPath, 'utf8')) as ReferenceWalk[];
+  let packJson: string;
+  let routeIndex: RouteIndex;
+
+  beforeAll(async () => {
+    packJson = readFileSync(await ensureMapPack(), 'utf8');
+    const streetMap = runToCompletion(decodeMapPack(mapPackSchema.parse(JSON.parse(packJson))));
+    ({ routeIndex } = runToCompletion(buildPlannerIndexes({ dataset: bundledDataset, streetMap })));
+  }, BUILD_TIMEOUT_MS);
+
+  function findWalkOnlyOption({ from, to }: ReferenceWalk) {
+    return planTrips(routeIndex, {
+      from: { ...from, label: 'Origin', source: 'pin' },
+      to: { ...to, label: 'Destination', source: 'pin' },
+      ridePreference: 'cheapest',
+      avoidedRouteIds: [],
+      allowsRoundabout: false,
+    }).options.find((option) => option.rides === 0);
+  }
+
+  test('the pack is at most 1.5 MB gzipped', () => {
+    expect(gzipSync(packJson).length).toBeLessThanOrEqual(1_500_000);
+  });
+
+  test('walks agree with the reference within 3% or 15 m', () => {
+    const shortWalks = referenceWalks.filter(({ walkM }) => walkM <= 800);
+    const mismatches = shortWalks.filter((walk) => {
+      const errorM = Math.abs((findWalkOnlyOption(walk)?.walkM ?? Infinity) - walk.walkM);
+      return errorM > Math.max(15, 0.03 * walk.walkM);
+    });
+    expect(shortWalks).not.toHaveLength(0);
+    expect(mismatches).toEqual([]);
+  });
+
+  test('close pairs that are over 1,200 m apart on foot get no walk-only option', () => {
+    const longWalks = referenceWalks.filter(({ walkM }) => walkM > 1200);
+    expect(longWalks).not.toHaveLength(0);
+    expect(longWalks.filter(findWalkOnlyOption)).toEqual([]);
+  });
+});
