@@ -1,3 +1,4 @@
+import './phoneControls.css';
 import './phoneFrame.css';
 
 import type { ReactElement, ReactNode } from 'react';

@@ -36,8 +36,3 @@ html:has(.desktop-panel) {
   max-height: var(--phone-height);
   overflow-y: auto;
 }
-
-/* react-native-web ignores `thumbColor` while a switch is on; the phones do not. */
-div:has(+ input[role='switch']) {
-  background-color: #fff !important;
-}

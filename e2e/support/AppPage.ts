@@ -5,6 +5,8 @@ import type { Translate } from '@/i18n/translate';
 import type { DatasetServer } from './datasetServer';
 import { waitUntilIdle } from './idle';
 
+const UPDATE_TIMEOUT_MS = 120_000;
+
 export function matchPrefix(prefix: string): RegExp {
   return new RegExp(`^${prefix.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&')}`);
 }
@@ -23,7 +25,11 @@ export class AppPage {
     await this.page.goto(`/?${parameters}`);
     await this.page.getByRole('tablist').waitFor();
     if (server) {
-      await this.page.waitForLoadState('networkidle');
+      // The updater writes this record after it has activated the releases.
+      await this.page.waitForFunction(() => localStorage.getItem('release/lastCheckedAt'), null, {
+        polling: 200,
+        timeout: UPDATE_TIMEOUT_MS,
+      });
       await waitUntilIdle(this.page);
     }
   }

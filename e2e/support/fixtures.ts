@@ -7,6 +7,7 @@ import { translators, type Translate } from '@/i18n/translate';
 
 import { BUILD_DIRECTORY, HAS_SHARED_DATA } from '../../scripts/support/paths';
 import { AppPage } from './AppPage';
+import { redispatchMediaChanges } from './colorScheme';
 import { withDatasetServer, type DatasetServer } from './datasetServer';
 import { emulateFontScale } from './fontScale';
 import { waitUntilIdle } from './idle';
@@ -46,6 +47,7 @@ export const test = baseTest.extend<PhoneOptions & TestFixtures, WorkerFixtures>
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
     if (fontScale !== 1) await page.addInitScript(emulateFontScale, fontScale);
+    await page.addInitScript(redispatchMediaChanges);
     // Against a running Metro, an edit to a source file must not reload the page.
     await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
 

@@ -1,0 +1,25 @@
+import { expect, test } from './support/fixtures';
+
+const ORIGIN = 'Libertad Market';
+const SILAY_CATHEDRAL = 'San Diego Pro-Cathedral';
+
+test.describe('a trip from Libertad Market to Silay’s cathedral', () => {
+  test('offers a recommended option and alternatives with fares', async ({ app, server }) => {
+    await app.open(server);
+
+    await app.searchTrip(ORIGIN, SILAY_CATHEDRAL);
+
+    await expect(app.getButton(/^Recommended.*₱\d+/)).toBeVisible();
+    await expect(app.getButton(/^Alternative.*₱\d+/)).toBeAttached();
+  });
+
+  test('opens with its map and steps', async ({ app, page, sharedServer }) => {
+    await app.open(sharedServer);
+
+    await app.openTrip(ORIGIN, SILAY_CATHEDRAL);
+
+    await expect(page.locator('[data-rendering="false"]:visible canvas').last()).toBeVisible();
+    await expect(page.getByLabel(/^Ride SIL toward Silay.*get off at .*km, ₱\d+/)).toBeAttached();
+    await expect(page.getByText(/^Walk \d+\sm to San Diego Pro-Cathedral/)).toBeAttached();
+  });
+});
