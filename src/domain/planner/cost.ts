@@ -18,6 +18,9 @@ export const UNREACHABLE_COST = 5000 * COST_PER_POINT;
 const POINTS_PER_RIDE = 10;
 const AIRCON_BONUS_POINTS = 8;
 
+/** Breaks a near tie in favour of a route on which the rider can choose the vehicle. */
+const SINGLE_VEHICLE_PENALTY = 0.3 * COST_PER_POINT;
+
 /** The search cost of a ride as a function of its length. */
 export interface CostCurve {
   baseCost: number;
@@ -33,6 +36,8 @@ export interface Pricing extends CostCurve {
   fareRule: FareRule;
   /** What a ride adds to the score besides its fare. */
   ridePoints: number;
+  /** The part of `baseCost` that is not in the score. */
+  penalty: number;
 }
 
 /** `fareRules` holds one rule for each vehicle kind of a route, and is not empty. */
@@ -42,14 +47,16 @@ export function buildPricing(fareRules: FareRule[], preference: RidePreference):
   const { baseFare, baseKm, perKm, minFare, vehicleKind } = fareRule;
   const hasBonus = preference === 'aircon' && vehicleKind === 'modern';
   const ridePoints = POINTS_PER_RIDE - (hasBonus ? AIRCON_BONUS_POINTS : 0);
+  const penalty = fareRules.length === 1 ? SINGLE_VEHICLE_PENALTY : 0;
   const lowestFare = Math.max(minFare, baseFare);
   const lowestFareKm = baseKm + (perKm > 0 ? (lowestFare - baseFare) / perKm : 0);
   return {
-    baseCost: Math.round((ridePoints + lowestFare) * COST_PER_POINT),
+    baseCost: Math.round((ridePoints + lowestFare) * COST_PER_POINT) + penalty,
     baseDistanceM: Math.round(lowestFareKm * 1000),
     fareCostPerM: Math.round((perKm * COST_PER_POINT) / 1000),
     fareRule,
     ridePoints,
+    penalty,
   };
 }
 

@@ -24,6 +24,7 @@ export function measureTrip(rides: Ride[], walkM: number, preference: RidePrefer
   let modernRideM = 0;
   let fare = 0;
   let ridePoints = 0;
+  let penalty = 0;
   let durationMin = estimateWalkDurationMin(walkM);
   for (const { pattern, distanceM } of rides) {
     const pricing = pattern.pricing[preference];
@@ -31,10 +32,11 @@ export function measureTrip(rides: Ride[], walkM: number, preference: RidePrefer
     if (pricing.fareRule.vehicleKind === 'modern') modernRideM += distanceM;
     fare += computeFare(pricing.fareRule, distanceM, 'regular');
     ridePoints += pricing.ridePoints;
+    penalty += pricing.penalty;
     durationMin += estimateRideDurationMin(distanceM);
   }
   const scoreCost = (ridePoints + fare) * COST_PER_POINT + walkM * WALK_COST_PER_M;
   const score = scoreCost / COST_PER_POINT;
-  const cost = scoreCost + rideM * RIDE_COST_PER_M;
+  const cost = scoreCost + rideM * RIDE_COST_PER_M + penalty;
   return { rideCount: rides.length, rideM, modernRideM, walkM, fare, durationMin, score, cost };
 }

@@ -1,0 +1,68 @@
+import { createLandmark } from '@test/fixtures/dataset';
+import { createOneWay, planScenario } from '@test/planner/tinyNetwork';
+
+const routes = [createOneWay('A', [0, 0], [3000, 0])];
+
+test('there is no cause when a trip exists', () => {
+  expect(planScenario({ routes, from: [0, 0], to: [3000, 0] }).noTripCause).toBeNull();
+});
+
+test('a distant pin is named with its distance and the nearest route point', () => {
+  const landmarks = [createLandmark('Market', 2000, 30)];
+
+  expect(
+    planScenario({ routes, landmarks, from: [0, 0], to: [2000, 1250] }).noTripCause,
+  ).toMatchObject({
+    kind: 'tooFarFromRoute',
+    distantEndpoints: [
+      { endpoint: 'to', nearestRouteDistanceM: 1250, nearestRoutePoint: { label: 'Market' } },
+    ],
+  });
+});
+
+test('both pins are named when both are distant', () => {
+  expect(planScenario({ routes, from: [0, 830], to: [3000, 2000] }).noTripCause).toMatchObject({
+    distantEndpoints: [
+      { endpoint: 'from', nearestRouteDistanceM: 830 },
+      { endpoint: 'to', nearestRouteDistanceM: 2000 },
+    ],
+  });
+});
+
+test('avoided routes are counted when they are the cause', () => {
+  const { noTripCause } = planScenario({
+    routes,
+    from: [0, 0],
+    to: [3000, 0],
+    avoidedRouteIds: ['A'],
+  });
+
+  expect(noTripCause).toEqual({ kind: 'avoidedRoutes', avoidedRouteCount: 1 });
+});
+
+test('avoided routes are not blamed when they would give no trip either', () => {
+  const { noTripCause } = planScenario({
+    routes,
+    from: [3000, 0],
+    to: [0, 0],
+    avoidedRouteIds: ['A'],
+  });
+
+  expect(noTripCause).toEqual({ kind: 'noConnection' });
+});
+
+test('the long way round is offered when it is the only trip', () => {
+  const outAndBack = [...routes, createOneWay('B', [3000, 0], [0, 1500])];
+
+  expect(planScenario({ routes: outAndBack, from: [0, 0], to: [0, 1500] }).noTripCause).toEqual({
+    kind: 'roundaboutOnly',
+  });
+});
+
+test('a dataset with no active route has no connection', () => {
+  const inactiveRoutes = [{ ...routes[0], active: false }];
+
+  expect(planScenario({ routes: inactiveRoutes, from: [0, 0], to: [3000, 0] }).noTripCause).toEqual(
+    { kind: 'noConnection' },
+  );
+});

@@ -1,0 +1,55 @@
+import { addAircon, createOneWay, planScenario } from '@test/planner/tinyNetwork';
+
+import {
+  getInterchangeableRoutes,
+  getRideFare,
+  getRideLegs,
+  getTripFare,
+  selectVehicle,
+} from './tripOption';
+
+const [option] = planScenario({
+  routes: [
+    addAircon(createOneWay('A', [0, 0], [6300, 0])),
+    createOneWay('A2', [0, 0], [6300, 0]),
+    createOneWay('B', [6300, 0], [9000, 0]),
+  ],
+  from: [0, 0],
+  to: [9000, 0],
+}).options;
+
+test('a ride knows the fare of the vehicle that is not selected', () => {
+  expect(getRideFare(getRideLegs(option)[0], 'regular', 'modern')).toBe(20.25);
+});
+
+test('the discounted trip fare is the sum of each ride, discounted and rounded', () => {
+  expect(getTripFare(option, 'discounted')).toBe(13.75 + 10.5);
+});
+
+describe('selectVehicle', () => {
+  const airconOption = selectVehicle(option, 0, 'modern');
+
+  test('reprices that ride and the trip', () => {
+    expect(airconOption).toMatchObject({
+      fare: 33.25,
+      legs: [
+        { vehicleKind: 'modern', fare: 20.25 },
+        { vehicleKind: 'traditional', fare: 13 },
+      ],
+    });
+  });
+
+  test('keeps the id, the score and the geometry references', () => {
+    expect(airconOption).toMatchObject({ id: option.id, score: option.score });
+    expect(airconOption.legs[0].geometry).toBe(option.legs[0].geometry);
+  });
+
+  test('hides the interchangeable routes that lack the vehicle', () => {
+    expect(getInterchangeableRoutes(getRideLegs(option)[0])).toMatchObject([{ code: 'A2' }]);
+    expect(getInterchangeableRoutes(getRideLegs(airconOption)[0])).toEqual([]);
+  });
+
+  test('ignores a vehicle that the ride does not offer', () => {
+    expect(selectVehicle(option, 1, 'modern')).toEqual(option);
+  });
+});
