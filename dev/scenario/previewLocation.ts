@@ -2,6 +2,7 @@ import { fromLngLat, toLngLat, type LatLng, type LngLat } from '@/domain/geo/coo
 import { createRuler } from '@/domain/geo/distance';
 import type { LocationFix } from '@/domain/geo/locationFix';
 import type { TripOption } from '@/domain/planner/types';
+import type { LocationService } from '@/services/location/types';
 import { createFakeLocation, createFix } from '@test/fakes/location';
 
 import { scenarioStore, type ScenarioState } from './scenarioStore';
@@ -10,11 +11,11 @@ const PUBLIC_PLAZA: LatLng = [10.6696, 122.9463];
 const OFF_ROUTE_OFFSET_M = 220;
 const BEARINGS_DEG = [0, 45, 90, 135, 180, 225, 270, 315];
 
-const IDLE_FIX_INTERVAL_MS = 2000;
+/** Below the signal timeout, and long enough for the map to settle before a screenshot. */
+const IDLE_FIX_INTERVAL_MS = 20_000;
 const MIN_FIX_INTERVAL_MS = 200;
 
-/** Reports the position of the scenario's rider. */
-export const previewLocation = createFakeLocation();
+const device = createFakeLocation();
 
 /** Displaces `point` in the direction that leads furthest from the trip. */
 function moveOffRoute(point: LatLng, option: TripOption): LatLng {
@@ -47,15 +48,15 @@ function advancePlayback(elapsedMs: number): void {
 }
 
 function emitCurrentFix(): void {
-  if (previewLocation.currentFix) previewLocation.emitFix(previewLocation.currentFix);
+  if (device.currentFix) device.emitFix(device.currentFix);
 }
 
 let timer: ReturnType<typeof setInterval> | undefined;
 
 /** Emits the fix for `state`, and schedules the next one. */
 function publishScenario(state: ScenarioState): void {
-  previewLocation.access = state.access;
-  previewLocation.currentFix = state.hasSignal ? getRiderFix(state) : null;
+  device.access = state.access;
+  device.currentFix = state.hasSignal ? getRiderFix(state) : null;
   emitCurrentFix();
 
   const playbackIntervalMs = Math.max(MIN_FIX_INTERVAL_MS, 1000 / state.playbackRate);
@@ -67,3 +68,12 @@ function publishScenario(state: ScenarioState): void {
 
 scenarioStore.subscribe(publishScenario);
 publishScenario(scenarioStore.getState());
+
+/** Reports the position of the scenario's rider. */
+export const previewLocation: LocationService = {
+  ...device,
+  watchFixes(onFix) {
+    if (device.currentFix) onFix(device.currentFix);
+    return device.watchFixes(onFix);
+  },
+};

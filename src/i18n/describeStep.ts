@@ -8,7 +8,7 @@ export function describeDropOff(t: Translate, leg: Leg): string {
   return t('trip.getOffAt', { place: describeWaypoint(t, leg.to) });
 }
 
-/** Returns a sentence such as "Going north, toward Bata". */
+/** Returns a sentence such as "Toward Bata, leaving north". */
 export function describeRideDirection(t: Translate, ride: RideLeg): string {
   const heading = t(`steps.heading.${getDepartureDirection(ride)}`);
   return ride.towardTerminalName

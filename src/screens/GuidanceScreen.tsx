@@ -39,7 +39,7 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }): ReactElement {
   const isFocused = useIsFocused();
   const isVisible = useIsInForeground() && isFocused;
   const access = useLocationAccess(isVisible);
-  const accessProblem = access === 'granted' ? null : access;
+  const accessProblem = access === 'granted' || hasEnded ? null : access;
   useGuidanceTracking(isVisible && access === 'granted');
   useGuidanceCues(guidance, isFocused);
   useWakeLock(isFocused && !hasEnded);
@@ -64,6 +64,7 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }): ReactElement {
       <View aria-hidden={modalName === 'driverCard'} collapsable={false} style={layoutStyles.fill}>
         <GuidanceLayout
           guidance={guidance}
+          hasLocationAccess={access === 'granted'}
           onShowDriverCard={dropOff ? () => setModalName('driverCard') : undefined}
           warning={
             <GuidanceWarning

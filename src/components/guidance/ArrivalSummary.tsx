@@ -37,7 +37,7 @@ export function ArrivalSummary({ destination, onSave, onDone }: ArrivalSummaryPr
           {destination.label}
         </AppText>
         <IconButton
-          icon="chevron-back"
+          icon="arrow-undo-outline"
           variant="inset"
           accessibilityLabel={t('guidance.previous')}
           onPress={() => dispatchEvent({ type: 'previous' })}

@@ -17,6 +17,7 @@ const ESTIMATED_OVERLAY_HEIGHT = 190;
 
 interface GuidanceLayoutProps {
   guidance: Guidance;
+  hasLocationAccess: boolean;
   /** Extends the bottom panel upwards, within reach of a thumb. */
   warning: ReactNode;
   onShowDriverCard?: () => void;
@@ -27,6 +28,7 @@ interface GuidanceLayoutProps {
 /** The follow-me map, centred between the step card and the bottom panel. */
 export function GuidanceLayout({
   guidance,
+  hasLocationAccess,
   warning,
   onShowDriverCard,
   children,
@@ -39,7 +41,8 @@ export function GuidanceLayout({
   const stopFollowing = useCallback(() => setIsFollowing(false), []);
 
   const { option } = guidance.itinerary;
-  const { state, fix, deviation, isAlighting } = guidance.session;
+  const { state, deviation, isAlighting } = guidance.session;
+  const fix = hasLocationAccess ? guidance.session.fix : null;
   const { leg, legIndex } = getCurrentStep(guidance);
   const hasEnded = state === 'ended';
 

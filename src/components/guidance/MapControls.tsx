@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAppStore, useServices } from '@/hooks/useAppContext';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { createStylesHook } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { shadows, spacing } from '@/theme/metrics';
@@ -15,6 +16,18 @@ interface MapControlsProps {
   onRecentre: () => void;
   /** Absent unless the rider is waiting or riding. */
   onShowDriverCard?: () => void;
+}
+
+function DriverCardButton({ onPress }: { onPress: () => void }): ReactElement {
+  const label = useTranslate()('guidance.driver.show');
+  const style = useStyles().driverButton;
+  const props = { icon: 'chatbox-ellipses-outline', onPress, style } as const;
+  // In a compact layout, the label would cover the rider's position.
+  return useIsCompactLayout() ? (
+    <IconButton {...props} accessibilityLabel={label} />
+  ) : (
+    <Button {...props} isCompact variant="neutral" label={label} />
+  );
 }
 
 /** The buttons that float along the bottom of the visible map. */
@@ -36,16 +49,7 @@ export function MapControls({
 
   return (
     <View style={styles.row}>
-      {onShowDriverCard && (
-        <Button
-          isCompact
-          variant="neutral"
-          icon="chatbox-ellipses-outline"
-          label={t('guidance.driver.show')}
-          onPress={onShowDriverCard}
-          style={styles.driverButton}
-        />
-      )}
+      {onShowDriverCard && <DriverCardButton onPress={onShowDriverCard} />}
       <IconButton
         variant="floating"
         icon={isVoiceMuted ? 'volume-mute' : 'volume-high'}

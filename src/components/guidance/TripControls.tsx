@@ -8,6 +8,7 @@ import { MAX_TRACKING_ACCURACY_M } from '@/domain/guidance/thresholds';
 import { getTripProgress } from '@/domain/guidance/tripProgress';
 import type { Guidance } from '@/domain/guidance/types';
 import { useAppStore } from '@/hooks/useAppContext';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatDistance, formatDuration } from '@/i18n/format';
 import { spacing } from '@/theme/metrics';
@@ -22,6 +23,7 @@ interface TripControlsProps {
 /** What is left of the trip, with End and the manual step buttons. */
 export function TripControls({ guidance, onEnd }: TripControlsProps): ReactElement {
   const t = useTranslate();
+  const isCompact = useIsCompactLayout();
   const dispatchEvent = useAppStore('guidance', (state) => state.dispatchEvent);
   const { itinerary, session } = guidance;
   const { remainingM, remainingMin, completedFraction } = getTripProgress(itinerary, session);
@@ -29,6 +31,9 @@ export function TripControls({ guidance, onEnd }: TripControlsProps): ReactEleme
     step: session.stepIndex + 1,
     total: itinerary.steps.length,
   });
+  const distance = formatDistance(remainingM);
+  const place = itinerary.option.to.label;
+  const remainingText = isCompact ? distance : t('guidance.remaining', { distance, place });
   const isSignalWeak = session.fix !== null && session.fix.accuracyM > MAX_TRACKING_ACCURACY_M;
 
   return (
@@ -39,12 +44,7 @@ export function TripControls({ guidance, onEnd }: TripControlsProps): ReactEleme
             {formatDuration(t, remainingMin)}
           </AppText>
           <AppText variant="secondary" color="secondaryText" isTabular numberOfLines={1}>
-            {isSignalWeak
-              ? t('guidance.weakSignal')
-              : t('guidance.remaining', {
-                  distance: formatDistance(remainingM),
-                  place: itinerary.option.to.label,
-                })}
+            {isSignalWeak ? t('guidance.weakSignal') : remainingText}
           </AppText>
         </View>
         <Button
@@ -62,6 +62,7 @@ export function TripControls({ guidance, onEnd }: TripControlsProps): ReactEleme
       />
       <View style={layoutStyles.row}>
         <Button
+          isCompact={isCompact}
           variant="neutral"
           label={t('guidance.previous')}
           isDisabled={session.stepIndex === 0}
@@ -69,6 +70,7 @@ export function TripControls({ guidance, onEnd }: TripControlsProps): ReactEleme
           style={styles.stepButton}
         />
         <Button
+          isCompact={isCompact}
           variant="tinted"
           label={t('guidance.next')}
           isDisabled={session.stepIndex === itinerary.steps.length - 1}

@@ -1,17 +1,17 @@
 import { useEffect, type ReactElement } from 'react';
-import { AppState, Platform, StyleSheet, View } from 'react-native';
+import { AppState, Platform, View } from 'react-native';
 
+import { Illustration } from '@/components/illustrations/Illustration';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ModalSheet } from '@/components/ui/ModalSheet';
 import { useServices } from '@/hooks/useAppContext';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { MessageKey } from '@/i18n/translate';
 import type { AccessProblem } from '@/services/location/types';
-import { spacing } from '@/theme/metrics';
 
 interface LocationAccessSheetProps {
   problem: AccessProblem;
@@ -26,15 +26,6 @@ function getRemedyKey(problem: AccessProblem): MessageKey {
     : `location.${problem}.remedy`;
 }
 
-function HintRow({ icon, text }: { icon: IconName; text: string }): ReactElement {
-  return (
-    <View style={layoutStyles.row}>
-      <IconTile icon={icon} />
-      <AppText style={layoutStyles.fill}>{text}</AppText>
-    </View>
-  );
-}
-
 /** Explains why the app has no usable location, and opens system settings. */
 export function LocationAccessSheet({
   problem,
@@ -43,6 +34,7 @@ export function LocationAccessSheet({
 }: LocationAccessSheetProps): ReactElement {
   const t = useTranslate();
   const { location } = useServices();
+  const isCompact = useIsCompactLayout();
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
@@ -56,20 +48,25 @@ export function LocationAccessSheet({
 
   return (
     <ModalSheet title={t(`location.${problem}.title`)} onClose={onClose}>
+      {!isCompact && (
+        <View style={{ alignItems: 'center' }}>
+          <Illustration name="location" width={160} />
+        </View>
+      )}
       <AppText variant="body" color="secondaryText">
         {t(`location.${problem}.reason`)}
       </AppText>
-      <HintRow icon="settings-outline" text={t(getRemedyKey(problem))} />
-      <HintRow icon="lock-closed-outline" text={t('location.privacy')} />
+      <View style={layoutStyles.row}>
+        <IconTile icon="settings-outline" tone="accent" />
+        <AppText style={layoutStyles.fill}>{t(getRemedyKey(problem))}</AppText>
+      </View>
       <Button
         label={t('location.openSettings')}
         onPress={() => void location.openSettings(problem)}
-        style={styles.button}
       />
+      <AppText variant="secondary" color="secondaryText" isCentered>
+        {t('location.privacy')}
+      </AppText>
     </ModalSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { marginTop: spacing.xs },
-});

@@ -13,6 +13,10 @@ describe('the signal', () => {
     expect(new GuidedTrip().advanceTime(30).session.state).toBe('signalLost');
   });
 
+  test('discards the last position when it is lost', () => {
+    expect(startWaiting().advanceTime(30).session.fix).toBeNull();
+  });
+
   test('returns with the next fix', () => {
     expect(startWaiting().advanceTime(30).moveTo(0, 0).session.state).toBe('active');
   });

@@ -81,5 +81,6 @@ export function reduceSession(
 ): GuidanceSession {
   const nextSession = applyEvent(itinerary, session, event);
   const state = deriveState(itinerary, nextSession, event);
-  return state === nextSession.state ? nextSession : { ...nextSession, state };
+  if (state === nextSession.state) return nextSession;
+  return { ...nextSession, state, fix: state === 'signalLost' ? null : nextSession.fix };
 }

@@ -27,15 +27,19 @@ export function measureDistanceToEndM({ leg }: Step, fix: LocationFix): number {
   return measureDistanceM(fix.point, toLatLng(leg.to));
 }
 
+/** While alighting, the vehicle may still be the previous one, slowing to a stop. */
+function isInNextVehicle(session: GuidanceSession, fix: LocationFix): boolean {
+  return isInVehicle(fix) && !session.isAlighting;
+}
+
 function hasBoarded(
   step: Step,
   session: GuidanceSession,
   fix: LocationFix,
   match: PathMatch,
 ): boolean {
-  // While alighting, the vehicle may still be the previous one, slowing to a stop.
-  const isInNextVehicle = isInVehicle(fix) && !session.isAlighting;
-  const minDistanceM = BOARDED_DISTANCE_M[isInNextVehicle ? 'inVehicle' : 'otherwise'];
+  const minDistanceM =
+    BOARDED_DISTANCE_M[isInNextVehicle(session, fix) ? 'inVehicle' : 'otherwise'];
   // The direct distance matters where the ride passes its own boarding point again.
   const travelledM = Math.min(
     match.offsetM - session.progress.initialOffsetM,
@@ -102,6 +106,7 @@ export function findStepIndex(
   if (match && isStepComplete(step, session, fix, match)) return stepIndex + 1;
 
   // A vehicle keeps to its path. A pedestrian may stray as far as the off-route distance.
-  const hasLeftLeg = step.kind === 'ride' || isInVehicle(fix) ? !isOnPath(match) : match === null;
+  const isRiding = step.kind === 'ride' || isInNextVehicle(session, fix);
+  const hasLeftLeg = isRiding ? !isOnPath(match) : match === null;
   return hasLeftLeg ? Math.max(stepIndex, findLaterStepIndex(steps, session, fix)) : stepIndex;
 }

@@ -61,6 +61,7 @@ export interface GuidanceSession {
   state: 'active' | 'offRoute' | 'signalLost' | 'ended';
   /** When the last fix was received, or tracking last started if that is later. */
   lastFixAt: number;
+  /** The latest fix; null before the first one and while the signal is lost. */
   fix: LocationFix | null;
   /** When a fix was last on the current leg; null if none was since tracking started. */
   lastOnLegAt: number | null;
