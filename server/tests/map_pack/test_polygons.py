@@ -50,6 +50,12 @@ def test_gate_is_on_the_longest_frontage_without_a_main_road():
     assert compound.gates == encode_polyline(offset_vertices((210, 200)))
 
 
+def test_gate_is_across_the_forecourt_without_any_frontage():
+    main_road = create_way((-500, -60), (500, -60), road_class=RoadClass.MAJOR)
+    [compound] = build_compounds([CAMPUS], [main_road])
+    assert compound.gates == encode_polyline(offset_vertices((100, -60)))
+
+
 def test_street_that_ends_at_the_wall_is_no_frontage():
     assert build_compounds([CAMPUS], [create_way((100, 402), (100, 900))]) == []
 

@@ -52,6 +52,13 @@ test('a staggered crossing is no turn', () => {
   expect(describeWalk({ streets }, [0, 0], [10, 300])).toBe('depart north on Luna 310');
 });
 
+test('two quick turns to one side are no U-turn', () => {
+  const streets = [LUNA_STREET, createStreet('0,200 > 10,200 > 10,100')];
+  expect(describeWalk({ streets }, [0, 0], [10, 100])).toBe(
+    'depart north on Luna 200, right east 10, right south 100',
+  );
+});
+
 test('a gentle bend of one street is no turn', () => {
   const streets = [createStreet('0,0 > 0,200 > 71,271')];
   expect(describeWalk({ streets }, [0, 0], [71, 271])).toBe('depart north 300');

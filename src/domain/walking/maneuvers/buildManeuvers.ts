@@ -6,13 +6,9 @@ import { sumBy } from '@/domain/sumBy';
 import type { WalkSection } from '../streets/pathSections';
 import type { WalkContext } from '../streets/walkContext';
 import type { TurnKind, WalkManeuver } from '../types';
-import { splitIntoSteps, type WalkStep } from './steps';
+import { selectSignificantSteps, splitIntoSteps, type WalkStep } from './steps';
 import { classifyTurn, measureInitialBearingDeg } from './turns';
 
-/** A shorter step, such as the offset of a staggered crossing, gets no instruction. */
-const MIN_STREET_STEP_M = 18;
-/** The way between a door and the street in front of it needs no instruction. */
-const MIN_OFF_STREET_STEP_M = 35;
 const MAX_TURN_LANDMARK_DISTANCE_M = 50;
 /** A landmark this close to the start is the place being left, which does not locate a turn. */
 const MIN_LANDMARK_DISTANCE_FROM_START_M = 15;
@@ -38,15 +34,6 @@ export function buildManeuvers(context: WalkContext, sections: WalkSection[]): W
     landmarkName: landmarkNames[index] === landmarkNames[index - 1] ? null : landmarkNames[index],
     distanceM: boundariesM[index + 1] - boundariesM[index],
   }));
-}
-
-function selectSignificantSteps(steps: WalkStep[]): WalkStep[] {
-  const longSteps = steps.filter(
-    ({ streetIndex, distanceM }) =>
-      distanceM >= (streetIndex === null ? MIN_OFF_STREET_STEP_M : MIN_STREET_STEP_M),
-  );
-  if (longSteps.length > 0) return longSteps;
-  return [steps.reduce((longest, step) => (step.distanceM > longest.distanceM ? step : longest))];
 }
 
 /** Lists the changes of direction and of street name. A street's own gentle bends are neither. */

@@ -2,7 +2,12 @@ import { measurePlanarDistanceM, type PlanarPoint } from '@/domain/geo/projectio
 import type { StreetMap } from '@/domain/mapPack/types';
 
 import type { WalkSection } from '../streets/pathSections';
-import { isCorner } from './turns';
+import { classifyTurn, isCorner } from './turns';
+
+/** A shorter step, such as the offset of a staggered crossing, gets no instruction. */
+const MIN_STREET_STEP_M = 18;
+/** The way between a door and the street in front of it needs no instruction. */
+const MIN_OFF_STREET_STEP_M = 35;
 
 /** A part of a walk that stays on one street and has no corner. */
 export interface WalkStep {
@@ -24,6 +29,8 @@ export function splitIntoSteps(streetMap: StreetMap, sections: WalkSection[]): W
   for (const { streetIndex, points } of sections) {
     for (let index = 1; index < points.length; index++) {
       const next = project(points[index]);
+      const lengthM = measurePlanarDistanceM(position, next);
+      if (step && lengthM === 0) continue;
       if (
         step?.streetIndex !== streetIndex ||
         isCorner(step.points[step.points.length - 2], position, next)
@@ -34,9 +41,37 @@ export function splitIntoSteps(streetMap: StreetMap, sections: WalkSection[]): W
         steps.push(step);
       }
       step.points.push(next);
-      step.distanceM += measurePlanarDistanceM(position, next);
+      step.distanceM += lengthM;
       position = next;
     }
   }
   return steps;
+}
+
+/** Returns the steps that may need an instruction, at least one. */
+export function selectSignificantSteps(steps: WalkStep[]): WalkStep[] {
+  const selectedSteps: WalkStep[] = [];
+  let skippedSteps: WalkStep[] = [];
+  for (const step of steps) {
+    if (step.distanceM < (step.streetIndex === null ? MIN_OFF_STREET_STEP_M : MIN_STREET_STEP_M)) {
+      skippedSteps.push(step);
+      continue;
+    }
+    // Two quick turns to one side would otherwise read as a U-turn on the same street.
+    const previous = selectedSteps.at(-1);
+    if (
+      previous &&
+      skippedSteps.length > 0 &&
+      classifyTurn(previous.points, step.points) === 'uTurn'
+    ) {
+      selectedSteps.push(findLongestStep(skippedSteps));
+    }
+    selectedSteps.push(step);
+    skippedSteps = [];
+  }
+  return selectedSteps.length > 0 ? selectedSteps : [findLongestStep(steps)];
+}
+
+function findLongestStep(steps: WalkStep[]): WalkStep {
+  return steps.reduce((longest, step) => (step.distanceM > longest.distanceM ? step : longest));
 }

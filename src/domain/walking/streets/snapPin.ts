@@ -14,7 +14,7 @@ import { buildShortestPathTree, findPath } from './shortestPaths';
 import type { WalkContext } from './walkContext';
 
 /** Tried in turn. A pin with no street within the last radius is outside the pack. */
-const SEARCH_RADII_M = [30, 100, 250];
+const SEARCH_RADII_M = [30, 100, 250, 500];
 /** A pin this close to a centre line is on that street, even on a bridge or inside a compound. */
 const MAX_ON_STREET_GAP_M = 4;
 /** A pin further than this from its street is deep in a block, and may leave it on any near side. */

@@ -41,7 +41,7 @@ test('a route on an overpass is not reached from the street below', () => {
 test('a route on a flyover is reached along the side lane', () => {
   const streets = [
     createStreet('0,0 > 0,400', { ...HIGHWAY, isBridge: true }),
-    createStreet('0,-100 > 0,0 > 10,30 > 10,370 > 0,400', HIGHWAY),
+    createStreet('0,-100 > 0,0 > 10,30 > 10,370 > 0,400', { roadClass: 'secondary' }),
   ];
   expect(traceWalkToRoute(streets, [0, -100], [0, 200])).toBe(
     '0,-100 > 0,0 > 10,30 > 10,200 > 0,200',

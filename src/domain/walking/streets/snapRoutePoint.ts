@@ -1,5 +1,7 @@
 import type { LatLng } from '@/domain/geo/coordinates';
-import type { RoadClass } from '@/domain/mapPack/types';
+import { measureBearingDeg } from '@/domain/geo/distance';
+import type { RoadClass, StreetMap } from '@/domain/mapPack/types';
+import { sliceVertices } from '@/domain/mapPack/vertices';
 
 import {
   createSnappedPoint,
@@ -16,6 +18,7 @@ import type { WalkContext } from './walkContext';
 const ROADWAY_RADIUS_M = 25;
 /** A main road is taken as the route's if it is at most this much further than the best street. */
 const MAX_PATH_ERROR_M = 12;
+const MAX_PARALLEL_ANGLE_DEG = 20;
 const MAIN_ROAD_CLASSES: RoadClass[] = ['major', 'secondary'];
 
 /**
@@ -23,26 +26,20 @@ const MAIN_ROAD_CLASSES: RoadClass[] = ['major', 'secondary'];
  * divided road, and to a flyover's side lanes rather than its deck.
  */
 export function snapRoutePoint(context: WalkContext, point: LatLng): SnappedPoint {
-  const { getStreetLabel, network } = context.streetMap;
-  const position = network.projection.project(point);
+  const { streetMap } = context;
+  const position = streetMap.network.projection.project(point);
   const anchors = keepBestPerStreet(listAnchors(context, position, ROADWAY_RADIUS_M));
   // The route's road is missing from the pack.
   if (anchors.length === 0) return snapPin(context, point);
 
   const [best] = anchors;
+  const maxRoadGapM = best.gapM + MAX_PATH_ERROR_M;
   const road =
-    anchors.find(
-      ({ streetIndex, gapM }) =>
-        gapM <= best.gapM + MAX_PATH_ERROR_M &&
-        MAIN_ROAD_CLASSES.includes(getStreetLabel(streetIndex).roadClass),
-    ) ?? best;
-  const roadName = getStreetLabel(road.streetIndex).name;
-  const isCarriageway = (anchor: Anchor): boolean =>
-    anchor === road || (roadName !== null && getStreetLabel(anchor.streetIndex).name === roadName);
-
+    anchors.find((anchor) => anchor.gapM <= maxRoadGapM && isOnMainRoad(streetMap, anchor)) ?? best;
   const lanes = anchors.filter(
     (anchor) =>
-      anchor === best || (isCarriageway(anchor) && !isAcrossWater(context, position, anchor)),
+      anchor === best ||
+      (isSameRoad(streetMap, road, anchor) && !isAcrossWater(context, position, anchor)),
   );
   const groundLanes = lanes.filter((anchor) => isAtGroundLevel(context, anchor));
   return createSnappedPoint(point, position, groundLanes.length > 0 ? groundLanes : lanes);
@@ -53,4 +50,23 @@ function keepBestPerStreet(sortedAnchors: Anchor[]): Anchor[] {
   return sortedAnchors.filter(
     ({ streetIndex }, index) => streetIndexes.indexOf(streetIndex) === index,
   );
+}
+
+function isOnMainRoad({ getStreetLabel }: StreetMap, anchor: Anchor): boolean {
+  return MAIN_ROAD_CLASSES.includes(getStreetLabel(anchor.streetIndex).roadClass);
+}
+
+/** The carriageways of a main road are not always mapped with the same name. */
+function isSameRoad(streetMap: StreetMap, first: Anchor, second: Anchor): boolean {
+  const { name } = streetMap.getStreetLabel(first.streetIndex);
+  if (name !== null && name === streetMap.getStreetLabel(second.streetIndex).name) return true;
+  if (!isOnMainRoad(streetMap, first) || !isOnMainRoad(streetMap, second)) return false;
+  const angleDeg =
+    Math.abs(getBearingDeg(streetMap, first) - getBearingDeg(streetMap, second)) % 180;
+  return Math.min(angleDeg, 180 - angleDeg) <= MAX_PARALLEL_ANGLE_DEG;
+}
+
+function getBearingDeg({ network }: StreetMap, { match }: Anchor): number {
+  const [start, end] = sliceVertices(network.vertices, match.segmentIndex, match.segmentIndex + 2);
+  return measureBearingDeg(start, end);
 }

@@ -8,9 +8,6 @@ import { findPath, type ShortestPathTree } from './shortestPaths';
 import type { SnappedPoint } from './anchors';
 import type { WalkContext } from './walkContext';
 
-/** A shorter direct walk, such as across a road, is not worth calling an estimate. */
-const MAX_CROSSING_M = 50;
-
 /**
  * Checks whether two points are nearer to each other than to the streets, as within one compound
  * or outside the pack, with no water between them.
@@ -39,7 +36,8 @@ export function findTreeWalk(
   if (isDirectlyWalkable(context, source, other)) {
     const [from, to] = isReversed ? [other, source] : [source, other];
     const walk = findStraightLineWalk(from.point, to.point, maxDistanceM);
-    if (!walk || walk.distanceM > MAX_CROSSING_M) return walk;
+    const isOutsidePack = from.anchors.length === 0 || to.anchors.length === 0;
+    if (!walk || isOutsidePack) return walk;
     return createWalk(context, [{ streetIndex: null, points: walk.geometry }], walk.distanceM);
   }
 
