@@ -73,6 +73,7 @@ export function RideStep({ option, ride, onAvoidRoute }: RideStepProps): ReactEl
   const t = useTranslate();
   const { route, to } = ride;
   const interchangeableRoutes = getInterchangeableRoutes(ride);
+  const isPathEstimated = route.pathQuality === 'estimated';
   const duration = t('trip.aboutDuration', { duration: formatDuration(t, ride.durationMin) });
 
   return (
@@ -80,13 +81,15 @@ export function RideStep({ option, ride, onAvoidRoute }: RideStepProps): ReactEl
       <View style={styles.details}>
         <RideHeading ride={ride} />
         <RouteLabel route={route} />
-        <View style={layoutStyles.wrappingRow}>
-          <AppText variant="secondary" color="secondaryText">
-            {`${formatDistance(ride.distanceM)} · ${duration}`}
-          </AppText>
-          {route.pathQuality === 'estimated' && <Badge label={t('trip.estimatedPath')} />}
-          {ride.isFareEstimated && <Badge label={t('trip.estimatedFare')} />}
-        </View>
+        <AppText variant="secondary" color="secondaryText">
+          {`${formatDistance(ride.distanceM)} · ${duration}`}
+        </AppText>
+        {(isPathEstimated || ride.isFareEstimated) && (
+          <View style={layoutStyles.wrappingRow}>
+            {isPathEstimated && <Badge label={t('trip.estimatedPath')} />}
+            {ride.isFareEstimated && <Badge label={t('trip.estimatedFare')} />}
+          </View>
+        )}
         <VehicleChoice option={option} ride={ride} />
         {interchangeableRoutes.length > 0 && (
           <InterchangeableRoutes routes={interchangeableRoutes} />
@@ -104,12 +107,7 @@ export function RideStep({ option, ride, onAvoidRoute }: RideStepProps): ReactEl
         onPress={() => onAvoidRoute(route)}
         style={styles.avoidButton}
       />
-      <AppText variant="button">
-        {t('trip.getOffAt', { place: describeWaypoint(t, to) })}
-        {to.landmarkName && to.streetName && (
-          <AppText variant="secondary" color="secondaryText">{` · ${to.streetName}`}</AppText>
-        )}
-      </AppText>
+      <AppText variant="button">{t('trip.getOffAt', { place: describeWaypoint(t, to) })}</AppText>
     </TimelineRow>
   );
 }

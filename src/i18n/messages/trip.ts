@@ -15,7 +15,7 @@ export const tripMessages = defineMessages({
     rideToward: 'Ride %{code} toward %{terminal}',
     boardAt: 'Hail it at %{place}',
     getOffAt: 'Get off at %{place}',
-    alsoWorks: 'These jeeps also work',
+    alsoWorks: 'You can also take',
     viaTerminal:
       'This ride passes through the %{terminal} terminal, where the jeep may wait. Ask the driver if it goes on.',
     estimatedPath: 'Estimated path',
@@ -48,7 +48,7 @@ export const tripMessages = defineMessages({
     rideToward: 'Sumakay sa %{code} papuntang %{terminal}',
     boardAt: 'Parahin sa %{place}',
     getOffAt: 'Bumaba sa %{place}',
-    alsoWorks: 'Puwede rin ang mga jeep na ito',
+    alsoWorks: 'Puwede ring sumakay sa',
     viaTerminal:
       'Dadaan ito sa terminal ng %{terminal} at maaaring maghintay roon. Itanong sa drayber kung tutuloy.',
     estimatedPath: 'Tantiyang daan',
@@ -82,7 +82,7 @@ export const tripMessages = defineMessages({
     rideToward: 'Sakay sa %{code} pakadto sa %{terminal}',
     boardAt: 'Paraha sa %{place}',
     getOffAt: 'Naog sa %{place}',
-    alsoWorks: 'Pwede man ini nga mga jeep',
+    alsoWorks: 'Pwede man magsakay sa',
     viaTerminal:
       'Maagi ini sa terminal sang %{terminal} kag basi maghulat didto. Pamangkuta ang drayber kon mapadayon.',
     estimatedPath: 'Banta nga alagyan',
