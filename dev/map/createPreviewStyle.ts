@@ -1,6 +1,6 @@
 import type { LayerSpecification, StyleSpecification } from 'maplibre-gl';
 
-import { LOWEST_LABEL_LAYER_ID } from '@/services/map/layers/streetNameLayers';
+import { LOWEST_LABEL_LAYER_ID } from '@/services/map/layers/labelLayers';
 import { createLocalStyle } from '@/services/map/localStyle';
 import type { BaseMap, MapOverlay } from '@/services/map/types';
 import type { ColorScheme } from '@/theme/colors';

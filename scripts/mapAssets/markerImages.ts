@@ -29,7 +29,7 @@ function renderImage(
 /** Points right, which a symbol on a line aligns with the line's direction. */
 function drawArrow(context: SKRSContext2D): void {
   context.lineWidth = 1.5;
-  context.stroke(new Path2D('M3 2.1 5 4 3 5.9'));
+  context.stroke(new Path2D('M2.9 2 5.1 4 2.9 6'));
 }
 
 function drawPin(context: SKRSContext2D): void {

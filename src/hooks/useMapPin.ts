@@ -10,7 +10,7 @@ import { useAppStore } from './useAppContext';
 import { useTranslate } from './useTranslate';
 
 /** Mapbox's idle event also waits for tiles, which on a slow connection takes seconds. */
-const SETTLE_DELAY_MS = 180;
+export const SETTLE_DELAY_MS = 180;
 
 export type PinState =
   { status: 'moving' | 'outsideArea' } | { status: 'settled'; place: PlaceRef };

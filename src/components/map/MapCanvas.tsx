@@ -9,6 +9,7 @@ import type { MapViewProps } from '@/services/map/types';
 import { mapColorsByScheme } from '@/theme/mapColors';
 
 import { MapAttribution } from './MapAttribution';
+import { StatusBarScrim } from './StatusBarScrim';
 import { useMapCamera } from './useMapCamera';
 
 interface MapCanvasProps extends Pick<MapViewProps, 'overlays' | 'onCameraChange'> {
@@ -53,6 +54,7 @@ export function MapCanvas({
           bottomInset={padding.bottom}
         />
       </View>
+      <StatusBarScrim />
       <MapAttribution bottomInset={padding.bottom} />
     </View>
   );

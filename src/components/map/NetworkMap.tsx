@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
 import { toLatLng } from '@/domain/geo/coordinates';
-import { createMarkerFeatures } from '@/domain/map/tripFeatures';
+import { createMarkerFeatures } from '@/domain/map/markerFeatures';
 import type { PlaceRef } from '@/domain/places/types';
 import { useTranslate } from '@/hooks/useTranslate';
 import { createMarkerLayers } from '@/services/map/layers/markerLayers';
@@ -11,7 +11,8 @@ import { MapCanvas } from './MapCanvas';
 import { useNetwork } from './useNetwork';
 import { useOverlays } from './useOverlays';
 
-const MAX_FIT_ZOOM = 14.5;
+/** The highest zoom at which the routes keep their own colours. */
+const MAX_FIT_ZOOM = 14;
 
 interface NetworkMapProps {
   from: PlaceRef | null;

@@ -5,7 +5,7 @@ import type { RouteLine } from '@/domain/dataset/types';
 import { createDirectionFeatures, createTerminalFeatures } from '@/domain/map/routeFeatures';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatRouteName } from '@/i18n/format';
-import { createLabelMaskLayers } from '@/services/map/layers/legLayers';
+import { createLabelMaskLayers } from '@/services/map/layers/labelMaskLayers';
 import { createMarkerLayers } from '@/services/map/layers/markerLayers';
 import { createRouteLayers } from '@/services/map/layers/routeLayers';
 

@@ -54,7 +54,10 @@ export function TripMap({
     [onSelectOption],
   );
   const overlays = [
-    ...useOverlays('alternatives', alternatives, createAlternativeLayers, { onPress }),
+    ...useOverlays('alternatives', alternatives, createAlternativeLayers, {
+      onPress,
+      isBelowBaseLabels: true,
+    }),
     ...useTripOverlays(from, to, legs, isLegFaded),
   ];
 

@@ -1,14 +1,15 @@
 import { useMemo } from 'react';
 
+import { createMarkerFeatures } from '@/domain/map/markerFeatures';
 import {
   createLegFeatures,
-  createMarkerFeatures,
   createRideCodeFeatures,
   type IsLegFaded,
 } from '@/domain/map/tripFeatures';
 import type { PlaceRef } from '@/domain/places/types';
 import type { Leg } from '@/domain/planner/types';
-import { createLabelMaskLayers, createLegLayers } from '@/services/map/layers/legLayers';
+import { createLabelMaskLayers } from '@/services/map/layers/labelMaskLayers';
+import { createLegLayers } from '@/services/map/layers/legLayers';
 import { createMarkerLayers } from '@/services/map/layers/markerLayers';
 import { createRouteCodeLayers } from '@/services/map/layers/routeLayers';
 import type { MapOverlay } from '@/services/map/types';

@@ -39,6 +39,10 @@ export function computeMetresPerDp(lat: number, zoom: number): number {
   return (EQUATOR_LENGTH_M * Math.cos((lat * Math.PI) / 180)) / (TILE_SIZE * 2 ** zoom);
 }
 
+export function computeZoom(lat: number, metresPerDp: number): number {
+  return Math.log2(computeMetresPerDp(lat, 0) / metresPerDp);
+}
+
 function computeFitSize(uncoveredSize: number): number {
   const visibleSize = Math.max(uncoveredSize, MIN_VISIBLE_SIZE);
   return visibleSize - 2 * Math.min(FIT_MARGIN, visibleSize * MAX_MARGIN_FRACTION);
@@ -61,8 +65,7 @@ export function fitCamera(
     (2 * halfExtentM.x) / computeFitSize(width - padding.left - padding.right),
     (2 * halfExtentM.y) / computeFitSize(height - padding.top - padding.bottom),
   );
-  const exactZoom = Math.log2(computeMetresPerDp(middleLat, 0) / requiredMetresPerDp);
-  const zoom = Math.max(MIN_ZOOM, Math.min(exactZoom, maxZoom));
+  const zoom = Math.max(MIN_ZOOM, Math.min(computeZoom(middleLat, requiredMetresPerDp), maxZoom));
 
   const metresPerDp = computeMetresPerDp(middleLat, zoom);
   const center = unproject({

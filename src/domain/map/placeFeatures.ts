@@ -8,6 +8,8 @@ import { createPointFeature } from './geoJson';
 import { toMapLabel } from './mapLabel';
 import { findQuantilePoint } from './quantilePoint';
 
+export type PlaceKind = 'barangay' | 'subdivision' | 'majorLandmark' | 'landmark';
+
 const MAJOR_LANDMARK_MIN_ZOOM = 12;
 const NUMBERED_BARANGAY_MIN_ZOOM = 16;
 const MAP_PACK_PLACE_MIN_ZOOM = 16;
@@ -41,9 +43,14 @@ function getMinZoom({ name, category, isMajor }: Landmark): number {
   return isMajor ? MAJOR_LANDMARK_MIN_ZOOM : MIN_ZOOM_BY_CATEGORY[category];
 }
 
+function getKind({ category, isMajor }: Landmark): PlaceKind {
+  if (category === 'barangay' || category === 'subdivision') return category;
+  return isMajor ? 'majorLandmark' : 'landmark';
+}
+
 function createPlaceFeature(place: Landmark, minZoom: number): Feature {
   const { name, category } = place;
-  const kind = category === 'barangay' || category === 'subdivision' ? category : 'landmark';
+  const kind = getKind(place);
   return createPointFeature(toLatLng(place), { kind, category, name: toMapLabel(name), minZoom });
 }
 

@@ -2,11 +2,12 @@ import { readableColor } from 'color2k';
 import type { Feature } from 'geojson';
 
 import type { RouteLine } from '@/domain/dataset/types';
+import { computeBounds } from '@/domain/geo/bounds';
 import type { LatLng } from '@/domain/geo/coordinates';
 import { createProjection } from '@/domain/geo/projection';
 
 import { createLineFeature, createPointFeature } from './geoJson';
-import { toMapLabel } from './mapLabel';
+import { findMapSide, toMapLabel } from './mapLabel';
 
 export function createRouteCodeFeature({ code, color }: RouteLine, point: LatLng): Feature {
   return createPointFeature(point, {
@@ -25,6 +26,8 @@ export function createTerminalFeatures({ terminals, path, color }: RouteLine): F
     createPointFeature(path[pathIndex], {
       kind: 'stop',
       label: toMapLabel(name),
+      side: findMapSide(path[pathIndex], computeBounds(path)),
+      labelMinZoom: 0,
       isFaded: false,
       color,
     }),

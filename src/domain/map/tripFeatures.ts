@@ -1,12 +1,10 @@
 import type { Feature } from 'geojson';
 
-import { fromLngLat, toLatLng, toLngLat, type LatLng } from '@/domain/geo/coordinates';
+import { fromLngLat, toLngLat, type LatLng } from '@/domain/geo/coordinates';
 import { createRuler } from '@/domain/geo/distance';
-import type { PlaceRef } from '@/domain/places/types';
 import type { Leg, TripOption } from '@/domain/planner/types';
 
-import { createLineFeature, createPointFeature } from './geoJson';
-import { toMapLabel } from './mapLabel';
+import { createLineFeature } from './geoJson';
 import { createRouteCodeFeature } from './routeFeatures';
 
 export type IsLegFaded = (legIndex: number) => boolean;
@@ -42,34 +40,4 @@ export function createRideCodeFeatures(legs: Leg[], isLegFaded: IsLegFaded): Fea
     .filter((_, legIndex) => !isLegFaded(legIndex))
     .filter((leg) => leg.kind === 'ride')
     .map((ride) => createRouteCodeFeature(ride.route, findMidpoint(ride.geometry)));
-}
-
-/** Returns the endpoints, and the boarding and alighting stop of each ride. */
-export function createMarkerFeatures(
-  from: PlaceRef | null,
-  to: PlaceRef | null,
-  legs: Leg[],
-  isLegFaded: IsLegFaded,
-): Feature[] {
-  const features: Feature[] = [];
-  const shownLabels = new Set<string>();
-
-  // A transfer, or a stop beside an endpoint, would otherwise show one name twice.
-  function addMarker(place: PlaceRef, kind: string, isFaded: boolean, color?: string): void {
-    const label = isFaded || shownLabels.has(place.label) ? '' : place.label;
-    shownLabels.add(label);
-    features.push(
-      createPointFeature(toLatLng(place), { kind, label: toMapLabel(label), isFaded, color }),
-    );
-  }
-
-  if (to) addMarker(to, 'destination', false);
-  if (from) addMarker(from, 'origin', false);
-  legs.forEach((leg, legIndex) => {
-    if (leg.kind !== 'ride') return;
-    const isFaded = isLegFaded(legIndex);
-    addMarker(leg.from, 'stop', isFaded, leg.route.color);
-    addMarker(leg.to, 'stop', isFaded, leg.route.color);
-  });
-  return features;
 }

@@ -1,10 +1,10 @@
-import Flatbush from 'flatbush';
-
+import { forEachInBatches } from '@/domain/collections';
 import type { RouteLine } from '@/domain/dataset/types';
+import { computeBounds, type Bounds } from '@/domain/geo/bounds';
 import { toLngLat, type LatLng, type LngLat } from '@/domain/geo/coordinates';
 import { createRuler } from '@/domain/geo/distance';
 import type { IncrementalTask } from '@/domain/incrementalTask';
-import { sumBy } from '@/domain/sumBy';
+import { buildSpatialIndex } from '@/domain/places/spatialIndex';
 
 /** Returns the straight-line distance in metres to each route within `radiusM` of `point`. */
 export type FindRoutesNear = (point: LatLng, radiusM: number) => Map<RouteLine, number>;
@@ -16,32 +16,22 @@ interface Segment {
 }
 
 export function* buildRouteProximity(routes: RouteLine[]): IncrementalTask<FindRoutesNear> {
-  if (routes.length === 0) return () => new Map();
-
   const segments: Segment[] = [];
-  const tree = new Flatbush(sumBy(routes, (route) => route.path.length - 1));
-  for (const route of routes) {
-    const path = route.path.map(toLngLat);
-    path.slice(1).forEach((end, index) => {
-      const start = path[index];
-      segments.push({ route, start, end });
-      tree.add(
-        Math.min(start[0], end[0]),
-        Math.min(start[1], end[1]),
-        Math.max(start[0], end[0]),
-        Math.max(start[1], end[1]),
-      );
+  const segmentBounds: Bounds[] = [];
+  yield* forEachInBatches(routes, (route) => {
+    route.path.slice(1).forEach((end, index) => {
+      const start = route.path[index];
+      segments.push({ route, start: toLngLat(start), end: toLngLat(end) });
+      segmentBounds.push(computeBounds([start, end]));
     });
-    yield;
-  }
-  tree.finish();
+  });
+  const findNearbySegments = buildSpatialIndex(segments, segmentBounds);
 
   return (point, radiusM) => {
     const ruler = createRuler(point);
     const center = toLngLat(point);
     const distancesM = new Map<RouteLine, number>();
-    for (const segmentIndex of tree.search(...ruler.bufferPoint(center, radiusM))) {
-      const { route, start, end } = segments[segmentIndex];
+    for (const { route, start, end } of findNearbySegments(point, radiusM)) {
       const distanceM = ruler.pointToSegmentDistance(center, start, end);
       if (distanceM <= (distancesM.get(route) ?? radiusM)) distancesM.set(route, distanceM);
     }

@@ -8,8 +8,10 @@ import { buildVocabulary, type Vocabulary } from '@/domain/places/vocabulary';
 
 import { buildRouteProximity, type FindRoutesNear } from './routeProximity';
 
-/** A landmark's point is its centre, which for a mall or a campus is far from the kerb. */
-const MAX_PASSING_DISTANCE_M = 200;
+const MAX_PASSING_DISTANCE_M = 150;
+
+/** A landmark's point is its centre, which for a mall or a campus is up to this far from a road. */
+const MAX_SETBACK_M = 350;
 
 /** Added to a match's score, so that equally good matches rank in this order. */
 const BONUSES = { route: 0.4, majorLandmark: 0.2, street: 0.1, landmark: 0 };
@@ -46,6 +48,16 @@ function groupRoutesByStreet(routes: RouteLine[]): Map<string, RouteLine[]> {
   return routesByStreet;
 }
 
+function findPassingRoutes(findRoutesNear: FindRoutesNear, landmark: Landmark): RouteLine[] {
+  const isLarge = landmark.isMajor || ['barangay', 'subdivision'].includes(landmark.category);
+  const maxSetbackM = isLarge ? MAX_SETBACK_M : 0;
+  const distancesM = findRoutesNear(toLatLng(landmark), maxSetbackM + MAX_PASSING_DISTANCE_M);
+  const setbackM = Math.min(...distancesM.values());
+  return [...distancesM]
+    .filter(([, distanceM]) => distanceM <= setbackM + MAX_PASSING_DISTANCE_M)
+    .map(([route]) => route);
+}
+
 export function* buildRouteSearchIndex(
   routes: RouteLine[],
   landmarks: Landmark[],
@@ -73,7 +85,7 @@ export function* buildRouteSearchIndex(
   });
   for (const landmark of landmarks) {
     const { name, aliases, isMajor } = landmark;
-    const passingRoutes = [...findRoutesNear(toLatLng(landmark), MAX_PASSING_DISTANCE_M).keys()];
+    const passingRoutes = findPassingRoutes(findRoutesNear, landmark);
     const bonus = isMajor ? BONUSES.majorLandmark : BONUSES.landmark;
     for (const text of [name, ...aliases]) {
       addEntry(text, { routes: passingRoutes, feature: { kind: 'landmark', name }, bonus });

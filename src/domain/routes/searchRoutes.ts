@@ -6,6 +6,9 @@ import type { RouteFeature, RouteSearchIndex, SearchEntry } from './routeSearchI
 
 const MAX_QUERY_WORD_COUNT = 10;
 
+/** As in "route 2" and "SM to Bata". */
+const FILLER_WORDS = new Set(['route', 'ruta', 'jeep', 'to', 'papuntang', 'pakadto']);
+
 /** Drops the misspelt readings of a query that also has an exact one. */
 const MAX_SIMILARITY_GAP = 0.2;
 
@@ -81,9 +84,11 @@ function matchCodes(routes: RouteLine[], text: string): RouteMatches {
   );
 }
 
-/** Returns the routes that match `query`, or null if the query has no letter or digit. */
+/** Returns the routes that match `query`, or null if the query has no word to search for. */
 export function searchRoutes(index: RouteSearchIndex, query: string): RouteMatches | null {
-  const queryWords = tokenizeQuery(query).slice(0, MAX_QUERY_WORD_COUNT);
+  const queryWords = tokenizeQuery(query)
+    .filter((word) => !FILLER_WORDS.has(word))
+    .slice(0, MAX_QUERY_WORD_COUNT);
   if (queryWords.length === 0) return null;
 
   const codeMatches = matchCodes(index.routes, queryWords.join(''));

@@ -6,9 +6,8 @@ import type { ColorScheme } from '@/theme/colors';
 import { mapColorsByScheme } from '@/theme/mapColors';
 
 import { createAreaLayers } from './layers/areaLayers';
-import { createPlaceLayers } from './layers/placeLayers';
+import { createLabelLayers } from './layers/labelLayers';
 import { createRoadLayers } from './layers/roadLayers';
-import { createStreetNameLayers } from './layers/streetNameLayers';
 import type { BaseMap } from './types';
 
 function createSource(url: string | undefined): SourceSpecification {
@@ -29,8 +28,7 @@ export function createLocalStyle(
     layers: [
       ...createAreaLayers(colors),
       ...createRoadLayers(colors),
-      ...createStreetNameLayers(colors),
-      ...createPlaceLayers(colors),
+      ...createLabelLayers(colors),
     ],
   };
 }

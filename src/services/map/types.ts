@@ -18,9 +18,11 @@ export type BaseMap = Partial<Record<BaseSourceId, string>>;
 /** Stores GeoJSON text where the renderer can load it, and returns a URL that is new each time. */
 export type WriteMapSource = (chunks: Iterable<string>) => IncrementalTask<string>;
 
-export type LineLayer = Omit<LineLayerSpecification, 'source'>;
-export type CircleLayer = Omit<CircleLayerSpecification, 'source'>;
-export type SymbolLayer = Omit<SymbolLayerSpecification, 'source'>;
+type OverlayLayerKey = 'id' | 'type' | 'filter' | 'layout' | 'paint';
+
+export type LineLayer = Pick<LineLayerSpecification, OverlayLayerKey>;
+export type CircleLayer = Pick<CircleLayerSpecification, OverlayLayerKey>;
+export type SymbolLayer = Pick<SymbolLayerSpecification, OverlayLayerKey>;
 export type OverlayLayer = LineLayer | CircleLayer | SymbolLayer;
 
 /** A GeoJSON source over the base map, with the layers that draw it. */

@@ -2,7 +2,6 @@ import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 
 import type { MapColors } from '@/theme/mapColors';
 
-import { mapImageNames } from '../assetTypes';
 import type { OverlayLayer } from '../types';
 import { createArrowLayer, createLineLayer } from './lineLayers';
 import { matchProperty, selectByFade } from './expressions';
@@ -52,26 +51,5 @@ export function createAlternativeLayers(): OverlayLayer[] {
       'line-width': 3.5,
       'line-opacity': 0.45,
     }),
-  ];
-}
-
-/**
- * Labels avoid other symbols but not lines. Transparent symbols along each line, placed first,
- * keep the labels of every lower layer off it.
- */
-export function createLabelMaskLayers(): OverlayLayer[] {
-  return [
-    {
-      id: 'label-mask',
-      type: 'symbol',
-      filter: ['any', IS_PROMINENT_RIDE, matchProperty('kind', 'route')],
-      layout: {
-        'symbol-placement': 'line',
-        'symbol-spacing': 8,
-        'icon-image': mapImageNames.blank,
-        'icon-allow-overlap': true,
-        'icon-padding': 0,
-      },
-    },
   ];
 }

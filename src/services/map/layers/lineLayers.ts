@@ -24,7 +24,7 @@ export function createArrowLayer(
     filter,
     layout: {
       'symbol-placement': 'line',
-      'symbol-spacing': 44,
+      'symbol-spacing': 30,
       'icon-image': mapImageNames.arrow,
       'icon-offset': [0, lineOffset],
       'icon-allow-overlap': true,

@@ -1,5 +1,6 @@
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 
+import type { MapSide } from '@/domain/map/mapLabel';
 import type { MapColors } from '@/theme/mapColors';
 
 import { mapFonts, mapImageNames } from '../assetTypes';
@@ -51,6 +52,13 @@ function createOriginLayer(colors: MapColors): CircleLayer {
   };
 }
 
+/** A transparent symbol on each disc keeps labels off it. */
+const MARKER_MASK_LAYER: SymbolLayer = {
+  id: 'marker-mask',
+  type: 'symbol',
+  layout: { 'icon-image': mapImageNames.blank, 'icon-padding': 4, 'icon-allow-overlap': true },
+};
+
 const DESTINATION_PIN_LAYER: SymbolLayer = {
   id: 'destination-pin',
   type: 'symbol',
@@ -58,22 +66,25 @@ const DESTINATION_PIN_LAYER: SymbolLayer = {
   layout: { 'icon-image': mapImageNames.pin, 'icon-anchor': 'bottom', 'icon-allow-overlap': true },
 };
 
-function createLabelLayer(colors: MapColors, kind: string): SymbolLayer {
+/** In order of preference. A label that extends away from the map's edge is not clipped by it. */
+const LABEL_ANCHORS_BY_SIDE = {
+  west: ['left', 'top-left', 'bottom-left', 'bottom', 'top', 'right'],
+  east: ['right', 'top-right', 'bottom-right', 'bottom', 'top', 'left'],
+} satisfies Record<MapSide, NonNullable<SymbolLayer['layout']>['text-variable-anchor']>;
+
+function createLabelLayer(colors: MapColors, side: MapSide): SymbolLayer {
   return {
-    id: `${kind}-labels`,
+    id: `${side}-marker-labels`,
     type: 'symbol',
-    filter: matchProperty('kind', kind),
+    filter: ['all', matchProperty('side', side), ['>=', ['zoom'], ['get', 'labelMinZoom']]],
     layout: {
       'text-field': ['get', 'label'],
       'text-font': [mapFonts.bold],
       'text-size': 12,
       'text-line-height': 1.15,
       'text-max-width': 8,
-      // prettier-ignore
-      'text-variable-anchor': [
-        'left', 'right', 'top', 'bottom', 'top-left', 'top-right', 'bottom-left', 'bottom-right',
-      ],
-      'text-radial-offset': 1.3,
+      'text-variable-anchor': LABEL_ANCHORS_BY_SIDE[side],
+      'text-radial-offset': 1.45,
       'text-justify': 'auto',
       'text-padding': 1,
     },
@@ -84,12 +95,12 @@ function createLabelLayer(colors: MapColors, kind: string): SymbolLayer {
 /** Draws a trip's endpoints, and its stops or a route's terminals. */
 export function createMarkerLayers(colors: MapColors): OverlayLayer[] {
   return [
+    ...createDiscLayers(colors, 'destination', colors.brand, 2),
     ...createDiscLayers(colors, 'stop', ['get', 'color'], 5.5),
     createOriginLayer(colors),
-    ...createDiscLayers(colors, 'destination', colors.brand, 2),
-    createLabelLayer(colors, 'origin'),
-    createLabelLayer(colors, 'destination'),
-    createLabelLayer(colors, 'stop'),
+    createLabelLayer(colors, 'west'),
+    createLabelLayer(colors, 'east'),
+    MARKER_MASK_LAYER,
     DESTINATION_PIN_LAYER,
   ];
 }

@@ -3,6 +3,7 @@ import type {
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 
+import type { PlaceKind } from '@/domain/map/placeFeatures';
 import type { MapColors } from '@/theme/mapColors';
 
 import { mapFonts, PLACE_IMAGE_PREFIX } from '../assetTypes';
@@ -26,7 +27,7 @@ function selectCategoryColor(colors: MapColors): ExpressionSpecification {
 
 /** Where labels collide, the place with the lowest `minZoom` stays. */
 function createPlaceLayer(
-  kind: string,
+  kind: PlaceKind,
   layout: SymbolLayer['layout'],
   paint: SymbolLayer['paint'],
 ): SymbolLayerSpecification {
@@ -41,17 +42,17 @@ function createPlaceLayer(
       'text-font': [mapFonts.medium],
       'text-line-height': 1.15,
       'text-max-width': 8,
-      'text-padding': 6,
+      'text-padding': 8,
       ...layout,
     },
     paint,
   };
 }
 
-function createLandmarkLayer(colors: MapColors): SymbolLayerSpecification {
+export function createLandmarkLayer(colors: MapColors, kind: PlaceKind): SymbolLayerSpecification {
   const color = selectCategoryColor(colors);
   return createPlaceLayer(
-    'landmark',
+    kind,
     {
       'icon-image': ['concat', PLACE_IMAGE_PREFIX, ['get', 'category']],
       'icon-padding': 0,
@@ -69,7 +70,7 @@ function createLandmarkLayer(colors: MapColors): SymbolLayerSpecification {
   );
 }
 
-function createTownLayer(colors: MapColors): SymbolLayerSpecification {
+export function createTownLayer(colors: MapColors): SymbolLayerSpecification {
   return {
     id: 'town-names',
     type: 'symbol',
@@ -87,18 +88,16 @@ function createTownLayer(colors: MapColors): SymbolLayerSpecification {
   };
 }
 
-/** In ascending priority: the renderer places the top layer's labels first. */
-export function createPlaceLayers(colors: MapColors): SymbolLayerSpecification[] {
-  const districtPaint = createLabelPaint(colors, colors.districtLabel);
-  const barangayLayout: SymbolLayer['layout'] = {
+export function createSubdivisionLayer(colors: MapColors): SymbolLayerSpecification {
+  const paint = createLabelPaint(colors, colors.districtLabel);
+  return createPlaceLayer('subdivision', { 'text-size': 10.5 }, paint);
+}
+
+export function createBarangayLayer(colors: MapColors): SymbolLayerSpecification {
+  const layout: SymbolLayer['layout'] = {
     'text-size': interpolateByZoom([11, 8.5], [15, 11]),
     'text-transform': 'uppercase',
     'text-letter-spacing': 0.12,
   };
-  return [
-    createPlaceLayer('subdivision', { 'text-size': 10.5 }, districtPaint),
-    createPlaceLayer('barangay', barangayLayout, districtPaint),
-    createLandmarkLayer(colors),
-    createTownLayer(colors),
-  ];
+  return createPlaceLayer('barangay', layout, createLabelPaint(colors, colors.districtLabel));
 }

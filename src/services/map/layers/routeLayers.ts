@@ -29,16 +29,24 @@ export function createRouteLayers(colors: MapColors): OverlayLayer[] {
   ];
 }
 
-/** Draws every route as a thin line. */
+/**
+ * Draws every route as a thin line. At street level the colours merge into one tint: twenty
+ * overlapping routes would only make their street's name illegible.
+ */
 export function createNetworkLayers(colors: MapColors): OverlayLayer[] {
   return [
     createLineLayer('network-casings', IS_ROUTE, {
       'line-color': colors.lineCasing,
-      'line-width': interpolateByZoom([9, 2.5], [12, 4.5], [16, 6]),
+      'line-width': interpolateByZoom([9, 2.5], [12, 4.5], [14, 5], [15, 0]),
     }),
     createLineLayer('network-routes', IS_ROUTE, {
-      'line-color': ['get', 'color'],
-      'line-width': interpolateByZoom([9, 1.4], [12, 2.5], [16, 3.5]),
+      // prettier-ignore
+      'line-color': [
+        'interpolate', ['linear'], ['zoom'],
+        14, ['get', 'color'],
+        15, colors.servedRoad,
+      ],
+      'line-width': interpolateByZoom([9, 1.4], [12, 2.5], [14, 3.2], [18, 12]),
     }),
   ];
 }

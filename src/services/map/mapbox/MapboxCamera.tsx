@@ -25,8 +25,8 @@ export function MapboxCamera({ camera }: { camera: MapCamera }): ReactElement {
   const [initialStop] = useState(() => toCameraStop({ ...camera, transitionMs: 0 }));
 
   useEffect(() => {
-    if (camera !== initialCamera) cameraRef.current?.setCamera(toCameraStop(camera));
-  }, [camera, initialCamera]);
+    cameraRef.current?.setCamera(camera === initialCamera ? initialStop : toCameraStop(camera));
+  }, [camera, initialCamera, initialStop]);
 
   return (
     <Camera

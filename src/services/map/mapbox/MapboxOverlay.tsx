@@ -9,7 +9,7 @@ import {
 } from '@rnmapbox/maps';
 import { memo, type ComponentProps, type ReactElement } from 'react';
 
-import { LOWEST_LABEL_LAYER_ID } from '../layers/streetNameLayers';
+import { LOWEST_LABEL_LAYER_ID } from '../layers/labelLayers';
 import type { MapOverlay, OverlayLayer } from '../types';
 
 /** A hosted style loads its glyphs from Mapbox, which does not serve our font names. */

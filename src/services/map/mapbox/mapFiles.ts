@@ -10,7 +10,7 @@ function createEmptyDirectory(directory: Directory): void {
 }
 
 export function getGlyphDirectory(): Directory {
-  return new Directory(Paths.cache, 'map-glyphs');
+  return new Directory(Paths.cache, 'map-glyphs/');
 }
 
 /** Copies the bundled glyphs to files: the renderer loads glyphs by URL only. */

@@ -6,6 +6,12 @@ import type { MapColors } from '@/theme/mapColors';
 import { mapFonts } from '../assetTypes';
 import { interpolateByZoom } from './expressions';
 import { createLabelPaint } from './labelPaint';
+import {
+  createBarangayLayer,
+  createLandmarkLayer,
+  createSubdivisionLayer,
+  createTownLayer,
+} from './placeLayers';
 
 export const LOWEST_LABEL_LAYER_ID = 'minor-street-names';
 
@@ -23,7 +29,7 @@ function createStreetNameLayer(
     filter: ['in', ['get', 'class'], ['literal', roadClasses]],
     layout: {
       'symbol-placement': 'line',
-      'symbol-spacing': 320,
+      'symbol-spacing': 200,
       'text-field': ['get', 'name'],
       'text-font': [mapFonts.medium],
       'text-size': interpolateByZoom([minzoom, 9.5], [18, 13]),
@@ -34,9 +40,15 @@ function createStreetNameLayer(
   };
 }
 
-export function createStreetNameLayers(colors: MapColors): SymbolLayerSpecification[] {
+/** In ascending priority: the renderer places the top layer's labels first. */
+export function createLabelLayers(colors: MapColors): SymbolLayerSpecification[] {
   return [
     createStreetNameLayer(colors, LOWEST_LABEL_LAYER_ID, ['local', 'service', 'footpath'], 14.5),
+    createSubdivisionLayer(colors),
+    createLandmarkLayer(colors, 'landmark'),
     createStreetNameLayer(colors, 'main-street-names', ['major', 'secondary'], 12),
+    createBarangayLayer(colors),
+    createLandmarkLayer(colors, 'majorLandmark'),
+    createTownLayer(colors),
   ];
 }

@@ -1,0 +1,67 @@
+import type { Page } from '@playwright/test';
+
+import type { Translate } from '@/i18n/translate';
+
+import { matchPrefix, type AppPage } from '../support/AppPage';
+import { test } from '../support/fixtures';
+
+async function openRoute(app: AppPage, page: Page, t: Translate, code: string) {
+  await app.openTab('routes');
+  await page.getByPlaceholder(t('routes.searchPlaceholder')).fill(code);
+  await app.pressButton(matchPrefix(`${code},`));
+}
+
+async function scrollToHeading(page: Page, name: string) {
+  await page
+    .getByRole('heading', { name, exact: true })
+    .evaluate((heading) => heading.scrollIntoView());
+}
+
+test('Routes @main', async ({ app, page, t, capture }) => {
+  await app.open();
+  await app.openTab('routes');
+  await page.getByRole('switch').nth(2).click();
+  await capture('routes-all');
+
+  const searchField = page.getByPlaceholder(t('routes.searchPlaceholder'));
+  await searchField.fill('SM');
+  await capture('routes-search');
+
+  await searchField.fill('Boracay');
+  await capture('routes-no-match');
+});
+
+test('Routes filters', async ({ app, t, capture }) => {
+  await app.open();
+  await app.openTab('routes');
+  await app.pressButton(t('common.vehicle.modern'));
+  await capture('routes-aircon');
+
+  await app.pressButton(t('routes.nearMe'));
+  await capture('routes-near-me');
+});
+
+test('Route detail @main', async ({ app, page, t, capture, sharedServer }) => {
+  await app.open(sharedServer);
+  await openRoute(app, page, t, '2');
+  await capture('route-detail-traced');
+
+  await app.expandSheet();
+  await capture('route-detail-fares');
+
+  await scrollToHeading(page, t('routes.itinerary'));
+  await capture('route-detail-streets');
+});
+
+test('Route detail without the map pack @main', async ({ app, page, t, capture }) => {
+  await app.open();
+  await openRoute(app, page, t, 'TAL');
+  await capture('route-detail-estimated');
+
+  await app.expandSheet();
+  await page.getByRole('switch').click();
+  await capture('route-detail-avoided');
+
+  await scrollToHeading(page, t('routes.fares'));
+  await capture('route-detail-estimated-fare');
+});

@@ -1,0 +1,69 @@
+import type { Feature } from 'geojson';
+
+import { computeBounds } from '@/domain/geo/bounds';
+import { toLatLng } from '@/domain/geo/coordinates';
+import { measureDistanceM } from '@/domain/geo/distance';
+import type { PlaceRef } from '@/domain/places/types';
+import type { Leg } from '@/domain/planner/types';
+
+import { computeZoom, MAX_ZOOM } from './camera';
+import { createPointFeature } from './geoJson';
+import { findMapSide, toMapLabel } from './mapLabel';
+import type { IsLegFaded } from './tripFeatures';
+
+/** Markers that are fewer dp apart than this would seem to have each other's labels. */
+const MIN_LABEL_SEPARATION = 40;
+
+interface Marker {
+  kind: 'origin' | 'destination' | 'stop';
+  place: PlaceRef;
+  isFaded: boolean;
+  color?: string;
+}
+
+function listStops(legs: Leg[], isLegFaded: IsLegFaded): Marker[] {
+  return legs.flatMap((leg, legIndex) => {
+    if (leg.kind !== 'ride') return [];
+    const stop = { kind: 'stop', isFaded: isLegFaded(legIndex), color: leg.route.color } as const;
+    return [leg.from, leg.to].map((place) => ({ ...stop, place }));
+  });
+}
+
+/** An endpoint is named once it is clear of every stop: the rider already knows its name. */
+function computeLabelMinZoom({ kind, place }: Marker, stops: Marker[]): number {
+  if (kind === 'stop' || stops.length === 0) return 0;
+  const distancesM = stops.map((stop) => measureDistanceM(toLatLng(place), toLatLng(stop.place)));
+  const zoom = computeZoom(place.lat, Math.min(...distancesM) / MIN_LABEL_SEPARATION);
+  return Math.floor(Math.min(zoom, MAX_ZOOM));
+}
+
+/** Returns the boarding and alighting stop of each ride, then the endpoints. */
+export function createMarkerFeatures(
+  from: PlaceRef | null,
+  to: PlaceRef | null,
+  legs: Leg[],
+  isLegFaded: IsLegFaded,
+): Feature[] {
+  const stops = listStops(legs, isLegFaded);
+  const markers = [...stops];
+  if (from) markers.push({ kind: 'origin', place: from, isFaded: false });
+  if (to) markers.push({ kind: 'destination', place: to, isFaded: false });
+
+  const bounds = computeBounds([
+    ...markers.map(({ place }) => toLatLng(place)),
+    ...legs.flatMap((leg) => leg.geometry),
+  ]);
+  return markers.map((marker) => {
+    const { place, ...properties } = marker;
+    // The two stops of a transfer often share a name.
+    const labelledMarker = markers.find(
+      (other) => !other.isFaded && other.place.label === place.label,
+    );
+    return createPointFeature(toLatLng(place), {
+      ...properties,
+      label: marker === labelledMarker ? toMapLabel(place.label) : '',
+      side: findMapSide(toLatLng(place), bounds),
+      labelMinZoom: computeLabelMinZoom(marker, stops),
+    });
+  });
+}

@@ -1,0 +1,49 @@
+import type { RouteLine } from '@/domain/dataset/types';
+import { createPath, createRoute } from '@test/fixtures/dataset';
+
+import { listItinerary } from './itinerary';
+
+function describeItinerary(fields: Partial<RouteLine>) {
+  const path = createPath([0, 0], [0, 1000], [500, 1000], [500, 0], [0, 0]);
+  return listItinerary(createRoute({ code: '1', path, ...fields }))
+    .map((item) =>
+      item.kind === 'terminal' ? `[${item.name}]` : `${item.name} ${Math.round(item.distanceM)}`,
+    )
+    .join(' > ');
+}
+
+test('lists streets in driving order with their lengths', () => {
+  const streets = [
+    { name: 'Lacson', startIndex: 0 },
+    { name: 'Hilado', startIndex: 3 },
+  ];
+
+  expect(describeItinerary({ streets })).toBe('Lacson 2500 > Hilado 500');
+});
+
+test('omits an unnamed street', () => {
+  const streets = [
+    { name: null, startIndex: 0 },
+    { name: 'Hilado', startIndex: 3 },
+  ];
+
+  expect(describeItinerary({ streets })).toBe('Hilado 500');
+});
+
+test('splits a street at a terminal', () => {
+  const streets = [{ name: 'Lacson', startIndex: 0 }];
+  const terminals = [{ name: 'Bata', pathIndex: 1 }];
+
+  expect(describeItinerary({ streets, terminals })).toBe('Lacson 1000 > [Bata] > Lacson 2000');
+});
+
+test('ends a loop at its first terminal', () => {
+  const terminals = [
+    { name: 'Libertad', pathIndex: 0 },
+    { name: 'Bata', pathIndex: 2 },
+  ];
+
+  expect(describeItinerary({ direction: 'loop', terminals })).toBe(
+    '[Libertad] > [Bata] > [Libertad]',
+  );
+});

@@ -1,0 +1,40 @@
+import { validateStyleMin, type LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+
+import { mapColorsByScheme } from '@/theme/mapColors';
+
+import { createLabelMaskLayers } from './layers/labelMaskLayers';
+import { createAlternativeLayers, createLegLayers } from './layers/legLayers';
+import { createMarkerLayers } from './layers/markerLayers';
+import { createPositionLayers } from './layers/positionLayers';
+import {
+  createNetworkLayers,
+  createRouteCodeLayers,
+  createRouteLayers,
+} from './layers/routeLayers';
+import { createLocalStyle } from './localStyle';
+
+const OVERLAY_LAYER_FACTORIES = [
+  createAlternativeLayers,
+  createLabelMaskLayers,
+  createLegLayers,
+  createMarkerLayers,
+  createNetworkLayers,
+  createPositionLayers,
+  createRouteCodeLayers,
+  createRouteLayers,
+];
+
+test.each(['light', 'dark'] as const)(
+  'every %s layer follows the style specification',
+  (scheme) => {
+    const style = createLocalStyle(scheme, {}, 'file:///glyphs/');
+    const overlayLayers = OVERLAY_LAYER_FACTORIES.flatMap((createLayers) =>
+      createLayers(mapColorsByScheme[scheme]),
+    );
+    style.layers.push(
+      ...overlayLayers.map((layer): LayerSpecification => ({ ...layer, source: 'roads' })),
+    );
+
+    expect(validateStyleMin(style)).toEqual([]);
+  },
+);

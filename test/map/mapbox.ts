@@ -1,0 +1,57 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
+
+import { createMapboxMapView } from '@/services/map/mapbox/createMapboxMapView';
+import { createMapSourceWriter } from '@/services/map/mapbox/mapFiles';
+
+import { renderApp } from '../renderApp';
+
+export const mapboxModule = NativeModules.RNMBXModule as {
+  EventTypes: Record<string, string>;
+  setAccessToken: jest.Mock;
+  setTelemetryEnabled: jest.Mock;
+};
+
+export const cameraModule = NativeModules.RNMBXCameraModule as { updateCameraStop: jest.Mock };
+
+// Both native modules export these constants; the library's Jest setup omits them.
+Object.assign(mapboxModule.EventTypes, {
+  CameraChanged: 'CameraChanged',
+  MapLoadingError: 'MapLoadingError',
+});
+
+/** Returns the visible map's native views of one type, such as "RNMBXShapeSource". */
+export function getNativeViews(typeName: string) {
+  return screen.getByRole('img', { name: /^Map/ }).findAll((node) => node.type === typeName);
+}
+
+export function getNativeMap() {
+  return getNativeViews('RNMBXMapView')[0];
+}
+
+/** Returns a hosted style's URL or a local style's JSON. */
+export function getNativeStyle() {
+  return getNativeMap().props.styleURL as string;
+}
+
+/** The library renders its native view only after a layout event. */
+export async function layOutMap() {
+  await act(() => Promise.resolve());
+  const [container] = screen
+    .getByRole('img', { name: /^Map/ })
+    .findAll((node) => typeof node.type === 'string' && 'onLayout' in node.props);
+  fireEvent(container, 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } });
+}
+
+export function emitMapEvent(type: 'DidFinishLoadingStyle' | 'MapLoadingError') {
+  fireEvent(getNativeMap(), 'mapChange', { nativeEvent: { type, payload: '{}' } });
+}
+
+/** Renders the real App on the phone's map component and map files. */
+export async function renderAppOnMapbox(accessToken?: string) {
+  await renderApp({
+    MapView: createMapboxMapView(accessToken),
+    writeMapSource: createMapSourceWriter(),
+  });
+  await layOutMap();
+}
