@@ -11,18 +11,19 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 export function BackgroundTasks(): null {
   const isInForeground = useIsInForeground();
   const isOnline = useIsOnline();
-  const checkForUpdatesIfDue = useAppStore('update', (state) => state.checkForUpdatesIfDue);
+  const runTasks = useAppStore('update', (state) =>
+    isInForeground && isOnline ? state.checkForUpdatesIfDue : state.finishLoading,
+  );
   const [loadingError, setLoadingError] = useState<Error | null>(null);
 
   useEffect(() => {
-    if (!isInForeground) return;
     const frameId = requestAnimationFrame(() => {
-      checkForUpdatesIfDue().catch((cause: unknown) =>
+      runTasks().catch((cause: unknown) =>
         setLoadingError(new Error('Building the indexes failed.', { cause })),
       );
     });
     return () => cancelAnimationFrame(frameId);
-  }, [checkForUpdatesIfDue, isInForeground, isOnline]);
+  }, [runTasks]);
 
   if (loadingError) throw loadingError;
   return null;

@@ -7,8 +7,8 @@ import {
   type Activation,
 } from '@/domain/dataset/activation';
 import { buildPlaceIndexes, buildPlannerIndexes } from '@/domain/dataset/buildIndexes';
-import { diffDatasets, type DatasetChanges } from '@/domain/dataset/diffDatasets';
-import type { Dataset, ReleaseInfo } from '@/domain/dataset/types';
+import type { DatasetChanges } from '@/domain/dataset/diffDatasets';
+import type { ReleaseInfo } from '@/domain/dataset/types';
 import type { AppServices } from '@/services/appServices';
 import { runInSlices } from '@/services/runInSlices';
 import type { RecordStorage } from '@/services/storage/recordStorage';

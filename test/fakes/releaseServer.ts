@@ -1,12 +1,8 @@
 import { createHash } from 'node:crypto';
 
-import type { Manifest, ReleaseInfo } from '@/domain/dataset/types';
+import type { Dataset, Manifest, ReleaseInfo } from '@/domain/dataset/types';
+import type { MapPack } from '@/domain/mapPack/types';
 import { UpdateError } from '@/services/updater/updateError';
-
-interface Content {
-  version: number;
-  publishedAt: string;
-}
 
 /** Overrides fields of the manifest. `body` replaces the file, and gets a correct checksum. */
 type ReleaseOverrides = Partial<ReleaseInfo> & { body?: string };
@@ -16,7 +12,7 @@ export function createFakeReleaseServer() {
   const bodies = new Map<string, Buffer>();
   let manifest: Partial<Manifest> = {};
 
-  function addRelease(name: string, content: Content, overrides: ReleaseOverrides = {}) {
+  function addRelease(name: string, content: Dataset | MapPack, overrides: ReleaseOverrides = {}) {
     const { body = JSON.stringify(content), ...fields } = overrides;
     const { version, publishedAt } = content;
     const url = `${name}-${version}.json`;
@@ -40,9 +36,9 @@ export function createFakeReleaseServer() {
     bodies,
     downloadFile,
     getRequestedUrls: () => downloadFile.mock.calls.map(([url]) => url),
-    publishDataset: (dataset: Content, overrides?: ReleaseOverrides) =>
+    publishDataset: (dataset: Dataset, overrides?: ReleaseOverrides) =>
       updateManifest(addRelease('dataset', dataset, overrides)),
-    publishMapPack: (mapPack: Content, overrides?: ReleaseOverrides) =>
+    publishMapPack: (mapPack: MapPack, overrides?: ReleaseOverrides) =>
       updateManifest({ mapPack: addRelease('map-pack', mapPack, overrides) }),
   };
 }

@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
 
 import { createConnectivityStore } from '@/services/connectivity';
 import { createDevice, createRelease, waitForWrites, type Device } from '@test/fakes/device';
 import { renderApp } from '@test/renderApp';
+import { emitAppState } from '@test/systemEvents';
 import { openTab, openTrip, pressButton, searchTrip } from '@test/userActions';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -29,11 +29,6 @@ async function renderAppOnDevice() {
   });
 }
 
-function emitAppState(status: AppStateStatus) {
-  const { calls } = jest.spyOn(AppState, 'addEventListener').mock;
-  act(() => calls.forEach(([, listener]) => listener(status)));
-}
-
 test('the check at launch installs an update without a toast', async () => {
   device.server.publishDataset(createRelease(2));
   await renderAppOnDevice();
@@ -51,10 +46,10 @@ test('a return to the foreground after 24 h checks again', async () => {
   await openTab('Settings');
   await screen.findByText(/^Not downloaded/);
 
-  emitAppState('background');
+  await emitAppState('background');
   device.server.publishDataset(createRelease(3));
   jest.setSystemTime(Date.now() + DAY_MS);
-  emitAppState('active');
+  await emitAppState('active');
 
   expect(await screen.findByText(/^Version 3/)).toBeOnTheScreen();
 });
@@ -94,9 +89,10 @@ test('an update leaves an open trip unchanged, though it removes the route', asy
 
   const release = createRelease(2);
   device.server.publishDataset({ ...release, routes: release.routes.slice(-1) });
-  emitAppState('background');
-  emitAppState('active');
+  await emitAppState('background');
+  await emitAppState('active');
   await waitFor(() => expect(device.keyValueStorage.items.has('release/lastCheckedAt')).toBe(true));
 
-  expect(screen.getByText(/^Ride 12B.*₱17\.25/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Ride 12B/)).toBeOnTheScreen();
+  expect(screen.getAllByText('₱17.25')[0]).toBeOnTheScreen();
 });

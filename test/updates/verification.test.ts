@@ -55,3 +55,12 @@ test.each([5, 4])('does not download version %i over version 5', async (version)
   expect(await app.checkForUpdates()).toEqual({});
   expect(server.getRequestedUrls()).toEqual(['manifest.json']);
 });
+
+test('keeps the installed file when the manifest offers it under a higher version', async () => {
+  const { server, installDataset, launchApp } = createDevice();
+  const app = await installDataset(RELEASE);
+  server.publishDataset(RELEASE, { version: 3 });
+
+  expect(await app.checkForUpdates()).toEqual({ datasetFailure: 'invalidContent' });
+  expect((await launchApp()).getDataset()).toEqual(RELEASE);
+});

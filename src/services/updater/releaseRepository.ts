@@ -10,8 +10,8 @@ import { deleteFiles, readVerifiedText } from './releaseFiles';
 import { UpdateError } from './updateError';
 
 /**
- * The installed release of one artifact: a file named by its checksum, and a record that points to
- * it. Writing the record is the commit, so a crash leaves the old release or the new one, whole.
+ * The installed release of one artifact: a file, and a record that points to it. Writing the
+ * record is the commit, so a crash leaves the old release or the new one, whole.
  */
 export interface ReleaseRepository<Content> {
   artifact: Artifact<Content>;
@@ -37,7 +37,10 @@ export function createReleaseRepository<Content>(
 ): ReleaseRepository<Content> {
   const { kind } = artifact;
   const recordKey = `release/${kind}`;
-  const getFileName = (checksum: string): string => `${kind}-${checksum}.json`;
+
+  function getFileName({ version, checksum }: ReleaseInfo | DatasetMeta): string {
+    return `${kind}-${version}-${checksum}.json`;
+  }
 
   function deleteFilesExcept(keptName: string | null): Promise<void> {
     return deleteFiles(files, (name) => name.startsWith(`${kind}-`) && name !== keptName);
@@ -47,9 +50,9 @@ export function createReleaseRepository<Content>(
     throw new UpdateError('storageError', `Storing the ${kind} release failed.`, cause);
   }
 
-  async function readContent(checksum: string): Promise<Content> {
+  async function readContent(meta: DatasetMeta): Promise<Content> {
     const json: unknown = JSON.parse(
-      await readVerifiedText(files, getFileName(checksum), checksum),
+      await readVerifiedText(files, getFileName(meta), meta.checksum),
     );
     z.object({ schemaVersion: z.literal(artifact.schemaVersion) }).parse(json);
     // The checksum proves that these bytes passed full validation when they were installed.
@@ -63,22 +66,23 @@ export function createReleaseRepository<Content>(
       const isInUse = meta && meta.version > bundledVersion;
       // An unreadable record may still point to a file.
       if (meta || !records.hasUnreadableRecords) {
-        await deleteFilesExcept(isInUse ? getFileName(meta.checksum) : null);
+        await deleteFilesExcept(isInUse ? getFileName(meta) : null);
       }
-      return isInUse ? readContent(meta.checksum) : null;
+      return isInUse ? readContent(meta) : null;
     },
-    stageRelease: async ({ checksum }, bytes) => {
-      await files.writeBytes(getFileName(checksum), bytes).catch(throwStorageError);
+    stageRelease: async (release, bytes) => {
+      const fileName = getFileName(release);
+      await files.writeBytes(fileName, bytes).catch(throwStorageError);
       // On Android, expo-file-system does not report a short write.
-      return readVerifiedText(files, getFileName(checksum), checksum).catch(throwStorageError);
+      return readVerifiedText(files, fileName, release.checksum).catch(throwStorageError);
     },
-    discardRelease: ({ checksum }) => deleteFiles(files, (name) => name === getFileName(checksum)),
+    discardRelease: (release) => deleteFiles(files, (name) => name === getFileName(release)),
     commitRelease: async ({ version, publishedAt, checksum }) => {
       const fetchedAt = new Date().toISOString();
       const meta: DatasetMeta = { version, publishedAt, checksum, fetchedAt };
       // A failure keeps both files: iOS holds a rejected value in memory and may persist it later.
       await records.writeRecord(recordKey, meta).catch(throwStorageError);
-      await deleteFilesExcept(getFileName(checksum));
+      await deleteFilesExcept(getFileName(meta));
     },
   };
 }
