@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { LabelSheet } from '@/components/saved/LabelSheet';
-import { PlacesHeader } from '@/components/saved/PlacesHeader';
 import { SavedList } from '@/components/saved/SavedList';
 import { SavedNotices } from '@/components/saved/SavedNotices';
 import { SavePlaceSheet } from '@/components/saved/SavePlaceSheet';
@@ -64,7 +63,7 @@ export function SavedScreen(): ReactElement {
       />
       <SavedNotices />
       <SavedList
-        header={<PlacesHeader onAddPlace={openPlaceSearch} />}
+        onAddPlace={openPlaceSearch}
         onPressPlace={fillPlanWithPlace}
         onRenamePlace={setPlaceToRename}
         onPressRecent={fillPlanWithRecent}

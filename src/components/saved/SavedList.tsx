@@ -1,13 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Divider, ROW_TITLE_INSET } from '@/components/ui/Divider';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { RecentSearch } from '@/domain/saved/recentSearch';
 import type { SavedPlace } from '@/domain/saved/savedPlace';
 import { useAppStore } from '@/hooks/useAppContext';
+import { useTranslate } from '@/hooks/useTranslate';
 import { spacing } from '@/theme/metrics';
 
+import { NoSavedPlaces } from './NoSavedPlaces';
 import { RecentSearchItem } from './RecentSearchItem';
 import { RecentsHeader } from './RecentsHeader';
 import { SavedPlaceItem } from './SavedPlaceItem';
@@ -18,7 +21,7 @@ type Entry =
   | { type: 'recent'; key: string; recent: RecentSearch };
 
 interface SavedListProps {
-  header: ReactElement;
+  onAddPlace: () => void;
   onPressPlace: (place: SavedPlace) => void;
   onRenamePlace: (place: SavedPlace) => void;
   onPressRecent: (recent: RecentSearch) => void;
@@ -43,11 +46,12 @@ function Separator({
 }
 
 export function SavedList({
-  header,
+  onAddPlace,
   onPressPlace,
   onRenamePlace,
   onPressRecent,
 }: SavedListProps): ReactElement {
+  const t = useTranslate();
   const places = useAppStore('saved', (state) => state.places);
   const recents = useAppStore('saved', (state) => state.recents);
 
@@ -68,6 +72,11 @@ export function SavedList({
     }
   }
 
+  const emptyState = <NoSavedPlaces onAddPlace={onAddPlace} />;
+  if (places.length === 0 && recents.length === 0) {
+    return <ScrollView contentContainerStyle={styles.emptyContent}>{emptyState}</ScrollView>;
+  }
+
   return (
     <FlashList
       data={listEntries(places, recents)}
@@ -75,7 +84,9 @@ export function SavedList({
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
       ItemSeparatorComponent={Separator}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        places.length > 0 ? <SectionHeader title={t('saved.places')} /> : emptyState
+      }
       // The default would scroll a restored first row out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
@@ -85,5 +96,6 @@ export function SavedList({
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.section },
+  emptyContent: { flexGrow: 1, justifyContent: 'center', paddingBottom: spacing.section },
   sectionGap: { height: spacing.md },
 });

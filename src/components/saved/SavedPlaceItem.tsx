@@ -44,7 +44,7 @@ export function SavedPlaceItem({ place, onPress, onRename }: SavedPlaceItemProps
       actions={
         <>
           <IconButton
-            icon="pencil-outline"
+            icon="create-outline"
             iconSize={iconSizes.row}
             color="secondaryText"
             accessibilityLabel={t('saved.rename', { label })}

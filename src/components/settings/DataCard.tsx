@@ -73,5 +73,5 @@ export function DataCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xxs, paddingBottom: spacing.md },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.xxs },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
 });

@@ -19,7 +19,7 @@ export const settingsMessages = defineMessages({
     streetMapStatus: {
       loading: 'Opening…',
       downloading: 'Downloading…',
-      absent: 'Not downloaded. Walks are straight-line estimates.',
+      absent: 'Not downloaded · walks are estimates',
     },
     lastChecked: 'Last checked %{date}, %{time}',
     neverChecked: 'Not checked yet',
@@ -69,7 +69,7 @@ export const settingsMessages = defineMessages({
     streetMapStatus: {
       loading: 'Binubuksan…',
       downloading: 'Dina-download…',
-      absent: 'Hindi pa na-download. Tantiya sa tuwid na linya ang mga lakad.',
+      absent: 'Wala pa · tantiya lang ang lakad',
     },
     lastChecked: 'Huling tiningnan: %{date}, %{time}',
     neverChecked: 'Hindi pa natitingnan',
@@ -119,7 +119,7 @@ export const settingsMessages = defineMessages({
     streetMapStatus: {
       loading: 'Ginabuksan…',
       downloading: 'Gina-download…',
-      absent: 'Wala pa na-download. Banta sa tadlong nga linya ang mga lakat.',
+      absent: 'Wala pa · banta lang ang lakat',
     },
     lastChecked: 'Ulihi nga ginlantaw: %{date}, %{time}',
     neverChecked: 'Wala pa nalantaw',

@@ -1,0 +1,99 @@
+import type { Page } from '@playwright/test';
+
+import { matchPrefix } from '../support/AppPage';
+import { test } from '../support/fixtures';
+import { postponeLongTimers } from '../support/timers';
+
+const POINT = { lat: 10.67, lng: 122.95 };
+
+function createRecord(keyPrefix: string, index: number, fields: object): [string, string] {
+  const timestamp = `2027-01-0${index + 1}T00:00:00.000Z`;
+  const value = {
+    id: `${keyPrefix}${index}`,
+    createdAt: timestamp,
+    searchedAt: timestamp,
+    ...fields,
+  };
+  return [`${keyPrefix}/${value.id}`, JSON.stringify({ formatVersion: 1, value })];
+}
+
+const PLACES_AND_RECENTS = [
+  ...[
+    ['Home', 'Lizares Avenue, near Libertad Market, Bacolod'],
+    ['Work', 'Ayala Malls Capitol Central, Bacolod'],
+    ['Lola’s house', 'Rizal Street, Silay'],
+  ].map(([label, address], index) =>
+    createRecord('savedPlace', index, { ...POINT, label, address }),
+  ),
+  ...[
+    ['Work', 'Corazon Locsin Montelibano Memorial Regional Hospital'],
+    ['Libertad Market', 'The Ruins'],
+    ['Home', 'SM City Bacolod'],
+  ].map((labels, index) => {
+    const [from, to] = labels.map((label) => ({ ...POINT, label, source: 'search' }));
+    return createRecord('recentSearch', index, { from, to });
+  }),
+];
+
+async function seedStorage(page: Page, entries: [key: string, text: string][]) {
+  await page.addInitScript((items) => {
+    for (const [key, text] of items) localStorage.setItem(key, text);
+  }, entries);
+}
+
+test.beforeEach(({ page }) => postponeLongTimers(page));
+
+test('Saved, first place @main', async ({ app, capture, page, t }) => {
+  await app.open();
+  await app.openTab('saved');
+  await capture('saved-empty');
+
+  await app.pressButton(t('saved.addPlace'));
+  await page.getByPlaceholder(/.+/).fill('University of St. La Salle');
+  await app.pressButton(matchPrefix('University of St. La Salle,'));
+  await capture('saved-naming');
+
+  await app.pressButton(t('saved.suggestions.school'));
+  await app.pressButton(t('common.close'));
+  await capture('saved-confirm-discard');
+
+  await app.pressButton(t('saved.keepEditing'));
+  await app.pressButton(t('saved.save'));
+  await capture('saved-first-place');
+});
+
+test('Saved, places and recents @main', async ({ app, capture, page, t }) => {
+  await seedStorage(page, PLACES_AND_RECENTS);
+  await app.open();
+  await app.openTab('saved');
+  await capture('saved-filled');
+
+  await app.pressButton(t('saved.clearAll'));
+  await capture('saved-confirm-clear');
+
+  await app.pressButton(t('common.cancel'));
+  for (const label of ['Lola’s house', 'Work', 'Home']) {
+    await app.pressButton(t('saved.delete', { label }));
+  }
+  await capture('saved-undo');
+});
+
+test('Saved, invalid labels', async ({ app, capture, page, t }) => {
+  await seedStorage(page, PLACES_AND_RECENTS);
+  await app.open();
+  await app.openTab('saved');
+  await app.pressButton(t('saved.rename', { label: 'Lola’s house' }));
+
+  for (const [name, label] of Object.entries({ duplicate: 'home', empty: '' })) {
+    await page.getByRole('textbox', { name: t('saved.label') }).fill(label);
+    await app.pressButton(t('saved.save'));
+    await capture(`saved-${name}-label`);
+  }
+});
+
+test('Saved, unreadable record', async ({ app, capture, page }) => {
+  await seedStorage(page, [...PLACES_AND_RECENTS, ['savedPlace/newer', '{"formatVersion":2}']]);
+  await app.open();
+  await app.openTab('saved');
+  await capture('saved-unreadable');
+});
