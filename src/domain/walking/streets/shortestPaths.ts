@@ -23,7 +23,7 @@ export interface StreetPath extends PathLabel {
 }
 
 /** The part of an edge between an anchor and one of the edge's nodes. */
-export interface NodeLink {
+interface NodeLink {
   node: number;
   /** Includes the anchor's gap. */
   distanceM: number;

@@ -18,7 +18,7 @@ interface StopLink {
 }
 
 /** The stops, attached to the street graph. */
-export interface StopTable {
+interface StopTable {
   stops: SnappedPoint[];
   linksByNode: Map<number, StopLink[]>;
   stopIndexesByEdge: Map<number, number[]>;
