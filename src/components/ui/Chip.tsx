@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook } from '@/hooks/useTheme';
+import type { ColorName } from '@/theme/colors';
 import { radii, shadows, spacing } from '@/theme/metrics';
 
 import { AppText } from './AppText';
@@ -13,6 +14,7 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   icon?: IconName;
+  iconColor?: ColorName;
   /** Set on a filter chip; omit on an action chip. */
   isSelected?: boolean;
   variant?: 'inset' | 'floating';
@@ -22,6 +24,7 @@ export function Chip({
   label,
   onPress,
   icon,
+  iconColor = 'accent',
   isSelected,
   variant = 'inset',
 }: ChipProps): ReactElement {
@@ -34,7 +37,7 @@ export function Chip({
       style={styles.target}
     >
       <View style={[layoutStyles.tightRow, styles.pill, styles[isSelected ? 'selected' : variant]]}>
-        {icon && <Icon name={icon} size={15} color={isSelected ? 'onAccent' : 'accent'} />}
+        {icon && <Icon name={icon} size={15} color={isSelected ? 'onAccent' : iconColor} />}
         <AppText variant="label" color={isSelected ? 'onAccent' : 'text'} numberOfLines={1}>
           {label}
         </AppText>
