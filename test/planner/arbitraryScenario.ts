@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { RouteLine } from '@/domain/dataset/types';
 import type { Offset } from '@test/fixtures/mapPack';
@@ -39,14 +39,12 @@ const routeShape = fc.record({
 export const arbitraryScenario: fc.Arbitrary<Scenario> = fc.noBias(
   fc
     .record({
-      routes: fc
-        .array(routeShape, { minLength: 3, maxLength: 16, size: 'max' })
-        .map((shapes) =>
-          shapes.map(({ offsets, createRoute, fields }, index) => ({
-            ...createRoute(`R${index}`, ...offsets),
-            ...fields,
-          })),
-        ),
+      routes: fc.array(routeShape, { minLength: 3, maxLength: 16, size: 'max' }).map((shapes) =>
+        shapes.map(({ offsets, createRoute, fields }, index) => ({
+          ...createRoute(`R${index}`, ...offsets),
+          ...fields,
+        })),
+      ),
       from: fc.tuple(freeCoordinate, freeCoordinate),
       to: fc.tuple(freeCoordinate, freeCoordinate),
       ridePreference: fc.constantFrom('cheapest' as const, 'aircon' as const),

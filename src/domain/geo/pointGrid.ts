@@ -1,44 +1,70 @@
+import { appendValue } from '@/domain/collections';
+
 import type { PlanarPoint } from './projection';
 
-/** Rows beyond this count share cells, which costs time but never a wrong result. */
+/** Combines a column and a row into one key. Cells that share a key cost time, not correctness. */
 const ROW_COUNT = 32_768;
 
-export interface PointGrid<Point extends PlanarPoint> {
-  addPoint: (point: Point) => void;
-  findPointsWithin: (center: PlanarPoint, radiusM: number) => Point[];
+/** Parallel arrays. An index is the point's position in insertion order. */
+interface GridMatches {
+  indexes: number[];
+  distancesM: number[];
 }
 
-/** Creates a spatial hash. Unlike a packed R-tree, it accepts points between queries. */
-export function createPointGrid<Point extends PlanarPoint>(cellSizeM: number): PointGrid<Point> {
-  const cells = new Map<number, Point[]>();
+interface PointGrid {
+  /** Returns the index of the point. */
+  addPoint: (point: PlanarPoint) => number;
+  findPointsWithin: (center: PlanarPoint, radiusM: number) => GridMatches;
+}
 
-  return {
-    addPoint(point) {
-      const key = Math.floor(point.x / cellSizeM) * ROW_COUNT + Math.floor(point.y / cellSizeM);
-      const cell = cells.get(key);
-      if (cell) cell.push(point);
-      else cells.set(key, [point]);
-    },
+/**
+ * Creates a spatial hash over whole metres. Unlike a packed R-tree, it accepts points between
+ * queries.
+ */
+export function createPointGrid(cellSizeM: number): PointGrid {
+  const indexesByCell = new Map<number, number[]>();
+  const xValues: number[] = [];
+  const yValues: number[] = [];
 
-    findPointsWithin({ x, y }, radiusM) {
-      const points: Point[] = [];
-      const squaredRadius = radiusM * radiusM;
-      const lastColumn = (x + radiusM) / cellSizeM;
-      const firstRow = Math.floor((y - radiusM) / cellSizeM);
-      const lastRow = (y + radiusM) / cellSizeM;
-      for (let column = Math.floor((x - radiusM) / cellSizeM); column <= lastColumn; column++) {
-        for (let row = firstRow; row <= lastRow; row++) {
-          const cell = cells.get(column * ROW_COUNT + row);
-          if (!cell) continue;
-          for (let index = 0; index < cell.length; index++) {
-            const point = cell[index];
-            const deltaX = point.x - x;
-            const deltaY = point.y - y;
-            if (deltaX * deltaX + deltaY * deltaY <= squaredRadius) points.push(point);
-          }
+  function addPoint(point: PlanarPoint): number {
+    const index = xValues.length;
+    // `| 0` turns -0 into 0, which keeps the arrays in the engine's fast integer representation.
+    xValues.push(Math.round(point.x) | 0);
+    yValues.push(Math.round(point.y) | 0);
+    const key =
+      Math.floor(xValues[index] / cellSizeM) * ROW_COUNT + Math.floor(yValues[index] / cellSizeM);
+    appendValue(indexesByCell, key, index);
+    return index;
+  }
+
+  function findPointsWithin(center: PlanarPoint, radiusM: number): GridMatches {
+    const indexes: number[] = [];
+    const distancesM: number[] = [];
+    const x = Math.round(center.x);
+    const y = Math.round(center.y);
+    const squaredRadius = radiusM * radiusM;
+    const firstRow = Math.floor((y - radiusM) / cellSizeM);
+    for (
+      let column = Math.floor((x - radiusM) / cellSizeM);
+      column * cellSizeM <= x + radiusM;
+      column++
+    ) {
+      for (let row = firstRow; row * cellSizeM <= y + radiusM; row++) {
+        const cell = indexesByCell.get(column * ROW_COUNT + row);
+        if (!cell) continue;
+        for (let position = 0; position < cell.length; position++) {
+          const index = cell[position];
+          const deltaX = xValues[index] - x;
+          const deltaY = yValues[index] - y;
+          const squaredDistance = deltaX * deltaX + deltaY * deltaY;
+          if (squaredDistance > squaredRadius) continue;
+          indexes.push(index);
+          distancesM.push(Math.round(Math.sqrt(squaredDistance)));
         }
       }
-      return points;
-    },
-  };
+    }
+    return { indexes, distancesM };
+  }
+
+  return { addPoint, findPointsWithin };
 }

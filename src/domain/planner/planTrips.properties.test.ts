@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { computeFare, findFareRule } from '@/domain/fares/computeFare';
 import { toLatLng, type LatLng } from '@/domain/geo/coordinates';

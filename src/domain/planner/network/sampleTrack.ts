@@ -4,7 +4,7 @@ import { interpolateSegment } from './trackGeometry';
 import type { Track, TrackPoint } from './types';
 
 export const SAMPLE_SPACING_M = 125;
-const MIN_SAMPLE_GAP_M = 20;
+const MIN_SAMPLE_GAP_M = 30;
 const CORNER_COSINE = Math.cos((40 * Math.PI) / 180);
 
 /** Checks whether the track turns at `vertex`, relative to its heading since `previous`. */
@@ -24,7 +24,9 @@ function appendGridCrossings(samples: TrackPoint[], start: TrackPoint, end: Trac
   const step = to > from ? 1 : -1;
   const firstLine = step > 0 ? Math.floor(from) + 1 : Math.ceil(from) - 1;
   for (let line = firstLine; (to - line) * step >= 0; line += step) {
-    samples.push(interpolateSegment(start, end, (line - from) / (to - from)));
+    const sample = interpolateSegment(start, end, (line - from) / (to - from));
+    const gapM = sample.offsetM - samples[samples.length - 1].offsetM;
+    if (gapM >= MIN_SAMPLE_GAP_M) samples.push(sample);
   }
 }
 

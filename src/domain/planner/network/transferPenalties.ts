@@ -26,7 +26,7 @@ export function* computeTransferPenalties(
   const penaltiesM = registry.stops.map(() => PENALTIES_M.midBlock);
 
   function lowerPenaltiesAround(point: LatLng, penaltyM: number): void {
-    registry.findStopsWithin(projection.project(point), SIGHT_RADIUS_M).forEach(({ stopIndex }) => {
+    registry.findStopIndexes(projection.project(point), SIGHT_RADIUS_M).forEach((stopIndex) => {
       penaltiesM[stopIndex] = Math.min(penaltiesM[stopIndex], penaltyM);
     });
   }
@@ -44,7 +44,7 @@ export function* computeTransferPenalties(
     );
     yield;
   }
-  return registry.stops.map(({ stopIndex, patternStops }) =>
+  return registry.stops.map(({ patternStops }, stopIndex) =>
     Math.round((penaltiesM[stopIndex] + WAIT_PENALTY_M / patternStops.length) * WALK_COST_PER_M),
   );
 }

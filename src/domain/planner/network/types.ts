@@ -43,6 +43,5 @@ export interface Pattern {
 
 /** A sample location shared by the routes on one street. Riders never see it. */
 export interface Stop extends PlanarPoint {
-  stopIndex: number;
   patternStops: PatternStop[];
 }

@@ -19,10 +19,13 @@ export function estimateRemainingCosts({ query, endpoint }: Frontier, rideCount:
   const curve = buildLowestCurve(query, rideCount);
   const { position, shortestWalkM } = endpoint;
   const walkCost = shortestWalkM * WALK_COST_PER_M;
-  return query.index.stops.map((stop) => {
-    const rideM = Math.round(measurePlanarDistanceM(stop, position)) - shortestWalkM;
-    return computeRideCost(curve, rideM) + walkCost;
-  });
+  const { stops } = query.index;
+  const costs = new Array<number>(stops.length);
+  for (let stopIndex = 0; stopIndex < stops.length; stopIndex++) {
+    const rideM = Math.round(measurePlanarDistanceM(stops[stopIndex], position)) - shortestWalkM;
+    costs[stopIndex] = computeRideCost(curve, rideM) + walkCost;
+  }
+  return costs;
 }
 
 /**

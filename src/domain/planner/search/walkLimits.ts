@@ -1,4 +1,5 @@
-import { MAX_ACCESS_WALK_M, MAX_TRANSFER_WALK_M, MIN_WALK_M } from '../limits';
+import { MAX_ACCESS_WALK_M, MAX_TRANSFER_WALK_M } from '../limits';
+import { STOP_RADIUS_M } from '../network/stopRegistry';
 
 /** Limits on walks to and between stops. Refinement enforces the exact limits afterwards. */
 export interface WalkLimits {
@@ -15,8 +16,8 @@ export const RELAXED_WALK_LIMITS: WalkLimits = {
   transferM: MAX_TRANSFER_WALK_M + 30,
 };
 
-/** A stop lies up to `MIN_WALK_M` from the routes that share it. */
+/** A stop lies up to `STOP_RADIUS_M` from the routes that share it. */
 export const STRICT_WALK_LIMITS: WalkLimits = {
-  accessM: MAX_ACCESS_WALK_M - MIN_WALK_M,
-  transferM: MAX_TRANSFER_WALK_M - MIN_WALK_M,
+  accessM: MAX_ACCESS_WALK_M - STOP_RADIUS_M,
+  transferM: MAX_TRANSFER_WALK_M - STOP_RADIUS_M,
 };

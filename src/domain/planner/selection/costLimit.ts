@@ -4,7 +4,7 @@ import type { RidePreference } from '../types';
 import { ALTERNATIVE_MARGIN } from './dominance';
 import type { Trip } from './trip';
 
-/** A first or second ride costs 23 points, yet riders do pay that to be spared a long walk. */
+/** A ride adds over 20 points, yet riders take a first or second one to avoid a long walk. */
 const EXTRA_RIDE_MARGIN = 20 * COST_PER_POINT;
 
 /** Returns the search cost from which a trip of `rideCount` rides would not be shown. */

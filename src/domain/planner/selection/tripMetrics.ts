@@ -15,7 +15,7 @@ export interface TripMetrics {
   fare: number;
   durationMin: number;
   score: number;
-  /** The search cost. */
+  /** The search cost, with rounded fares. */
   cost: number;
 }
 
