@@ -57,7 +57,12 @@ export function ModalSheet({ title, onClose, children }: ModalSheetProps): React
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={[styles.content, { paddingBottom: insets.bottom + spacing.sheetGutter }]}>
               <View style={layoutStyles.row}>
-                <AppText role="heading" variant="title" style={layoutStyles.fill}>
+                <AppText
+                  role="heading"
+                  variant="title"
+                  maxFontSizeMultiplier={1.3}
+                  style={layoutStyles.fill}
+                >
                   {title}
                 </AppText>
                 <IconButton
