@@ -17,9 +17,11 @@ export function simulateOverrun(ride: RideLeg, end: Endpoint): Motion[] {
   const routeLine = ride.route.path.map(toLngLat);
   const { point, index } = ruler.pointOnLine(routeLine, toLngLat(toLatLng(ride[end])));
 
+  const [before, after] = [routeLine.slice(0, index + 1), routeLine.slice(index + 1)];
+  const isLoop = ride.route.direction === 'loop';
   const [forwardLine, backwardLine] = [
-    routeLine.slice(index + 1),
-    routeLine.slice(0, index + 1).reverse(),
+    isLoop ? [...after, ...before] : after,
+    (isLoop ? [...after, ...before] : before).reverse(),
   ].map((vertices) => ruler.lineSliceAlong(0, OVERRUN_M, [point, ...vertices]));
 
   function measureDepartureM(line: LngLat[]): number {

@@ -29,7 +29,13 @@ export function ArrivalSummary({ destination, onSave, onDone }: ArrivalSummaryPr
         <Illustration name="arrived" width={150} />
         <View style={layoutStyles.tightRow}>
           <Icon name="checkmark-circle" color="success" />
-          <AppText role="heading" variant="header" color="success" style={layoutStyles.shrink}>
+          <AppText
+            role="heading"
+            variant="header"
+            color="success"
+            maxFontSizeMultiplier={1.3}
+            style={layoutStyles.shrink}
+          >
             {t('guidance.arrived')}
           </AppText>
         </View>

@@ -113,5 +113,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   // Legible from the driver's seat.
   name: { fontSize: 38, lineHeight: 44 },
-  closeButton: { marginHorizontal: spacing.gutter },
+  closeButton: { marginTop: spacing.xs, marginHorizontal: spacing.gutter },
 }));

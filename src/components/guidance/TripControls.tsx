@@ -43,7 +43,13 @@ export function TripControls({ guidance, onEnd }: TripControlsProps): ReactEleme
           <AppText variant="title" isTabular maxFontSizeMultiplier={1.2}>
             {formatDuration(t, remainingMin)}
           </AppText>
-          <AppText variant="secondary" color="secondaryText" isTabular numberOfLines={1}>
+          <AppText
+            variant="secondary"
+            color="secondaryText"
+            isTabular
+            maxFontSizeMultiplier={1.5}
+            numberOfLines={1}
+          >
             {isSignalWeak ? t('guidance.weakSignal') : remainingText}
           </AppText>
         </View>

@@ -1,0 +1,62 @@
+import { test } from '../support/fixtures';
+import { moveRider, playOverrun, setScenario } from '../support/scenario';
+
+const [ACCESS_WALK, RIDE, EGRESS_WALK] = [0, 1, 2];
+
+test.beforeEach(async ({ app, t, sharedServer }) => {
+  await app.open(sharedServer);
+  await app.openTrip('SM City Bacolod', 'Robinsons Place Bacolod');
+  await app.pressButton(t('trip.startGuidance'));
+  await app.getButton(t('guidance.end')).waitFor();
+});
+
+test('Guidance along a trip @main', async ({ app, t, page, capture }) => {
+  await moveRider(page, ACCESS_WALK, 200);
+  await capture('guidance-walking');
+
+  await moveRider(page, RIDE, Infinity);
+  await capture('guidance-waiting');
+
+  await moveRider(page, RIDE, 1500);
+  await capture('guidance-riding');
+
+  await app.pressButton(t('guidance.driver.show'));
+  await capture('guidance-driver-card');
+  await app.pressButton(t('common.close'));
+
+  await moveRider(page, RIDE, 250);
+  await capture('guidance-get-ready');
+
+  await moveRider(page, RIDE, 20);
+  await capture('guidance-get-off');
+
+  await moveRider(page, EGRESS_WALK, 10);
+  await capture('guidance-arrived');
+});
+
+test('Guidance off the route @main', async ({ page, capture }) => {
+  await setScenario(page, { isOffRoute: true });
+  await capture('guidance-off-route');
+
+  await setScenario(page, { isOffRoute: false });
+  await moveRider(page, RIDE, Infinity);
+  await playOverrun(page, 'from');
+  await capture('guidance-wrong-way');
+});
+
+test('Guidance past the drop-off', async ({ page, capture }) => {
+  await moveRider(page, RIDE, 100);
+  await playOverrun(page, 'to');
+  await capture('guidance-past-drop-off');
+});
+
+test('Guidance without a location @main', async ({ t, page, capture }) => {
+  await moveRider(page, RIDE, 1500);
+  await setScenario(page, { hasSignal: false });
+  await page.getByText(t('guidance.signalLost')).waitFor({ timeout: 60_000 });
+  await capture('guidance-signal-lost');
+
+  await setScenario(page, { access: 'permissionDenied' });
+  await page.getByText(t('guidance.noAccess')).waitFor();
+  await capture('guidance-no-permission');
+});
