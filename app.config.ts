@@ -48,6 +48,7 @@ const staticConfig: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   primaryColor: BRAND_COLOR,
   icon: './assets/brand/icon.png',
+  updates: { enabled: false },
   locales: Object.fromEntries(
     Object.entries(LOCATION_PROMPTS).map(([language, prompt]) => [
       language,

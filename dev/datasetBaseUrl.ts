@@ -4,7 +4,7 @@
  * manifest, so the bundled dataset stays in use.
  */
 export function getDatasetBaseUrl(): string {
-  const environmentUrl = process.env.EXPO_PUBLIC_DATASET_BASE_URL as string | undefined;
+  const environmentUrl = process.env.EXPO_PUBLIC_DATASET_BASE_URL;
   const queryUrl = new URLSearchParams(window.location.search).get('datasetBaseUrl');
   return queryUrl ?? environmentUrl ?? window.location.origin;
 }

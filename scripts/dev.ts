@@ -22,6 +22,7 @@ async function main(): Promise<void> {
   };
   const { result } = concurrently(defineProcesses(endpoints), {
     killOthersOn: ['success', 'failure'],
+    successCondition: 'first',
     prefixColors: ['auto'],
   });
   console.log(describeEndpoints(endpoints));

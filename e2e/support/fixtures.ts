@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from the pattern. */
 import path from 'node:path';
 
 import { test as baseTest, expect } from '@playwright/test';
