@@ -1,7 +1,12 @@
 import { createCanvas, Path2D, type SKRSContext2D } from '@napi-rs/canvas';
 import { transparentize } from 'color2k';
 
-import { MAP_IMAGE_SCALE, mapImageNames, type MapImage } from '@/services/map/assetTypes';
+import {
+  ARROW_IMAGE_SIZE,
+  MAP_IMAGE_SCALE,
+  mapImageNames,
+  type MapImage,
+} from '@/services/map/assetTypes';
 import { mapColorsByScheme } from '@/theme/mapColors';
 import { pinShape } from '@/theme/pinShape';
 
@@ -28,7 +33,7 @@ function renderImage(
 
 /** Points right, which a symbol on a line aligns with the line's direction. */
 function drawArrow(context: SKRSContext2D): void {
-  context.lineWidth = 1.5;
+  context.lineWidth = 1.7;
   context.stroke(new Path2D('M2.9 2 5.1 4 2.9 6'));
 }
 
@@ -60,7 +65,7 @@ function drawHeading(context: SKRSContext2D): void {
 /** Renders the images that have fixed colours. */
 export function renderMarkerImages(): Record<string, MapImage> {
   return {
-    [mapImageNames.arrow]: renderImage(8, 8, drawArrow),
+    [mapImageNames.arrow]: renderImage(ARROW_IMAGE_SIZE, ARROW_IMAGE_SIZE, drawArrow),
     [mapImageNames.blank]: renderImage(6, 6, () => undefined),
     [mapImageNames.heading]: renderImage(2 * HEADING_RADIUS, 2 * HEADING_RADIUS, drawHeading),
     [mapImageNames.pin]: renderImage(pinShape.width, pinShape.height, drawPin),

@@ -11,12 +11,13 @@ jest.useFakeTimers();
 
 const BAKERY = createLandmark('Corner Bakery', 10, 10);
 
-function createStores(writeMapSource = jest.fn(writeFakeMapSource)) {
+async function createStores(writeMapSource = jest.fn(writeFakeMapSource)) {
   const datasetStore = createStore(() => ({
     dataset: createDataset(),
     streetMap: null as StreetMap | null,
   }));
   const store = createBaseMapStore(datasetStore, writeMapSource);
+  await jest.runAllTimersAsync();
   return { datasetStore, writeMapSource, getBaseMap: () => store.getState().baseMap };
 }
 
@@ -24,24 +25,26 @@ function failToWrite(): never {
   throw new Error('No space left on device');
 }
 
-test("has the dataset's base map from the start", () => {
-  expect(createStores().getBaseMap().places).toContain('Libertad Market');
+test("builds the dataset's base map at start-up", async () => {
+  const { getBaseMap } = await createStores();
+
+  expect(getBaseMap()?.places).toContain('Libertad Market');
 });
 
 test.each([
   ['map pack', { streetMap: createStreetMap({ places: [BAKERY] }) }],
   ['dataset', { dataset: createDataset({ landmarks: [BAKERY] }) }],
 ])('rebuilds for a new %s', async (_, change) => {
-  const { datasetStore, getBaseMap } = createStores();
+  const { datasetStore, getBaseMap } = await createStores();
 
   datasetStore.setState(change);
   await jest.runAllTimersAsync();
 
-  expect(getBaseMap().places).toContain('Corner Bakery');
+  expect(getBaseMap()?.places).toContain('Corner Bakery');
 });
 
 test('does not rebuild while the dataset and the map pack are the same', async () => {
-  const { datasetStore, getBaseMap } = createStores();
+  const { datasetStore, getBaseMap } = await createStores();
   const initialBaseMap = getBaseMap();
 
   datasetStore.setState({});
@@ -53,19 +56,21 @@ test('does not rebuild while the dataset and the map pack are the same', async (
 describe('on full storage', () => {
   beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
 
-  test('starts with an empty base map', () => {
-    expect(
-      createStores(jest.fn(writeFakeMapSource).mockImplementation(failToWrite)).getBaseMap(),
-    ).toEqual({});
+  test('starts with an empty base map', async () => {
+    const { getBaseMap } = await createStores(
+      jest.fn(writeFakeMapSource).mockImplementation(failToWrite),
+    );
+
+    expect(getBaseMap()).toEqual({});
   });
 
   test('keeps the previous base map', async () => {
-    const { datasetStore, writeMapSource, getBaseMap } = createStores();
+    const { datasetStore, writeMapSource, getBaseMap } = await createStores();
     writeMapSource.mockImplementation(failToWrite);
 
     datasetStore.setState({ streetMap: createStreetMap() });
     await jest.runAllTimersAsync();
 
-    expect(getBaseMap().places).toContain('Libertad Market');
+    expect(getBaseMap()?.places).toContain('Libertad Market');
   });
 });

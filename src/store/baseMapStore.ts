@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { runToCompletion } from '@/domain/incrementalTask';
 import { buildBaseMap } from '@/services/map/buildBaseMap';
 import type { BaseMap, WriteMapSource } from '@/services/map/types';
 import { runInSlices } from '@/services/runInSlices';
@@ -8,7 +7,8 @@ import { runInSlices } from '@/services/runInSlices';
 import type { DatasetState } from './datasetStore';
 
 export interface BaseMapState {
-  baseMap: BaseMap;
+  /** Null until the first build ends, a few frames after start-up. */
+  baseMap: BaseMap | null;
 }
 
 type BaseMapInput = Pick<DatasetState, 'dataset' | 'streetMap'>;
@@ -21,7 +21,7 @@ export function createBaseMapStore(
   datasetStore: Pick<StoreApi<BaseMapInput>, 'getState' | 'subscribe'>,
   writeMapSource: WriteMapSource,
 ): StoreApi<BaseMapState> {
-  const store = createStore<BaseMapState>(() => ({ baseMap: {} }));
+  const store = createStore<BaseMapState>(() => ({ baseMap: null }));
   let activeBuild: AbortController | undefined;
 
   function rebuildBaseMap({ dataset, streetMap }: BaseMapInput): void {
@@ -29,7 +29,10 @@ export function createBaseMapStore(
     activeBuild = new AbortController();
     runInSlices(buildBaseMap(dataset, streetMap, writeMapSource), activeBuild.signal).then(
       (baseMap) => store.setState({ baseMap }),
-      console.warn,
+      (error: unknown) => {
+        console.warn(error);
+        store.setState(({ baseMap }) => ({ baseMap: baseMap ?? {} }));
+      },
     );
   }
 
@@ -39,14 +42,6 @@ export function createBaseMapStore(
     }
   });
 
-  const { dataset, streetMap } = datasetStore.getState();
-  if (streetMap) rebuildBaseMap({ dataset, streetMap });
-
-  // The dataset's share is small. Building it now spares the first map a second style load.
-  try {
-    store.setState({ baseMap: runToCompletion(buildBaseMap(dataset, null, writeMapSource)) });
-  } catch (error) {
-    console.warn(error);
-  }
+  rebuildBaseMap(datasetStore.getState());
   return store;
 }

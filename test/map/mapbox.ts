@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 
 import { createMapboxMapView } from '@/services/map/mapbox/createMapboxMapView';
@@ -20,9 +20,13 @@ Object.assign(mapboxModule.EventTypes, {
   MapLoadingError: 'MapLoadingError',
 });
 
+function getMapCanvas() {
+  return screen.getByRole('img', { name: /^Map/ });
+}
+
 /** Returns the visible map's native views of one type, such as "RNMBXShapeSource". */
 export function getNativeViews(typeName: string) {
-  return screen.getByRole('img', { name: /^Map/ }).findAll((node) => node.type === typeName);
+  return getMapCanvas().findAll((node) => node.type === typeName);
 }
 
 export function getNativeMap() {
@@ -36,10 +40,9 @@ export function getNativeStyle() {
 
 /** The library renders its native view only after a layout event. */
 export async function layOutMap() {
-  await act(() => Promise.resolve());
-  const [container] = screen
-    .getByRole('img', { name: /^Map/ })
-    .findAll((node) => typeof node.type === 'string' && 'onLayout' in node.props);
+  const container = await waitFor(() =>
+    getMapCanvas().find((node) => typeof node.type === 'string' && 'onLayout' in node.props),
+  );
   fireEvent(container, 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } });
 }
 

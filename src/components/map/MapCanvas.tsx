@@ -46,13 +46,15 @@ export function MapCanvas({
       style={[StyleSheet.absoluteFill, { backgroundColor: mapColorsByScheme[scheme].land }]}
     >
       <View accessible role="img" aria-label={accessibilityLabel} style={StyleSheet.absoluteFill}>
-        <MapView
-          {...mapViewProps}
-          scheme={scheme}
-          baseMap={baseMap}
-          camera={camera}
-          bottomInset={padding.bottom}
-        />
+        {baseMap && (
+          <MapView
+            {...mapViewProps}
+            scheme={scheme}
+            baseMap={baseMap}
+            camera={camera}
+            bottomInset={padding.bottom}
+          />
+        )}
       </View>
       <StatusBarScrim />
       <MapAttribution bottomInset={padding.bottom} />

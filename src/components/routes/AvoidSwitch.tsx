@@ -21,6 +21,7 @@ export function AvoidSwitch({ route }: { route: RouteLine }): ReactElement {
     <Switch
       // A recycled list row must not animate from the previous route's value.
       key={route.id}
+      accessible
       aria-label={t('routes.avoidRoute', { route: formatRouteName(route) })}
       value={useIsRouteAvoided(route)}
       onValueChange={(isAvoided) => {

@@ -43,6 +43,7 @@ export function RouteFilterChips({ filter, onChange }: RouteFilterChipsProps): R
       />
       <Chip
         icon="snow"
+        iconColor="aircon"
         label={t('common.vehicle.modern')}
         isSelected={filter.isAirconOnly}
         onPress={() => changeFilter({ isAirconOnly: !filter.isAirconOnly })}

@@ -8,6 +8,9 @@ export const GLYPH_RANGE = '0-255';
 /** Pixels per dp. */
 export const MAP_IMAGE_SCALE = 3;
 
+/** In dp. At this size the arrow fits a line of the same width. */
+export const ARROW_IMAGE_SIZE = 8;
+
 /** A landmark's icon is named by this prefix and its category. */
 export const PLACE_IMAGE_PREFIX = 'pakadto-place-';
 

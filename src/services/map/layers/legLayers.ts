@@ -40,7 +40,7 @@ export function createLegLayers(colors: MapColors): OverlayLayer[] {
       'line-color': ['get', 'color'],
       'line-width': RIDE_WIDTH,
     }),
-    createArrowLayer('ride-arrows', IS_PROMINENT_RIDE),
+    createArrowLayer('ride-arrows', IS_PROMINENT_RIDE, RIDE_WIDTH),
   ];
 }
 

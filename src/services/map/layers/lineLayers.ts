@@ -1,6 +1,6 @@
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 
-import { mapImageNames } from '../assetTypes';
+import { ARROW_IMAGE_SIZE, mapImageNames } from '../assetTypes';
 import type { LineLayer, SymbolLayer } from '../types';
 import { ROUND_LINE_LAYOUT } from './expressions';
 
@@ -12,12 +12,14 @@ export function createLineLayer(
   return { id, type: 'line', filter, layout: ROUND_LINE_LAYOUT, paint };
 }
 
-/** `lineOffset` is the `line-offset` of the line that the arrows are drawn on. */
+/** `lineWidth` and `lineOffset` are those of the line that the arrows are drawn on. */
 export function createArrowLayer(
   id: string,
   filter: ExpressionSpecification,
+  lineWidth: number,
   lineOffset = 0,
 ): SymbolLayer {
+  const scale = lineWidth / ARROW_IMAGE_SIZE;
   return {
     id,
     type: 'symbol',
@@ -26,7 +28,8 @@ export function createArrowLayer(
       'symbol-placement': 'line',
       'symbol-spacing': 30,
       'icon-image': mapImageNames.arrow,
-      'icon-offset': [0, lineOffset],
+      'icon-size': scale,
+      'icon-offset': [0, lineOffset / scale],
       'icon-allow-overlap': true,
       'icon-ignore-placement': true,
     },

@@ -7,10 +7,10 @@ import { createArrowLayer, createLineLayer } from './lineLayers';
 
 const IS_ROUTE = matchProperty('kind', 'route');
 
-const ROUTE_WIDTH = 5.5;
+const ROUTE_WIDTH = 6;
 
 /** Traffic keeps right, so a loop's two passes of one street are drawn side by side. */
-const LANE_OFFSET = 3.25;
+const LANE_OFFSET = 3.5;
 
 /** Draws one route with its direction of travel. */
 export function createRouteLayers(colors: MapColors): OverlayLayer[] {
@@ -25,7 +25,7 @@ export function createRouteLayers(colors: MapColors): OverlayLayer[] {
       'line-width': ROUTE_WIDTH,
       'line-offset': LANE_OFFSET,
     }),
-    createArrowLayer('route-arrows', IS_ROUTE, LANE_OFFSET),
+    createArrowLayer('route-arrows', IS_ROUTE, ROUTE_WIDTH, LANE_OFFSET),
   ];
 }
 
