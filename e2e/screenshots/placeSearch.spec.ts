@@ -18,7 +18,7 @@ test('Place search @main', async ({ app, t, page, capture, sharedServer }) => {
   await capture('place-search-no-match');
 });
 
-test('Place search with history @main', async ({ app, t, page, context, capture }) => {
+test('Place search with history @main', async ({ app, t, capture }) => {
   await app.open();
   await app.savePlace('Fortune Towne', t('saved.suggestions.home'));
   await app.openTab('plan');
@@ -28,7 +28,7 @@ test('Place search with history @main', async ({ app, t, page, context, capture 
   await app.openPlaceSearch('from');
   await capture('place-search-history');
 
-  await context.setOffline(true);
-  await page.getByText(t('placeSearch.offline')).waitFor();
+  await app.open(undefined, { placeSearch: 'offline' });
+  await app.openPlaceSearch('to');
   await capture('place-search-offline');
 });
