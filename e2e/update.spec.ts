@@ -44,7 +44,7 @@ test('a published route is planned at the new fare without a restart', async ({
   await publishUpdate(server);
 
   await checkForUpdates(app);
-  await expect(page.getByText('1 new route, fares updated')).toBeVisible();
+  await expect(page.getByText('1 new route, fares updated', { exact: true })).toBeVisible();
 
   await app.openTab('plan');
   await app.searchTrip('Bata National High School', 'The Ruins');

@@ -71,8 +71,9 @@ const useStyles = createStylesHook((colors) => ({
   input: {
     minHeight: 50,
     paddingHorizontal: spacing.md + 2,
-    borderWidth: 1.5,
-    borderColor: colors.accent,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.inset,
     borderRadius: radii.card,
     color: colors.text,
     fontFamily: fontFamilies.medium,

@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
-import { layoutStyles } from '@/components/ui/layoutStyles';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { validateLabel, type LabelError } from '@/domain/saved/placeLabel';
 import { useAppStore, useServices } from '@/hooks/useAppContext';
 import { useTranslate } from '@/hooks/useTranslate';
+import { spacing } from '@/theme/metrics';
 
 import { LabelField } from './LabelField';
 import { LABEL_SUGGESTIONS } from './savedPlaceIcons';
@@ -54,13 +55,19 @@ export function LabelForm({ initialLabel, onChange, onSubmit }: LabelFormProps):
         onSubmitEditing={submitLabel}
       />
       {suggestions.length > 0 && (
-        <View style={layoutStyles.wrappingRow}>
-          {suggestions.map(({ text, icon }) => (
-            <Chip key={icon} icon={icon} label={text} onPress={() => changeLabel(text)} />
-          ))}
+        <View style={styles.suggestions}>
+          <ChipRow>
+            {suggestions.map(({ text, icon }) => (
+              <Chip key={icon} icon={icon} label={text} onPress={() => changeLabel(text)} />
+            ))}
+          </ChipRow>
         </View>
       )}
       <Button label={t('saved.save')} onPress={submitLabel} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  suggestions: { marginHorizontal: -spacing.gutter, marginVertical: -spacing.xxs },
+});

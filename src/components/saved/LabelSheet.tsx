@@ -64,7 +64,7 @@ export function LabelSheet({
         <AppText
           variant="secondary"
           color="secondaryText"
-          numberOfLines={2}
+          numberOfLines={1}
           style={layoutStyles.fill}
         >
           {address}

@@ -38,11 +38,10 @@ export const savedMessages = defineMessages({
   },
   fil: {
     places: 'Mga lugar',
-    addPlace: 'Magdagdag ng lugar',
+    addPlace: 'Bagong lugar',
     emptyTitle: 'Wala pang naka-save na lugar',
-    emptyMessage:
-      'I-save ang bahay, trabaho o eskuwela para makapagplano ng biyahe kahit walang signal.',
-    recents: 'Mga huling hinanap',
+    emptyMessage: 'I-save ang bahay o trabaho para makapagplano kahit walang signal.',
+    recents: 'Mga hinanap',
     recentFrom: 'Mula sa %{from}',
     rename: 'Palitan ang pangalan ng %{label}',
     delete: 'Burahin ang %{label}',
@@ -74,11 +73,10 @@ export const savedMessages = defineMessages({
   },
   hil: {
     places: 'Mga lugar',
-    addPlace: 'Magdugang sang lugar',
+    addPlace: 'Bag-o nga lugar',
     emptyTitle: 'Wala pa sang natago nga lugar',
-    emptyMessage:
-      'Itago ang balay, ubra ukon eskwelahan para makaplano sang biyahe bisan wala signal.',
-    recents: 'Mga ulihi nga ginpangita',
+    emptyMessage: 'Itago ang balay ukon ubra para makaplano bisan wala signal.',
+    recents: 'Ginpangita',
     recentFrom: 'Halin sa %{from}',
     rename: 'Ilisan ang ngalan sang %{label}',
     delete: 'Panason ang %{label}',
@@ -106,7 +104,7 @@ export const savedMessages = defineMessages({
     discardTitle: 'Ihaboy ini nga ngalan?',
     discardMessage: 'Wala pa natago ang “%{label}”.',
     discard: 'Ihaboy',
-    keepEditing: 'Padayunon ang pag-edit',
+    keepEditing: 'Padayon',
     writeFailed: 'Wala natago sa phone ang imo gin-ilis',
     unreadableTitle: 'May mga natago nga indi mabuksan',
     unreadableMessage: 'Wala sang napanas. I-restart ukon i-update ang Pakadto para makita ini.',
