@@ -9,12 +9,15 @@ test('Place search @main', async ({ app, t, page, capture, sharedServer }) => {
   await capture('place-search-idle');
 
   await field.fill('lacson');
+  await app.getButton(/^Lacson Street,/).waitFor();
   await capture('place-search-matches');
 
   await field.fill('jolibee');
+  await app.getButton(/^Jollibee/).waitFor();
   await capture('place-search-branches');
 
   await field.fill('Boracay');
+  await page.getByText(t('placeSearch.noMatchHint')).waitFor();
   await capture('place-search-no-match');
 });
 
