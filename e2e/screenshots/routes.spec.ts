@@ -12,9 +12,13 @@ async function openRoute(app: AppPage, page: Page, t: Translate, code: string) {
 }
 
 async function scrollToHeading(page: Page, name: string) {
-  await page
-    .getByRole('heading', { name, exact: true })
-    .evaluate((heading) => heading.scrollIntoView());
+  // Without `container`, the sheet's frame scrolls too.
+  const options = { block: 'start', container: 'nearest' } as const;
+  const heading = page.getByRole('heading', { name, exact: true });
+  await heading.evaluate(
+    (element, scrollOptions) => element.scrollIntoView(scrollOptions),
+    options,
+  );
 }
 
 test('Routes @main', async ({ app, page, t, capture }) => {

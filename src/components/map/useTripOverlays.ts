@@ -4,12 +4,13 @@ import { createMarkerFeatures } from '@/domain/map/markerFeatures';
 import {
   createLegFeatures,
   createRideCodeFeatures,
+  createWalkStreetFeatures,
   type IsLegFaded,
 } from '@/domain/map/tripFeatures';
 import type { PlaceRef } from '@/domain/places/types';
 import type { Leg } from '@/domain/planner/types';
 import { createLabelMaskLayers } from '@/services/map/layers/labelMaskLayers';
-import { createLegLayers } from '@/services/map/layers/legLayers';
+import { createLegLayers, createWalkStreetLayers } from '@/services/map/layers/legLayers';
 import { createMarkerLayers } from '@/services/map/layers/markerLayers';
 import { createRouteCodeLayers } from '@/services/map/layers/routeLayers';
 import type { MapOverlay } from '@/services/map/types';
@@ -25,6 +26,7 @@ export function useTripOverlays(
 ): MapOverlay[] {
   const lines = useMemo(() => createLegFeatures(legs, isLegFaded), [legs, isLegFaded]);
   const codes = useMemo(() => createRideCodeFeatures(legs, isLegFaded), [legs, isLegFaded]);
+  const walkStreets = useMemo(() => createWalkStreetFeatures(legs), [legs]);
   const markers = useMemo(
     () => createMarkerFeatures(from, to, legs, isLegFaded),
     [from, to, legs, isLegFaded],
@@ -33,6 +35,7 @@ export function useTripOverlays(
     ...useOverlays('legs', lines, createLegLayers),
     ...useOverlays('markers', markers, createMarkerLayers),
     ...useOverlays('label-mask', lines, createLabelMaskLayers),
+    ...useOverlays('walk-streets', walkStreets, createWalkStreetLayers),
     ...useOverlays('route-codes', codes, createRouteCodeLayers),
   ];
 }

@@ -12,6 +12,11 @@ import { spacing } from '@/theme/metrics';
 
 const PASSENGER_TYPES: PassengerType[] = ['regular', 'discounted'];
 
+/** Always writes the centavos, so that a column's decimal points align. */
+function formatColumnFare(pesos: number): string {
+  return `₱${pesos.toFixed(2)}`;
+}
+
 /** A fare for each distance and passenger type. The user's own type is emphasised. */
 export function FareExampleTable({ examples }: { examples: FareExample[] }): ReactElement {
   const t = useTranslate();
@@ -54,7 +59,7 @@ export function FareExampleTable({ examples }: { examples: FareExample[] }): Rea
               isTabular
               style={styles[type]}
             >
-              {formatFare(example.quote[type])}
+              {formatColumnFare(example.quote[type])}
             </AppText>
           ))}
         </View>

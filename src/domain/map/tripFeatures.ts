@@ -5,6 +5,7 @@ import { createRuler } from '@/domain/geo/distance';
 import type { Leg, TripOption } from '@/domain/planner/types';
 
 import { createLineFeature } from './geoJson';
+import { toMapLabel } from './mapLabel';
 import { createRouteCodeFeature } from './routeFeatures';
 
 export type IsLegFaded = (legIndex: number) => boolean;
@@ -40,4 +41,22 @@ export function createRideCodeFeatures(legs: Leg[], isLegFaded: IsLegFaded): Fea
     .filter((_, legIndex) => !isLegFaded(legIndex))
     .filter((leg) => leg.kind === 'ride')
     .map((ride) => createRouteCodeFeature(ride.route, findMidpoint(ride.geometry)));
+}
+
+/** Returns the stretch of each named street that the walks follow, to be labelled beside them. */
+export function createWalkStreetFeatures(legs: Leg[]): Feature[] {
+  const features: Feature[] = [];
+  for (const { geometry, maneuvers } of legs.filter((leg) => leg.kind === 'walk')) {
+    const ruler = createRuler(geometry[0]);
+    const line = geometry.map(toLngLat);
+    let startM = 0;
+    for (const { streetName, distanceM } of maneuvers) {
+      const path = ruler.lineSliceAlong(startM, startM + distanceM, line).map(fromLngLat);
+      if (streetName && path.length > 1) {
+        features.push(createLineFeature(path, { name: toMapLabel(streetName) }));
+      }
+      startM += distanceM;
+    }
+  }
+  return features;
 }

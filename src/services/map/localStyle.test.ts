@@ -3,7 +3,11 @@ import { validateStyleMin, type LayerSpecification } from '@maplibre/maplibre-gl
 import { mapColorsByScheme } from '@/theme/mapColors';
 
 import { createLabelMaskLayers } from './layers/labelMaskLayers';
-import { createAlternativeLayers, createLegLayers } from './layers/legLayers';
+import {
+  createAlternativeLayers,
+  createLegLayers,
+  createWalkStreetLayers,
+} from './layers/legLayers';
 import { createMarkerLayers } from './layers/markerLayers';
 import { createPositionLayers } from './layers/positionLayers';
 import {
@@ -22,6 +26,7 @@ const OVERLAY_LAYER_FACTORIES = [
   createPositionLayers,
   createRouteCodeLayers,
   createRouteLayers,
+  createWalkStreetLayers,
 ];
 
 test.each(['light', 'dark'] as const)(

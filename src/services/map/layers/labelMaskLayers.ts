@@ -3,14 +3,14 @@ import type { OverlayLayer } from '../types';
 
 /**
  * Labels avoid other symbols but not lines. Transparent symbols along each line, placed first,
- * keep the labels of every lower layer off it. A walk has none: its street names are directions.
+ * keep the labels of every lower layer off it.
  */
 export function createLabelMaskLayers(): OverlayLayer[] {
   return [
     {
       id: 'line-mask',
       type: 'symbol',
-      filter: ['all', ['!=', ['get', 'kind'], 'walk'], ['!=', ['get', 'isFaded'], true]],
+      filter: ['!=', ['get', 'isFaded'], true],
       layout: {
         'symbol-placement': 'line',
         'symbol-spacing': 8,

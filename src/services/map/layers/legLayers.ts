@@ -2,12 +2,15 @@ import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 
 import type { MapColors } from '@/theme/mapColors';
 
+import { mapFonts } from '../assetTypes';
 import type { OverlayLayer } from '../types';
-import { createArrowLayer, createLineLayer } from './lineLayers';
 import { matchProperty, selectByFade } from './expressions';
+import { createLabelPaint } from './labelPaint';
+import { createArrowLayer, createLineLayer } from './lineLayers';
 
 const RIDE_WIDTH = 7;
 const FADED_OPACITY = 0.35;
+const WALK_STREET_MIN_ZOOM = 15;
 
 const IS_RIDE = matchProperty('kind', 'ride');
 const IS_WALK = matchProperty('kind', 'walk');
@@ -51,5 +54,24 @@ export function createAlternativeLayers(): OverlayLayer[] {
       'line-width': 3.5,
       'line-opacity': 0.45,
     }),
+  ];
+}
+
+/** A walk covers the base map's name of its street, so the name is repeated beside it. */
+export function createWalkStreetLayers(colors: MapColors): OverlayLayer[] {
+  return [
+    {
+      id: 'walk-street-names',
+      type: 'symbol',
+      filter: ['>=', ['zoom'], WALK_STREET_MIN_ZOOM],
+      layout: {
+        'symbol-placement': 'line-center',
+        'text-field': ['get', 'name'],
+        'text-font': [mapFonts.bold],
+        'text-size': 11.5,
+        'text-offset': [0, -1.2],
+      },
+      paint: createLabelPaint(colors, colors.streetLabel, 1.8),
+    },
   ];
 }

@@ -82,7 +82,7 @@ function createLabelLayer(colors: MapColors, side: MapSide): SymbolLayer {
       'text-font': [mapFonts.bold],
       'text-size': 12,
       'text-line-height': 1.15,
-      'text-max-width': 8,
+      'text-max-width': 6,
       'text-variable-anchor': LABEL_ANCHORS_BY_SIDE[side],
       'text-radial-offset': 1.45,
       'text-justify': 'auto',
