@@ -1,18 +1,29 @@
 /**
- * Runs in the page and makes a colour scheme change reach every component. The browser lets React
- * render between two listeners, and react-native-web replaces its listener on each render, so some
- * components miss the change. An event that a script dispatches runs its listeners uninterrupted.
+ * The browser's own media change event misses some components. Chromium drops it if a render reads
+ * `matches` first, and react-native-web replaces listeners when React renders between two of them.
+ * An event that a script dispatches has neither problem, so each change is followed by one.
  */
-export function redispatchMediaChanges(): void {
-  const matchMedia = window.matchMedia.bind(window);
-  window.matchMedia = (query) => {
-    const queryList = matchMedia(query);
-    queryList.addEventListener('change', (event) => {
-      if (!event.isTrusted) return;
-      event.stopImmediatePropagation();
-      const { matches, media } = event;
-      queryList.dispatchEvent(new MediaQueryListEvent('change', { matches, media }));
-    });
-    return queryList;
-  };
+import type { Page } from '@playwright/test';
+
+import type { ColorScheme } from '@/theme/colors';
+
+const EVENT_NAME = 'mediaemulated';
+
+/** Must be called before the page loads. */
+export async function installMediaChangeRelay(page: Page): Promise<void> {
+  await page.addInitScript((eventName) => {
+    const matchMedia = window.matchMedia.bind(window);
+    window.matchMedia = (query) => {
+      const queryList = matchMedia(query);
+      window.addEventListener(eventName, () => {
+        queryList.dispatchEvent(new MediaQueryListEvent('change', { matches: queryList.matches }));
+      });
+      return queryList;
+    };
+  }, EVENT_NAME);
+}
+
+export async function setColorScheme(page: Page, colorScheme: ColorScheme): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate((eventName) => window.dispatchEvent(new Event(eventName)), EVENT_NAME);
 }

@@ -8,7 +8,7 @@ import { translators, type Translate } from '@/i18n/translate';
 
 import { BUILD_DIRECTORY, HAS_SHARED_DATA } from '../../scripts/support/paths';
 import { AppPage } from './AppPage';
-import { redispatchMediaChanges } from './colorScheme';
+import { installMediaChangeRelay, setColorScheme } from './colorScheme';
 import { withDatasetServer, type DatasetServer } from './datasetServer';
 import { emulateFontScale } from './fontScale';
 import { waitUntilIdle } from './idle';
@@ -48,7 +48,7 @@ export const test = baseTest.extend<PhoneOptions & TestFixtures, WorkerFixtures>
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
     if (fontScale !== 1) await page.addInitScript(emulateFontScale, fontScale);
-    await page.addInitScript(redispatchMediaChanges);
+    await installMediaChangeRelay(page);
     // Against a running Metro, an edit to a source file must not reload the page.
     await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
 
@@ -77,7 +77,7 @@ export const test = baseTest.extend<PhoneOptions & TestFixtures, WorkerFixtures>
       const directory = path.join(SCREENSHOT_DIRECTORY, project.name.replace('screenshots-', ''));
       await page.addStyleTag({ path: path.join(__dirname, 'systemBars.css') });
       for (const colorScheme of ['light', 'dark'] as const) {
-        await page.emulateMedia({ colorScheme });
+        await setColorScheme(page, colorScheme);
         await waitUntilIdle(page);
         await page.screenshot({ path: path.join(directory, `${name}-${colorScheme}.png`) });
       }
