@@ -24,8 +24,10 @@ export interface ScenarioState extends ScenarioSettings {
   samples: TripSample[];
   sampleIndex: number;
   loadTrip: (option: TripOption) => void;
+  /** Plays every sample up to `targetIndex` at once. */
+  skipToSample: (targetIndex: number) => void;
   /** Plays at once until the rider is within `remainingM` of the end of a leg. */
-  skipTo: (legIndex: number, remainingM: number) => void;
+  skipToPosition: (legIndex: number, remainingM: number) => void;
   /** Plays the current or next jeep going the wrong way (`from`) or past the drop-off (`to`). */
   playOverrun: (end: Endpoint) => void;
 }
@@ -54,9 +56,12 @@ export const scenarioStore = createStore<ScenarioState>((set, get) => ({
     set({ option, samples, sampleIndex: 0, isPlaying: false, isOffRoute: false });
   },
 
-  skipTo(legIndex, remainingM) {
-    const targetIndex = findSampleIndex(get().samples, legIndex, remainingM);
+  skipToSample(targetIndex) {
     while (get().sampleIndex < targetIndex) set({ sampleIndex: get().sampleIndex + 1 });
+  },
+
+  skipToPosition(legIndex, remainingM) {
+    get().skipToSample(findSampleIndex(get().samples, legIndex, remainingM));
   },
 
   playOverrun(end) {

@@ -10,20 +10,23 @@ test.beforeEach(async ({ app, t, sharedServer }) => {
   await app.getButton(t('guidance.end')).waitFor();
 });
 
-test('Guidance along a trip @main', async ({ app, t, page, capture }) => {
+test('Guidance to the jeep @main', async ({ page, capture }) => {
   await moveRider(page, ACCESS_WALK, 200);
   await capture('guidance-walking');
 
   await moveRider(page, RIDE, Infinity);
   await capture('guidance-waiting');
+});
 
+test('Guidance on the jeep @main', async ({ app, t, page, capture }) => {
   await moveRider(page, RIDE, 1500);
   await capture('guidance-riding');
 
   await app.pressButton(t('guidance.driver.show'));
   await capture('guidance-driver-card');
-  await app.pressButton(t('common.close'));
+});
 
+test('Guidance to the destination @main', async ({ page, capture }) => {
   await moveRider(page, RIDE, 250);
   await capture('guidance-get-ready');
 
@@ -34,19 +37,21 @@ test('Guidance along a trip @main', async ({ app, t, page, capture }) => {
   await capture('guidance-arrived');
 });
 
-test('Guidance off the route @main', async ({ page, capture }) => {
+test('Guidance off the route @main', async ({ t, page, capture }) => {
   await setScenario(page, { isOffRoute: true });
   await capture('guidance-off-route');
 
   await setScenario(page, { isOffRoute: false });
   await moveRider(page, RIDE, Infinity);
   await playOverrun(page, 'from');
+  await page.getByText(t('guidance.wrongWay.title')).waitFor();
   await capture('guidance-wrong-way');
 });
 
-test('Guidance past the drop-off', async ({ page, capture }) => {
+test('Guidance past the drop-off', async ({ t, page, capture }) => {
   await moveRider(page, RIDE, 100);
   await playOverrun(page, 'to');
+  await page.getByText(t('guidance.pastDropOff.title')).waitFor();
   await capture('guidance-past-drop-off');
 });
 
