@@ -5,11 +5,12 @@ import { SETTLE_DELAY_MS } from '@/hooks/useMapPin';
 import { test } from '../support/fixtures';
 import { waitUntilIdle } from '../support/idle';
 
-/** Drags the map to the right from a point that no panel covers, and leaves the pointer down. */
-async function startDrag(page: Page, distanceX: number) {
+/** Drags the map to the right from a point that no panel covers. */
+async function dragMap(page: Page, distanceX: number) {
   await page.mouse.move(20, 150);
   await page.mouse.down();
   await page.mouse.move(20 + distanceX, 150, { steps: 2 });
+  await page.mouse.up();
 }
 
 test('Map pick @main', async ({ app, t, capture, sharedServer }) => {
@@ -27,8 +28,7 @@ test('Map pick without the map pack @main', async ({ app, page, t, capture }) =>
   await capture('map-pick-no-pack');
 
   for (let dragIndex = 0; dragIndex < 3; dragIndex++) {
-    await startDrag(page, 280);
-    await page.mouse.up();
+    await dragMap(page, 280);
   }
   await page.getByText(t('common.outsideArea')).waitFor();
   await capture('map-pick-outside');
@@ -48,7 +48,7 @@ test('Map pick while the map moves', async ({ app, page, t, capture }) => {
         delayMs === settleDelayMs ? 0 : startTimer(callback, delayMs),
     });
   }, SETTLE_DELAY_MS);
-  await startDrag(page, 60);
+  await dragMap(page, 60);
   await capture('map-pick-moving');
 });
 

@@ -19,8 +19,7 @@ import { useTranslate } from '@/hooks/useTranslate';
 import type { ScreenProps } from '@/navigation/types';
 import { MIN_TARGET_SIZE, radii, spacing } from '@/theme/metrics';
 
-const ZOOM_AT_PLACE = 16;
-const ZOOM_AT_HUB = 15;
+const START_ZOOM = 15.2;
 
 /** The map ends under the panel at a fixed height, so a longer address does not move the pin. */
 const MAP_BOTTOM = 120;
@@ -32,12 +31,8 @@ export function MapPickScreen({ route }: ScreenProps<'MapPick'>): ReactElement {
   const { selectPlace, otherEndpoint } = usePlacePicker(target);
   const network = useNetwork();
   const startPlace = useAppStore('placeSelection', (state) => state[target]) ?? otherEndpoint;
-  const [cameraTarget] = useState(
-    startPlace
-      ? { points: [toLatLng(startPlace)], maxZoom: ZOOM_AT_PLACE }
-      : { points: [network.hub], maxZoom: ZOOM_AT_HUB },
-  );
-  const [pin, onCameraChange] = useMapPin(cameraTarget.points[0]);
+  const [startPoint] = useState(startPlace ? toLatLng(startPlace) : network.hub);
+  const [pin, onCameraChange] = useMapPin(startPoint);
   const [panelHeight, onPanelLayout] = useLayoutHeight(MAP_BOTTOM);
   const coveredHeight = panelHeight - MAP_BOTTOM;
 
@@ -47,7 +42,7 @@ export function MapPickScreen({ route }: ScreenProps<'MapPick'>): ReactElement {
         <MapCanvas
           accessibilityLabel={t('map.pickMap')}
           overlays={network.overlays}
-          target={cameraTarget}
+          target={{ points: [startPoint], maxZoom: START_ZOOM }}
           // Equal padding keeps the target at the centre, under the pin.
           padding={{ top: coveredHeight, bottom: coveredHeight, left: 0, right: 0 }}
           onCameraChange={onCameraChange}

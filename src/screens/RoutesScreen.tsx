@@ -28,7 +28,7 @@ export function RoutesScreen(): ReactElement {
 
   const emptyState = (
     <EmptyState
-      illustration={<Illustration name="noMatch" />}
+      illustration={<Illustration name="noMatch" width={160} />}
       title={t('routes.noMatch')}
       message={
         filter.nearPoint
@@ -55,7 +55,7 @@ export function RoutesScreen(): ReactElement {
       />
       <RouteFilterChips filter={filter} onChange={changeFilter} />
       <LocationProblem targets={['nearbyRoutes']} style={styles.locationProblem} />
-      <RouteList items={items} emptyState={emptyState} scrollResetKey={filter} />
+      <RouteList items={items} emptyState={emptyState} />
     </Screen>
   );
 }

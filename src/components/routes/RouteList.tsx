@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -7,6 +7,7 @@ import { Divider } from '@/components/ui/Divider';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { RouteListItem } from '@/domain/routes/listRoutes';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useTranslate } from '@/hooks/useTranslate';
 import { spacing } from '@/theme/metrics';
 
@@ -15,27 +16,20 @@ import { ROUTE_TITLE_INSET, RouteRow } from './RouteRow';
 interface RouteListProps {
   items: RouteListItem[];
   emptyState: ReactElement;
-  /** The list scrolls to the top when this value changes. */
-  scrollResetKey: unknown;
 }
 
 function Separator(): ReactElement {
-  return <Divider inset={ROUTE_TITLE_INSET} />;
+  return <Divider inset={useIsCompactLayout() ? spacing.gutter : ROUTE_TITLE_INSET} />;
 }
 
 function renderRow({ item }: { item: RouteListItem }): ReactElement {
   return <RouteRow item={item} />;
 }
 
-export function RouteList({ items, emptyState, scrollResetKey }: RouteListProps): ReactElement {
+export function RouteList({ items, emptyState }: RouteListProps): ReactElement {
   const t = useTranslate();
-  const listRef = useRef<FlashListRef<RouteListItem>>(null);
   const routeCount = t('routes.routeCount', { count: items.length });
   useAnnouncement(routeCount);
-
-  useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
-  }, [scrollResetKey]);
 
   const switchColumnTitle = (
     <AppText aria-hidden variant="label" color="secondaryText" style={styles.switchColumnTitle}>
@@ -44,7 +38,9 @@ export function RouteList({ items, emptyState, scrollResetKey }: RouteListProps)
   );
   return (
     <FlashList
-      ref={listRef}
+      // A new list for each result starts at the top. It also avoids an exception in FlashList 2.0
+      // when a row reports its layout after the data has shrunk.
+      key={items.map(({ route }) => route.id).join()}
       data={items}
       renderItem={renderRow}
       keyExtractor={({ route }) => route.id}
@@ -53,8 +49,7 @@ export function RouteList({ items, emptyState, scrollResetKey }: RouteListProps)
         items.length > 0 ? <SectionHeader title={routeCount} action={switchColumnTitle} /> : null
       }
       ListEmptyComponent={emptyState}
-      // The default would keep the previous top row in view when better matches go above it.
-      maintainVisibleContentPosition={{ disabled: true }}
+      style={styles.list}
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -63,5 +58,6 @@ export function RouteList({ items, emptyState, scrollResetKey }: RouteListProps)
 }
 
 const styles = StyleSheet.create({
+  list: { marginTop: spacing.xs },
   switchColumnTitle: { paddingRight: spacing.gutter + spacing.xxs },
 });

@@ -8,6 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { RouteListItem } from '@/domain/routes/listRoutes';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatDistance } from '@/i18n/format';
 import type { Translate } from '@/i18n/translate';
@@ -42,6 +43,7 @@ function listReasons(t: Translate, { matchedFeatures, distanceM }: RouteListItem
 export function RouteRow({ item }: { item: RouteListItem }): ReactElement {
   const { route } = item;
   const t = useTranslate();
+  const styles = useIsCompactLayout() ? stackedStyles : inlineStyles;
   const navigation = useAppNavigation();
   const areas = useAppStore('dataset', (state) => state.dataset.areas);
   const isAvoided = useIsRouteAvoided(route);
@@ -53,11 +55,11 @@ export function RouteRow({ item }: { item: RouteListItem }): ReactElement {
   const description = [...facts, ...notes].map(({ text }) => text).join(', ');
 
   return (
-    <View style={[layoutStyles.row, styles.row]}>
+    <View style={styles.row}>
       <Touchable
         accessibilityLabel={`${route.code}, ${name}, ${description}`}
         onPress={() => navigation.navigate('RouteDetail', { routeId: route.id })}
-        style={[layoutStyles.row, styles.target]}
+        style={styles.target}
       >
         <View style={styles.chipColumn}>
           <RouteChip route={route} />
@@ -68,14 +70,31 @@ export function RouteRow({ item }: { item: RouteListItem }): ReactElement {
           {notes.length > 0 && <RouteFacts facts={notes} />}
         </View>
       </Touchable>
-      <AvoidSwitch route={route} />
+      <View style={styles.switch}>
+        <AvoidSwitch route={route} />
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { paddingRight: spacing.gutter },
-  target: { flex: 1, paddingLeft: spacing.gutter, paddingVertical: spacing.md },
+const inlineStyles = StyleSheet.create({
+  row: layoutStyles.row,
+  target: {
+    ...layoutStyles.row,
+    flex: 1,
+    paddingLeft: spacing.gutter,
+    paddingVertical: spacing.md,
+  },
   chipColumn: { minWidth: CHIP_COLUMN_WIDTH, alignItems: 'center' },
   texts: { flex: 1, gap: spacing.xxs },
+  switch: { marginRight: spacing.gutter },
+});
+
+/** The chip and the switch share a line above the texts, which get the whole width. */
+const stackedStyles = StyleSheet.create({
+  row: {},
+  target: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+  chipColumn: { flexDirection: 'row' },
+  texts: { gap: spacing.xxs },
+  switch: { position: 'absolute', top: spacing.md, right: spacing.gutter },
 });

@@ -68,7 +68,7 @@ export const routesMessages = defineMessages({
     removedHint: 'Inalis ito sa pinakahuling update ng mga ruta.',
   },
   hil: {
-    searchPlaceholder: 'Ruta, dalan ukon lugar',
+    searchPlaceholder: 'Ruta, dalan, lugar',
     city: 'Siyudad',
     nearMe: 'Lapit sa akon',
     locating: 'Ginapangita…',

@@ -22,6 +22,12 @@ export function createPositionLayers(colors: MapColors): OverlayLayer[] {
         ],
       },
     },
+    // The halo tells the rider's disc from a stop of an orange route.
+    {
+      id: 'position-halo',
+      type: 'circle',
+      paint: { 'circle-color': colors.brand, 'circle-opacity': 0.24, 'circle-radius': 20 },
+    },
     ...createDiscLayers(colors, 'position', colors.brand, 8),
     {
       id: 'position-heading',
