@@ -9,7 +9,8 @@ const EQUATOR_LENGTH_M = 40_075_017;
 const TILE_SIZE = 512;
 
 /** Space around the fitted points for their markers and labels, in dp. */
-const FIT_MARGIN = 48;
+const HORIZONTAL_MARGIN = 64;
+const VERTICAL_MARGIN = 48;
 const MAX_MARGIN_FRACTION = 0.2;
 
 /** Padding that leaves less than this many dp does not zoom the map out any further. */
@@ -43,9 +44,9 @@ export function computeZoom(lat: number, metresPerDp: number): number {
   return Math.log2(computeMetresPerDp(lat, 0) / metresPerDp);
 }
 
-function computeFitSize(uncoveredSize: number): number {
+function computeFitSize(uncoveredSize: number, margin: number): number {
   const visibleSize = Math.max(uncoveredSize, MIN_VISIBLE_SIZE);
-  return visibleSize - 2 * Math.min(FIT_MARGIN, visibleSize * MAX_MARGIN_FRACTION);
+  return visibleSize - 2 * Math.min(margin, visibleSize * MAX_MARGIN_FRACTION);
 }
 
 /**
@@ -62,8 +63,8 @@ export function fitCamera(
   const halfExtentM = project([north, east]);
 
   const requiredMetresPerDp = Math.max(
-    (2 * halfExtentM.x) / computeFitSize(width - padding.left - padding.right),
-    (2 * halfExtentM.y) / computeFitSize(height - padding.top - padding.bottom),
+    (2 * halfExtentM.x) / computeFitSize(width - padding.left - padding.right, HORIZONTAL_MARGIN),
+    (2 * halfExtentM.y) / computeFitSize(height - padding.top - padding.bottom, VERTICAL_MARGIN),
   );
   const zoom = Math.max(MIN_ZOOM, Math.min(computeZoom(middleLat, requiredMetresPerDp), maxZoom));
 

@@ -16,7 +16,7 @@ export function createLabelMaskLayers(): OverlayLayer[] {
         'symbol-spacing': 8,
         'icon-image': mapImageNames.blank,
         'icon-allow-overlap': true,
-        'icon-padding': 1,
+        'icon-padding': 0,
       },
     },
   ];

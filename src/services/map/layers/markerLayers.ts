@@ -68,8 +68,8 @@ const DESTINATION_PIN_LAYER: SymbolLayer = {
 
 /** In order of preference. A label that extends away from the map's edge is not clipped by it. */
 const LABEL_ANCHORS_BY_SIDE = {
-  west: ['left', 'top-left', 'bottom-left', 'bottom', 'top', 'right'],
-  east: ['right', 'top-right', 'bottom-right', 'bottom', 'top', 'left'],
+  west: ['left', 'top-left', 'bottom-left', 'bottom', 'top', 'top-right', 'bottom-right', 'right'],
+  east: ['right', 'top-right', 'bottom-right', 'bottom', 'top', 'top-left', 'bottom-left', 'left'],
 } satisfies Record<MapSide, NonNullable<SymbolLayer['layout']>['text-variable-anchor']>;
 
 function createLabelLayer(colors: MapColors, side: MapSide): SymbolLayer {
@@ -86,7 +86,7 @@ function createLabelLayer(colors: MapColors, side: MapSide): SymbolLayer {
       'text-variable-anchor': LABEL_ANCHORS_BY_SIDE[side],
       'text-radial-offset': 1.45,
       'text-justify': 'auto',
-      'text-padding': 1,
+      'text-padding': 0,
     },
     paint: createLabelPaint(colors, colors.markerLabel, 2),
   };
