@@ -29,7 +29,7 @@ export function MapPickScreen({ route }: ScreenProps<'MapPick'>): ReactElement {
   const t = useTranslate();
   const top = useSafeAreaInsets().top + spacing.sm;
   const { selectPlace, otherEndpoint } = usePlacePicker(target);
-  const network = useNetwork();
+  const network = useNetwork({ isMuted: true });
   const startPlace = useAppStore('placeSelection', (state) => state[target]) ?? otherEndpoint;
   const [startPoint] = useState(startPlace ? toLatLng(startPlace) : network.hub);
   const [pin, onCameraChange] = useMapPin(startPoint);

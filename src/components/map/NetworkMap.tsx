@@ -11,8 +11,10 @@ import { MapCanvas } from './MapCanvas';
 import { useNetwork } from './useNetwork';
 import { useOverlays } from './useOverlays';
 
-/** The highest zoom at which the routes keep their own colours. */
-const MAX_FIT_ZOOM = 14;
+const ENDPOINT_MAX_ZOOM = 15;
+
+/** Further out, the route codes would hide the routes. */
+const NETWORK_ZOOM_RANGE = { minZoom: 11, maxZoom: 13 };
 
 interface NetworkMapProps {
   from: PlaceRef | null;
@@ -23,17 +25,20 @@ interface NetworkMapProps {
 /** Every active route, with the trip's endpoints once they are chosen. */
 export function NetworkMap({ from, to, padding }: NetworkMapProps): ReactElement {
   const t = useTranslate();
-  const network = useNetwork();
   const markers = useMemo(() => createMarkerFeatures(from, to, [], () => false), [from, to]);
   const markerOverlays = useOverlays('markers', markers, createMarkerLayers);
   const endpoints = [from, to].filter((place) => place !== null).map(toLatLng);
-  const points = endpoints.length > 0 ? endpoints : network.coreCorners;
+  const hasEndpoint = endpoints.length > 0;
+  const network = useNetwork({ isMuted: hasEndpoint });
+  const target = hasEndpoint
+    ? { points: endpoints, maxZoom: ENDPOINT_MAX_ZOOM }
+    : { points: network.coreCorners, ...NETWORK_ZOOM_RANGE };
 
   return (
     <MapCanvas
       accessibilityLabel={t('map.networkMap')}
       overlays={[...network.overlays, ...markerOverlays]}
-      target={{ points, maxZoom: MAX_FIT_ZOOM }}
+      target={target}
       padding={padding}
     />
   );

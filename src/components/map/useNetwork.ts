@@ -1,8 +1,13 @@
+import type { Feature } from 'geojson';
 import { useMemo } from 'react';
 
 import { createNetworkGeometry, type NetworkGeometry } from '@/domain/map/networkGeometry';
 import { useAppStore } from '@/hooks/useAppContext';
-import { createNetworkLayers, createRouteCodeLayers } from '@/services/map/layers/routeLayers';
+import {
+  createMutedNetworkLayers,
+  createNetworkLayers,
+  createRouteCodeLayers,
+} from '@/services/map/layers/routeLayers';
 import type { MapOverlay } from '@/services/map/types';
 
 import { useOverlays } from './useOverlays';
@@ -11,12 +16,16 @@ interface Network extends Pick<NetworkGeometry, 'hub' | 'coreCorners'> {
   overlays: MapOverlay[];
 }
 
-export function useNetwork(): Network {
+const NO_FEATURES: Feature[] = [];
+
+/** A muted network has one colour and no route codes. */
+export function useNetwork({ isMuted }: { isMuted: boolean }): Network {
   const routes = useAppStore('dataset', (state) => state.dataset.routes);
   const { hub, coreCorners, lines, codes } = useMemo(() => createNetworkGeometry(routes), [routes]);
+  const createLayers = isMuted ? createMutedNetworkLayers : createNetworkLayers;
   const overlays = [
-    ...useOverlays('network', lines, createNetworkLayers, { isBelowBaseLabels: true }),
-    ...useOverlays('route-codes', codes, createRouteCodeLayers),
+    ...useOverlays('network', lines, createLayers, { isBelowBaseLabels: true }),
+    ...useOverlays('route-codes', isMuted ? NO_FEATURES : codes, createRouteCodeLayers),
   ];
   return { hub, coreCorners, overlays };
 }

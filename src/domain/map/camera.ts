@@ -27,6 +27,8 @@ export interface CameraTarget {
   points: LatLng[];
   /** Also the zoom for a single point. */
   maxZoom: number;
+  /** Crops the points rather than zoom out past this. */
+  minZoom?: number;
 }
 
 /** The map view's size, and the part of it that other views cover, in dp. */
@@ -54,7 +56,7 @@ function computeFitSize(uncoveredSize: number, margin: number): number {
  * limit, and zooms out to the whole world when the padding leaves no room.
  */
 export function fitCamera(
-  { points, maxZoom }: CameraTarget,
+  { points, maxZoom, minZoom = MIN_ZOOM }: CameraTarget,
   { width, height, padding }: Viewport,
 ): CameraPosition {
   const { south, west, north, east } = computeBounds(points);
@@ -66,7 +68,7 @@ export function fitCamera(
     (2 * halfExtentM.x) / computeFitSize(width - padding.left - padding.right, HORIZONTAL_MARGIN),
     (2 * halfExtentM.y) / computeFitSize(height - padding.top - padding.bottom, VERTICAL_MARGIN),
   );
-  const zoom = Math.max(MIN_ZOOM, Math.min(computeZoom(middleLat, requiredMetresPerDp), maxZoom));
+  const zoom = Math.max(minZoom, Math.min(computeZoom(middleLat, requiredMetresPerDp), maxZoom));
 
   const metresPerDp = computeMetresPerDp(middleLat, zoom);
   const center = unproject({

@@ -1,7 +1,7 @@
 import type { MapColors } from '@/theme/mapColors';
 
 import { mapFonts, mapImageNames } from '../assetTypes';
-import type { OverlayLayer } from '../types';
+import type { LineLayer, OverlayLayer } from '../types';
 import { interpolateByZoom, matchProperty } from './expressions';
 import { createArrowLayer, createLineLayer } from './lineLayers';
 
@@ -33,7 +33,7 @@ export function createRouteLayers(colors: MapColors): OverlayLayer[] {
  * Draws every route as a thin line. At street level the colours merge into one tint: twenty
  * overlapping routes would only make their street's name illegible.
  */
-export function createNetworkLayers(colors: MapColors): OverlayLayer[] {
+export function createNetworkLayers(colors: MapColors): LineLayer[] {
   return [
     createLineLayer('network-casings', IS_ROUTE, {
       'line-color': colors.lineCasing,
@@ -48,6 +48,15 @@ export function createNetworkLayers(colors: MapColors): OverlayLayer[] {
       ],
       'line-width': interpolateByZoom([9, 1.4], [12, 2.5], [14, 3.2], [18, 12]),
     }),
+  ];
+}
+
+/** Draws the network in that one tint at every zoom, as a background for markers. */
+export function createMutedNetworkLayers(colors: MapColors): OverlayLayer[] {
+  const [casings, routes] = createNetworkLayers(colors);
+  return [
+    { ...casings, paint: { ...casings.paint, 'line-width': 0 } },
+    { ...routes, paint: { ...routes.paint, 'line-color': colors.servedRoad } },
   ];
 }
 
