@@ -1,4 +1,5 @@
 import type { RouteLine } from '@/domain/dataset/types';
+import { roundDistanceM } from '@/domain/geo/distance';
 import type { Address } from '@/domain/places/types';
 
 import type { Translate } from './translate';
@@ -8,12 +9,8 @@ export function formatFare(pesos: number): string {
   return `₱${Number.isInteger(pesos) ? pesos : pesos.toFixed(2)}`;
 }
 
-function roundToTen(value: number): number {
-  return Math.round(value / 10) * 10;
-}
-
 export function formatMetres(distanceM: number): string {
-  return `${roundToTen(distanceM)} m`;
+  return `${roundDistanceM(distanceM)} m`;
 }
 
 export function formatKilometres(distanceKm: number): string {
@@ -22,7 +19,7 @@ export function formatKilometres(distanceKm: number): string {
 
 /** Formats a distance as "220 m" below 1 km, and as "3.4 km" from there. */
 export function formatDistance(distanceM: number): string {
-  return roundToTen(distanceM) < 1000
+  return roundDistanceM(distanceM) < 1000
     ? formatMetres(distanceM)
     : formatKilometres(distanceM / 1000);
 }

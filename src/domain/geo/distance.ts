@@ -19,3 +19,8 @@ export function measurePathLengthM(path: LatLng[]): number {
 export function measureBearingDeg(from: LatLng, to: LatLng): number {
   return createRuler(from).bearing(toLngLat(from), toLngLat(to));
 }
+
+/** Rounds to 10 m, the precision at which the app shows distances. */
+export function roundDistanceM(distanceM: number): number {
+  return Math.round(distanceM / 10) * 10;
+}

@@ -1,4 +1,5 @@
 import type { PassengerType } from '@/domain/fares/types';
+import { roundDistanceM } from '@/domain/geo/distance';
 
 import { getRideLegs, getTripFare } from './tripOption';
 import type { TripOption } from './types';
@@ -6,6 +7,7 @@ import type { TripOption } from './types';
 /** Each value is an option's minus the recommended option's. */
 export interface OptionDifference {
   fare: number;
+  /** Between the rounded totals, so that it matches the figures on the two cards. */
   walkM: number;
   rides: number;
   durationMin: number;
@@ -23,7 +25,7 @@ export function compareOptions(
 ): OptionDifference {
   return {
     fare: getTripFare(option, passengerType) - getTripFare(recommended, passengerType),
-    walkM: option.walkM - recommended.walkM,
+    walkM: roundDistanceM(option.walkM) - roundDistanceM(recommended.walkM),
     rides: option.rides - recommended.rides,
     durationMin: option.durationMin - recommended.durationMin,
     modernRides: countModernRides(option) - countModernRides(recommended),
