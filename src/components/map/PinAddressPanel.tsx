@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
+import { BottomPanel } from '@/components/ui/BottomPanel';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppContext';
 import type { PinState } from '@/hooks/useMapPin';
-import { createStylesHook } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { PlaceRef } from '@/domain/places/types';
 import type { Translate } from '@/i18n/translate';
-import { radii, shadows, spacing } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
 /** Larger text would let the panel cover the pin on a small phone. */
 const MAX_FONT_SCALE = 1.3;
@@ -30,7 +30,6 @@ function describePin(t: Translate, pin: PinState): string {
 
 export function PinAddressPanel({ pin, onConfirm, onLayout }: PinAddressPanelProps): ReactElement {
   const t = useTranslate();
-  const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.gutter);
   const areaNames = useAppStore('dataset', (state) => state.dataset.areas).map(({ name }) => name);
   const isOutside = pin.status === 'outsideArea';
@@ -38,7 +37,7 @@ export function PinAddressPanel({ pin, onConfirm, onLayout }: PinAddressPanelPro
   useAnnouncement(pin.status === 'moving' ? null : title);
 
   return (
-    <View onLayout={onLayout} style={[styles.panel, { paddingBottom }]}>
+    <BottomPanel onLayout={onLayout} style={[styles.panel, { paddingBottom }]}>
       <View style={styles.address}>
         <IconTile
           shape="disc"
@@ -64,11 +63,11 @@ export function PinAddressPanel({ pin, onConfirm, onLayout }: PinAddressPanelPro
         isDisabled={pin.status !== 'settled'}
         onPress={() => pin.status === 'settled' && onConfirm(pin.place)}
       />
-    </View>
+    </BottomPanel>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   panel: {
     position: 'absolute',
     right: 0,
@@ -77,11 +76,7 @@ const useStyles = createStylesHook((colors) => ({
     gap: spacing.md,
     paddingTop: spacing.gutter,
     paddingHorizontal: spacing.sheetGutter,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.card,
-    boxShadow: shadows.overMap,
   },
   // Two lines of address fit, so the panel rarely changes height between pins.
   address: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 64 },
-}));
+});

@@ -65,10 +65,7 @@ export function MapSheetLayout({
   const topOffset = insets.top + spacing.sm;
   const collapsedHeight = Math.round(useSafeAreaFrame().height * collapsedFraction);
   const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
-  const mapPadding = useMemo(
-    () => ({ top: topOffset + topBarHeight, bottom: collapsedHeight, left: 0, right: 0 }),
-    [topOffset, topBarHeight, collapsedHeight],
-  );
+  const mapPadding = { top: topOffset + topBarHeight, bottom: collapsedHeight, left: 0, right: 0 };
 
   const collapseSheet = useCallback(() => sheetRef.current?.collapse(), []);
   useImperativeHandle(ref, () => ({ collapseSheet }));

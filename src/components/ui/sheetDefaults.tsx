@@ -1,25 +1,12 @@
 import type { BottomSheetBackgroundProps, BottomSheetProps } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { createStylesHook } from '@/hooks/useTheme';
-import { radii, shadows } from '@/theme/metrics';
-
+import { BottomPanel } from './BottomPanel';
 import { SheetHandle } from './SheetHandle';
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={[style, useStyles().background]} />;
+  return <BottomPanel style={[style, { pointerEvents: 'none' }]} />;
 }
-
-const useStyles = createStylesHook((colors) => ({
-  background: {
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.card,
-    boxShadow: shadows.overMap,
-    pointerEvents: 'none',
-  },
-}));
 
 /**
  * The props that every bottom sheet shares. By default the library exposes the whole sheet to
