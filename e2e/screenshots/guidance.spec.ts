@@ -30,6 +30,8 @@ test('Guidance to the destination @main', async ({ page, capture }) => {
   await moveRider(page, RIDE, 250);
   await capture('guidance-get-ready');
 
+  // The instruction to get off expires, so the clock stops for both captures.
+  await page.clock.setFixedTime(Date.now());
   await moveRider(page, RIDE, 20);
   await capture('guidance-get-off');
 

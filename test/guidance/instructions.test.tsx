@@ -102,11 +102,18 @@ describe('the driver card', () => {
   });
 });
 
-test('"Plan again from here" searches from the rider’s position', async () => {
+test('a rider who was carried the wrong way is directed back to the boarding point', async () => {
   const { moveTo } = await startGuidance();
   moveTo(0, 0);
   moveTo(0, -400, DRIVING_SOUTH);
   expect(screen.getByText('This jeep is going the wrong way')).toBeOnTheScreen();
+  expect(screen.getByText(/^Head north/)).toBeOnTheScreen();
+});
+
+test('"Plan again from here" searches from the rider’s position', async () => {
+  const { moveTo } = await startGuidance();
+  moveTo(0, 0);
+  moveTo(0, -400, DRIVING_SOUTH);
 
   await pressButton('Plan again from here');
 

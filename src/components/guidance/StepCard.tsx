@@ -4,6 +4,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { toLatLng } from '@/domain/geo/coordinates';
+import { measureDistanceM } from '@/domain/geo/distance';
 import { getCurrentStep } from '@/domain/guidance/session';
 import type { Guidance } from '@/domain/guidance/types';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -12,6 +14,7 @@ import { capitalizeText } from '@/i18n/format';
 import { radii } from '@/theme/metrics';
 
 import { ACTION_ICON_SIZE, ActionHeader } from './ActionHeader';
+import { DirectWalkInstruction } from './DirectWalkInstruction';
 import { RideInstruction } from './RideInstruction';
 import { UpcomingStep } from './UpcomingStep';
 import { WaitInstruction } from './WaitInstruction';
@@ -39,6 +42,13 @@ function AlightingInstruction({ guidance }: StepCardProps): ReactElement | null 
 function CurrentInstruction({ guidance }: StepCardProps): ReactElement | null {
   const { session } = guidance;
   const step = getCurrentStep(guidance);
+  if (session.deviation && session.fix && step.kind !== 'ride') {
+    const origin = session.fix.point;
+    const target = step.kind === 'wait' ? step.leg.from : step.leg.to;
+    const distanceM = measureDistanceM(origin, toLatLng(target));
+    return <DirectWalkInstruction target={target} distanceM={distanceM} origin={origin} />;
+  }
+
   switch (step.kind) {
     case 'walk':
       return <WalkInstruction step={step} session={session} />;
@@ -47,8 +57,7 @@ function CurrentInstruction({ guidance }: StepCardProps): ReactElement | null {
     case 'ride':
       return <RideInstruction step={step} session={session} />;
     case 'arrival':
-      // A rider whom the jeep carried past the destination walks back to it.
-      return session.deviation && <WalkInstruction step={step} session={session} />;
+      return null;
   }
 }
 

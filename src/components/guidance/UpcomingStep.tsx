@@ -23,7 +23,10 @@ export function UpcomingStep({ guidance }: { guidance: Guidance }): ReactElement
   const t = useTranslate();
   const styles = useStyles();
   const { steps, option } = guidance.itinerary;
-  const [step, nextStep] = steps.slice(guidance.session.stepIndex);
+  const { stepIndex, state } = guidance.session;
+  const step = steps[stepIndex];
+  // A rider who has left the boarding point walks back to it first.
+  const nextStep = step.kind === 'wait' && state === 'offRoute' ? step : steps[stepIndex + 1];
   const isLastWalk = step.kind === 'walk' && nextStep.kind === 'arrival';
   if (step.kind === 'arrival' || isLastWalk) return null;
 

@@ -1,58 +1,37 @@
 import type { ReactElement } from 'react';
 
 import { TurnIcon } from '@/components/trip/TurnIcon';
-import { Hint } from '@/components/ui/Hint';
-import { getDirectionToEnd } from '@/domain/guidance/direction';
-import { findNextManeuver, getLegRemainingM } from '@/domain/guidance/tripProgress';
-import type { GuidanceSession, Step } from '@/domain/guidance/types';
+import { toLatLng } from '@/domain/geo/coordinates';
+import { findNextManeuver } from '@/domain/guidance/tripProgress';
+import type { GuidanceSession, WalkStep } from '@/domain/guidance/types';
 import { useTranslate } from '@/hooks/useTranslate';
-import { describeManeuver, describeWalk, describeWaypoint } from '@/i18n/describeLeg';
-import { capitalizeText, formatDistance } from '@/i18n/format';
-import type { Translate } from '@/i18n/translate';
+import { describeManeuver, describeWalk } from '@/i18n/describeLeg';
+import { formatDistance } from '@/i18n/format';
 
 import { ACTION_ICON_SIZE, ActionHeader } from './ActionHeader';
+import { DirectWalkInstruction } from './DirectWalkInstruction';
 
 interface WalkInstructionProps {
-  step: Step;
+  step: WalkStep;
   session: GuidanceSession;
-}
-
-/** Returns the compass direction wherever the map draws no street path to follow. */
-function describeDirection(t: Translate, step: Step, session: GuidanceSession): string | null {
-  if (step.kind === 'walk' && !step.leg.isStraightLine && !session.deviation) return null;
-  const heading = t(`steps.heading.${getDirectionToEnd(step.leg, session.fix)}`);
-  return `${t('steps.turn.depart', { heading })} · ${t('trip.straightLine')}`;
 }
 
 export function WalkInstruction({ step, session }: WalkInstructionProps): ReactElement {
   const t = useTranslate();
-  const remainingM = getLegRemainingM(step, session);
+  const walk = step.leg;
+  const { remainingM } = session.progress;
   const next = findNextManeuver(step, session);
-  const icon = (
-    <TurnIcon turn={next?.maneuver.turn ?? 'depart'} size={ACTION_ICON_SIZE} color="onAccent" />
-  );
 
-  if (next && step.kind === 'walk') {
-    return (
-      <ActionHeader
-        icon={icon}
-        headline={formatDistance(next.distanceM)}
-        action={describeManeuver(t, next.maneuver)}
-        detail={describeWalk(t, { ...step.leg, distanceM: remainingM })}
-      />
-    );
+  if (!next) {
+    const origin = walk.isStraightLine ? (session.fix?.point ?? toLatLng(walk.from)) : null;
+    return <DirectWalkInstruction target={walk.to} distanceM={remainingM} origin={origin} />;
   }
-
-  const { streetName, landmarkName: landmark } = step.leg.to;
-  const direction = describeDirection(t, step, session);
   return (
     <ActionHeader
-      icon={icon}
-      headline={formatDistance(remainingM)}
-      action={t('guidance.walkTo', { place: streetName ?? describeWaypoint(t, step.leg.to) })}
-      detail={streetName && landmark && capitalizeText(t('common.near', { landmark }))}
-    >
-      {direction && <Hint icon="compass-outline" text={direction} />}
-    </ActionHeader>
+      icon={<TurnIcon turn={next.maneuver.turn} size={ACTION_ICON_SIZE} color="onAccent" />}
+      headline={formatDistance(next.distanceM)}
+      action={describeManeuver(t, next.maneuver)}
+      detail={describeWalk(t, { ...walk, distanceM: remainingM })}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import { toCompassDirection, type CompassDirection } from '@/domain/geo/compass';
-import { fromLngLat, toLatLng, toLngLat, type LatLng } from '@/domain/geo/coordinates';
-import { createRuler, measureBearingDeg } from '@/domain/geo/distance';
+import { fromLngLat, toLngLat, type LatLng } from '@/domain/geo/coordinates';
+import { createRuler } from '@/domain/geo/distance';
 import type { LocationFix } from '@/domain/geo/locationFix';
 import type { Leg, RideLeg } from '@/domain/planner/types';
 
@@ -12,11 +12,6 @@ export function getDepartureDirection({ geometry }: RideLeg): CompassDirection {
   const ruler = createRuler(geometry[0]);
   const line = geometry.map(toLngLat);
   return toCompassDirection(ruler.bearing(line[0], ruler.along(line, DEPARTURE_LOOKAHEAD_M)));
-}
-
-/** Returns the direction to the end of `leg` from `fix`, or from its start without a fix. */
-export function getDirectionToEnd(leg: Leg, fix: LocationFix | null): CompassDirection {
-  return toCompassDirection(measureBearingDeg(fix?.point ?? toLatLng(leg.from), toLatLng(leg.to)));
 }
 
 /** Returns the point of `leg` that is nearest to `fix`. */
