@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, justifyContent: 'flex-end' },
   wordmark: { position: 'absolute', left: spacing.gutter, pointerEvents: 'none' },
   panel: {
-    maxHeight: '76%',
+    maxHeight: '72%',
     paddingTop: spacing.sm,
   },
   panelContent: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.md },

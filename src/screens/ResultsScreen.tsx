@@ -42,7 +42,7 @@ export function ResultsScreen(): ReactElement | null {
     <>
       <MapSheetLayout
         ref={layoutRef}
-        collapsedFraction={noTripCause ? 0.6 : 0.54}
+        collapsedFraction={0.54}
         renderMap={(padding) => (
           <TripMap
             from={query.from}

@@ -43,7 +43,7 @@ export function EndpointField({ endpoint }: { endpoint: Endpoint }): ReactElemen
         <AppText variant="badge" color="secondaryText">
           {name}
         </AppText>
-        <AppText color={place && !isLocating ? 'text' : 'secondaryText'} numberOfLines={1}>
+        <AppText color={place && !isLocating ? 'text' : 'secondaryText'} numberOfLines={2}>
           {value}
         </AppText>
       </View>

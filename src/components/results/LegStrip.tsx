@@ -2,11 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RouteChip } from '@/components/trip/RouteChip';
+import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import type { Leg } from '@/domain/planner/types';
+import { useTranslate } from '@/hooks/useTranslate';
 
 /** The trip at a glance: walk › route › route › walk. */
 export function LegStrip({ legs }: { legs: Leg[] }): ReactElement {
+  const t = useTranslate();
+  const isWalkOnly = legs.every((leg) => leg.kind === 'walk');
   return (
     <View style={styles.strip}>
       {legs.map((leg, index) => (
@@ -15,6 +19,7 @@ export function LegStrip({ legs }: { legs: Leg[] }): ReactElement {
           {leg.kind === 'ride' ? <RouteChip route={leg.route} showsAircon /> : <Icon name="walk" />}
         </View>
       ))}
+      {isWalkOnly && <AppText>{t('results.walkThere')}</AppText>}
     </View>
   );
 }

@@ -77,7 +77,12 @@ export function OptionCard({
           <AppText variant="fare" isTabular>
             {fare}
           </AppText>
-          <AppText variant="secondary" color="secondaryText" style={styles.duration}>
+          <AppText
+            variant="secondary"
+            color="secondaryText"
+            maxFontSizeMultiplier={1.3}
+            style={styles.duration}
+          >
             {duration}
           </AppText>
         </View>

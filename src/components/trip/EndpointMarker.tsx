@@ -2,14 +2,19 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Endpoint } from '@/domain/planner/types';
-import { createStylesHook } from '@/hooks/useTheme';
+import { useColors } from '@/hooks/useTheme';
 
-/** A ring for the start and a square for the destination. */
-export function EndpointMarker({ endpoint }: { endpoint: Endpoint }): ReactElement {
-  return <View style={useStyles()[endpoint]} />;
+interface EndpointMarkerProps {
+  endpoint: Endpoint;
+  size?: number;
 }
 
-const useStyles = createStylesHook((colors) => ({
-  from: { width: 14, height: 14, borderRadius: 7, borderWidth: 3.5, borderColor: colors.text },
-  to: { width: 14, height: 14, borderRadius: 4, backgroundColor: colors.brand },
-}));
+/** A ring for the start and a square for the destination. */
+export function EndpointMarker({ endpoint, size = 14 }: EndpointMarkerProps): ReactElement {
+  const colors = useColors();
+  const shapeStyle =
+    endpoint === 'from'
+      ? { borderRadius: size / 2, borderWidth: size / 4, borderColor: colors.text }
+      : { borderRadius: size / 4, backgroundColor: colors.brand };
+  return <View style={[{ width: size, height: size }, shapeStyle]} />;
+}

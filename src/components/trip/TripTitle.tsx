@@ -3,9 +3,29 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import type { PlaceRef } from '@/domain/places/types';
+import type { Endpoint } from '@/domain/planner/types';
 import { useTranslate } from '@/hooks/useTranslate';
 import { MIN_TARGET_SIZE, radii, spacing } from '@/theme/metrics';
+
+import { EndpointMarker } from './EndpointMarker';
+
+function EndpointLine({ endpoint, place }: { endpoint: Endpoint; place: PlaceRef }): ReactElement {
+  return (
+    <View style={layoutStyles.tightRow}>
+      <EndpointMarker endpoint={endpoint} size={8} />
+      <AppText
+        variant={endpoint === 'to' ? 'label' : 'secondary'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+        style={layoutStyles.fill}
+      >
+        {place.label}
+      </AppText>
+    </View>
+  );
+}
 
 /** Names the trip in the bar over the map. */
 export function TripTitle({ from, to }: { from: PlaceRef; to: PlaceRef }): ReactElement {
@@ -18,12 +38,8 @@ export function TripTitle({ from, to }: { from: PlaceRef; to: PlaceRef }): React
       variant="floating"
       style={styles.pill}
     >
-      <AppText variant="badge" color="secondaryText" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-        {`${t('plan.field.from')} ${from.label}`}
-      </AppText>
-      <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-        {`${t('plan.field.to')} ${to.label}`}
-      </AppText>
+      <EndpointLine endpoint="from" place={from} />
+      <EndpointLine endpoint="to" place={to} />
     </Card>
   );
 }
@@ -33,7 +49,7 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'center',
     minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: spacing.sheetGutter,
+    paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xxs,
     borderRadius: radii.pill,
   },

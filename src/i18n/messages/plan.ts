@@ -26,7 +26,7 @@ export const planMessages = defineMessages({
   hil: {
     title: 'Diin ka pakadto?',
     field: { from: 'Halin sa', to: 'Pakadto sa' },
-    placeholder: { from: 'Pilia ang halinan', to: 'Pilia ang kadtuan' },
+    placeholder: { from: 'Diin halin?', to: 'Diin makadto?' },
     locating: 'Ginapangita ang lokasyon mo…',
     swap: 'Bayluhon ang halinan kag kadtuan',
     search: 'Pangitaa',
