@@ -43,6 +43,8 @@ export function MapLibreMapView({
     if (!map) return;
     const isFirstPosition = map.getLayersOrder().length === 0;
     const duration = isFirstPosition ? 0 : camera.transitionMs;
+    // A screen that has just become visible has a stale size, which would offset the target.
+    map.resize();
     map.easeTo({ center: toLngLat(camera.center), zoom: camera.zoom, duration });
   }, [map, camera]);
 
