@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useColors } from '@/hooks/useTheme';
 import { radii, shadows, spacing } from '@/theme/metrics';
 
@@ -30,20 +32,36 @@ export function WarningBanner({
   action,
 }: WarningBannerProps): ReactElement {
   const { foreground, background } = COLOR_NAMES_BY_SEVERITY[severity];
+  // A notice may stay for the whole trip, so it leaves a compact layout's room to the step card.
+  const isCondensed = useIsCompactLayout() && severity === 'notice';
   return (
     <View style={[styles.banner, { backgroundColor: useColors()[background] }]}>
-      <View accessible style={layoutStyles.row}>
+      <View style={layoutStyles.row}>
         <Icon name={icon} size={28} color={foreground} />
-        <View style={layoutStyles.fill}>
-          <AppText variant="header" color={foreground} maxFontSizeMultiplier={1.3}>
+        <View accessible style={layoutStyles.fill}>
+          <AppText
+            variant={isCondensed ? 'label' : 'header'}
+            color={foreground}
+            maxFontSizeMultiplier={1.3}
+          >
             {title}
           </AppText>
-          <AppText variant="secondary" color={foreground} maxFontSizeMultiplier={1.3}>
-            {advice}
-          </AppText>
+          {!isCondensed && (
+            <AppText variant="secondary" color={foreground} maxFontSizeMultiplier={1.3}>
+              {advice}
+            </AppText>
+          )}
         </View>
+        {action && isCondensed && (
+          <IconButton
+            variant="inset"
+            icon="settings-outline"
+            accessibilityLabel={action.label}
+            onPress={action.onPress}
+          />
+        )}
       </View>
-      {action && <Button isCompact variant="neutral" {...action} />}
+      {action && !isCondensed && <Button isCompact variant="neutral" {...action} />}
     </View>
   );
 }
