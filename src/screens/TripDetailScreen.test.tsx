@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeReleaseServer } from '@test/fakes/releaseServer';
+import { createDataset } from '@test/fixtures/dataset';
 import { createMapPack } from '@test/fixtures/mapPack';
 import { renderApp } from '@test/renderApp';
 import {
@@ -35,6 +36,7 @@ test('with a map pack, a walk expands to turn-by-turn directions', async () => {
   await renderApp({ downloadFile: server.downloadFile });
   await openTab('Settings');
   await waitFor(() => expect(server.downloadFile).toHaveBeenCalled());
+  server.publishDataset(createDataset());
   server.publishMapPack(createMapPack());
   await pressButton('Check for route updates');
   await screen.findByText(/street map downloaded/i);
