@@ -1,14 +1,14 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GuidanceMap } from '@/components/map/GuidanceMap';
+import { BottomPanel } from '@/components/ui/BottomPanel';
 import { findRejoinPoint } from '@/domain/guidance/direction';
 import { getCurrentStep } from '@/domain/guidance/session';
 import type { Guidance } from '@/domain/guidance/types';
 import { useLayoutHeight } from '@/hooks/useLayoutHeight';
-import { createStylesHook } from '@/hooks/useTheme';
-import { radii, shadows, spacing } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
 import { MapControls } from './MapControls';
 import { StepCard } from './StepCard';
@@ -33,7 +33,6 @@ export function GuidanceLayout({
   onShowDriverCard,
   children,
 }: GuidanceLayoutProps): ReactElement {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [topHeight, measureTop] = useLayoutHeight(ESTIMATED_OVERLAY_HEIGHT);
   const [bottomHeight, measureBottom] = useLayoutHeight(ESTIMATED_OVERLAY_HEIGHT);
@@ -69,24 +68,20 @@ export function GuidanceLayout({
       )}
       <View onLayout={measureBottom} style={styles.bottom}>
         {warning}
-        <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+        <BottomPanel style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
           {children}
-        </View>
+        </BottomPanel>
       </View>
     </>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   top: { flexShrink: 1, paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
   bottom: { marginTop: 'auto', pointerEvents: 'box-none' },
   panel: {
     gap: spacing.sm,
     paddingTop: spacing.gutter,
     paddingHorizontal: spacing.sheetGutter,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.card,
-    boxShadow: shadows.overMap,
   },
-}));
+});

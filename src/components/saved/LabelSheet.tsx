@@ -2,13 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ModalSheet } from '@/components/ui/ModalSheet';
 import { normalizeLabel, type LabelError } from '@/domain/saved/placeLabel';
 import { useTranslate } from '@/hooks/useTranslate';
 
-import { ConfirmSheet } from './ConfirmSheet';
 import { LabelForm } from './LabelForm';
 
 interface LabelSheetProps {

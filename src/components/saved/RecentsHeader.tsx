@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useTranslate } from '@/hooks/useTranslate';
-
-import { ConfirmSheet } from './ConfirmSheet';
 
 export function RecentsHeader(): ReactElement {
   const t = useTranslate();

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { ModalSheet } from '@/components/ui/ModalSheet';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { ModalSheet } from './ModalSheet';
 
 interface ConfirmSheetProps {
   title: string;
