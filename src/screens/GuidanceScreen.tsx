@@ -29,6 +29,7 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }): ReactElement {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const [modalName, setModalName] = useState<ModalName | null>(null);
+  const [driverCardLegIndex, setDriverCardLegIndex] = useState(0);
   const closeModal = (): void => setModalName(null);
 
   const destination = guidance.itinerary.option.to;
@@ -45,7 +46,8 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }): ReactElement {
   useWakeLock(isFocused && !hasEnded);
 
   // A modal closes with its subject: the driver card must not hide the instruction to get off.
-  if (modalName === 'driverCard' && !dropOff) closeModal();
+  if (modalName === 'driverCard' && (!dropOff || step.legIndex !== driverCardLegIndex))
+    closeModal();
   if (modalName === 'locationAccess' && !accessProblem) closeModal();
 
   // A swipe in a crowded jeep can trigger Back, so it asks before ending the alerts.
@@ -53,6 +55,11 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }): ReactElement {
     () => (hasEnded ? navigation.popToTop() : setModalName('confirmEnd')),
     isFocused && modalName === null,
   );
+
+  function showDriverCard(): void {
+    setDriverCardLegIndex(step.legIndex);
+    setModalName('driverCard');
+  }
 
   function endGuidance(): void {
     closeModal();
@@ -65,7 +72,7 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }): ReactElement {
         <GuidanceLayout
           guidance={guidance}
           hasLocationAccess={access === 'granted'}
-          onShowDriverCard={dropOff ? () => setModalName('driverCard') : undefined}
+          onShowDriverCard={dropOff ? showDriverCard : undefined}
           warning={
             <GuidanceWarning
               guidance={guidance}

@@ -18,6 +18,16 @@ test('Search stays disabled with only one field set', async () => {
   expect(screen.getByRole('button', { name: 'Search' })).toBeDisabled();
 });
 
+test('Search is disabled while a location request is replacing From', async () => {
+  await renderApp();
+  await pickPlace('From', 'Libertad Market');
+  await pickPlace('To', 'Capitol Park');
+
+  await pressButton('Use current location');
+
+  expect(screen.getByRole('button', { name: 'Search' })).toBeDisabled();
+});
+
 test('the swap button exchanges From and To', async () => {
   await renderApp();
   await pickPlace('From', 'Libertad Market');

@@ -7,15 +7,14 @@ import { LocationProblem } from '@/components/location/LocationProblem';
 import { NetworkMap } from '@/components/map/NetworkMap';
 import { EndpointCard } from '@/components/plan/EndpointCard';
 import { EndpointErrorNotice } from '@/components/plan/EndpointErrorNotice';
-import { ShortcutChips } from '@/components/plan/ShortcutChips';
 import { RecentTrips } from '@/components/plan/RecentTrips';
+import { SearchButton } from '@/components/plan/SearchButton';
+import { ShortcutChips } from '@/components/plan/ShortcutChips';
 import { AppText } from '@/components/ui/AppText';
 import { BottomPanel } from '@/components/ui/BottomPanel';
-import { Button } from '@/components/ui/Button';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useLayoutHeight } from '@/hooks/useLayoutHeight';
 import { useTranslate } from '@/hooks/useTranslate';
-import { useTripSearch } from '@/hooks/useTripSearch';
 import { spacing } from '@/theme/metrics';
 
 const ESTIMATED_PANEL_HEIGHT = 300;
@@ -23,7 +22,6 @@ const WORDMARK_HEIGHT = 28;
 
 export function PlanScreen(): ReactElement {
   const t = useTranslate();
-  const searchTrips = useTripSearch();
   const from = useAppStore('placeSelection', (state) => state.from);
   const to = useAppStore('placeSelection', (state) => state.to);
 
@@ -50,13 +48,7 @@ export function PlanScreen(): ReactElement {
             <EndpointErrorNotice />
           </View>
           <ShortcutChips />
-          <Button
-            icon="search"
-            label={t('plan.search')}
-            isDisabled={!from || !to}
-            onPress={() => from && to && searchTrips(from, to)}
-            style={styles.searchButton}
-          />
+          <SearchButton style={styles.searchButton} />
           <RecentTrips />
         </ScrollView>
       </BottomPanel>

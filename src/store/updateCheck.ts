@@ -29,6 +29,13 @@ export interface CheckDependencies {
 
 type SetPhase = (phase: UpdatePhase) => void;
 
+const REJECTION_FAILURES: UpdateFailure[] = [
+  'tooLarge',
+  'checksumMismatch',
+  'invalidContent',
+  'storageError',
+];
+
 async function updateDataset(
   { releases, preferences }: CheckDependencies,
   manifest: Manifest,
@@ -87,4 +94,11 @@ export async function runUpdateCheck(
 /** A check is complete unless a retry could install more. A newer schema needs a newer app. */
 export function isCheckComplete({ datasetFailure, mapPackFailure }: UpdateResult): boolean {
   return [datasetFailure, mapPackFailure].every((failure) => !failure || failure === 'newerSchema');
+}
+
+/** Checks whether a file was downloaded and then discarded. */
+export function hasRejectedDownload({ datasetFailure, mapPackFailure }: UpdateResult): boolean {
+  return REJECTION_FAILURES.some(
+    (failure) => failure === datasetFailure || failure === mapPackFailure,
+  );
 }

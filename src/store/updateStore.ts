@@ -5,6 +5,7 @@ import { isCheckDue } from '@/domain/dataset/updateSchedule';
 import type { RecordStorage } from '@/services/storage/recordStorage';
 
 import {
+  hasRejectedDownload,
   isCheckComplete,
   runUpdateCheck,
   type CheckDependencies,
@@ -25,6 +26,9 @@ export interface UpdateState {
 
 const LAST_CHECK_KEY = 'release/lastCheckedAt';
 
+/** Retrying a bad release on every return to the foreground would use up the rider's mobile data. */
+const MAX_REJECTED_DOWNLOAD_COUNT = 3;
+
 export function createUpdateStore(
   records: RecordStorage,
   dependencies: CheckDependencies,
@@ -32,12 +36,15 @@ export function createUpdateStore(
   const { releases } = dependencies;
   let loading: Promise<void> | null = null;
   let runningCheck: Promise<UpdateResult> | null = null;
+  let rejectedDownloadCount = 0;
 
   return createStore<UpdateState>((set, get) => {
     async function runAndRecordCheck(): Promise<UpdateResult> {
       await get().finishLoading();
       const result = await runUpdateCheck(dependencies, (phase) => set({ phase }));
-      if (isCheckComplete(result)) {
+      if (hasRejectedDownload(result)) rejectedDownloadCount++;
+      if (isCheckComplete(result) || rejectedDownloadCount === MAX_REJECTED_DOWNLOAD_COUNT) {
+        rejectedDownloadCount = 0;
         const lastCheckedAt = new Date().toISOString();
         set({ lastCheckedAt });
         // A lost timestamp only causes an extra check at the next launch.

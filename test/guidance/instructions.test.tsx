@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { useStores } from '@/hooks/useAppContext';
 import type { AppStores } from '@/store/loadStores';
+import { createDataset, createPath, createRoute } from '@test/fixtures/dataset';
 import { DRIVING_SOUTH } from '@test/fixtures/guidedTrip';
 import { pressButton, pressRadio } from '@test/userActions';
 
@@ -100,6 +101,20 @@ describe('the driver card', () => {
     moveTo(0, 3980);
     expect(screen.getByText('Get off here')).toBeOnTheScreen();
   });
+
+  test('closes at a transfer that has no walk', async () => {
+    const routes = [
+      createRoute({ code: 'A', path: createPath([0, 0], [0, 2000]) }),
+      createRoute({ code: 'B', path: createPath([0, 2000], [0, 4000]) }),
+    ];
+    const { boardJeep, moveTo } = await startGuidance({
+      bundledDataset: createDataset({ routes }),
+    });
+    boardJeep();
+    await pressButton('Show the driver');
+    moveTo(0, 1980);
+    expect(screen.getByText('Get off here')).toBeOnTheScreen();
+  });
 });
 
 test('a rider who was carried the wrong way is directed back to the boarding point', async () => {
@@ -118,6 +133,16 @@ test('"Plan again from here" searches from the rider’s position', async () => 
   await pressButton('Plan again from here');
 
   expect(await screen.findByText(/4\.5\skm/)).toBeOnTheScreen();
+});
+
+test('"Plan again from here" outside the covered area keeps guidance open', async () => {
+  const { moveTo } = await startGuidance();
+  moveTo(0, -3000);
+
+  await pressButton('Plan again from here');
+
+  expect(screen.getByText('Outside the covered area')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Plan again from here' })).toBeOnTheScreen();
 });
 
 test('the destination can be saved on arrival', async () => {

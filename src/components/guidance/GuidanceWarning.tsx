@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 
+import type { LatLng } from '@/domain/geo/coordinates';
 import type { Guidance } from '@/domain/guidance/types';
+import { validateEndpoints } from '@/domain/planner/validateEndpoints';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAppStore } from '@/hooks/useAppContext';
 import { useGpsPlace } from '@/hooks/useGpsPlace';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useTripSearch } from '@/hooks/useTripSearch';
@@ -24,8 +27,23 @@ export function GuidanceWarning({
   const t = useTranslate();
   const searchTrip = useTripSearch();
   const createGpsPlace = useGpsPlace();
+  const areas = useAppStore('dataset', ({ dataset }) => dataset.areas);
+  const showToast = useAppStore('toast', (state) => state.showToast);
   const { state, deviation, fix } = session;
   useAnnouncement(accessProblem && t('guidance.noAccess'));
+
+  function planFromPoint(point: LatLng): void {
+    const from = createGpsPlace(point);
+    const { to } = itinerary.option;
+    const error = validateEndpoints(areas, from, to);
+    // A refused search would leave guidance, and the rider would lose the map back to the route.
+    if (error) {
+      const message = t(error.kind === 'tooClose' ? 'plan.tooClose' : 'common.outsideArea');
+      showToast({ kind: 'error', message });
+    } else {
+      searchTrip(from, to);
+    }
+  }
 
   if (accessProblem) {
     return (
@@ -57,7 +75,7 @@ export function GuidanceWarning({
       advice={t(`guidance.${deviation}.advice`)}
       action={{
         label: t('guidance.planAgain'),
-        onPress: () => searchTrip(createGpsPlace(fix.point), itinerary.option.to),
+        onPress: () => planFromPoint(fix.point),
       }}
     />
   );

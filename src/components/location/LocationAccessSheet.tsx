@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AppState, Platform, View } from 'react-native';
+import { AppState, Keyboard, Platform, View } from 'react-native';
 
 import { Illustration } from '@/components/illustrations/Illustration';
 import { AppText } from '@/components/ui/AppText';
@@ -35,6 +35,9 @@ export function LocationAccessSheet({
   const t = useTranslate();
   const { location } = useServices();
   const isCompact = useIsCompactLayout();
+
+  // A search field's keyboard would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {

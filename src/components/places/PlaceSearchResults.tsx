@@ -63,7 +63,7 @@ export const PlaceSearchResults = memo(function PlaceSearchResults({
     case 'loading':
       return (
         <ActivityIndicator
-          aria-label={t('placeSearch.loading')}
+          accessibilityLabel={t('placeSearch.loading')}
           color={colors.brand}
           style={styles.spinner}
         />

@@ -22,7 +22,7 @@ export function AvoidSwitch({ route }: { route: RouteLine }): ReactElement {
       // A recycled list row must not animate from the previous route's value.
       key={route.id}
       accessible
-      aria-label={t('routes.avoidRoute', { route: formatRouteName(route) })}
+      accessibilityLabel={t('routes.avoidRoute', { route: formatRouteName(route) })}
       value={useIsRouteAvoided(route)}
       onValueChange={(isAvoided) => {
         playHaptic('selection');

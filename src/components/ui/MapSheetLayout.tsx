@@ -25,7 +25,7 @@ import { MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
 import { BackButton } from './BackButton';
 import { layoutStyles } from './layoutStyles';
 import { SHEET_DEFAULTS } from './sheetDefaults';
-import { SheetToggle } from './SheetHandle';
+import { IsSheetExpandedContext, SheetToggle } from './SheetHandle';
 
 export interface MapSheetHandle {
   collapseSheet: () => void;
@@ -71,16 +71,6 @@ export function MapSheetLayout({
   useImperativeHandle(ref, () => ({ collapseSheet }));
   useHardwareBack(collapseSheet, useIsFocused() && isExpanded);
 
-  const renderHandle = useCallback(
-    () => (
-      <SheetToggle
-        isExpanded={isExpanded}
-        onPress={() => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1)}
-      />
-    ),
-    [isExpanded],
-  );
-
   return (
     <View style={layoutStyles.fill}>
       <View style={layoutStyles.fill}>
@@ -92,23 +82,25 @@ export function MapSheetLayout({
           <BackButton variant="floating" />
           {topBar}
         </View>
-        <BottomSheet
-          {...SHEET_DEFAULTS}
-          ref={sheetRef}
-          animateOnMount={false}
-          enableDynamicSizing={false}
-          handleComponent={renderHandle}
-          onChange={(snapIndex) => setIsExpanded(snapIndex > 0)}
-          snapPoints={snapPoints}
-          topInset={mapPadding.top + spacing.sm}
-        >
-          {header}
-          <BottomSheetScrollView>
-            <View style={{ paddingBottom: spacing.gutter + (footer ? 0 : insets.bottom) }}>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+        <IsSheetExpandedContext value={isExpanded}>
+          <BottomSheet
+            {...SHEET_DEFAULTS}
+            ref={sheetRef}
+            animateOnMount={false}
+            enableDynamicSizing={false}
+            handleComponent={SheetToggle}
+            onChange={(snapIndex) => setIsExpanded(snapIndex > 0)}
+            snapPoints={snapPoints}
+            topInset={mapPadding.top + spacing.sm}
+          >
+            {header}
+            <BottomSheetScrollView>
+              <View style={{ paddingBottom: spacing.gutter + (footer ? 0 : insets.bottom) }}>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </IsSheetExpandedContext>
       </View>
       {footer && (
         <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>

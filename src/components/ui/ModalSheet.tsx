@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import type { ReactElement, ReactNode } from 'react';
+import { useId, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,13 +39,16 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 export function ModalSheet({ title, onClose, children }: ModalSheetProps): ReactElement {
   const t = useTranslate();
   const insets = useSafeAreaInsets();
+  // The portal host renders its nodes without keys, so a sheet that replaces another would
+  // otherwise reuse the closed instance.
+  const sheetId = useId();
   useSheetRegistration();
   useHardwareBack(onClose);
   useAnnouncement(title);
 
   return (
     <Portal>
-      <Animated.View exiting={FadeOut.duration(150)} style={StyleSheet.absoluteFill}>
+      <Animated.View key={sheetId} exiting={FadeOut.duration(150)} style={StyleSheet.absoluteFill}>
         <BottomSheet
           {...SHEET_DEFAULTS}
           backdropComponent={Backdrop}

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useBottomSheet } from '@gorhom/bottom-sheet';
+import { createContext, useContext, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { createStylesHook } from '@/hooks/useTheme';
@@ -10,20 +11,20 @@ export function SheetHandle(): ReactElement {
   return <View style={useStyles().indicator} />;
 }
 
-interface SheetToggleProps {
-  isExpanded: boolean;
-  onPress: () => void;
-}
+/** The sheet renders its handle itself, so the handle cannot receive this as a prop. */
+export const IsSheetExpandedContext = createContext(false);
 
 /** A handle that also responds to a tap, for users who cannot drag. */
-export function SheetToggle({ isExpanded, onPress }: SheetToggleProps): ReactElement {
+export function SheetToggle(): ReactElement {
   const t = useTranslate();
+  const isExpanded = useContext(IsSheetExpandedContext);
+  const { snapToIndex } = useBottomSheet();
   return (
     <Pressable
       role="button"
       accessibilityLabel={t(isExpanded ? 'common.collapseSheet' : 'common.expandSheet')}
       hitSlop={spacing.sm}
-      onPress={onPress}
+      onPress={() => snapToIndex(isExpanded ? 0 : 1)}
     >
       <SheetHandle />
     </Pressable>
