@@ -2,10 +2,10 @@ import type { BrowserContext, Page, Request } from '@playwright/test';
 
 import { translators } from '@/i18n/translate';
 
-import { HAS_SHARED_DATA } from '../scripts/support/paths';
 import type { AppPage } from './support/AppPage';
 import { expect, test } from './support/fixtures';
 import { setScenario } from './support/scenario';
+import { HAS_SHARED_DATA } from '../scripts/support/paths';
 
 /** The preview's page, code and fonts, which a phone has installed. */
 const APP_FILE_PATTERN = /^\/($|_expo\/|assets\/|index\.tsx\.bundle$)/;

@@ -3,10 +3,10 @@ import path from 'node:path';
 
 import { bundledDataset } from '@/services/bundledDataset';
 
-import { SERVER_DIRECTORY } from '../scripts/support/paths';
 import type { AppPage } from './support/AppPage';
 import type { DatasetServer } from './support/datasetServer';
 import { expect, test } from './support/fixtures';
+import { SERVER_DIRECTORY } from '../scripts/support/paths';
 
 const NEW_ROUTE_LINES = {
   'routes.csv': [

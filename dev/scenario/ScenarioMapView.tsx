@@ -4,8 +4,8 @@ import { useStores } from '@/hooks/useAppContext';
 import type { MapViewProps } from '@/services/map/types';
 import type { GuidanceState } from '@/store/guidanceStore';
 
-import { MapLibreMapView } from '../map/MapLibreMapView';
 import { scenarioStore } from './scenarioStore';
+import { MapLibreMapView } from '../map/MapLibreMapView';
 
 function loadStartedTrip({ guidance }: GuidanceState, previous: GuidanceState): void {
   if (guidance && guidance.itinerary !== previous.guidance?.itinerary) {

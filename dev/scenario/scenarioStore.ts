@@ -2,10 +2,9 @@ import { createStore } from 'zustand';
 
 import type { Endpoint, TripOption } from '@/domain/planner/types';
 import type { LocationAccess } from '@/services/location/types';
+import { createRandom } from '@test/simulation/random';
 import { simulateOverrun } from '@test/simulation/simulateOverrun';
 import { simulateTrip, type TripSample } from '@test/simulation/simulateTrip';
-
-import { createRandom } from '../../bench/harness/random';
 
 const SIMULATION_SEED = 1;
 

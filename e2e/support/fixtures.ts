@@ -6,12 +6,12 @@ import { test as baseTest, expect } from '@playwright/test';
 import type { Language } from '@/i18n/language';
 import { translators, type Translate } from '@/i18n/translate';
 
-import { BUILD_DIRECTORY, HAS_SHARED_DATA } from '../../scripts/support/paths';
 import { AppPage } from './AppPage';
 import { installMediaChangeRelay, setColorScheme } from './colorScheme';
 import { withDatasetServer, type DatasetServer } from './datasetServer';
 import { emulateFontScale } from './fontScale';
 import { waitUntilIdle } from './idle';
+import { BUILD_DIRECTORY, HAS_SHARED_DATA } from '../../scripts/support/paths';
 
 const SCREENSHOT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
 

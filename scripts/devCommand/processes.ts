@@ -1,8 +1,8 @@
 import type { ConcurrentlyCommandInput } from 'concurrently';
 
+import { LOOPBACK_ADDRESS } from './network';
 import { EXPO_ENVIRONMENT } from '../support/expoCli';
 import { PYTHON_PATH, SERVER_DIRECTORY } from '../support/paths';
-import { LOOPBACK_ADDRESS } from './network';
 
 export interface Endpoints {
   /** This computer's address as the phone sees it. */

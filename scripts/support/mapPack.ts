@@ -2,6 +2,8 @@ import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import type { MapPack } from '@/domain/mapPack/types';
+
 import { BUILD_DIRECTORY, SERVER_DIRECTORY, SHARED_MAP_DIRECTORY } from './paths';
 import { runServerCommand } from './serverCli';
 
@@ -19,8 +21,7 @@ function computeCacheKey(mapDirectory: string): string {
   const inputPaths = [
     ...listFiles(mapDirectory),
     ...listFiles(path.join(SERVER_DIRECTORY, 'data')),
-    ...listFiles(path.join(SERVER_DIRECTORY, 'pakadto/map_pack')),
-    path.join(SERVER_DIRECTORY, 'pakadto/schemas/map_pack.py'),
+    ...listFiles(path.join(SERVER_DIRECTORY, 'pakadto')),
   ];
   const hash = createHash('sha256');
   for (const inputPath of inputPaths) hash.update(readFileSync(inputPath));
@@ -38,4 +39,8 @@ export async function ensureMapPack(
     await runServerCommand(['build-map', mapDirectory, '--output', packPath], { signal });
   }
   return packPath;
+}
+
+export async function loadMapPack(): Promise<MapPack> {
+  return JSON.parse(readFileSync(await ensureMapPack(), 'utf8')) as MapPack;
 }

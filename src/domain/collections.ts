@@ -17,3 +17,25 @@ export function appendValue<Key, Value>(multimap: Map<Key, Value[]>, key: Key, v
   if (values) values.push(value);
   else multimap.set(key, [value]);
 }
+
+/** Yields after each item. */
+export function* mapIncrementally<Item, Result>(
+  items: Item[],
+  mapItem: (item: Item) => Result,
+): IncrementalTask<Result[]> {
+  const results: Result[] = [];
+  for (const item of items) {
+    results.push(mapItem(item));
+    yield;
+  }
+  return results;
+}
+
+export function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}
+
+/** Returns the first item of lowest value. `items` must not be empty. */
+export function findMinBy<Item>(items: Item[], getValue: (item: Item) => number): Item {
+  return items.reduce((best, item) => (getValue(item) < getValue(best) ? item : best));
+}

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import type { AppServices } from '@/services/appServices';
 import { translators } from '@/i18n/translate';
+import type { AppServices } from '@/services/appServices';
 import { createDataset } from '@test/fixtures/dataset';
 import { renderApp } from '@test/renderApp';
 import { openTab, pressButton } from '@test/userActions';

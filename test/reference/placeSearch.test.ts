@@ -1,8 +1,6 @@
-import { readFileSync } from 'node:fs';
-
 import { runToCompletion } from '@/domain/incrementalTask';
 import { decodeMapPack } from '@/domain/mapPack/decodeMapPack';
-import type { MapPack, StreetMap } from '@/domain/mapPack/types';
+import type { StreetMap } from '@/domain/mapPack/types';
 import { buildGazetteer } from '@/domain/places/gazetteer';
 import type { Gazetteer } from '@/domain/places/types';
 import { bundledDataset } from '@/services/bundledDataset';
@@ -13,7 +11,7 @@ import {
 } from '@test/fixtures/placeQueries';
 import { describeWithSharedData } from '@test/sharedData';
 
-import { ensureMapPack } from '../../scripts/support/mapPack';
+import { loadMapPack } from '../../scripts/support/mapPack';
 
 const MAP_PACK_BUILD_TIMEOUT_MS = 300_000;
 
@@ -57,7 +55,7 @@ describe('place search on the bundled dataset', () => {
 
 describeWithSharedData('place search with the map pack', () => {
   defineSearchTests(async () => {
-    const pack = JSON.parse(readFileSync(await ensureMapPack(), 'utf8')) as MapPack;
+    const pack = await loadMapPack();
     return runToCompletion(decodeMapPack(pack));
   });
 });

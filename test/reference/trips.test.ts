@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { sumBy } from '@/domain/sumBy';
+import { sumBy } from '@/domain/collections';
 import { describeWithSharedData } from '@test/sharedData';
 
 import { runPlanCommand } from '../../scripts/planCommand/runPlanCommand';

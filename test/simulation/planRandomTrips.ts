@@ -6,8 +6,7 @@ import { planTrips } from '@/domain/planner/planTrips';
 import { buildRouteIndex } from '@/domain/planner/routeIndex';
 import type { TripOption } from '@/domain/planner/types';
 import type { WalkModel } from '@/domain/walking/walkModel';
-
-import type { Random } from '../../bench/harness/random';
+import type { Random } from '@test/simulation/random';
 
 /** Plans `tripCount` trips between random landmarks, and picks a random option of each. */
 export function planRandomTrips(

@@ -1,8 +1,7 @@
 import { fromLngLat, toLngLat } from '@/domain/geo/coordinates';
 import { createRuler } from '@/domain/geo/distance';
 import type { LocationFix } from '@/domain/geo/locationFix';
-
-import type { Random } from '../../bench/harness/random';
+import type { Random } from '@test/simulation/random';
 
 /** Standard deviations. The position's applies to each axis. */
 const NOISE = { positionM: 15, speedMps: 0.4, headingDeg: 15 };

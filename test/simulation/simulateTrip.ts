@@ -2,8 +2,7 @@ import { fromLngLat, toLatLng, toLngLat, type LatLng } from '@/domain/geo/coordi
 import { createRuler } from '@/domain/geo/distance';
 import type { LocationFix } from '@/domain/geo/locationFix';
 import type { Leg, TripOption } from '@/domain/planner/types';
-
-import type { Random } from '../../bench/harness/random';
+import type { Random } from '@test/simulation/random';
 
 const WALK_SPEED_MPS = 1.35;
 const RIDE_SPEED_MPS = { min: 2, max: 10 };

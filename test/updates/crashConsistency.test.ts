@@ -1,5 +1,4 @@
 import type { AppServices } from '@/services/appServices';
-
 import { createDevice, createRelease, type Device } from '@test/fakes/device';
 
 /** The writes of one update, in order. */

@@ -1,3 +1,4 @@
+// eslint-disable-next-line import/order -- It installs XMLHttpRequest, which must precede axios.
 import { waitForBodyChunk } from '@test/fakes/nativeNetworking';
 
 import { randomBytes } from 'node:crypto';

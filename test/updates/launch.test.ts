@@ -1,7 +1,6 @@
 import { datasetArtifact } from '@/services/updater/artifacts';
-import { createDataset } from '@test/fixtures/dataset';
-
 import { createDevice, createRelease, type Device } from '@test/fakes/device';
+import { createDataset } from '@test/fixtures/dataset';
 
 let device: Device;
 

@@ -1,7 +1,6 @@
+import { createDevice, createRelease, type Device } from '@test/fakes/device';
 import { createDataset, createLandmark } from '@test/fixtures/dataset';
 import { createMapPack } from '@test/fixtures/mapPack';
-
-import { createDevice, createRelease, type Device } from '@test/fakes/device';
 
 let device: Device;
 let app: Awaited<ReturnType<Device['launchApp']>>;

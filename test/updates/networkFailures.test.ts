@@ -3,8 +3,8 @@ import '@test/fakes/nativeNetworking';
 import type { ServerResponse } from 'node:http';
 
 import { createFileDownloader } from '@/services/updater/releaseClient';
-
 import { createDevice, createRelease, type Device } from '@test/fakes/device';
+
 import { startHttpServer } from './httpServer';
 
 type SendResponse = (response: ServerResponse, body: Buffer) => void;

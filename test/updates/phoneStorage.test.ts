@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createPhoneFileStorage } from '@/services/storage/fileStorage';
-
 import { createDevice, createRelease } from '@test/fakes/device';
 
 test('two updates on AsyncStorage and expo-file-system leave only the latest release', async () => {

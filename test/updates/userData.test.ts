@@ -1,6 +1,5 @@
-import { createDataset, createPlace } from '@test/fixtures/dataset';
-
 import { createDevice, createRelease, type Device } from '@test/fakes/device';
+import { createDataset, createPlace } from '@test/fixtures/dataset';
 
 let device: Device;
 

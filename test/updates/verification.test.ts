@@ -1,6 +1,5 @@
-import { createDataset } from '@test/fixtures/dataset';
-
 import { createDevice, createRelease } from '@test/fakes/device';
+import { createDataset } from '@test/fixtures/dataset';
 
 const RELEASE = createRelease(2);
 

@@ -31,14 +31,14 @@ class ReleaseCatalog:
         self._load_lock = asyncio.Lock()
 
     def get_manifest(self) -> CachedFile | None:
-        self.refresh()
+        self.refresh_releases()
         return self._manifest
 
     async def get_release(self, kind: ArtifactKind, version: int) -> CachedFile | None:
         key = (kind, version)
         if key in self._files:
             return self._files[key]
-        self.refresh()
+        self.refresh_releases()
         if key not in self._keys:
             return None
         # After a publish, every client asks for the new file at once: load it only once.
@@ -50,7 +50,7 @@ class ReleaseCatalog:
                 self._files[key] = await run_in_threadpool(self._load_release, key)
             return self._files[key]
 
-    def refresh(self) -> None:
+    def refresh_releases(self) -> None:
         """Pick up releases that any process has committed.
 
         The table is append-only, so its row count identifies its state. Counting takes less time

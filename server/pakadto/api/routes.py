@@ -52,7 +52,7 @@ async def get_map_pack(version: int, request: Request) -> Response:
 @router.get("/health")
 async def get_health(request: Request, response: Response) -> Health:
     """Succeed while the database is readable, even before the first release."""
-    get_catalog(request).refresh()
+    get_catalog(request).refresh_releases()
     response.headers.update(CORS_HEADERS)
     return Health(status="ok")
 

@@ -30,7 +30,7 @@ def publish_dataset(
 
     content = dump_content(compile_dataset(directory))
     with open_publisher(is_dry_run, min_version) as publisher:
-        print_publication(publisher.publish(ArtifactKind.DATASET, content), is_dry_run)
+        print_publication(publisher.publish_release(ArtifactKind.DATASET, content), is_dry_run)
 
 
 def publish_map_pack(
@@ -44,7 +44,7 @@ def publish_map_pack(
 
     content = dump_content(read_document(file, ArtifactKind.MAP_PACK, MapPack))
     with open_publisher(is_dry_run, min_version) as publisher:
-        print_publication(publisher.publish(ArtifactKind.MAP_PACK, content), is_dry_run)
+        print_publication(publisher.publish_release(ArtifactKind.MAP_PACK, content), is_dry_run)
 
 
 def roll_back_release(
@@ -54,7 +54,7 @@ def roll_back_release(
 ) -> None:
     """Publish an earlier release's content under a higher version."""
     with open_publisher(is_dry_run) as publisher:
-        print_publication(publisher.roll_back(kind, version), is_dry_run)
+        print_publication(publisher.roll_back_release(kind, version), is_dry_run)
 
 
 def print_history() -> None:

@@ -37,7 +37,9 @@ class Publisher:
     min_version: int = 1
     """Continues the versions that phones hold after the database has been lost."""
 
-    def publish(self, kind: ArtifactKind, content: Content, summary: str = "") -> Publication:
+    def publish_release(
+        self, kind: ArtifactKind, content: Content, summary: str = ""
+    ) -> Publication:
         """Store `content` in one transaction. `summary` defaults to counts of the changes."""
         is_dataset = kind is ArtifactKind.DATASET
         bundled = read_bundled_release(self.bundled_dataset) if is_dataset else None
@@ -55,10 +57,10 @@ class Publisher:
         is_ahead_of_bundle = bundled is not None and release.version > bundled.version
         return Publication(release, is_new, changes, is_ahead_of_bundle)
 
-    def roll_back(self, kind: ArtifactKind, version: int) -> Publication:
+    def roll_back_release(self, kind: ArtifactKind, version: int) -> Publication:
         """Publish the content of `version` again, because phones accept only higher versions."""
         with Session(self.engine) as session:
             target = find_release(session, kind, version)
         if target is None:
             raise PakadtoError(f"{kind} version {version} does not exist; see `history`")
-        return self.publish(kind, load_content(target), f"rollback to version {version}")
+        return self.publish_release(kind, load_content(target), f"rollback to version {version}")

@@ -26,11 +26,13 @@ def check_terminals(source: Source, service_area: Region) -> Iterator[Problem]:
         path = source.paths[route_id]
         terminals = list(compress(rows, service_area.contains_each([row.point for row in rows])))
         if terminals and len(path.rows) >= 2 and path.is_complete("lat", "lng"):
-            for terminal, message in find_misplaced([row.point for row in path.rows], terminals):
+            for terminal, message in find_misplaced_terminals(
+                [row.point for row in path.rows], terminals
+            ):
                 yield source.terminals.create_problem(terminal, message)
 
 
-def find_misplaced(
+def find_misplaced_terminals(
     path: list[LatLng], terminals: list[TerminalRow]
 ) -> Iterator[tuple[TerminalRow, str]]:
     projections = project_onto_segments(path, [terminal.point for terminal in terminals])

@@ -16,4 +16,4 @@ def client(database_url):
 @pytest.fixture
 def release(publisher, bundled_content):
     """Dataset version 5."""
-    return publisher.publish(ArtifactKind.DATASET, bundled_content).release
+    return publisher.publish_release(ArtifactKind.DATASET, bundled_content).release

@@ -27,7 +27,7 @@ def test_matching_etag_gives_304(client, url, template):
 
 def test_publish_invalidates_the_manifest_etag(client, publisher, edited_content):
     etag = client.get("/manifest.json").headers["ETag"]
-    publisher.publish(ArtifactKind.DATASET, edited_content)
+    publisher.publish_release(ArtifactKind.DATASET, edited_content)
     assert client.get("/manifest.json", headers={"If-None-Match": etag}).status_code == 200
 
 

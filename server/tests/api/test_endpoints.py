@@ -31,26 +31,26 @@ def test_dataset_is_served_byte_for_byte(client, release):
 
 def test_publish_is_visible_to_the_next_request(client, release, publisher, edited_content):
     client.get("/manifest.json")
-    publisher.publish(ArtifactKind.DATASET, edited_content)
+    publisher.publish_release(ArtifactKind.DATASET, edited_content)
     assert client.get("/manifest.json").json()["version"] == release.version + 1
 
 
 def test_release_is_served_after_an_earlier_404(client, publisher, edited_content):
     client.get("/dataset-6.json")
-    publisher.publish(ArtifactKind.DATASET, edited_content)
+    publisher.publish_release(ArtifactKind.DATASET, edited_content)
     assert client.get("/dataset-6.json").status_code == 200
 
 
 @pytest.mark.usefixtures("release")
 def test_manifest_checksum_matches_the_map_pack(client, publisher):
-    publisher.publish(ArtifactKind.MAP_PACK, {"places": []})
+    publisher.publish_release(ArtifactKind.MAP_PACK, {"places": []})
     map_pack = client.get("/manifest.json").json()["mapPack"]
     assert hashlib.sha256(client.get(map_pack["url"]).content).hexdigest() == map_pack["checksum"]
 
 
 def test_releases_beyond_the_memory_cache_stay_available(client, publisher):
     releases = [
-        publisher.publish(ArtifactKind.MAP_PACK, {"attribution": str(index)}).release
+        publisher.publish_release(ArtifactKind.MAP_PACK, {"attribution": str(index)}).release
         for index in range(MAX_CACHED_RELEASE_COUNT + 1)
     ]
     for release in releases * 2:

@@ -37,14 +37,14 @@ def test_corrupt_bundle_does_not_reset_the_sequence(bundled_file, bundled_conten
 
 
 def test_sync_copies_the_current_release(publisher, engine, bundled_file, edited_content):
-    release = publisher.publish(DATASET, edited_content).release
+    release = publisher.publish_release(DATASET, edited_content).release
     with Session(engine) as session:
         export_bundle(session, bundled_file)
     assert bundled_file.read_bytes() == release.body
 
 
 def test_sync_never_lowers_the_bundled_version(publisher, engine, bundled_file, edited_content):
-    publisher.publish(DATASET, edited_content)
+    publisher.publish_release(DATASET, edited_content)
     bundled_file.write_bytes(create_release(DATASET, edited_content, 9, TODAY).body)
     with Session(engine) as session, pytest.raises(PakadtoError, match="run `publish` first"):
         export_bundle(session, bundled_file)

@@ -20,19 +20,19 @@ def test_migrations_match_the_models(engine):
 
 
 def test_reopened_database_keeps_its_releases(publisher, database_url, edited_content):
-    expected = publisher.publish(DATASET, edited_content).release.body
+    expected = publisher.publish_release(DATASET, edited_content).release.body
     with open_database(database_url) as engine, Session(engine) as session:
         assert find_latest_release(session, DATASET).body == expected
 
 
 @pytest.mark.parametrize("statement", [update(Release).values(body=b"{}"), delete(Release)])
 def test_stored_release_is_immutable(publisher, engine, edited_content, statement):
-    publisher.publish(DATASET, edited_content)
+    publisher.publish_release(DATASET, edited_content)
     with pytest.raises(IntegrityError, match="immutable"), begin_write(engine) as session:
         session.exec(statement)
 
 
 def test_version_cannot_be_stored_twice(publisher, engine, edited_content):
-    version = publisher.publish(DATASET, edited_content).release.version
+    version = publisher.publish_release(DATASET, edited_content).release.version
     with pytest.raises(IntegrityError, match="UNIQUE"), begin_write(engine) as session:
         session.add(create_release(DATASET, {}, version, TODAY))

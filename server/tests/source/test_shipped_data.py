@@ -11,7 +11,9 @@ from tests.support import TODAY, compile_content
 def test_fresh_database_stores_the_bytes_that_the_app_bundles(engine):
     bundled_file = Settings().bundled_dataset
     content = compile_content(SERVER_DIRECTORY / "data")
-    publication = Publisher(engine, bundled_file, TODAY).publish(ArtifactKind.DATASET, content)
+    publication = Publisher(engine, bundled_file, TODAY).publish_release(
+        ArtifactKind.DATASET, content
+    )
     assert publication.changes == [], "run `npm run generate`"
     assert publication.release.body == bundled_file.read_bytes()
 

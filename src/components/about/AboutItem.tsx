@@ -1,26 +1,23 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { spacing } from '@/theme/metrics';
 
-/** Below this window width, at the default text size, a picture leaves too little for the text. */
-const MIN_SIDE_BY_SIDE_WIDTH = 340;
-
 interface AboutItemProps {
-  picture: ReactNode;
+  illustration: ReactNode;
   title: string;
   text: string;
   children?: ReactNode;
 }
 
-export function AboutItem({ picture, title, text, children }: AboutItemProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isSideBySide = width / fontScale >= MIN_SIDE_BY_SIDE_WIDTH;
+export function AboutItem({ illustration, title, text, children }: AboutItemProps): ReactElement {
+  const isSideBySide = !useIsCompactLayout();
   return (
     <View accessible style={[styles.item, isSideBySide && styles.sideBySide]}>
-      {picture}
+      {illustration}
       <View style={[styles.texts, isSideBySide && layoutStyles.fill]}>
         <AppText variant="header">{title}</AppText>
         <AppText variant="body" color="secondaryText">

@@ -38,7 +38,7 @@ export function HowToRideSection(): ReactElement {
       {STEPS.map((step, index) => (
         <AboutItem
           key={step}
-          picture={<RideStepIllustration step={step} />}
+          illustration={<RideStepIllustration step={step} />}
           title={`${index + 1}. ${t(`howToRide.${step}.title`)}`}
           text={t(`howToRide.${step}.text`)}
         >

@@ -20,7 +20,7 @@ export function PrivacySection(): ReactElement {
       {TOPICS.map(({ name, icon }) => (
         <AboutItem
           key={name}
-          picture={<IconTile icon={icon} tone="accent" />}
+          illustration={<IconTile icon={icon} tone="accent" />}
           title={t(`privacy.${name}.title`)}
           text={t(`privacy.${name}.text`)}
         />

@@ -7,11 +7,11 @@ import { BottomPanel } from '@/components/ui/BottomPanel';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import type { PlaceRef } from '@/domain/places/types';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppContext';
 import type { PinState } from '@/hooks/useMapPin';
 import { useTranslate } from '@/hooks/useTranslate';
-import type { PlaceRef } from '@/domain/places/types';
 import type { Translate } from '@/i18n/translate';
 import { spacing } from '@/theme/metrics';
 

@@ -1,6 +1,5 @@
-import bundledJson from '@assets/data/dataset.json';
-
 import { runToCompletion } from '@/domain/incrementalTask';
+import bundledJson from '@assets/data/dataset.json';
 import { createDataset } from '@test/fixtures/dataset';
 
 import { parseDataset } from './parseDataset';

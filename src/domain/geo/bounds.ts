@@ -18,3 +18,7 @@ export function computeBounds(points: LatLng[]): Bounds {
   }
   return bounds;
 }
+
+export function getBoundsCenter({ south, west, north, east }: Bounds): LatLng {
+  return [(south + north) / 2, (west + east) / 2];
+}

@@ -32,3 +32,17 @@ export function measurePlanarDistanceM(from: PlanarPoint, to: PlanarPoint): numb
   const deltaY = to.y - from.y;
   return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
+
+/** Checks whether the path through three points turns at `vertex` by more than `minAngleDeg`. */
+export function isCorner(
+  previous: PlanarPoint,
+  vertex: PlanarPoint,
+  next: PlanarPoint,
+  minAngleDeg: number,
+): boolean {
+  const dotProduct =
+    (vertex.x - previous.x) * (next.x - vertex.x) + (vertex.y - previous.y) * (next.y - vertex.y);
+  const lengthProduct =
+    measurePlanarDistanceM(previous, vertex) * measurePlanarDistanceM(vertex, next);
+  return dotProduct < Math.cos((minAngleDeg * Math.PI) / 180) * lengthProduct;
+}

@@ -53,7 +53,7 @@ export function matchFix(
   const match: PathMatch = { distanceM: Infinity, offsetM: 0, remainingM: 0, isReversed: false };
   let minCostM = Infinity;
 
-  for (const segment of path.findSegments(point, OFF_ROUTE_DISTANCE_M)) {
+  for (const segment of path.findSegments(fix.point, OFF_ROUTE_DISTANCE_M)) {
     const { point: nearestPoint, t: fraction } = path.ruler.pointOnLine(segment.ends, point);
     const distanceM = path.ruler.distance(point, nearestPoint);
     const remainingM = segment.remainingM - fraction * segment.lengthM;

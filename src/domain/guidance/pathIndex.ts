@@ -1,8 +1,9 @@
 import type CheapRuler from 'cheap-ruler';
-import Flatbush from 'flatbush';
 
-import { toLngLat, type LatLng, type LngLat } from '@/domain/geo/coordinates';
+import { computeBounds } from '@/domain/geo/bounds';
+import { fromLngLat, toLngLat, type LatLng, type LngLat } from '@/domain/geo/coordinates';
 import { createRuler } from '@/domain/geo/distance';
+import { buildSpatialIndex } from '@/domain/geo/spatialIndex';
 
 export interface Segment {
   ends: [LngLat, LngLat];
@@ -21,7 +22,7 @@ export interface PathIndex {
   lengthM: number;
   ruler: CheapRuler;
   /** Returns at least the segments within `radiusM` of `point`. */
-  findSegments: (point: LngLat, radiusM: number) => Segment[];
+  findSegments: (point: LatLng, radiusM: number) => Segment[];
 }
 
 function buildSegments(ruler: CheapRuler, path: LatLng[], isAlternative: boolean): Segment[] {
@@ -48,19 +49,10 @@ export function buildPathIndex(mainPath: LatLng[], alternativePaths: LatLng[][] 
     ...alternativePaths.flatMap((path) => buildSegments(ruler, path, true)),
   ];
 
-  const tree = new Flatbush(segments.length);
-  for (const { ends } of segments) {
-    const [[x1, y1], [x2, y2]] = ends;
-    tree.add(Math.min(x1, x2), Math.min(y1, y2), Math.max(x1, x2), Math.max(y1, y2));
-  }
-  tree.finish();
-
+  const bounds = segments.map(({ ends }) => computeBounds(ends.map(fromLngLat)));
   return {
     lengthM: segments[0].remainingM,
     ruler,
-    findSegments(point, radiusM) {
-      const [west, south, east, north] = ruler.bufferPoint(point, radiusM);
-      return tree.search(west, south, east, north).map((index) => segments[index]);
-    },
+    findSegments: buildSpatialIndex(segments, bounds),
   };
 }

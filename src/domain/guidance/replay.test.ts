@@ -1,8 +1,5 @@
-import { readFileSync } from 'node:fs';
-
 import { runToCompletion } from '@/domain/incrementalTask';
 import { decodeMapPack } from '@/domain/mapPack/decodeMapPack';
-import type { MapPack } from '@/domain/mapPack/types';
 import { straightLineWalkModel } from '@/domain/walking/straightLineWalkModel';
 import { buildStreetWalkModel } from '@/domain/walking/streetWalkModel';
 import type { WalkModel } from '@/domain/walking/walkModel';
@@ -10,17 +7,17 @@ import { bundledDataset } from '@/services/bundledDataset';
 import { describeWithSharedData } from '@test/sharedData';
 import { evaluateReplay, type ReplayOutcome } from '@test/simulation/evaluateReplay';
 import { planRandomTrips } from '@test/simulation/planRandomTrips';
+import { createRandom } from '@test/simulation/random';
 import { simulateReception } from '@test/simulation/simulateReception';
 import { simulateTrip } from '@test/simulation/simulateTrip';
 
-import { createRandom } from '../../../bench/harness/random';
-import { ensureMapPack } from '../../../scripts/support/mapPack';
+import { loadMapPack } from '../../../scripts/support/mapPack';
 
 const TRIP_COUNT = 300;
 const SETUP_TIMEOUT_MS = 300_000;
 
 async function loadStreetWalkModel() {
-  const pack = JSON.parse(readFileSync(await ensureMapPack(), 'utf8')) as MapPack;
+  const pack = await loadMapPack();
   const streetMap = runToCompletion(decodeMapPack(pack));
   return runToCompletion(buildStreetWalkModel(streetMap, bundledDataset.landmarks));
 }

@@ -1,4 +1,4 @@
-/** docs/guidance.md gives the reason for each value. */
+/** docs/guidance.md explains the thresholds. */
 
 export const STEP_END_RADIUS_M = 40;
 export const OFF_ROUTE_DISTANCE_M = 150;

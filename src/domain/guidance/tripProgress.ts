@@ -1,5 +1,5 @@
+import { sumBy } from '@/domain/collections';
 import { estimateRideDurationMin, estimateWalkDurationMin } from '@/domain/planner/duration';
-import { sumBy } from '@/domain/sumBy';
 import type { WalkManeuver } from '@/domain/walking/types';
 
 import { getManeuverOffsetsM } from './legProgress';

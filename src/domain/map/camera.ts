@@ -1,4 +1,4 @@
-import { computeBounds } from '@/domain/geo/bounds';
+import { computeBounds, getBoundsCenter } from '@/domain/geo/bounds';
 import type { LatLng } from '@/domain/geo/coordinates';
 import { createProjection } from '@/domain/geo/projection';
 
@@ -59,10 +59,10 @@ export function fitCamera(
   { points, maxZoom, minZoom = MIN_ZOOM }: CameraTarget,
   { width, height, padding }: Viewport,
 ): CameraPosition {
-  const { south, west, north, east } = computeBounds(points);
-  const middleLat = (south + north) / 2;
-  const { project, unproject } = createProjection([middleLat, (west + east) / 2]);
-  const halfExtentM = project([north, east]);
+  const bounds = computeBounds(points);
+  const [middleLat, middleLng] = getBoundsCenter(bounds);
+  const { project, unproject } = createProjection([middleLat, middleLng]);
+  const halfExtentM = project([bounds.north, bounds.east]);
 
   const requiredMetresPerDp = Math.max(
     (2 * halfExtentM.x) / computeFitSize(width - padding.left - padding.right, HORIZONTAL_MARGIN),

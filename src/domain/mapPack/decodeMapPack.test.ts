@@ -60,8 +60,8 @@ test.each<[string, Partial<MapPack>, string]>([
 describe('findNearestStreet', () => {
   const { findNearestStreet } = createStreetMap(STREETS);
 
-  test('finds the nearest point between two vertices', () => {
-    expect(formatPath([findNearestStreet(createPoint(30, 260), 50)!.point])).toBe('0,260');
+  test('measures to the nearest point between two vertices', () => {
+    expect(findNearestStreet(createPoint(30, 260), 50)?.distanceM).toBeCloseTo(30, 0);
   });
 
   test('finds nothing beyond maxDistanceM', () => {

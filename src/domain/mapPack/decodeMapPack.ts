@@ -1,5 +1,6 @@
 import { decode } from '@mapbox/polyline';
 
+import { mapIncrementally } from '@/domain/collections';
 import type { LatLng } from '@/domain/geo/coordinates';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 
@@ -47,24 +48,14 @@ function createStreetLayer(streets: DecodedStreets): StreetLayer {
   };
 }
 
-function* mapIncrementally<Item, Result>(
-  items: Item[],
-  mapItem: (item: Item) => Result,
-): IncrementalTask<Result[]> {
-  const results: Result[] = [];
-  for (const item of items) {
-    results.push(mapItem(item));
-    yield;
-  }
-  return results;
-}
-
 function decodeRing(encodedRing: string): LatLng[] {
   const ring = decode(encodedRing);
   const first = ring[0];
   const last = ring[ring.length - 1];
   if (ring.length < MIN_RING_VERTEX_COUNT || first[0] !== last[0] || first[1] !== last[1]) {
-    throw new Error(`Map pack has a ring of ${ring.length} vertices that is not closed`);
+    throw new Error(
+      `Map pack ring of ${ring.length} vertices is not closed, or has fewer than ${MIN_RING_VERTEX_COUNT}`,
+    );
   }
   return ring;
 }

@@ -1,9 +1,9 @@
+import { findMinBy } from '@/domain/collections';
 import type { LatLng } from '@/domain/geo/coordinates';
 
 import type { DecodedStreets } from './decodeStreets';
 import type { SegmentMatch } from './segmentGrid';
 import type { NearestStreet, StreetLabel } from './types';
-import { getMatchedPoint } from './vertices';
 
 export function findNearestStreet(
   { labels, network }: DecodedStreets,
@@ -20,14 +20,6 @@ export function findNearestStreet(
     .filter((match) => isEligible(labels[getStreetIndex(match)]));
   if (matches.length === 0) return null;
 
-  const nearest = matches.reduce((best, match) =>
-    match.distanceM < best.distanceM ? match : best,
-  );
-  const streetIndex = getStreetIndex(nearest);
-  return {
-    ...labels[streetIndex],
-    streetIndex,
-    point: getMatchedPoint(vertices, nearest),
-    distanceM: nearest.distanceM,
-  };
+  const nearest = findMinBy(matches, (match) => match.distanceM);
+  return { ...labels[getStreetIndex(nearest)], distanceM: nearest.distanceM };
 }

@@ -1,3 +1,4 @@
+import { appendValue } from '@/domain/collections';
 import { measurePlanarDistanceM, type PlanarPoint } from '@/domain/geo/projection';
 
 const CELL_SIZE_M = 128;
@@ -32,7 +33,9 @@ export class SegmentGrid {
   addSegment(segmentIndex: number, start: PlanarPoint, end: PlanarPoint): void {
     const lengthM = measurePlanarDistanceM(start, end);
     if (lengthM > MAX_SEGMENT_LENGTH_M) {
-      throw new Error(`Map pack segment ${segmentIndex} is ${Math.round(lengthM)} m long`);
+      throw new Error(
+        `Map pack segment ${segmentIndex} is ${Math.round(lengthM)} m long; the limit is ${MAX_SEGMENT_LENGTH_M} m`,
+      );
     }
     const { cells, coordinates } = this;
     const offset = segmentIndex * VALUES_PER_SEGMENT;
@@ -40,11 +43,7 @@ export class SegmentGrid {
     coordinates[offset + 1] = start.y;
     coordinates[offset + 2] = end.x - start.x;
     coordinates[offset + 3] = end.y - start.y;
-    forEachCellKey(start, end, (key) => {
-      const cell = cells.get(key);
-      if (cell) cell.push(segmentIndex);
-      else cells.set(key, [segmentIndex]);
-    });
+    forEachCellKey(start, end, (key) => appendValue(cells, key, segmentIndex));
   }
 
   /** Returns matches in no particular order. A segment that spans cells may be repeated. */

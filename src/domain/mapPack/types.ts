@@ -18,9 +18,6 @@ export interface Street extends StreetLabel {
 }
 
 export interface NearestStreet extends StreetLabel {
-  streetIndex: number;
-  /** The nearest point on the street. */
-  point: LatLng;
   distanceM: number;
 }
 

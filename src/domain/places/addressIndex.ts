@@ -2,12 +2,12 @@ import { forEachInBatches } from '@/domain/collections';
 import type { Dataset } from '@/domain/dataset/types';
 import { computeBounds, type Bounds } from '@/domain/geo/bounds';
 import type { LatLng } from '@/domain/geo/coordinates';
+import { buildSpatialIndex } from '@/domain/geo/spatialIndex';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 import type { StreetMap } from '@/domain/mapPack/types';
 
 import { createRegionLookup, findArea } from './coverage';
 import { buildLandmarkIndex, MAX_LANDMARK_DISTANCE_M } from './landmarkIndex';
-import { buildSpatialIndex } from './spatialIndex';
 import { listRouteSections, snapToSections } from './streetSections';
 import type { AddressIndex } from './types';
 

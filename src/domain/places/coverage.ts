@@ -3,8 +3,7 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import type { Area } from '@/domain/dataset/types';
 import { computeBounds } from '@/domain/geo/bounds';
 import type { LatLng } from '@/domain/geo/coordinates';
-
-import { buildSpatialIndex } from './spatialIndex';
+import { buildSpatialIndex } from '@/domain/geo/spatialIndex';
 
 interface Outlined {
   outline: LatLng[];

@@ -1,5 +1,5 @@
 import { forEachInBatches } from '@/domain/collections';
-import { computeBounds, type Bounds } from '@/domain/geo/bounds';
+import { computeBounds, getBoundsCenter, type Bounds } from '@/domain/geo/bounds';
 import type { LatLng } from '@/domain/geo/coordinates';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 
@@ -66,8 +66,4 @@ function toStreet(name: string, { bounds, sections }: Cluster): DistinctStreet {
   const center = getBoundsCenter(bounds);
   const snap = snapToSections(isOnRoute ? routeSections : sections, center);
   return { name, point: snap?.point ?? center, isOnRoute };
-}
-
-export function getBoundsCenter({ south, west, north, east }: Bounds): LatLng {
-  return [(south + north) / 2, (west + east) / 2];
 }

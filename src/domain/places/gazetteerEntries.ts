@@ -1,11 +1,10 @@
 import { forEachInBatches } from '@/domain/collections';
 import type { Dataset } from '@/domain/dataset/types';
-import { computeBounds } from '@/domain/geo/bounds';
+import { computeBounds, getBoundsCenter } from '@/domain/geo/bounds';
 import { toGeoPoint, toLatLng } from '@/domain/geo/coordinates';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 import type { Barangay, StreetMap } from '@/domain/mapPack/types';
 
-import { getBoundsCenter } from './distinctStreets';
 import { buildLandmarkIndex, MAX_LANDMARK_DISTANCE_M } from './landmarkIndex';
 import { toPlaceMatch, type NamedPlace } from './placeMatch';
 import { listStreetPlaces } from './streetPlaces';

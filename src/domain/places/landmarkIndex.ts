@@ -2,8 +2,7 @@ import type { Landmark } from '@/domain/dataset/types';
 import { computeBounds } from '@/domain/geo/bounds';
 import { toLatLng, type LatLng } from '@/domain/geo/coordinates';
 import { measureDistanceM } from '@/domain/geo/distance';
-
-import { buildSpatialIndex } from './spatialIndex';
+import { buildSpatialIndex } from '@/domain/geo/spatialIndex';
 
 /** The furthest that a point may be from a landmark in the words "near <landmark>". */
 export const MAX_LANDMARK_DISTANCE_M = 300;

@@ -26,11 +26,11 @@ export function* listStreetPlaces(
   );
   const streets = yield* listDistinctStreets([...routeSections, ...mapSections, ...corners]);
 
-  const findArea = createRegionLookup(dataset.areas);
+  const findContainingArea = createRegionLookup(dataset.areas);
   const findBarangay = createRegionLookup(streetMap?.barangays ?? []);
   const places: StreetPlace[] = [];
   yield* forEachInBatches(streets, ({ name, point, isOnRoute }) => {
-    const area = findArea(point)?.id;
+    const area = findContainingArea(point)?.id;
     if (area === undefined) return;
     const barangay = findBarangay(point)?.name ?? null;
     const aliases = listAliases(name);

@@ -60,7 +60,7 @@ export function buildPricing(fareRules: FareRule[], preference: RidePreference):
   };
 }
 
-/** The fare is not rounded here, so that no rider is sent walking to shave off a ₱0.25 step. */
+/** The fare is unrounded, so that a ₱0.25 step never justifies a longer walk. */
 export function computeRideCost(curve: CostCurve, distanceM: number): number {
   const extraDistanceM = distanceM - curve.baseDistanceM;
   const extraCost = extraDistanceM > 0 ? extraDistanceM * curve.fareCostPerM : 0;

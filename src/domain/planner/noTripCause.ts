@@ -1,3 +1,4 @@
+import { findMinBy } from '@/domain/collections';
 import { measurePlanarDistanceM } from '@/domain/geo/projection';
 
 import { MAX_ACCESS_WALK_M } from './limits';
@@ -13,12 +14,13 @@ function describeDistantEndpoint(query: Query, endpoint: Endpoint): DistantEndpo
   const { index, avoidedRouteIds } = query;
   const { position } = query[endpoint];
   const allowedPatterns = index.patterns.filter(({ route }) => !avoidedRouteIds.includes(route.id));
-  const nearest = (allowedPatterns.length > 0 ? allowedPatterns : index.patterns)
-    .map(({ track }) => {
+  const candidates = (allowedPatterns.length > 0 ? allowedPatterns : index.patterns).map(
+    ({ track }) => {
       const point = projectOntoTrack(track, position, track.vertices[0], track.lengthM);
       return { track, point, distanceM: Math.round(measurePlanarDistanceM(position, point)) };
-    })
-    .reduce((best, other) => (other.distanceM < best.distanceM ? other : best));
+    },
+  );
+  const nearest = findMinBy(candidates, (candidate) => candidate.distanceM);
   return {
     endpoint,
     nearestRouteDistanceM: nearest.distanceM > MAX_ACCESS_WALK_M ? nearest.distanceM : null,

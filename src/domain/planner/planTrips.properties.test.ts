@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
+import { sumBy } from '@/domain/collections';
 import { computeFare, findFareRule } from '@/domain/fares/computeFare';
 import { toLatLng, type LatLng } from '@/domain/geo/coordinates';
 import { measureDistanceM, measurePathLengthM } from '@/domain/geo/distance';
-import { sumBy } from '@/domain/sumBy';
 import { createDataset } from '@test/fixtures/dataset';
 import { arbitraryScenario } from '@test/planner/arbitraryScenario';
 import { planScenario, type Scenario } from '@test/planner/tinyNetwork';

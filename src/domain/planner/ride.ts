@@ -1,5 +1,5 @@
+import { sumBy } from '@/domain/collections';
 import type { PlanarPoint } from '@/domain/geo/projection';
-import { sumBy } from '@/domain/sumBy';
 
 import { MAX_DETOUR_RATIO, MIN_RIDE_M } from './limits';
 import type { Pattern, TrackPoint } from './network/types';

@@ -1,6 +1,6 @@
+import { sumBy } from '@/domain/collections';
 import type { RouteLine, VehicleKind } from '@/domain/dataset/types';
 import type { PassengerType } from '@/domain/fares/types';
-import { sumBy } from '@/domain/sumBy';
 
 import type { RideLeg, TripOption } from './types';
 

@@ -3,8 +3,8 @@ import type { RouteLine } from '@/domain/dataset/types';
 import { computeBounds, type Bounds } from '@/domain/geo/bounds';
 import { toLngLat, type LatLng, type LngLat } from '@/domain/geo/coordinates';
 import { createRuler } from '@/domain/geo/distance';
+import { buildSpatialIndex } from '@/domain/geo/spatialIndex';
 import type { IncrementalTask } from '@/domain/incrementalTask';
-import { buildSpatialIndex } from '@/domain/places/spatialIndex';
 
 /** Returns the straight-line distance in metres to each route within `radiusM` of `point`. */
 export type FindRoutesNear = (point: LatLng, radiusM: number) => Map<RouteLine, number>;

@@ -1,8 +1,5 @@
 import type { LatLng } from '@/domain/geo/coordinates';
-import { runToCompletion } from '@/domain/incrementalTask';
-import { planTrips } from '@/domain/planner/planTrips';
-import { buildRouteIndex } from '@/domain/planner/routeIndex';
-import { createDataset, createPath, createPlace, createRoute } from '@test/fixtures/dataset';
+import { createPath, createRoute } from '@test/fixtures/dataset';
 import { encodeRectangle, type Offset } from '@test/fixtures/mapPack';
 import {
   createStreet,
@@ -10,6 +7,7 @@ import {
   formatPath,
   type MapFixture,
 } from '@test/fixtures/streetWalks';
+import { planScenario } from '@test/planner/tinyNetwork';
 
 const NORTH_BANK_PATH = createPath([-3000, 100], [3000, 100]);
 
@@ -27,14 +25,7 @@ function createRiverMap(bridgeEastM: number): MapFixture {
 
 function planOptions(map: MapFixture, paths: LatLng[][], from: Offset, to: Offset) {
   const routes = paths.map((path, index) => createRoute({ code: `R${index}`, path }));
-  const index = runToCompletion(buildRouteIndex(createDataset({ routes }), createWalkModel(map)));
-  return planTrips(index, {
-    from: createPlace('Origin', ...from),
-    to: createPlace('Destination', ...to),
-    ridePreference: 'cheapest',
-    avoidedRouteIds: [],
-    allowsRoundabout: false,
-  }).options;
+  return planScenario({ routes, walkModel: createWalkModel(map), from, to }).options;
 }
 
 test('a route across a river is not boardable when the bridge is 1 km away', () => {

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
+import { sumBy } from '@/domain/collections';
 import { measurePathLengthM } from '@/domain/geo/distance';
-import { sumBy } from '@/domain/sumBy';
 import { createPoint } from '@test/fixtures/dataset';
 import { encodeRectangle, type Offset } from '@test/fixtures/mapPack';
 import {

@@ -1,20 +1,11 @@
-import { measurePlanarDistanceM } from '@/domain/geo/projection';
+import { isCorner } from '@/domain/geo/projection';
 
 import { interpolateSegment } from './trackGeometry';
 import type { Track, TrackPoint } from './types';
 
 export const SAMPLE_SPACING_M = 125;
 const MIN_SAMPLE_GAP_M = 30;
-const CORNER_COSINE = Math.cos((40 * Math.PI) / 180);
-
-/** Checks whether the track turns at `vertex`, relative to its heading since `previous`. */
-function isCorner(previous: TrackPoint, vertex: TrackPoint, next: TrackPoint): boolean {
-  const dotProduct =
-    (vertex.x - previous.x) * (next.x - vertex.x) + (vertex.y - previous.y) * (next.y - vertex.y);
-  const lengthProduct =
-    measurePlanarDistanceM(previous, vertex) * measurePlanarDistanceM(vertex, next);
-  return dotProduct < CORNER_COSINE * lengthProduct;
-}
+const MIN_CORNER_ANGLE_DEG = 40;
 
 /** Appends the points where a segment crosses the grid lines that are most perpendicular to it. */
 function appendGridCrossings(samples: TrackPoint[], start: TrackPoint, end: TrackPoint): void {
@@ -42,8 +33,11 @@ export function sampleTrack({ vertices, isLoop }: Track): TrackPoint[] {
     const previous = samples[samples.length - 1];
     const gapM = start.offsetM - previous.offsetM;
     // A diagonal zigzag can miss every grid line that it is tested against.
-    const isOverdue = gapM > SAMPLE_SPACING_M * Math.SQRT2;
-    if (isOverdue || (gapM >= MIN_SAMPLE_GAP_M && isCorner(previous, start, end))) {
+    const exceedsMaxGap = gapM > SAMPLE_SPACING_M * Math.SQRT2;
+    if (
+      exceedsMaxGap ||
+      (gapM >= MIN_SAMPLE_GAP_M && isCorner(previous, start, end, MIN_CORNER_ANGLE_DEG))
+    ) {
       samples.push(start);
     }
     appendGridCrossings(samples, start, end);

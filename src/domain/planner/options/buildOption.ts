@@ -1,6 +1,6 @@
+import { sumBy } from '@/domain/collections';
 import { computeFare, computeFareQuote } from '@/domain/fares/computeFare';
 import type { LatLng } from '@/domain/geo/coordinates';
-import { sumBy } from '@/domain/sumBy';
 import type { Walk } from '@/domain/walking/walkModel';
 
 import { estimateRideDurationMin, estimateWalkDurationMin } from '../duration';

@@ -8,7 +8,7 @@ import {
   type RideSet,
 } from './frontier';
 import { joinRides } from './joinRides';
-import { estimateRemainingCosts, estimateSpareWalkM } from './lowerBounds';
+import { estimateRemainingCosts, estimateWalkSlackM } from './lowerBounds';
 import type { Candidate } from './types';
 
 export const RIDE_COUNTS = [1, 2, 3] as const;
@@ -66,10 +66,10 @@ export function* findCandidates(
   getCostLimit: () => number,
 ): Generator<Candidate> {
   if (query.from.shortestWalkM === Infinity || query.to.shortestWalkM === Infinity) return;
-  const spareWalkM = estimateSpareWalkM(query, rideCount, getCostLimit());
-  if (spareWalkM < 0) return;
+  const walkSlackM = estimateWalkSlackM(query, rideCount, getCostLimit());
+  if (walkSlackM < 0) return;
 
-  const frontiers = [createFrontier(query, 1, spareWalkM), createFrontier(query, -1, spareWalkM)];
+  const frontiers = [createFrontier(query, 1, walkSlackM), createFrontier(query, -1, walkSlackM)];
   const [smaller, larger] = frontiers.sort((a, b) => countBoardings(a) - countBoardings(b));
   yield* CONNECTORS[rideCount]({ smaller, larger, getCostLimit });
 }

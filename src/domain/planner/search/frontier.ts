@@ -1,4 +1,4 @@
-import { sumBy } from '@/domain/sumBy';
+import { sumBy } from '@/domain/collections';
 
 import { WALK_COST_PER_M } from '../cost';
 import type { Query, QueryEndpoint } from '../query';
@@ -24,14 +24,14 @@ export interface RideSet {
   remainingCosts: number[];
 }
 
-/** Labels the stops that are at most `spareWalkM` further from an endpoint than its nearest. */
+/** Labels the stops that are at most `walkSlackM` further from an endpoint than its nearest. */
 export function createFrontier(
   query: Query,
   direction: SearchDirection,
-  spareWalkM: number,
+  walkSlackM: number,
 ): Frontier {
   const endpoint = direction > 0 ? query.from : query.to;
-  const maxWalkM = Math.min(endpoint.shortestWalkM + spareWalkM, query.walkLimits.accessM);
+  const maxWalkM = Math.min(endpoint.shortestWalkM + walkSlackM, query.walkLimits.accessM);
   const { stopIndexes, distancesM } = endpoint.walkTree.nearbyStops;
   const labels = createLabelTable(query.index.stops.length);
   stopIndexes.forEach((stopIndex, position) => {

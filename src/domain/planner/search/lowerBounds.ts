@@ -32,12 +32,12 @@ export function estimateRemainingCosts({ query, endpoint }: Frontier, rideCount:
  * Returns how much further than to the nearest stop a trip of `rideCount` rides can walk at either
  * end and still cost under `costLimit`. It is negative if no such trip exists.
  */
-export function estimateSpareWalkM(query: Query, rideCount: number, costLimit: number): number {
+export function estimateWalkSlackM(query: Query, rideCount: number, costLimit: number): number {
   const { from, to } = query;
   const curve = buildLowestCurve(query, rideCount);
   const walkM = from.shortestWalkM + to.shortestWalkM;
   const rideM = measurePlanarDistanceM(from.position, to.position) - walkM;
-  const spareCost = costLimit - computeRideCost(curve, rideM) - walkM * WALK_COST_PER_M;
+  const costSlack = costLimit - computeRideCost(curve, rideM) - walkM * WALK_COST_PER_M;
   // A metre walked can save a metre ridden.
-  return spareCost / Math.max(1, WALK_COST_PER_M - RIDE_COST_PER_M - curve.fareCostPerM);
+  return costSlack / Math.max(1, WALK_COST_PER_M - RIDE_COST_PER_M - curve.fareCostPerM);
 }

@@ -20,7 +20,7 @@ export function labelArrivals(
     if (allowedRide) insertLabel(labels, stopIndex, allowedRide.cost, allowedRide);
   }
 
-  // Allowed rides go first: their labels spare most of the others the search for a new boarding.
+  // Allowed rides are labelled first, so that most deferred rides skip `enforceLoopGuard`.
   const deferredRides: SearchRide[] = [];
   for (const rides of ridesByPattern) {
     for (let index = 0; index < rides.length; index++) {

@@ -16,11 +16,14 @@ export function computeCostLimit(
   // The cheapest trip with a modern ride must be found, however much it costs.
   const keptMetrics = trips
     .map((trip) => trip.metrics)
-    .filter((trip) => preference !== 'aircon' || trip.modernRideM > 0 || trip.rideCount < rideCount)
+    .filter(
+      (metrics) =>
+        preference !== 'aircon' || metrics.modernRideM > 0 || metrics.rideCount < rideCount,
+    )
     .sort((a, b) => a.cost - b.cost);
-  const limits = keptMetrics.map((trip) => {
-    const addsRide = trip.rideCount < rideCount && rideCount < 3;
-    return trip.cost + (addsRide ? EXTRA_RIDE_MARGIN : ALTERNATIVE_MARGIN);
+  const limits = keptMetrics.map((metrics) => {
+    const addsRide = metrics.rideCount < rideCount && rideCount < 3;
+    return metrics.cost + (addsRide ? EXTRA_RIDE_MARGIN : ALTERNATIVE_MARGIN);
   });
   return Math.min(...limits, keptMetrics[MAX_OPTION_COUNT - 1]?.cost ?? UNREACHABLE_COST);
 }

@@ -5,7 +5,7 @@ import { isAirconUpgrade, isDominated } from './dominance';
 import type { Trip } from './trip';
 
 /** A card that lists more routes means a shorter wait, which is worth this much extra cost. */
-const WIDER_CARD_MARGIN = COST_PER_POINT / 2;
+const ROUTE_SUPERSET_MARGIN = COST_PER_POINT / 2;
 
 function listsRoute(trip: Trip, rideIndex: number, { pattern: { route } }: Ride): boolean {
   return (
@@ -32,11 +32,11 @@ function listsAllRoutesOf(trip: Trip, other: Trip): boolean {
 }
 
 /** Checks whether the card of `trip` makes the card of `other` a duplicate. */
-function replacesCard(trip: Trip, other: Trip, preference: RidePreference): boolean {
+function subsumesTrip(trip: Trip, other: Trip, preference: RidePreference): boolean {
   if (isAirconUpgrade(other.metrics, trip.metrics, preference)) return false;
   if (!listsRoutesOf(trip, other.rides)) return false;
-  const isWider = listsAllRoutesOf(trip, other) && !listsRoutesOf(other, trip.rides);
-  return trip.metrics.cost <= other.metrics.cost + (isWider ? WIDER_CARD_MARGIN : 0);
+  const isRouteSuperset = listsAllRoutesOf(trip, other) && !listsRoutesOf(other, trip.rides);
+  return trip.metrics.cost <= other.metrics.cost + (isRouteSuperset ? ROUTE_SUPERSET_MARGIN : 0);
 }
 
 /** Removes the interchangeable rides that repeat a route of `trip` or a card in `trips`. */
@@ -54,7 +54,7 @@ function removeListedRides(trip: Trip, trips: Trip[]): Trip {
 /** Returns `trips` with `newTrip`, unless it is redundant, and without the trips that it makes so. */
 export function insertTrip(trips: Trip[], newTrip: Trip, preference: RidePreference): Trip[] {
   const isRedundant = (trip: Trip, other: Trip): boolean =>
-    replacesCard(other, trip, preference) || isDominated(trip.metrics, other.metrics, preference);
+    subsumesTrip(other, trip, preference) || isDominated(trip.metrics, other.metrics, preference);
 
   if (trips.some((trip) => isRedundant(newTrip, trip))) return trips;
   const keptTrips = trips.filter((trip) => !isRedundant(trip, newTrip));

@@ -1,25 +1,25 @@
-import { sumBy } from '@/domain/sumBy';
+import { sumBy } from '@/domain/collections';
 
 import { computeRideCost, WALK_COST_PER_M } from '../cost';
 import type { Query } from '../query';
 import { getRouteSequenceId, isRoundabout } from '../ride';
-import { findCandidates, RIDE_COUNTS, type RideCount } from '../search/findCandidates';
-import type { Candidate } from '../search/types';
-import { STRICT_WALK_LIMITS } from '../search/walkLimits';
 import { computeCostLimit } from './costLimit';
 import { isAirconUpgrade, isDominated } from './dominance';
 import { insertTrip, listsRoutesOf } from './insertTrip';
 import { buildRideTrip, buildWalkOnlyTrip, type Trip } from './trip';
 import { measureTrip } from './tripMetrics';
+import { findCandidates, RIDE_COUNTS, type RideCount } from '../search/findCandidates';
+import type { Candidate } from '../search/types';
+import { STRICT_WALK_LIMITS } from '../search/walkLimits';
 
 interface Selection {
   trips: Trip[];
   /** True if the cheapest candidate proved to exceed a walk limit. */
-  hasLostBestTrip: boolean;
+  isBestCandidateRejected: boolean;
 }
 
-/** Judges `candidate` by its stops, which spares most candidates their refinement. */
-function isWorthRefining(
+/** Tests `candidate` for dominance at stop precision, so that most candidates skip refinement. */
+function shouldRefineCandidate(
   { ridePreference }: Query,
   { rides, cost }: Candidate,
   trips: Trip[],
@@ -40,17 +40,17 @@ function isWorthRefining(
 function addTrips(query: Query, rideCount: RideCount, initialTrips: Trip[]): Selection {
   let trips = initialTrips;
   let costLimit = computeCostLimit(trips, rideCount, query.ridePreference);
-  let lowestLostCost = Infinity;
+  let minRejectedCost = Infinity;
   // Once a sequence's best trip is roundabout, its other trips are not tried in order to pass.
   const roundaboutSequenceIds = new Set<string>();
   for (const candidate of findCandidates(query, rideCount, () => costLimit)) {
-    if (candidate.cost >= costLimit || !isWorthRefining(query, candidate, trips)) continue;
+    if (candidate.cost >= costLimit || !shouldRefineCandidate(query, candidate, trips)) continue;
     const sequenceId = getRouteSequenceId(candidate.rides);
     if (roundaboutSequenceIds.has(sequenceId)) continue;
 
     const trip = buildRideTrip(query, candidate);
     if (!trip) {
-      lowestLostCost = Math.min(lowestLostCost, candidate.cost);
+      minRejectedCost = Math.min(minRejectedCost, candidate.cost);
     } else if (!query.allowsRoundabout && isRoundabout(trip.rides)) {
       roundaboutSequenceIds.add(sequenceId);
     } else {
@@ -58,8 +58,8 @@ function addTrips(query: Query, rideCount: RideCount, initialTrips: Trip[]): Sel
       costLimit = computeCostLimit(trips, rideCount, query.ridePreference);
     }
   }
-  const lowestKeptCost = Math.min(...trips.map((trip) => trip.metrics.cost));
-  return { trips, hasLostBestTrip: lowestLostCost < lowestKeptCost };
+  const minSelectedCost = Math.min(...trips.map((trip) => trip.metrics.cost));
+  return { trips, isBestCandidateRejected: minRejectedCost < minSelectedCost };
 }
 
 /** Returns the trips that are worth comparing, in no particular order. */
@@ -69,7 +69,7 @@ export function selectTrips(query: Query): Trip[] {
   for (const rideCount of RIDE_COUNTS) {
     const selection = addTrips(query, rideCount, trips);
     // A candidate over a walk limit hides costlier ones within it, which strict limits reveal.
-    trips = selection.hasLostBestTrip
+    trips = selection.isBestCandidateRejected
       ? addTrips({ ...query, walkLimits: STRICT_WALK_LIMITS }, rideCount, selection.trips).trips
       : selection.trips;
   }

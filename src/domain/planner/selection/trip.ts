@@ -1,13 +1,13 @@
+import { sumBy } from '@/domain/collections';
 import { toLatLng } from '@/domain/geo/coordinates';
-import { sumBy } from '@/domain/sumBy';
 
 import { MAX_ACCESS_WALK_M } from '../limits';
 import type { Query } from '../query';
+import { findInterchangeableRides } from './interchangeableRides';
+import { measureTrip, type TripMetrics } from './tripMetrics';
 import { refineTrip, type RefinedTrip } from '../refinement/refineTrip';
 import type { Ride } from '../ride';
 import type { Candidate } from '../search/types';
-import { findInterchangeableRides } from './interchangeableRides';
-import { measureTrip, type TripMetrics } from './tripMetrics';
 
 export interface Trip extends RefinedTrip {
   metrics: TripMetrics;

@@ -1,12 +1,12 @@
+import { sumBy } from '@/domain/collections';
 import { toCompassDirection } from '@/domain/geo/compass';
 import { toLatLng, type LatLng } from '@/domain/geo/coordinates';
 import { measureDistanceM } from '@/domain/geo/distance';
-import { sumBy } from '@/domain/sumBy';
 
 import type { WalkSection } from '../streets/pathSections';
 import type { WalkContext } from '../streets/walkContext';
 import type { TurnKind, WalkManeuver } from '../types';
-import { selectSignificantSteps, splitIntoSteps, type WalkStep } from './steps';
+import { selectSignificantSteps, splitIntoSteps, type ManeuverStep } from './steps';
 import { classifyTurn, measureInitialBearingDeg } from './turns';
 
 const MAX_TURN_LANDMARK_DISTANCE_M = 50;
@@ -16,7 +16,7 @@ const MIN_LANDMARK_DISTANCE_FROM_START_M = 15;
 interface Turn {
   kind: TurnKind;
   /** The step that follows the turn. */
-  step: WalkStep;
+  step: ManeuverStep;
 }
 
 /** Returns the instructions of a walk. Their distances add up to its rounded length. */
@@ -37,7 +37,7 @@ export function buildManeuvers(context: WalkContext, sections: WalkSection[]): W
 }
 
 /** Lists the changes of direction and of street name. A street's own gentle bends are neither. */
-function listTurns(steps: WalkStep[]): Turn[] {
+function listTurns(steps: ManeuverStep[]): Turn[] {
   const turns: Turn[] = [{ kind: 'depart', step: steps[0] }];
   for (let index = 1; index < steps.length; index++) {
     const previous = steps[index - 1];

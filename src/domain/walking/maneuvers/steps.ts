@@ -1,8 +1,8 @@
-import { measurePlanarDistanceM, type PlanarPoint } from '@/domain/geo/projection';
+import { isCorner, measurePlanarDistanceM, type PlanarPoint } from '@/domain/geo/projection';
 import type { StreetMap } from '@/domain/mapPack/types';
 
+import { classifyTurn, MAX_STRAIGHT_DEG } from './turns';
 import type { WalkSection } from '../streets/pathSections';
-import { classifyTurn, isCorner } from './turns';
 
 /** A shorter step, such as the offset of a staggered crossing, gets no instruction. */
 const MIN_STREET_STEP_M = 18;
@@ -10,7 +10,7 @@ const MIN_STREET_STEP_M = 18;
 const MIN_OFF_STREET_STEP_M = 35;
 
 /** A part of a walk that stays on one street and has no corner. */
-export interface WalkStep {
+export interface ManeuverStep {
   /** Null off the streets. */
   streetIndex: number | null;
   streetName: string | null;
@@ -20,10 +20,10 @@ export interface WalkStep {
   distanceM: number;
 }
 
-export function splitIntoSteps(streetMap: StreetMap, sections: WalkSection[]): WalkStep[] {
+export function splitIntoSteps(streetMap: StreetMap, sections: WalkSection[]): ManeuverStep[] {
   const { project } = streetMap.network.projection;
-  const steps: WalkStep[] = [];
-  let step: WalkStep | undefined;
+  const steps: ManeuverStep[] = [];
+  let step: ManeuverStep | undefined;
   let position = project(sections[0].points[0]);
 
   for (const { streetIndex, points } of sections) {
@@ -33,7 +33,7 @@ export function splitIntoSteps(streetMap: StreetMap, sections: WalkSection[]): W
       if (step && lengthM === 0) continue;
       if (
         step?.streetIndex !== streetIndex ||
-        isCorner(step.points[step.points.length - 2], position, next)
+        isCorner(step.points[step.points.length - 2], position, next, MAX_STRAIGHT_DEG)
       ) {
         const streetName = streetIndex === null ? null : streetMap.getStreetLabel(streetIndex).name;
         const startM = step ? step.startM + step.distanceM : 0;
@@ -49,9 +49,9 @@ export function splitIntoSteps(streetMap: StreetMap, sections: WalkSection[]): W
 }
 
 /** Returns the steps that may need an instruction, at least one. */
-export function selectSignificantSteps(steps: WalkStep[]): WalkStep[] {
-  const selectedSteps: WalkStep[] = [];
-  let skippedSteps: WalkStep[] = [];
+export function selectSignificantSteps(steps: ManeuverStep[]): ManeuverStep[] {
+  const selectedSteps: ManeuverStep[] = [];
+  let skippedSteps: ManeuverStep[] = [];
   for (const step of steps) {
     if (step.distanceM < (step.streetIndex === null ? MIN_OFF_STREET_STEP_M : MIN_STREET_STEP_M)) {
       skippedSteps.push(step);
@@ -72,6 +72,6 @@ export function selectSignificantSteps(steps: WalkStep[]): WalkStep[] {
   return selectedSteps.length > 0 ? selectedSteps : [findLongestStep(steps)];
 }
 
-function findLongestStep(steps: WalkStep[]): WalkStep {
+function findLongestStep(steps: ManeuverStep[]): ManeuverStep {
   return steps.reduce((longest, step) => (step.distanceM > longest.distanceM ? step : longest));
 }

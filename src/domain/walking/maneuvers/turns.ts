@@ -5,10 +5,9 @@ import type { TurnKind } from '../types';
 /** Directions are measured over this length, so that a rounded corner reads as one turn. */
 const BEARING_BASELINE_M = 30;
 
-const MAX_STRAIGHT_DEG = 30;
+export const MAX_STRAIGHT_DEG = 30;
 const MAX_SLIGHT_TURN_DEG = 55;
 const MAX_TURN_DEG = 160;
-const MIN_STRAIGHT_COSINE = Math.cos((MAX_STRAIGHT_DEG * Math.PI) / 180);
 
 /** Returns the bearing from the first of `points` to the point a baseline further along them. */
 export function measureInitialBearingDeg(points: PlanarPoint[]): number {
@@ -23,15 +22,6 @@ export function measureInitialBearingDeg(points: PlanarPoint[]): number {
     remainingM -= lengthM;
   }
   return (Math.atan2(deltaX, deltaY) * 180) / Math.PI;
-}
-
-/** Checks whether the path through three points bends at the middle one by more than a curve. */
-export function isCorner(previous: PlanarPoint, vertex: PlanarPoint, next: PlanarPoint): boolean {
-  const dotProduct =
-    (vertex.x - previous.x) * (next.x - vertex.x) + (vertex.y - previous.y) * (next.y - vertex.y);
-  const lengthProduct =
-    measurePlanarDistanceM(previous, vertex) * measurePlanarDistanceM(vertex, next);
-  return dotProduct < MIN_STRAIGHT_COSINE * lengthProduct;
 }
 
 /** Classifies the change of direction between the end of `before` and the start of `after`. */

@@ -2,8 +2,8 @@ import type { LatLng } from '@/domain/geo/coordinates';
 import type { StreetNetwork } from '@/domain/mapPack/types';
 import { getMatchedPoint, sliceVertices } from '@/domain/mapPack/vertices';
 
-import type { PathLabel, StreetPath } from './shortestPaths';
 import type { Anchor } from './anchors';
+import type { PathLabel, StreetPath } from './shortestPaths';
 import { getArcEdge, isForwardArc } from './streetGraph';
 
 /** The part of a walk on one edge, or between a point and its street. */

@@ -1,8 +1,8 @@
+import { sumBy } from '@/domain/collections';
 import type { PlanarPoint } from '@/domain/geo/projection';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 import { SegmentGrid } from '@/domain/mapPack/segmentGrid';
 import type { StreetMap } from '@/domain/mapPack/types';
-import { sumBy } from '@/domain/sumBy';
 
 export interface Shoreline {
   /** Checks whether the straight line between two points passes over water. */

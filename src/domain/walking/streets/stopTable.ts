@@ -1,12 +1,12 @@
+import { appendValue } from '@/domain/collections';
 import type { LatLng } from '@/domain/geo/coordinates';
 import type { IncrementalTask } from '@/domain/incrementalTask';
-import { appendValue } from '@/domain/collections';
 
 import { straightLineWalkModel } from '../straightLineWalkModel';
 import type { NearbyStops, WalkRouter } from '../walkModel';
-import { snapRoutePoint } from './snapRoutePoint';
-import { findPath, listNodeLinks, type ShortestPathTree } from './shortestPaths';
 import type { SnappedPoint } from './anchors';
+import { findPath, listNodeLinks, type ShortestPathTree } from './shortestPaths';
+import { snapRoutePoint } from './snapRoutePoint';
 import { isDirectlyWalkable } from './streetWalk';
 import type { WalkContext } from './walkContext';
 

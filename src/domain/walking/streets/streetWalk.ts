@@ -3,9 +3,9 @@ import { measurePlanarDistanceM } from '@/domain/geo/projection';
 import { buildManeuvers } from '../maneuvers/buildManeuvers';
 import { findStraightLineWalk } from '../straightLineWalkModel';
 import type { Walk } from '../walkModel';
+import type { SnappedPoint } from './anchors';
 import { joinSections, reverseSections, traceSections, type WalkSection } from './pathSections';
 import { findPath, type ShortestPathTree } from './shortestPaths';
-import type { SnappedPoint } from './anchors';
 import type { WalkContext } from './walkContext';
 
 /**
