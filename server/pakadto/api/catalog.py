@@ -24,7 +24,7 @@ class ReleaseCatalog:
     """Call its methods from the event loop only."""
 
     def __init__(self, connection: Connection) -> None:
-        self._connection = connection
+        self._connection = connection.execution_options(isolation_level="AUTOCOMMIT")
         self._keys: set[ReleaseKey] = set()
         self._manifest: CachedFile | None = None
         self._files: dict[ReleaseKey, CachedFile] = {}
@@ -56,9 +56,8 @@ class ReleaseCatalog:
         The table is append-only, so its row count identifies its state. Counting takes less time
         than a switch to a worker thread, so it runs on the event loop.
         """
-        with self._connection.begin():
-            if self._connection.scalar(COUNT_RELEASES) == len(self._keys):
-                return
+        if self._connection.scalar(COUNT_RELEASES) == len(self._keys):
+            return
         with Session(self._connection.engine) as session:
             releases = list_releases(session)
         body = build_manifest_body(releases)
