@@ -15,7 +15,7 @@ import {
 
 export interface UpdateState {
   phase: UpdatePhase;
-  /** ISO timestamp of the last complete check. */
+  /** ISO timestamp of the last check that was complete or reached the rejected download limit. */
   lastCheckedAt: string | null;
   /** Loads the map pack and builds the indexes. Later calls return the first call's promise. */
   finishLoading: () => Promise<void>;

@@ -21,8 +21,6 @@ interface TripMapProps {
   to: PlaceRef;
   options: TripOption[];
   selectedOptionId: string | null;
-  /** The camera fits this leg of the selected option, and the other legs fade. */
-  focusedLegIndex?: number | null;
   padding: EdgeInsets;
   onSelectOption?: (optionId: string) => void;
 }
@@ -33,17 +31,11 @@ export function TripMap({
   to,
   options,
   selectedOptionId,
-  focusedLegIndex = null,
   padding,
   onSelectOption,
 }: TripMapProps): ReactElement {
   const t = useTranslate();
   const legs = options.find(({ id }) => id === selectedOptionId)?.legs ?? NO_LEGS;
-  const focusedLeg = focusedLegIndex === null ? undefined : legs.at(focusedLegIndex);
-  const isLegFaded = useCallback(
-    (legIndex: number) => focusedLeg !== undefined && legIndex !== focusedLegIndex,
-    [focusedLeg, focusedLegIndex],
-  );
 
   const alternatives = useMemo(
     () => createAlternativeFeatures(options.filter(({ id }) => id !== selectedOptionId)),
@@ -58,7 +50,7 @@ export function TripMap({
       onPress,
       isBelowBaseLabels: true,
     }),
-    ...useTripOverlays(from, to, legs, isLegFaded),
+    ...useTripOverlays(from, to, legs),
   ];
 
   const tripPoints = [toLatLng(from), toLatLng(to), ...legs.flatMap((leg) => leg.geometry)];
@@ -66,7 +58,7 @@ export function TripMap({
     <MapCanvas
       accessibilityLabel={t('map.tripMap', { from: from.label, to: to.label })}
       overlays={overlays}
-      target={{ points: focusedLeg?.geometry ?? tripPoints, maxZoom: MAX_FIT_ZOOM }}
+      target={{ points: tripPoints, maxZoom: MAX_FIT_ZOOM }}
       padding={padding}
     />
   );

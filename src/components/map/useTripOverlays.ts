@@ -17,12 +17,14 @@ import type { MapOverlay } from '@/services/map/types';
 
 import { useOverlays } from './useOverlays';
 
+const isNeverFaded: IsLegFaded = () => false;
+
 /** Returns the overlays of one trip. `legs` and `isLegFaded` must be referentially stable. */
 export function useTripOverlays(
   from: PlaceRef,
   to: PlaceRef,
   legs: Leg[],
-  isLegFaded: IsLegFaded,
+  isLegFaded: IsLegFaded = isNeverFaded,
 ): MapOverlay[] {
   const lines = useMemo(() => createLegFeatures(legs, isLegFaded), [legs, isLegFaded]);
   const codes = useMemo(() => createRideCodeFeatures(legs, isLegFaded), [legs, isLegFaded]);

@@ -1,6 +1,8 @@
 import { splitWords } from './normalizeText';
 import type { PlaceMatch } from './types';
 
+export const MAX_QUERY_WORD_COUNT = 10;
+
 /** Abbreviations, and Filipino and Hiligaynon words, mapped to the word that the index holds. */
 const CANONICAL_WORDS = new Map(
   Object.entries({

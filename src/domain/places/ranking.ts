@@ -2,14 +2,13 @@ import FlatQueue from 'flatqueue';
 
 import type { GeoPoint } from '@/domain/geo/coordinates';
 
-import { tokenizeQuery } from './lexicon';
+import { MAX_QUERY_WORD_COUNT, tokenizeQuery } from './lexicon';
 import { listCompounds, type IndexedName, type NameIndex } from './nameIndex';
 import { computeDistancePenalty, computeTermWeight, scoreName } from './scoring';
 import type { PlaceMatch } from './types';
 import { matchWord, type WordMatches } from './vocabulary';
 
 const MAX_MATCH_COUNT = 20;
-const MAX_QUERY_WORD_COUNT = 10;
 
 /** A match that scores this much below the best one is noise. */
 const MAX_SCORE_GAP = 0.4;

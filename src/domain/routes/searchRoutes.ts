@@ -1,10 +1,8 @@
 import type { RouteLine } from '@/domain/dataset/types';
-import { tokenizeQuery } from '@/domain/places/lexicon';
+import { MAX_QUERY_WORD_COUNT, tokenizeQuery } from '@/domain/places/lexicon';
 import { matchWord } from '@/domain/places/vocabulary';
 
 import type { RouteFeature, RouteSearchIndex, SearchEntry } from './routeSearchIndex';
-
-const MAX_QUERY_WORD_COUNT = 10;
 
 /** As in "route 2" and "SM to Bata". */
 const FILLER_WORDS = new Set(['route', 'ruta', 'jeep', 'to', 'papuntang', 'pakadto']);
