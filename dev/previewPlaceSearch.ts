@@ -1,4 +1,4 @@
-import { listMajorPlaces } from '@/domain/places/suggestions';
+import { listMajorPlaces } from '@/domain/saved/suggestions';
 import { bundledDataset } from '@/services/bundledDataset';
 import { createPlaceSearch, type CreatePlaceSearch } from '@/services/placeSearch';
 

@@ -43,10 +43,10 @@ test('Results with the only route avoided', async ({ app, t, capture }) => {
   await capture('options-avoided');
 });
 
-test('Results with only a roundabout trip', async ({ app, t, capture }) => {
+test('Results with only a detour', async ({ app, t, capture }) => {
   await app.open();
   await app.searchTrip('Taculing Barangay Hall', 'Tangub Parish Church');
-  await capture('results-roundabout-only');
+  await capture('results-detour-only');
 
   await app.pressButton(t('results.noTrip.showLongWayRound'));
   await capture('results-long-way-round');

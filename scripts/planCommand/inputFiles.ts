@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import { geoPointSchema } from '@/domain/dataset/datasetSchema';
-import { parseMapPack } from '@/domain/dataset/parseMapPack';
 import type { Dataset } from '@/domain/dataset/types';
 import { runToCompletion } from '@/domain/incrementalTask';
 import { decodeMapPack } from '@/domain/mapPack/decodeMapPack';
+import { parseMapPack } from '@/domain/mapPack/parseMapPack';
 import type { StreetMap } from '@/domain/mapPack/types';
 import { bundledDataset } from '@/services/bundledDataset';
 

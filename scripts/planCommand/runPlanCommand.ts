@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 
-import { buildPlannerIndexes } from '@/domain/dataset/buildIndexes';
 import { runToCompletion } from '@/domain/incrementalTask';
+import { buildPlannerIndexes } from '@/domain/indexes/buildIndexes';
 import { planTrips } from '@/domain/planner/planTrips';
 import type { PlanRequest } from '@/domain/planner/types';
 import { areEndpointsTooClose, validateEndpoints } from '@/domain/planner/validateEndpoints';
@@ -26,7 +26,7 @@ function createRequest({ from, to }: QueryJson): PlanRequest {
     to: { label: 'your destination', ...to, source: 'pin' },
     ridePreference: 'cheapest',
     avoidedRouteIds: [],
-    allowsRoundabout: false,
+    allowsDetour: false,
   };
 }
 

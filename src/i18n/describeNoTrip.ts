@@ -31,7 +31,7 @@ export function describeNoTrip(t: Translate, cause: NoTripCause): string {
       ].join(' ');
     case 'avoidedRoutes':
       return t('results.noTrip.avoidedRoutes', { count: cause.avoidedRouteCount });
-    case 'roundaboutOnly':
+    case 'detourOnly':
     case 'noConnection':
       return t(`results.noTrip.${cause.kind}`);
   }

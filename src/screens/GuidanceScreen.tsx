@@ -7,6 +7,10 @@ import { DriverCard } from '@/components/guidance/DriverCard';
 import { GuidanceLayout } from '@/components/guidance/GuidanceLayout';
 import { GuidanceWarning } from '@/components/guidance/GuidanceWarning';
 import { TripControls } from '@/components/guidance/TripControls';
+import { useGuidanceCues } from '@/components/guidance/useGuidanceCues';
+import { useGuidanceTracking } from '@/components/guidance/useGuidanceTracking';
+import { useLocationAccess } from '@/components/guidance/useLocationAccess';
+import { useWakeLock } from '@/components/guidance/useWakeLock';
 import { LocationAccessSheet } from '@/components/location/LocationAccessSheet';
 import { SavePlaceSheet } from '@/components/saved/SavePlaceSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -15,13 +19,9 @@ import { getCurrentStep } from '@/domain/guidance/session';
 import type { Guidance } from '@/domain/guidance/types';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useGuidanceCues } from '@/hooks/useGuidanceCues';
-import { useGuidanceTracking } from '@/hooks/useGuidanceTracking';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useIsInForeground } from '@/hooks/useIsInForeground';
-import { useLocationAccess } from '@/hooks/useLocationAccess';
 import { useTranslate } from '@/hooks/useTranslate';
-import { useWakeLock } from '@/hooks/useWakeLock';
 
 type ModalName = 'driverCard' | 'confirmEnd' | 'savePlace' | 'locationAccess';
 

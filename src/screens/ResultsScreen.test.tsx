@@ -142,7 +142,7 @@ describe('no trip', () => {
     expect(getRecommendedOption()).toHaveTextContent(/12B/);
   });
 
-  test('a roundabout trip is shown on request', async () => {
+  test('a detour is shown on request', async () => {
     await renderApp({
       bundledDataset: createDataset({
         routes: [

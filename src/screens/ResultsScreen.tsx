@@ -76,10 +76,7 @@ export function ResultsScreen(): ReactElement | null {
         )}
         {options.length > 0 && (
           <View style={styles.list}>
-            <ResultsHeading
-              optionCount={options.length}
-              allowsRoundabout={query.allowsRoundabout}
-            />
+            <ResultsHeading optionCount={options.length} allowsDetour={query.allowsDetour} />
             {options.map((option) => (
               <OptionCard
                 key={option.id}

@@ -13,7 +13,7 @@ import { Hint } from '@/components/ui/Hint';
 import { MapSheetLayout } from '@/components/ui/MapSheetLayout';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { findFareRule } from '@/domain/fares/computeFare';
+import { findFareRule } from '@/domain/dataset/fareRules';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatDate } from '@/i18n/format';

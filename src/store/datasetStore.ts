@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { ActiveData } from '@/domain/dataset/activation';
 import type { Dataset } from '@/domain/dataset/types';
+import type { ActiveData } from '@/domain/indexes/activation';
 
 export type DatasetState = ActiveData;
 

@@ -1,14 +1,14 @@
 import type { StoreApi } from 'zustand';
 
+import type { DatasetChanges } from '@/domain/dataset/diffDatasets';
+import type { ReleaseInfo } from '@/domain/dataset/types';
 import {
   prepareDataset,
   prepareMapPack,
   replaceMapPack,
   type Activation,
-} from '@/domain/dataset/activation';
-import { buildPlaceIndexes, buildPlannerIndexes } from '@/domain/dataset/buildIndexes';
-import type { DatasetChanges } from '@/domain/dataset/diffDatasets';
-import type { ReleaseInfo } from '@/domain/dataset/types';
+} from '@/domain/indexes/activation';
+import { buildPlaceIndexes, buildPlannerIndexes } from '@/domain/indexes/buildIndexes';
 import type { AppServices } from '@/services/appServices';
 import { runInSlices } from '@/services/runInSlices';
 import type { RecordStorage } from '@/services/storage/recordStorage';

@@ -10,7 +10,7 @@ import { validateEndpoints, type EndpointError } from '@/domain/planner/validate
 import type { AppStores } from './loadStores';
 import type { PreferencesState } from './preferencesStore';
 
-export type TripQuery = Pick<PlanRequest, 'from' | 'to' | 'allowsRoundabout'>;
+export type TripQuery = Pick<PlanRequest, 'from' | 'to' | 'allowsDetour'>;
 
 export interface TripState {
   query: TripQuery | null;
@@ -23,7 +23,7 @@ export interface TripState {
   selectedOptionId: string | null;
   /** Returns false, and sets `endpointError`, when the endpoints are invalid. */
   searchTrips: (from: PlaceRef, to: PlaceRef) => boolean;
-  allowRoundabout: () => void;
+  allowDetour: () => void;
   selectOption: (optionId: string) => void;
   setRideVehicle: (optionId: string, legIndex: number, vehicleKind: VehicleKind) => void;
 }
@@ -50,12 +50,12 @@ export function createTripStore(dependencies: Dependencies): StoreApi<TripState>
     searchTrips(from, to) {
       const endpointError = validateEndpoints(dataset.getState().dataset.areas, from, to);
       set({ endpointError });
-      if (!endpointError) runQuery({ from, to, allowsRoundabout: false });
+      if (!endpointError) runQuery({ from, to, allowsDetour: false });
       return !endpointError;
     },
-    allowRoundabout() {
+    allowDetour() {
       const { query } = get();
-      if (query) runQuery({ ...query, allowsRoundabout: true });
+      if (query) runQuery({ ...query, allowsDetour: true });
     },
     selectOption: (selectedOptionId) => set({ selectedOptionId }),
     setRideVehicle(optionId, legIndex, vehicleKind) {

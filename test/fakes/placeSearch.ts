@@ -1,4 +1,4 @@
-import { listMajorPlaces } from '@/domain/places/suggestions';
+import { listMajorPlaces } from '@/domain/saved/suggestions';
 import { createDataset } from '@test/fixtures/dataset';
 
 import { createFakePlaceSearch } from '../../dev/fakePlaceSearch';

@@ -49,7 +49,7 @@ export const arbitraryScenario: fc.Arbitrary<Scenario> = fc.noBias(
       to: fc.tuple(freeCoordinate, freeCoordinate),
       ridePreference: fc.constantFrom('cheapest' as const, 'aircon' as const),
       avoidedRouteIds: fc.subarray(['R0', 'R1']),
-      allowsRoundabout: fc.boolean(),
+      allowsDetour: fc.boolean(),
     })
     .filter(({ from, to }) => Math.hypot(from[0] - to[0], from[1] - to[1]) > 50),
 );

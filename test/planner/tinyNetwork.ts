@@ -57,7 +57,7 @@ export function planScenario({
     to: createPlace('Destination', ...to),
     ridePreference: 'cheapest',
     avoidedRouteIds: [],
-    allowsRoundabout: false,
+    allowsDetour: false,
     ...preferences,
   });
 }

@@ -2,9 +2,9 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
-import { buildPlannerIndexes } from '@/domain/dataset/buildIndexes';
 import type { GeoPoint } from '@/domain/geo/coordinates';
 import { runToCompletion } from '@/domain/incrementalTask';
+import { buildPlannerIndexes } from '@/domain/indexes/buildIndexes';
 import { decodeMapPack } from '@/domain/mapPack/decodeMapPack';
 import { mapPackSchema } from '@/domain/mapPack/mapPackSchema';
 import { planTrips } from '@/domain/planner/planTrips';
@@ -41,7 +41,7 @@ describeWithSharedData('walks on the Bacolod map pack', () => {
       to: { ...to, label: 'Destination', source: 'pin' },
       ridePreference: 'cheapest',
       avoidedRouteIds: [],
-      allowsRoundabout: false,
+      allowsDetour: false,
     }).options.find((option) => option.rides === 0);
   }
 

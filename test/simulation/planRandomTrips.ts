@@ -29,7 +29,7 @@ export function planRandomTrips(
       to: pickPlace(),
       ridePreference: 'cheapest',
       avoidedRouteIds: [],
-      allowsRoundabout: true,
+      allowsDetour: true,
     }).options.filter((option) => option.totalKm * 1000 > MIN_ENDPOINT_DISTANCE_M);
     if (options.length > 0) trips.push(random.pickItem(options));
   }

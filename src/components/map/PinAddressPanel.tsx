@@ -10,10 +10,11 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import type { PlaceRef } from '@/domain/places/types';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppContext';
-import type { PinState } from '@/hooks/useMapPin';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Translate } from '@/i18n/translate';
 import { spacing } from '@/theme/metrics';
+
+import type { PinState } from './useMapPin';
 
 /** Larger text would let the panel cover the pin on a small phone. */
 const MAX_FONT_SCALE = 1.3;

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { listMajorPlaces } from '@/domain/places/suggestions';
+import { listMajorPlaces } from '@/domain/saved/suggestions';
 import { useAppStore } from '@/hooks/useAppContext';
 import type { PlacePicker } from '@/hooks/usePlacePicker';
 import { useTranslate } from '@/hooks/useTranslate';

@@ -4,9 +4,9 @@ import { SavedPlaceRow } from '@/components/saved/SavedPlaceRow';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { listRecentPlaces } from '@/domain/places/suggestions';
 import type { PlaceRef } from '@/domain/places/types';
 import { toPlaceRef } from '@/domain/saved/savedPlace';
+import { listRecentPlaces } from '@/domain/saved/suggestions';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useTranslate } from '@/hooks/useTranslate';
 

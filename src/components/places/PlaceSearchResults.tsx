@@ -11,7 +11,6 @@ import type { PlaceMatch } from '@/domain/places/types';
 import { toPlaceRef, type SavedPlace } from '@/domain/saved/savedPlace';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePlacePicker, type PlacePicker } from '@/hooks/usePlacePicker';
-import { usePlaceSearch } from '@/hooks/usePlaceSearch';
 import { useColors } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { PlaceTarget } from '@/store/placeSelectionStore';
@@ -22,6 +21,7 @@ import { PlaceHistory } from './PlaceHistory';
 import { PlaceMatchRow } from './PlaceMatchRow';
 import { MapPickRow, PlaceShortcuts } from './PlaceShortcuts';
 import { RowList } from './RowList';
+import { usePlaceSearch } from './usePlaceSearch';
 
 interface PlaceSearchResultsProps {
   query: string;

@@ -57,7 +57,7 @@ function NearestRouteButton({
 
 function RecoveryActions({ cause, onOpenOptions }: NoTripStateProps): ReactElement {
   const t = useTranslate();
-  const allowRoundabout = useAppStore('trip', (state) => state.allowRoundabout);
+  const allowDetour = useAppStore('trip', (state) => state.allowDetour);
 
   switch (cause.kind) {
     case 'tooFarFromRoute':
@@ -71,8 +71,8 @@ function RecoveryActions({ cause, onOpenOptions }: NoTripStateProps): ReactEleme
       return <MovePinButtons endpoints={['from', 'to']} />;
     case 'avoidedRoutes':
       return <Button label={t('results.noTrip.reviewAvoided')} onPress={onOpenOptions} />;
-    case 'roundaboutOnly':
-      return <Button label={t('results.noTrip.showLongWayRound')} onPress={allowRoundabout} />;
+    case 'detourOnly':
+      return <Button label={t('results.noTrip.showLongWayRound')} onPress={allowDetour} />;
   }
 }
 

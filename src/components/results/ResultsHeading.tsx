@@ -10,14 +10,11 @@ import { useTranslate } from '@/hooks/useTranslate';
 
 interface ResultsHeadingProps {
   optionCount: number;
-  allowsRoundabout: boolean;
+  allowsDetour: boolean;
 }
 
 /** The option count, and each setting that makes these results differ from the default ones. */
-export function ResultsHeading({
-  optionCount,
-  allowsRoundabout,
-}: ResultsHeadingProps): ReactElement {
+export function ResultsHeading({ optionCount, allowsDetour }: ResultsHeadingProps): ReactElement {
   const t = useTranslate();
   const { ridePreference, passengerType, avoidedRouteIds } = useAppStore(
     'preferences',
@@ -31,7 +28,7 @@ export function ResultsHeading({
       <AppText role="heading" variant="header" style={layoutStyles.grow}>
         {title}
       </AppText>
-      {allowsRoundabout && <Badge tone="accent" icon="sync" label={t('results.longWayRound')} />}
+      {allowsDetour && <Badge tone="accent" icon="sync" label={t('results.longWayRound')} />}
       {ridePreference === 'aircon' && (
         <Badge tone="aircon" icon="snow" label={t('common.ridePreference.aircon')} />
       )}

@@ -1,7 +1,7 @@
-import { findFareRule } from '@/domain/fares/computeFare';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 
 import { landmarkSchema } from './datasetSchema';
+import { findFareRule } from './fareRules';
 import type { Dataset, FareRule, Landmark, RouteLine } from './types';
 
 /** The differences that a rider notices. An inactive route counts as absent. */

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { findFareRule } from '@/domain/fares/computeFare';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 
 import {
@@ -10,6 +9,7 @@ import {
   ringSchema,
   routeSchema,
 } from './datasetSchema';
+import { findFareRule } from './fareRules';
 import { parseItems } from './parseItems';
 import type { Dataset, RouteLine } from './types';
 

@@ -1,6 +1,7 @@
+import { findFareRule } from '@/domain/dataset/fareRules';
 import { createDataset } from '@test/fixtures/dataset';
 
-import { computeFare, findFareRule } from './computeFare';
+import { computeFare } from './computeFare';
 
 const { fareRules } = createDataset();
 const cityRule = findFareRule(fareRules, 'city', 'traditional')!;

@@ -1,4 +1,4 @@
-import type { FareRule, VehicleKind } from '@/domain/dataset/types';
+import type { FareRule } from '@/domain/dataset/types';
 
 import type { FareQuote, PassengerType } from './types';
 
@@ -7,14 +7,6 @@ const PAYABLE_PERCENT: Record<PassengerType, number> = { regular: 100, discounte
 
 function toCentavos(pesos: number): number {
   return Math.round(pesos * 100);
-}
-
-export function findFareRule(
-  rules: FareRule[],
-  zoneId: string,
-  vehicleKind: VehicleKind,
-): FareRule | undefined {
-  return rules.find((rule) => rule.zoneId === zoneId && rule.vehicleKind === vehicleKind);
 }
 
 /**

@@ -55,7 +55,7 @@ test('the long way round is offered when it is the only trip', () => {
   const outAndBack = [...routes, createOneWay('B', [3000, 0], [0, 1500])];
 
   expect(planScenario({ routes: outAndBack, from: [0, 0], to: [0, 1500] }).noTripCause).toEqual({
-    kind: 'roundaboutOnly',
+    kind: 'detourOnly',
   });
 });
 

@@ -33,8 +33,8 @@ export function findNoTripCause(query: Query): NoTripCause {
   if (query.index.patterns.length === 0) return { kind: 'noConnection' };
 
   const hasTrip = (avoidedRouteIds: string[]): boolean =>
-    selectTrips({ ...query, allowsRoundabout: true, avoidedRouteIds }).length > 0;
-  if (!query.allowsRoundabout && hasTrip(query.avoidedRouteIds)) return { kind: 'roundaboutOnly' };
+    selectTrips({ ...query, allowsDetour: true, avoidedRouteIds }).length > 0;
+  if (!query.allowsDetour && hasTrip(query.avoidedRouteIds)) return { kind: 'detourOnly' };
 
   const avoidedRouteCount = query.avoidedRouteIds.length;
   if (avoidedRouteCount > 0 && hasTrip([])) return { kind: 'avoidedRoutes', avoidedRouteCount };

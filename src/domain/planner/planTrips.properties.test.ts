@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 
 import { sumBy } from '@/domain/collections';
-import { computeFare, findFareRule } from '@/domain/fares/computeFare';
+import { findFareRule } from '@/domain/dataset/fareRules';
+import { computeFare } from '@/domain/fares/computeFare';
 import { toLatLng, type LatLng } from '@/domain/geo/coordinates';
 import { measureDistanceM, measurePathLengthM } from '@/domain/geo/distance';
 import { createDataset } from '@test/fixtures/dataset';
@@ -101,8 +102,8 @@ test('each ride passes the loop guard', () => {
 });
 
 test('the whole option passes the loop guard unless the long way round is allowed', () => {
-  checkEveryOption((option, { allowsRoundabout }) => {
-    if (option.rides > 0 && !allowsRoundabout) expectWithinLoopGuard(getRideLegs(option));
+  checkEveryOption((option, { allowsDetour }) => {
+    if (option.rides > 0 && !allowsDetour) expectWithinLoopGuard(getRideLegs(option));
   });
 });
 

@@ -96,7 +96,7 @@ describe('the loop guard', () => {
   test('rejects a ride of 6 times the straight line, even as the long way round', () => {
     const routes = [createOneWay('A', [0, 0], [0, 2500], [1000, 2500], [1000, 0])];
 
-    expect(listTrips({ routes, from: [0, 0], to: [1000, 0], allowsRoundabout: true })).toEqual([]);
+    expect(listTrips({ routes, from: [0, 0], to: [1000, 0], allowsDetour: true })).toEqual([]);
   });
 
   describe('on two rides that together are 2.6 times the straight line', () => {
@@ -114,7 +114,7 @@ describe('the loop guard', () => {
     });
 
     test('allows the option as the long way round', () => {
-      expect(listTrips({ ...scenario, allowsRoundabout: true })).toEqual([
+      expect(listTrips({ ...scenario, allowsDetour: true })).toEqual([
         'A (0,0)→(1000,1600) 2600 m ₱13 ~ B (1000,1600)→(2000,0) 2600 m ₱13',
       ]);
     });

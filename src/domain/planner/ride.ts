@@ -37,7 +37,7 @@ export function isRideAllowed(board: PlanarPoint, alight: PlanarPoint, distanceM
 }
 
 /** Applies the loop guard to a whole trip, from its first boarding to its last alighting. */
-export function isRoundabout(rides: Ride[]): boolean {
+export function isDetour(rides: Ride[]): boolean {
   if (rides.length < 2) return false;
   const totalDistanceM = sumBy(rides, (ride) => ride.distanceM);
   return !isRideAllowed(rides[0].board, rides[rides.length - 1].alight, totalDistanceM);

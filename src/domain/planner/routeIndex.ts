@@ -1,5 +1,5 @@
+import { findFareRule } from '@/domain/dataset/fareRules';
 import type { Dataset, RouteLine } from '@/domain/dataset/types';
-import { findFareRule } from '@/domain/fares/computeFare';
 import { createProjection, type Projection } from '@/domain/geo/projection';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 import { buildLandmarkIndex, type LandmarkIndex } from '@/domain/places/landmarkIndex';

@@ -77,7 +77,7 @@ export interface PlanRequest {
   ridePreference: RidePreference;
   avoidedRouteIds: string[];
   /** Lifts the whole-option loop guard. The per-ride guard still applies. */
-  allowsRoundabout: boolean;
+  allowsDetour: boolean;
 }
 
 export interface DistantEndpoint {
@@ -91,7 +91,7 @@ export interface DistantEndpoint {
 export type NoTripCause =
   | { kind: 'tooFarFromRoute'; distantEndpoints: DistantEndpoint[] }
   | { kind: 'avoidedRoutes'; avoidedRouteCount: number }
-  | { kind: 'roundaboutOnly' }
+  | { kind: 'detourOnly' }
   | { kind: 'noConnection' };
 
 export interface PlanResult {

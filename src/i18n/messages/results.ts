@@ -42,7 +42,7 @@ export const resultsMessages = defineMessages({
         one: 'You are avoiding 1 route. Remove it from your avoided routes, or move the pins.',
         other: 'You are avoiding %{count} routes. Remove some, or move the pins.',
       },
-      roundaboutOnly: 'The only jeeps between these places go a long way round.',
+      detourOnly: 'The only jeeps between these places go a long way round.',
       noConnection:
         'Up to three rides do not connect these places. Try moving a pin closer to a main road.',
       movePin: { from: 'Move the start pin', to: 'Move the destination pin' },
@@ -93,7 +93,7 @@ export const resultsMessages = defineMessages({
         one: 'May 1 ruta kang iniiwasan. Alisin ito sa listahan, o ilipat ang mga pin.',
         other: 'May %{count} ruta kang iniiwasan. Magbawas, o ilipat ang mga pin.',
       },
-      roundaboutOnly: 'Malayo ang ikot ng mga jeep sa pagitan ng dalawang lugar na ito.',
+      detourOnly: 'Malayo ang ikot ng mga jeep sa pagitan ng dalawang lugar na ito.',
       noConnection:
         'Hindi ito maaabot sa loob ng tatlong sakay. Subukang ilapit ang pin sa pangunahing kalsada.',
       movePin: { from: 'Ilipat ang panggagalingan', to: 'Ilipat ang pupuntahan' },
@@ -144,7 +144,7 @@ export const resultsMessages = defineMessages({
         one: 'May 1 ka ruta nga ginalikawan mo. Kuhaa ini sa listahan, ukon isaylo ang mga pin.',
         other: 'May %{count} ka ruta nga ginalikawan mo. Buhini, ukon isaylo ang mga pin.',
       },
-      roundaboutOnly: 'Malayo ang libot sang mga jeep sa tunga sining duha ka lugar.',
+      detourOnly: 'Malayo ang libot sang mga jeep sa tunga sining duha ka lugar.',
       noConnection:
         'Indi ini malab-ot sa sulod sang tatlo ka sakay. Ipalapit ang pin sa dako nga dalan.',
       movePin: { from: 'Isaylo ang halinan', to: 'Isaylo ang kadtuan' },

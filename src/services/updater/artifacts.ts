@@ -1,8 +1,8 @@
 import { DATASET_SCHEMA_VERSION, parseDataset } from '@/domain/dataset/parseDataset';
-import { parseMapPack } from '@/domain/dataset/parseMapPack';
 import type { Dataset } from '@/domain/dataset/types';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 import { MAP_PACK_SCHEMA_VERSION } from '@/domain/mapPack/mapPackSchema';
+import { parseMapPack } from '@/domain/mapPack/parseMapPack';
 import type { MapPack } from '@/domain/mapPack/types';
 
 /** A kind of file that the server publishes. Each has its own sequence of versions. */

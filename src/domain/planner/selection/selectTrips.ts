@@ -2,7 +2,7 @@ import { sumBy } from '@/domain/collections';
 
 import { computeRideCost, WALK_COST_PER_M } from '../cost';
 import type { Query } from '../query';
-import { getRouteSequenceId, isRoundabout } from '../ride';
+import { getRouteSequenceId, isDetour } from '../ride';
 import { computeCostLimit } from './costLimit';
 import { isAirconUpgrade, isDominated } from './dominance';
 import { insertTrip, listsRoutesOf } from './insertTrip';
@@ -41,18 +41,18 @@ function addTrips(query: Query, rideCount: RideCount, initialTrips: Trip[]): Sel
   let trips = initialTrips;
   let costLimit = computeCostLimit(trips, rideCount, query.ridePreference);
   let minRejectedCost = Infinity;
-  // Once a sequence's best trip is roundabout, its other trips are not tried in order to pass.
-  const roundaboutSequenceIds = new Set<string>();
+  // Once a sequence's best trip is a detour, its other trips are not tried in order to pass.
+  const detourSequenceIds = new Set<string>();
   for (const candidate of findCandidates(query, rideCount, () => costLimit)) {
     if (candidate.cost >= costLimit || !shouldRefineCandidate(query, candidate, trips)) continue;
     const sequenceId = getRouteSequenceId(candidate.rides);
-    if (roundaboutSequenceIds.has(sequenceId)) continue;
+    if (detourSequenceIds.has(sequenceId)) continue;
 
     const trip = buildRideTrip(query, candidate);
     if (!trip) {
       minRejectedCost = Math.min(minRejectedCost, candidate.cost);
-    } else if (!query.allowsRoundabout && isRoundabout(trip.rides)) {
-      roundaboutSequenceIds.add(sequenceId);
+    } else if (!query.allowsDetour && isDetour(trip.rides)) {
+      detourSequenceIds.add(sequenceId);
     } else {
       trips = insertTrip(trips, trip, query.ridePreference);
       costLimit = computeCostLimit(trips, rideCount, query.ridePreference);

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useAppStore, useServices } from './useAppContext';
+import { useAppStore, useServices } from '@/hooks/useAppContext';
 
 const TICK_INTERVAL_MS = 1000;
 

@@ -1,12 +1,11 @@
 import { useMemo } from 'react';
 
-import { filterSavedPlaces } from '@/domain/places/suggestions';
 import type { PlaceMatch, PlaceRef } from '@/domain/places/types';
 import type { SavedPlace } from '@/domain/saved/savedPlace';
+import { filterSavedPlaces } from '@/domain/saved/suggestions';
+import { useAppStore, useServices } from '@/hooks/useAppContext';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { OfflineError } from '@/services/placeSearch';
-
-import { useAppStore, useServices } from './useAppContext';
-import { useIsOnline } from './useIsOnline';
 
 type PlaceSearchResult =
   | { status: 'idle' | 'offline' | 'loading' | 'noMatch' }

@@ -1,10 +1,10 @@
 import type { Dataset, LandmarkCategory } from '@/domain/dataset/types';
-import type { RecentSearch } from '@/domain/saved/recentSearch';
-import { isSameLocation, type SavedPlace } from '@/domain/saved/savedPlace';
+import { normalizeText } from '@/domain/places/normalizeText';
+import { toPlaceMatch } from '@/domain/places/placeMatch';
+import type { PlaceMatch, PlaceRef } from '@/domain/places/types';
 
-import { normalizeText } from './normalizeText';
-import { toPlaceMatch } from './placeMatch';
-import type { PlaceMatch, PlaceRef } from './types';
+import type { RecentSearch } from './recentSearch';
+import { isSameLocation, type SavedPlace } from './savedPlace';
 
 const MAX_RECENT_PLACE_COUNT = 5;
 

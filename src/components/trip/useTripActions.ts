@@ -1,12 +1,11 @@
 import type { RouteLine } from '@/domain/dataset/types';
 import type { TripOption } from '@/domain/planner/types';
+import { useAppStore, useServices } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { usePassengerType } from '@/hooks/usePassengerType';
+import { useTranslate } from '@/hooks/useTranslate';
 import { describeTripForSharing } from '@/i18n/describeTrip';
 import { formatRouteName } from '@/i18n/format';
-
-import { useAppStore, useServices } from './useAppContext';
-import { useAppNavigation } from './useAppNavigation';
-import { usePassengerType } from './usePassengerType';
-import { useTranslate } from './useTranslate';
 
 interface TripActions {
   startTrip: () => void;

@@ -1,11 +1,11 @@
+import { diffDatasets, type DatasetChanges } from '@/domain/dataset/diffDatasets';
+import type { Dataset } from '@/domain/dataset/types';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 import { decodeMapPack } from '@/domain/mapPack/decodeMapPack';
 import type { MapPack } from '@/domain/mapPack/types';
 import type { WalkModel } from '@/domain/walking/walkModel';
 
 import { buildIndexes, type Indexes, type IndexSources } from './buildIndexes';
-import { diffDatasets, type DatasetChanges } from './diffDatasets';
-import type { Dataset } from './types';
 
 export interface ActiveData extends IndexSources {
   /** Identifies the map pack that `streetMap` was decoded from. */

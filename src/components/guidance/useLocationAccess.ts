@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 
+import { useServices } from '@/hooks/useAppContext';
 import type { LocationAccess } from '@/services/location/types';
-
-import { useServices } from './useAppContext';
 
 /** Android's quick settings switch location services without any event to the app. */
 const POLL_INTERVAL_MS = 5000;

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useServices } from './useAppContext';
+import { useServices } from '@/hooks/useAppContext';
 
 /** Keeps the screen on while `isEnabled`. */
 export function useWakeLock(isEnabled: boolean): void {

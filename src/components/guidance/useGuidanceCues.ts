@@ -3,12 +3,11 @@ import { AccessibilityInfo } from 'react-native';
 
 import { findCues, type Cue } from '@/domain/guidance/cues';
 import type { Guidance, GuidanceSession } from '@/domain/guidance/types';
+import { useAppStore, useServices } from '@/hooks/useAppContext';
+import { usePassengerType } from '@/hooks/usePassengerType';
 import { describeCues } from '@/i18n/describeCues';
 import { translators } from '@/i18n/translate';
 import type { HapticKind } from '@/services/haptics';
-
-import { useAppStore, useServices } from './useAppContext';
-import { usePassengerType } from './usePassengerType';
 
 function selectHaptic(cues: Cue[], session: GuidanceSession): HapticKind {
   if (cues.some((cue) => cue !== 'step' && cue !== 'maneuver')) return 'warning';

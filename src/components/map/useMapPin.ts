@@ -2,12 +2,11 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { toGeoPoint, type LatLng } from '@/domain/geo/coordinates';
 import type { AddressIndex, PlaceRef } from '@/domain/places/types';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useTranslate } from '@/hooks/useTranslate';
 import { formatAddress } from '@/i18n/format';
 import type { Translate } from '@/i18n/translate';
 import type { CameraChange } from '@/services/map/types';
-
-import { useAppStore } from './useAppContext';
-import { useTranslate } from './useTranslate';
 
 /** Mapbox's idle event also waits for tiles, which on a slow connection takes seconds. */
 export const SETTLE_DELAY_MS = 180;

@@ -1,8 +1,8 @@
-import type { SavedPlace } from '@/domain/saved/savedPlace';
+import type { PlaceRef } from '@/domain/places/types';
 import { createPlace } from '@test/fixtures/dataset';
 
+import type { SavedPlace } from './savedPlace';
 import { filterSavedPlaces, listRecentPlaces } from './suggestions';
-import type { PlaceRef } from './types';
 
 const TIMESTAMP = '2027-01-05T00:00:00.000Z';
 const MARKET = createPlace('Market', 0, 0);

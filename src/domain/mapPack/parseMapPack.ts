@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
+import { parseItems } from '@/domain/dataset/parseItems';
 import type { IncrementalTask } from '@/domain/incrementalTask';
-import { mapPackSchema } from '@/domain/mapPack/mapPackSchema';
-import type { MapPack } from '@/domain/mapPack/types';
 
-import { parseItems } from './parseItems';
+import { mapPackSchema } from './mapPackSchema';
+import type { MapPack } from './types';
 
 /** Leaves the items of the long arrays to `parseItems`. */
 const topLevelSchema = mapPackSchema.extend({

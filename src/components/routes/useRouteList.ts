@@ -7,9 +7,8 @@ import {
   type RouteListItem,
 } from '@/domain/routes/listRoutes';
 import { buildRouteSearchIndex, type RouteSearchIndex } from '@/domain/routes/routeSearchIndex';
+import { useAppStore } from '@/hooks/useAppContext';
 import { runInSlices } from '@/services/runInSlices';
-
-import { useAppStore } from './useAppContext';
 
 /** Returns the rows for `filter`. The search index is built in the background on first use. */
 export function useRouteList(filter: RouteFilter): RouteListItem[] {

@@ -1,3 +1,4 @@
+import type { Dataset } from '@/domain/dataset/types';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 import type { StreetMap } from '@/domain/mapPack/types';
 import { buildAddressIndex } from '@/domain/places/addressIndex';
@@ -7,8 +8,6 @@ import { buildRouteIndex, type RouteIndex } from '@/domain/planner/routeIndex';
 import { straightLineWalkModel } from '@/domain/walking/straightLineWalkModel';
 import { buildStreetWalkModel } from '@/domain/walking/streetWalkModel';
 import type { WalkModel } from '@/domain/walking/walkModel';
-
-import type { Dataset } from './types';
 
 export interface IndexSources {
   dataset: Dataset;
