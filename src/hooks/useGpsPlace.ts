@@ -11,10 +11,10 @@ import { useTranslate } from './useTranslate';
  */
 export function useGpsPlace(): (point: LatLng) => PlaceRef {
   const t = useTranslate();
-  const { indexes } = useStores();
+  const { dataset } = useStores();
   return (point) => {
     // Read on demand, because a fix can arrive after the calling screen has closed.
-    const address = indexes.getState().addressIndex?.findAddress(point);
+    const address = dataset.getState().addressIndex?.findAddress(point);
     const label = address ? formatAddress(t, address) : t('location.currentLocation');
     return { label, source: 'gps', ...toGeoPoint(point) };
   };

@@ -5,14 +5,19 @@ import type { AppServices } from '@/services/appServices';
 import { openRecordStorage } from '@/services/storage/recordStorage';
 import { createRecordWriter } from '@/services/storage/recordWriter';
 
-import type { AppStores } from './loadStores';
-import { createPreferencesStore } from './preferencesStore';
+import type { DatasetState } from './datasetStore';
+import { createPreferencesStore, type PreferencesState } from './preferencesStore';
 import { loadReleaseManager } from './releaseManager';
-import { createSavedStore } from './savedStore';
+import { createSavedStore, type SavedState } from './savedStore';
 import type { ToastState } from './toastStore';
-import { createUpdateStore } from './updateStore';
+import { createUpdateStore, type UpdateState } from './updateStore';
 
-type PersistedStores = Pick<AppStores, 'dataset' | 'indexes' | 'preferences' | 'saved' | 'update'>;
+interface PersistedStores {
+  dataset: StoreApi<DatasetState>;
+  preferences: StoreApi<PreferencesState>;
+  saved: StoreApi<SavedState>;
+  update: StoreApi<UpdateState>;
+}
 
 export async function loadPersistedStores(
   services: AppServices,
@@ -34,7 +39,6 @@ export async function loadPersistedStores(
 
   return {
     dataset: releases.datasetStore,
-    indexes: releases.indexesStore,
     preferences,
     saved: createSavedStore(records, saveRecord),
     update: createUpdateStore(records, { services, releases, preferences }),

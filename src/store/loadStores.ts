@@ -5,7 +5,6 @@ import type { AppServices } from '@/services/appServices';
 import { createBaseMapStore, type BaseMapState } from './baseMapStore';
 import type { DatasetState } from './datasetStore';
 import { createGuidanceStore, type GuidanceState } from './guidanceStore';
-import type { IndexesState } from './indexesStore';
 import { loadPersistedStores } from './loadPersistedStores';
 import { createLocationRequestStore, type LocationRequestState } from './locationRequestStore';
 import { createPlaceSelectionStore, type PlaceSelectionState } from './placeSelectionStore';
@@ -19,7 +18,6 @@ export interface StateByStoreName {
   baseMap: BaseMapState;
   dataset: DatasetState;
   guidance: GuidanceState;
-  indexes: IndexesState;
   locationRequest: LocationRequestState;
   placeSelection: PlaceSelectionState;
   preferences: PreferencesState;

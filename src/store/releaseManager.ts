@@ -7,6 +7,7 @@ import {
   prepareMapPack,
   replaceMapPack,
   type Activation,
+  type ActiveData,
 } from '@/domain/indexes/activation';
 import { buildPlaceIndexes, buildPlannerIndexes } from '@/domain/indexes/buildIndexes';
 import type { AppServices } from '@/services/appServices';
@@ -17,12 +18,10 @@ import { installRelease } from '@/services/updater/installRelease';
 import { createReleaseRepository } from '@/services/updater/releaseRepository';
 
 import { createDatasetStore, type DatasetState } from './datasetStore';
-import { createIndexesStore, type IndexesState } from './indexesStore';
 
-/** The only writer of the two stores. Callers await each method before they call the next. */
+/** The only writer of the dataset store. Callers await each method before they call the next. */
 export interface ReleaseManager {
   datasetStore: StoreApi<DatasetState>;
-  indexesStore: StoreApi<IndexesState>;
   /** True while a fallback replaces an installed release that failed to load. */
   hasCorruptRelease: () => boolean;
   /** Performs the start-up work that the first screen does not wait for. */
@@ -45,10 +44,9 @@ export async function loadReleaseManager(
     return null;
   });
   const datasetStore = createDatasetStore(installedDataset ?? bundledDataset);
-  const indexesStore = createIndexesStore();
 
-  async function loadMapPack(): Promise<DatasetState> {
-    const data = datasetStore.getState();
+  async function loadMapPack(): Promise<ActiveData> {
+    const data = { dataset: datasetStore.getState().dataset, streetMap: null, mapPackInfo: null };
     try {
       const mapPack = await mapPacks.loadRelease();
       return mapPack ? await runInSlices(replaceMapPack(data, mapPack)) : data;
@@ -59,24 +57,22 @@ export async function loadReleaseManager(
   }
 
   function applyActivation({ data, indexes }: Activation): void {
-    indexesStore.setState(indexes);
-    datasetStore.setState(data);
+    datasetStore.setState({ ...data, ...indexes });
   }
 
   return {
     datasetStore,
-    indexesStore,
     hasCorruptRelease: () => isCorrupt.dataset || isCorrupt.mapPack,
     loadMapPackAndIndexes: async () => {
       // The indexes wait for the pack, so an early search gives the same trips as a later one.
       const data = await loadMapPack();
-      indexesStore.setState(await runInSlices(buildPlaceIndexes(data)));
-      indexesStore.setState(await runInSlices(buildPlannerIndexes(data)));
+      datasetStore.setState(await runInSlices(buildPlaceIndexes(data)));
+      datasetStore.setState(await runInSlices(buildPlannerIndexes(data)));
       // Last, because building the base map from the streets would slow down the indexes.
       datasetStore.setState(data);
     },
     installDataset: async (release) => {
-      const { walkModel } = indexesStore.getState();
+      const { walkModel } = datasetStore.getState();
       const activation = await installRelease({
         release,
         repository: datasets,

@@ -10,11 +10,11 @@ import { loadStores, type AppStores } from './loadStores';
 const FROM = createPlace('South', 190, 0);
 const TO = createPlace('North', 190, 3500);
 
-function activateDataset({ dataset, indexes }: AppStores, activeDataset = createDataset()) {
-  indexes.setState({
+function activateDataset({ dataset }: AppStores, activeDataset = createDataset()) {
+  dataset.setState({
+    dataset: activeDataset,
     routeIndex: runToCompletion(buildRouteIndex(activeDataset, straightLineWalkModel)),
   });
-  dataset.setState({ dataset: activeDataset });
 }
 
 async function loadStoresWithResults() {

@@ -7,7 +7,8 @@ import { selectVehicle } from '@/domain/planner/tripOption';
 import type { NoTripCause, PlanRequest, TripOption } from '@/domain/planner/types';
 import { validateEndpoints, type EndpointError } from '@/domain/planner/validateEndpoints';
 
-import type { AppStores } from './loadStores';
+import type { DatasetState } from './datasetStore';
+import type { PlaceSelectionState } from './placeSelectionStore';
 import type { PreferencesState } from './preferencesStore';
 
 export type TripQuery = Pick<PlanRequest, 'from' | 'to' | 'allowsDetour'>;
@@ -28,7 +29,11 @@ export interface TripState {
   setRideVehicle: (optionId: string, legIndex: number, vehicleKind: VehicleKind) => void;
 }
 
-type Dependencies = Pick<AppStores, 'dataset' | 'indexes' | 'placeSelection' | 'preferences'>;
+interface Dependencies {
+  dataset: StoreApi<DatasetState>;
+  placeSelection: StoreApi<PlaceSelectionState>;
+  preferences: StoreApi<PreferencesState>;
+}
 
 export function getSelectedOption({
   options,
@@ -38,7 +43,7 @@ export function getSelectedOption({
 }
 
 export function createTripStore(dependencies: Dependencies): StoreApi<TripState> {
-  const { dataset, indexes, placeSelection, preferences } = dependencies;
+  const { dataset, placeSelection, preferences } = dependencies;
 
   const store = createStore<TripState>((set, get) => ({
     query: null,
@@ -68,7 +73,7 @@ export function createTripStore(dependencies: Dependencies): StoreApi<TripState>
   }));
 
   function runQuery(query: TripQuery): void {
-    const { routeIndex } = indexes.getState();
+    const { routeIndex } = dataset.getState();
     const { ridePreference, avoidedRouteIds } = preferences.getState();
     const result = routeIndex
       ? planTrips(routeIndex, { ...query, ridePreference, avoidedRouteIds })
@@ -92,7 +97,7 @@ export function createTripStore(dependencies: Dependencies): StoreApi<TripState>
     const hasChanged = serializeSearchPreferences(current) !== serializeSearchPreferences(previous);
     if (query && hasChanged) runQuery(query);
   });
-  indexes.subscribe(() => {
+  dataset.subscribe(() => {
     const { query, isSearching } = store.getState();
     if (query && isSearching) runQuery(query);
   });

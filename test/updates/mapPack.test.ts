@@ -25,7 +25,7 @@ test('place search covers a new pack as soon as the check returns', async () => 
 
   await app.checkForUpdates();
 
-  expect(app.indexes.getState().gazetteer?.search('bakery')[0].label).toBe('Riverside Bakery');
+  expect(app.dataset.getState().gazetteer?.search('bakery')[0].label).toBe('Riverside Bakery');
 });
 
 test('a fare change does not download the pack again', async () => {
@@ -35,22 +35,22 @@ test('a fare change does not download the pack again', async () => {
 });
 
 test('a fare change reuses the street graph', async () => {
-  const { walkModel, routeIndex } = app.indexes.getState();
+  const { walkModel, routeIndex } = app.dataset.getState();
   device.server.publishDataset(createRelease(2));
 
   await app.checkForUpdates();
 
-  expect(app.indexes.getState().routeIndex).not.toBe(routeIndex);
-  expect(app.indexes.getState().walkModel).toBe(walkModel);
+  expect(app.dataset.getState().routeIndex).not.toBe(routeIndex);
+  expect(app.dataset.getState().walkModel).toBe(walkModel);
 });
 
 test('a landmark change rebuilds the walk model, whose directions name landmarks', async () => {
-  const { walkModel } = app.indexes.getState();
+  const { walkModel } = app.dataset.getState();
   device.server.publishDataset(createDataset({ version: 2, landmarks: [] }));
 
   await app.checkForUpdates();
 
-  expect(app.indexes.getState().walkModel).not.toBe(walkModel);
+  expect(app.dataset.getState().walkModel).not.toBe(walkModel);
 });
 
 test('the stored pack loads after the first screen', async () => {

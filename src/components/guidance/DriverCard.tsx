@@ -24,7 +24,7 @@ interface DriverCardProps {
 
 /** Returns the names that identify `dropOff` to a driver, the most specific first. */
 function useDropOffNames(dropOff: Waypoint): string[] {
-  const addressIndex = useAppStore('indexes', (state) => state.addressIndex);
+  const addressIndex = useAppStore('dataset', (state) => state.addressIndex);
   const address = addressIndex?.findAddress(toLatLng(dropOff));
   const names = [
     dropOff.landmarkName ?? address?.landmarkName,

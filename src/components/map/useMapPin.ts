@@ -31,7 +31,7 @@ export function useMapPin(
   initialPoint: LatLng,
 ): [pin: PinState, onCameraChange: (change: CameraChange) => void] {
   const t = useTranslate();
-  const addressIndex = useAppStore('indexes', (state) => state.addressIndex);
+  const addressIndex = useAppStore('dataset', (state) => state.addressIndex);
   const [settledPoint, setSettledPoint] = useState<LatLng | null>(initialPoint);
   const settleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 

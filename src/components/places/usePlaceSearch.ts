@@ -13,7 +13,7 @@ type PlaceSearchResult =
 
 export function usePlaceSearch(query: string, origin: PlaceRef | null): PlaceSearchResult {
   const { createPlaceSearch } = useServices();
-  const gazetteer = useAppStore('indexes', (state) => state.gazetteer);
+  const gazetteer = useAppStore('dataset', (state) => state.gazetteer);
   const allSavedPlaces = useAppStore('saved', (state) => state.places);
   const isOnline = useIsOnline();
 

@@ -26,7 +26,7 @@ export function SavePlaceSheet({ place, onClose }: SavePlaceSheetProps): ReactEl
   const t = useTranslate();
   const addPlace = useAppStore('saved', (state) => state.addPlace);
   const showToast = useAppStore('toast', (state) => state.showToast);
-  const addressIndex = useAppStore('indexes', (state) => state.addressIndex);
+  const addressIndex = useAppStore('dataset', (state) => state.addressIndex);
   const address = addressIndex?.findAddress(toLatLng(place));
   const addressText = address ? describeLocation(t, place, address) : place.label;
 
