@@ -13,6 +13,7 @@ import { savedMessages } from './messages/saved';
 import { settingsMessages } from './messages/settings';
 import { stepsMessages } from './messages/steps';
 import { tripMessages } from './messages/trip';
+import { voiceMessages } from './messages/voice';
 
 export const catalog = {
   about: aboutMessages,
@@ -30,4 +31,5 @@ export const catalog = {
   settings: settingsMessages,
   steps: stepsMessages,
   trip: tripMessages,
+  voice: voiceMessages,
 };

@@ -8,19 +8,19 @@ import type { RideLeg } from '@/domain/planner/types';
 
 import { describeManeuver, describeWaypointAddress } from './describeLeg';
 import { describeDropOff, describeRideDirection } from './describeStep';
-import { formatDistance } from './format';
+import { toDisplayDistance } from './format';
 import type { Translate } from './translate';
 
 /** Spells the unit out, because speech engines do not expand "m" in every language. */
 function formatSpokenDistance(t: Translate, distanceM: number): string {
-  const [value, unit] = formatDistance(distanceM).split(/\s/);
-  return t(unit === 'km' ? 'guidance.voice.kilometres' : 'guidance.voice.metres', { value });
+  const { value, unit } = toDisplayDistance(distanceM);
+  return t(unit === 'km' ? 'voice.kilometres' : 'voice.metres', { value });
 }
 
 function describeWait(t: Translate, ride: RideLeg, passengerType: PassengerType): string[] {
-  const fare = t('guidance.voice.pesos', { value: getRideFare(ride, passengerType) });
+  const fare = t('voice.pesos', { value: getRideFare(ride, passengerType) });
   return [
-    t('guidance.voice.waitFor', { signboard: ride.route.signboard }),
+    t('voice.waitFor', { signboard: ride.route.signboard }),
     describeRideDirection(t, ride),
     t('guidance.fareReady', { fare }),
   ];
@@ -41,7 +41,7 @@ function describeNextManeuver(t: Translate, guidance: Guidance): string | null {
   const action = describeManeuver(t, next.maneuver);
   if (next.maneuver.turn === 'depart') return action;
   const distance = formatSpokenDistance(t, next.distanceM);
-  return t('guidance.voice.inDistance', { distance, action });
+  return t('voice.inDistance', { distance, action });
 }
 
 function describeStep(t: Translate, guidance: Guidance, passengerType: PassengerType): string[] {
@@ -53,7 +53,7 @@ function describeStep(t: Translate, guidance: Guidance, passengerType: Passenger
       return describeWait(t, step.leg, passengerType);
     case 'ride': {
       const distance = formatSpokenDistance(t, getLegRemainingM(step, guidance.session));
-      return [t('guidance.voice.inDistance', { distance, action: describeDropOff(t, step.leg) })];
+      return [t('voice.inDistance', { distance, action: describeDropOff(t, step.leg) })];
     }
     case 'arrival':
       return [t('guidance.arrived'), guidance.itinerary.option.to.label];

@@ -17,11 +17,18 @@ export function formatKilometres(distanceKm: number): string {
   return `${distanceKm.toFixed(1)} km`;
 }
 
-/** Formats a distance as "220 m" below 1 km, and as "3.4 km" from there. */
+/** Rounds a distance, in metres below 1 km and in kilometres from there. */
+export function toDisplayDistance(distanceM: number): { value: string; unit: 'm' | 'km' } {
+  const roundedM = roundDistanceM(distanceM);
+  return roundedM < 1000
+    ? { value: String(roundedM), unit: 'm' }
+    : { value: (distanceM / 1000).toFixed(1), unit: 'km' };
+}
+
+/** Formats a distance as "220 m" or "3.4 km". */
 export function formatDistance(distanceM: number): string {
-  return roundDistanceM(distanceM) < 1000
-    ? formatMetres(distanceM)
-    : formatKilometres(distanceM / 1000);
+  const { value, unit } = toDisplayDistance(distanceM);
+  return `${value} ${unit}`;
 }
 
 export function formatDuration(t: Translate, durationMin: number): string {

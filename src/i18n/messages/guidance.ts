@@ -45,13 +45,6 @@ export const guidanceMessages = defineMessages({
       thanks: 'Please tell me when we are there. Thank you!',
       meaning: 'It says: “%{text}”',
     },
-    voice: {
-      metres: '%{value} metres',
-      kilometres: '%{value} kilometres',
-      pesos: '%{value} pesos',
-      inDistance: 'In %{distance}: %{action}',
-      waitFor: 'Wait for the %{signboard} jeep',
-    },
   },
   fil: {
     walkTo: 'Maglakad papunta sa %{place}',
@@ -100,13 +93,6 @@ export const guidanceMessages = defineMessages({
       thanks: 'Pakisabi po kung nandoon na tayo. Salamat!',
       meaning: 'Ang ibig sabihin: “%{text}”',
     },
-    voice: {
-      metres: '%{value} metro',
-      kilometres: '%{value} kilometro',
-      pesos: '%{value} piso',
-      inDistance: 'Pagkalipas ng %{distance}: %{action}',
-      waitFor: 'Hintayin ang jeep na %{signboard}',
-    },
   },
   hil: {
     walkTo: 'Lakat pakadto sa %{place}',
@@ -148,13 +134,6 @@ export const guidanceMessages = defineMessages({
       request: 'Manaog ko sa',
       thanks: 'Palihog hambali ko kon ara na kita. Salamat gid!',
       meaning: 'Buot silingon: “%{text}”',
-    },
-    voice: {
-      metres: '%{value} ka metro',
-      kilometres: '%{value} ka kilometro',
-      pesos: '%{value} pesos',
-      inDistance: 'Pagligad sang %{distance}: %{action}',
-      waitFor: 'Hulata ang jeep nga %{signboard}',
     },
   },
 });
