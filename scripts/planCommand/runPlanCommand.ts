@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 
+import { toManilaDate } from '@/domain/dataset/fareRules';
 import { runToCompletion } from '@/domain/incrementalTask';
 import { buildPlannerIndexes } from '@/domain/indexes/buildIndexes';
 import { planTrips } from '@/domain/planner/planTrips';
@@ -26,6 +27,7 @@ function createRequest({ from, to }: QueryJson): PlanRequest {
     to: { label: 'your destination', ...to, source: 'pin' },
     ridePreference: 'cheapest',
     avoidedRouteIds: [],
+    travelDate: toManilaDate(Date.now()),
     allowsDetour: false,
   };
 }

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { toManilaDate } from '@/domain/dataset/fareRules';
 import type { VehicleKind } from '@/domain/dataset/types';
 import type { PlaceRef } from '@/domain/places/types';
 import { planTrips } from '@/domain/planner/planTrips';
@@ -75,8 +76,9 @@ export function createTripStore(dependencies: Dependencies): StoreApi<TripState>
   function runQuery(query: TripQuery): void {
     const { routeIndex } = dataset.getState();
     const { ridePreference, avoidedRouteIds } = preferences.getState();
+    const travelDate = toManilaDate(Date.now());
     const result = routeIndex
-      ? planTrips(routeIndex, { ...query, ridePreference, avoidedRouteIds })
+      ? planTrips(routeIndex, { ...query, ridePreference, avoidedRouteIds, travelDate })
       : { options: [], noTripCause: null };
     const selectedOptionId = result.options.at(0)?.id ?? null;
     store.setState({ query, ...result, selectedOptionId, isSearching: !routeIndex });

@@ -57,6 +57,7 @@ export function planScenario({
     to: createPlace('Destination', ...to),
     ridePreference: 'cheapest',
     avoidedRouteIds: [],
+    travelDate: '2027-01-09',
     allowsDetour: false,
     ...preferences,
   });

@@ -41,6 +41,7 @@ describeWithSharedData('walks on the Bacolod map pack', () => {
       to: { ...to, label: 'Destination', source: 'pin' },
       ridePreference: 'cheapest',
       avoidedRouteIds: [],
+      travelDate: '2027-01-09',
       allowsDetour: false,
     }).options.find((option) => option.rides === 0);
   }

@@ -29,6 +29,7 @@ export function planRandomTrips(
       to: pickPlace(),
       ridePreference: 'cheapest',
       avoidedRouteIds: [],
+      travelDate: '2027-01-09',
       allowsDetour: true,
     }).options.filter((option) => option.totalKm * 1000 > MIN_ENDPOINT_DISTANCE_M);
     if (options.length > 0) trips.push(random.pickItem(options));

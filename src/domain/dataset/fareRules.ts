@@ -1,4 +1,12 @@
-import type { FareRule, VehicleKind } from './types';
+import type { Dataset, FareRule, RouteLine, VehicleKind } from './types';
+
+/** Asia/Manila has no daylight saving time. */
+const MANILA_UTC_OFFSET_MS = 8 * 60 * 60 * 1000;
+
+/** Returns the ISO date in Asia/Manila, whatever the device's time zone. */
+export function toManilaDate(nowMs: number): string {
+  return new Date(nowMs + MANILA_UTC_OFFSET_MS).toISOString().slice(0, 'YYYY-MM-DD'.length);
+}
 
 export function findFareRule(
   rules: FareRule[],
@@ -6,4 +14,22 @@ export function findFareRule(
   vehicleKind: VehicleKind,
 ): FareRule | undefined {
   return rules.find((rule) => rule.zoneId === zoneId && rule.vehicleKind === vehicleKind);
+}
+
+/** Returns one rule for each vehicle kind of `route`. */
+export function findRouteFareRules(rules: FareRule[], route: RouteLine): FareRule[] {
+  return route.vehicleKinds.flatMap((kind) => findFareRule(rules, route.fareZoneId, kind) ?? []);
+}
+
+/**
+ * Returns the rule in effect on `isoDate` for each zone and vehicle kind. A date before all of
+ * them, as from a reset clock, gets the oldest, because the dataset holds no earlier price.
+ */
+export function resolveFareRules(dataset: Pick<Dataset, 'fareRules'>, isoDate: string): FareRule[] {
+  const rulesByKey = new Map<string, FareRule>();
+  for (const rule of dataset.fareRules) {
+    const key = `${rule.zoneId} ${rule.vehicleKind}`;
+    if (!rulesByKey.has(key) || rule.effectiveDate <= isoDate) rulesByKey.set(key, rule);
+  }
+  return [...rulesByKey.values()];
 }

@@ -4,7 +4,8 @@
  *
  * A `cost` is an integer count of 1/100,000 points, which makes every per-metre rate an integer.
  */
-import type { FareRule } from '@/domain/dataset/types';
+import { findRouteFareRules, resolveFareRules } from '@/domain/dataset/fareRules';
+import type { Dataset, FareRule, RouteLine } from '@/domain/dataset/types';
 
 import type { RidePreference } from './types';
 
@@ -32,6 +33,8 @@ export interface CostCurve {
 
 /** How a route is priced under one ride preference. */
 export interface Pricing extends CostCurve {
+  /** One rule for each vehicle kind of the route. */
+  fareRules: FareRule[];
   /** The rule of the default vehicle kind. */
   fareRule: FareRule;
   /** What a ride adds to the score besides its fare. */
@@ -41,7 +44,7 @@ export interface Pricing extends CostCurve {
 }
 
 /** `fareRules` holds one rule for each vehicle kind of a route, and is not empty. */
-export function buildPricing(fareRules: FareRule[], preference: RidePreference): Pricing {
+function buildPricing(fareRules: FareRule[], preference: RidePreference): Pricing {
   const preferredKind = preference === 'aircon' ? 'modern' : 'traditional';
   const fareRule = fareRules.find((rule) => rule.vehicleKind === preferredKind) ?? fareRules[0];
   const { baseFare, baseKm, perKm, minFare, vehicleKind } = fareRule;
@@ -54,9 +57,32 @@ export function buildPricing(fareRules: FareRule[], preference: RidePreference):
     baseCost: Math.round((ridePoints + lowestFare) * COST_PER_POINT) + penalty,
     baseDistanceM: Math.round(lowestFareKm * 1000),
     fareCostPerM: Math.round((perKm * COST_PER_POINT) / 1000),
+    fareRules,
     fareRule,
     ridePoints,
     penalty,
+  };
+}
+
+/** The prices of one query. */
+export interface FareTable {
+  getPricing: (route: RouteLine) => Pricing;
+}
+
+export function resolveFareTable(
+  dataset: Dataset,
+  travelDate: string,
+  preference: RidePreference,
+): FareTable {
+  const rules = resolveFareRules(dataset, travelDate);
+  const pricingsByRoute = new Map<RouteLine, Pricing>();
+  return {
+    getPricing(route) {
+      const pricing =
+        pricingsByRoute.get(route) ?? buildPricing(findRouteFareRules(rules, route), preference);
+      pricingsByRoute.set(route, pricing);
+      return pricing;
+    },
   };
 }
 

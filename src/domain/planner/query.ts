@@ -3,6 +3,7 @@ import type { PlanarPoint } from '@/domain/geo/projection';
 import type { PlaceRef } from '@/domain/places/types';
 import type { WalkTree } from '@/domain/walking/walkModel';
 
+import { resolveFareTable, type FareTable } from './cost';
 import type { RouteIndex } from './routeIndex';
 import { RELAXED_WALK_LIMITS, type WalkLimits } from './search/walkLimits';
 import type { PlanRequest } from './types';
@@ -18,6 +19,7 @@ export interface QueryEndpoint {
 /** A request resolved against an index. */
 export interface Query extends Omit<PlanRequest, 'from' | 'to'> {
   index: RouteIndex;
+  fareTable: FareTable;
   from: QueryEndpoint;
   to: QueryEndpoint;
   walkLimits: WalkLimits;
@@ -37,6 +39,7 @@ export function createQuery(index: RouteIndex, request: PlanRequest): Query {
   return {
     ...request,
     index,
+    fareTable: resolveFareTable(index.dataset, request.travelDate, request.ridePreference),
     from: resolveEndpoint(index, request.from),
     to: resolveEndpoint(index, request.to),
     walkLimits: RELAXED_WALK_LIMITS,

@@ -1,11 +1,9 @@
-import { findFareRule } from '@/domain/dataset/fareRules';
-import type { Dataset, RouteLine } from '@/domain/dataset/types';
+import type { Dataset } from '@/domain/dataset/types';
 import { createProjection, type Projection } from '@/domain/geo/projection';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 import { buildLandmarkIndex, type LandmarkIndex } from '@/domain/places/landmarkIndex';
 import type { NearbyStops, WalkModel, WalkRouter } from '@/domain/walking/walkModel';
 
-import { buildPricing } from './cost';
 import { MIN_RIDE_M } from './limits';
 import { buildTracks } from './network/buildTracks';
 import { sampleTrack } from './network/sampleTrack';
@@ -14,8 +12,9 @@ import { computeTransferPenalties } from './network/transferPenalties';
 import type { Pattern, Stop } from './network/types';
 import { RELAXED_WALK_LIMITS } from './search/walkLimits';
 
-/** Everything that `planTrips` precomputes from a dataset. It does not depend on preferences. */
+/** The geometry that `planTrips` precomputes. It depends on no preference, date or price. */
 export interface RouteIndex {
+  dataset: Dataset;
   projection: Projection;
   patterns: Pattern[];
   stops: Stop[];
@@ -27,12 +26,6 @@ export interface RouteIndex {
   landmarkIndex: LandmarkIndex;
 }
 
-function findRouteFareRules(dataset: Dataset, route: RouteLine): Pattern['fareRules'] {
-  return route.vehicleKinds.flatMap(
-    (vehicleKind) => findFareRule(dataset.fareRules, route.fareZoneId, vehicleKind) ?? [],
-  );
-}
-
 function* buildPatterns(
   dataset: Dataset,
   projection: Projection,
@@ -40,16 +33,11 @@ function* buildPatterns(
 ): IncrementalTask<Pattern[]> {
   const patterns: Pattern[] = [];
   for (const route of dataset.routes) {
-    const fareRules = findRouteFareRules(dataset, route);
-    if (!route.active || fareRules.length === 0) continue;
-    const pricing = {
-      cheapest: buildPricing(fareRules, 'cheapest'),
-      aircon: buildPricing(fareRules, 'aircon'),
-    };
+    if (!route.active) continue;
     for (const track of buildTracks(route, projection)) {
       if (track.lengthM < MIN_RIDE_M) continue;
       const stops = sampleTrack(track).map((sample) => registry.addSample(sample, patterns.length));
-      patterns.push({ route, track, stops, fareRules, pricing });
+      patterns.push({ route, track, stops });
       yield;
     }
   }
@@ -75,5 +63,14 @@ export function* buildRouteIndex(
     transfers.push(walkRouter.findNearbyStops(stopIndex, RELAXED_WALK_LIMITS.transferM));
     yield;
   }
-  return { projection, patterns, stops, transfers, transferPenalties, walkRouter, landmarkIndex };
+  return {
+    dataset,
+    projection,
+    patterns,
+    stops,
+    transfers,
+    transferPenalties,
+    walkRouter,
+    landmarkIndex,
+  };
 }

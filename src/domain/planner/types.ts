@@ -76,6 +76,8 @@ export interface PlanRequest {
   to: PlaceRef;
   ridePreference: RidePreference;
   avoidedRouteIds: string[];
+  /** The ISO date in Asia/Manila, which selects the fare rules. */
+  travelDate: string;
   /** Lifts the whole-option loop guard. The per-ride guard still applies. */
   allowsDetour: boolean;
 }

@@ -1,9 +1,6 @@
-import type { FareRule, RouteLine } from '@/domain/dataset/types';
+import type { RouteLine } from '@/domain/dataset/types';
 import type { LatLng } from '@/domain/geo/coordinates';
 import type { PlanarPoint } from '@/domain/geo/projection';
-
-import type { Pricing } from '../cost';
-import type { RidePreference } from '../types';
 
 export interface TrackPoint extends PlanarPoint {
   /** Whole metres from the start of the track. */
@@ -30,15 +27,12 @@ export interface PatternStop extends TrackPoint {
   patternIndex: number;
 }
 
-/** A track with its sample points and prices: the unit that the search scans. */
+/** A track with its sample points: the unit that the search scans. */
 export interface Pattern {
   route: RouteLine;
   track: Track;
   /** In driving order. */
   stops: PatternStop[];
-  /** One rule for each vehicle kind of the route. */
-  fareRules: FareRule[];
-  pricing: Record<RidePreference, Pricing>;
 }
 
 /** A sample location shared by the routes on one street. Riders never see it. */

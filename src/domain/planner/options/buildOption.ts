@@ -21,7 +21,7 @@ function buildRideGeometry({ index }: Query, { pattern, board, alight }: Ride): 
 
 function buildRideLeg(query: Query, ride: Ride, interchangeableRides: Ride[]): RideLeg {
   const { pattern, board, alight, distanceM } = ride;
-  const { fareRule } = pattern.pricing[query.ridePreference];
+  const { fareRule, fareRules } = query.fareTable.getPricing(pattern.route);
   const from = buildTrackWaypoint(query.index, pattern.track, board);
   const to = buildTrackWaypoint(query.index, pattern.track, alight);
   return {
@@ -37,9 +37,9 @@ function buildRideLeg(query: Query, ride: Ride, interchangeableRides: Ride[]): R
     vehicleKind: fareRule.vehicleKind,
     fare: computeFare(fareRule, distanceM, 'regular'),
     faresByVehicle: Object.fromEntries(
-      pattern.fareRules.map((rule) => [rule.vehicleKind, computeFareQuote(rule, distanceM)]),
+      fareRules.map((rule) => [rule.vehicleKind, computeFareQuote(rule, distanceM)]),
     ),
-    isFareEstimated: pattern.fareRules.some((rule) => rule.isEstimated),
+    isFareEstimated: fareRules.some((rule) => rule.isEstimated),
     ...findRideTerminals(ride),
   };
 }

@@ -46,7 +46,7 @@ function findConnectionWalk(
 function computeAllowedRideCost(query: Query, ride: Ride | null): number {
   if (!ride) return 0;
   if (!isRideAllowed(ride.board, ride.alight, ride.distanceM)) return Infinity;
-  return computeRideCost(ride.pattern.pricing[query.ridePreference], ride.distanceM);
+  return computeRideCost(query.fareTable.getPricing(ride.pattern.route), ride.distanceM);
 }
 
 function measureConnection(query: Query, connection: Connection): MeasuredConnection {

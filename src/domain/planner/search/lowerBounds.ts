@@ -5,8 +5,8 @@ import type { Query } from '../query';
 import type { Frontier } from './frontier';
 
 /** Returns a curve below the cost of covering any distance in `rideCount` rides. */
-function buildLowestCurve({ index, ridePreference }: Query, rideCount: number): CostCurve {
-  const curves = index.patterns.map((pattern) => pattern.pricing[ridePreference]);
+function buildLowestCurve({ index, fareTable }: Query, rideCount: number): CostCurve {
+  const curves = index.patterns.map((pattern) => fareTable.getPricing(pattern.route));
   return {
     baseCost: rideCount * Math.min(...curves.map((curve) => curve.baseCost)),
     baseDistanceM: rideCount * Math.max(...curves.map((curve) => curve.baseDistanceM)),

@@ -44,6 +44,6 @@ export function prepareScans(
     .map((pattern) => {
       const boardings = collectBoardings(pattern, labels);
       if (direction < 0) boardings.reverse();
-      return { pattern, curve: pattern.pricing[query.ridePreference], direction, boardings };
+      return { pattern, curve: query.fareTable.getPricing(pattern.route), direction, boardings };
     });
 }

@@ -19,9 +19,9 @@ function findStopsAround({ index }: Query, point: PlanarPoint, anchor: PatternSt
     .filter((stop) => measurePlanarDistanceM(stop, point) <= MAX_END_DISTANCE_M);
 }
 
-function hasSameFare({ ridePreference }: Query, ride: Ride, other: Pattern): boolean {
-  const computePatternFare = ({ pricing }: Pattern): number =>
-    computeFare(pricing[ridePreference].fareRule, ride.distanceM, 'regular');
+function hasSameFare({ fareTable }: Query, ride: Ride, other: Pattern): boolean {
+  const computePatternFare = ({ route }: Pattern): number =>
+    computeFare(fareTable.getPricing(route).fareRule, ride.distanceM, 'regular');
   return (
     other.route.fareZoneId === ride.pattern.route.fareZoneId ||
     computePatternFare(other) === computePatternFare(ride.pattern)

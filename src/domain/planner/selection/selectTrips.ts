@@ -20,14 +20,14 @@ interface Selection {
 
 /** Tests `candidate` for dominance at stop precision, so that most candidates skip refinement. */
 function shouldRefineCandidate(
-  { ridePreference }: Query,
+  { ridePreference, fareTable }: Query,
   { rides, cost }: Candidate,
   trips: Trip[],
 ): boolean {
   const rideCost = sumBy(rides, (ride) =>
-    computeRideCost(ride.pattern.pricing[ridePreference], ride.distanceM),
+    computeRideCost(fareTable.getPricing(ride.pattern.route), ride.distanceM),
   );
-  const metrics = measureTrip(rides, (cost - rideCost) / WALK_COST_PER_M, ridePreference);
+  const metrics = measureTrip(rides, (cost - rideCost) / WALK_COST_PER_M, fareTable);
   const isListedBy = (trip: Trip): boolean =>
     trip.metrics.cost <= metrics.cost &&
     listsRoutesOf(trip, rides) &&

@@ -15,10 +15,10 @@ export interface Trip extends RefinedTrip {
   interchangeableRides: Ride[][];
 }
 
-export function buildWalkOnlyTrip({ from, to, ridePreference }: Query): Trip | null {
+export function buildWalkOnlyTrip({ from, to, fareTable }: Query): Trip | null {
   const walk = from.walkTree.findDirectWalk(toLatLng(to.place));
   if (!walk || walk.distanceM > MAX_ACCESS_WALK_M) return null;
-  const metrics = measureTrip([], Math.round(walk.distanceM), ridePreference);
+  const metrics = measureTrip([], Math.round(walk.distanceM), fareTable);
   return { rides: [], walks: [walk], metrics, interchangeableRides: [] };
 }
 
@@ -31,7 +31,7 @@ export function buildRideTrip(query: Query, candidate: Candidate): Trip | null {
   return {
     rides,
     walks,
-    metrics: measureTrip(rides, walkM, query.ridePreference),
+    metrics: measureTrip(rides, walkM, query.fareTable),
     interchangeableRides: rides.map((ride, index) =>
       findInterchangeableRides(query, ride, candidate.rides[index]),
     ),

@@ -1,9 +1,8 @@
 import { computeFare } from '@/domain/fares/computeFare';
 
-import { COST_PER_POINT, RIDE_COST_PER_M, WALK_COST_PER_M } from '../cost';
+import { COST_PER_POINT, RIDE_COST_PER_M, WALK_COST_PER_M, type FareTable } from '../cost';
 import { estimateRideDurationMin, estimateWalkDurationMin } from '../duration';
 import type { Ride } from '../ride';
-import type { RidePreference } from '../types';
 
 /** The totals by which trips are compared, with each ride's default vehicle kind. */
 export interface TripMetrics {
@@ -19,7 +18,7 @@ export interface TripMetrics {
   cost: number;
 }
 
-export function measureTrip(rides: Ride[], walkM: number, preference: RidePreference): TripMetrics {
+export function measureTrip(rides: Ride[], walkM: number, fareTable: FareTable): TripMetrics {
   let rideM = 0;
   let modernRideM = 0;
   let fare = 0;
@@ -27,7 +26,7 @@ export function measureTrip(rides: Ride[], walkM: number, preference: RidePrefer
   let penalty = 0;
   let durationMin = estimateWalkDurationMin(walkM);
   for (const { pattern, distanceM } of rides) {
-    const pricing = pattern.pricing[preference];
+    const pricing = fareTable.getPricing(pattern.route);
     rideM += distanceM;
     if (pricing.fareRule.vehicleKind === 'modern') modernRideM += distanceM;
     fare += computeFare(pricing.fareRule, distanceM, 'regular');
