@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 
+import { getRideLegs } from '@/domain/planner/tripOption';
 import type { Endpoint, TripOption } from '@/domain/planner/types';
 import type { LocationAccess } from '@/services/location/types';
 import { createRandom } from '@test/simulation/random';
@@ -65,10 +66,11 @@ export const scenarioStore = createStore<ScenarioState>((set, get) => ({
 
   playOverrun(end) {
     const { option, samples, sampleIndex } = get();
-    const ride = option?.legs
-      .slice(samples[sampleIndex].legIndex)
-      .find((leg) => leg.kind === 'ride');
-    if (!option || !ride) return;
+    if (!option) return;
+    const ride = getRideLegs(option).find(
+      (leg) => option.legs.indexOf(leg) >= samples[sampleIndex].legIndex,
+    );
+    if (!ride) return;
 
     const legIndex = option.legs.indexOf(ride);
     const endIndex = findSampleIndex(samples, legIndex, end === 'from' ? Infinity : 0);

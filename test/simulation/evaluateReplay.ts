@@ -1,4 +1,6 @@
 import { buildItinerary } from '@/domain/guidance/itinerary';
+import { getActivity } from '@/domain/guidance/steps';
+import { getRideLegs } from '@/domain/planner/tripOption';
 import type { TripOption } from '@/domain/planner/types';
 
 import { replayFixes, type ReplayFrame } from './replayFixes';
@@ -22,7 +24,7 @@ function listAnnouncements(frames: Frame[]): string[] {
     const isNewStep = frameIndex === 0 || cues.includes('step');
     return [
       ...(cues.includes('getOff') ? [`alight ${step.previousRide?.legIndex}`] : []),
-      ...(isNewStep && step.kind === 'wait' ? [`board ${step.legIndex}`] : []),
+      ...(isNewStep && getActivity(step) === 'waiting' ? [`board ${step.legIndex}`] : []),
     ];
   });
 }
@@ -41,7 +43,7 @@ function isAlertLate(frames: Frame[], legIndex: number): boolean {
 /** Replays the `fixes` of a rider who follows `option`, and compares guidance with the truth. */
 export function evaluateReplay(option: TripOption, fixes: TripSample[]): ReplayOutcome {
   const frames = replayFixes(buildItinerary(option), fixes);
-  const rideIndexes = option.legs.flatMap((leg, index) => (leg.kind === 'ride' ? [index] : []));
+  const rideIndexes = getRideLegs(option).map((ride) => option.legs.indexOf(ride));
   const expectedAnnouncements = rideIndexes.flatMap((index) => [
     `board ${index}`,
     `alight ${index}`,

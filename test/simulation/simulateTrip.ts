@@ -60,12 +60,20 @@ function createTrafficSpeed(random: Random): () => number {
 }
 
 function simulateLeg(leg: Leg, random: Random): Motion[] {
-  if (leg.kind === 'walk') return simulateMotion(leg.geometry, () => WALK_SPEED_MPS);
-  return [
-    ...simulateStop(toLatLng(leg.from), leg.distanceM, random.pickNumber(WAIT_S.min, WAIT_S.max)),
-    ...simulateMotion(leg.geometry, createTrafficSpeed(random)),
-    ...simulateStop(toLatLng(leg.to), 0, ALIGHTING_S),
-  ];
+  switch (leg.kind) {
+    case 'walk':
+      return simulateMotion(leg.geometry, () => WALK_SPEED_MPS);
+    case 'ride':
+      return [
+        ...simulateStop(
+          toLatLng(leg.from),
+          leg.distanceM,
+          random.pickNumber(WAIT_S.min, WAIT_S.max),
+        ),
+        ...simulateMotion(leg.geometry, createTrafficSpeed(random)),
+        ...simulateStop(toLatLng(leg.to), 0, ALIGHTING_S),
+      ];
+  }
 }
 
 /** Returns one exact fix for each second of a rider who follows `option`, from time zero. */

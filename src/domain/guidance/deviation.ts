@@ -5,6 +5,7 @@ import type { LocationFix } from '@/domain/geo/locationFix';
 import { isDropOffNear } from './legProgress';
 import { isInVehicle, isOnPath, matchFix, type PathMatch } from './matchFix';
 import { measureDistanceToEndM } from './stepAdvance';
+import { getActivity, isRideStep } from './steps';
 import { MAX_REGRESSION_M, MAX_WARNING_ACCURACY_M } from './thresholds';
 import type { Deviation, GuidanceSession, LegProgress, RideStep, Step } from './types';
 
@@ -27,7 +28,7 @@ function isBeyondDropOff(step: RideStep, fix: LocationFix): boolean {
 function isStillOnPreviousRide(step: Step, session: GuidanceSession, fix: LocationFix): boolean {
   const { alightedAt, lastFixAt } = session;
   const isRecent = alightedAt !== null && lastFixAt - alightedAt <= SAME_VEHICLE_TIMEOUT_MS;
-  if (!step.previousRide || !(isRecent || step.kind === 'walk')) return false;
+  if (!step.previousRide || !(isRecent || getActivity(step) === 'walking')) return false;
   return isOnPath(matchFix(step.previousRide.routePaths, fix));
 }
 
@@ -37,15 +38,15 @@ function findOverrun(step: Step, session: GuidanceSession, fix: LocationFix): De
   if (step.previousRide && isOnPath(matchFix(step.previousRide.path, fix))) return null;
   if (isStillOnPreviousRide(step, session, fix)) return 'pastDropOff';
 
-  if (step.kind === 'walk' || step.kind === 'arrival') return null;
+  if (!isRideStep(step)) return null;
   if (!isOnPath(matchFix(step.routePaths, fix))) return null;
   if (isDropOffNear(step, session.progress) || isBeyondDropOff(step, fix)) return 'pastDropOff';
   const travelledM = step.path.lengthM - session.progress.minRemainingM;
-  return step.kind === 'wait' || travelledM < OVERRUN_DISTANCE_M ? 'wrongWay' : null;
+  return getActivity(step) === 'waiting' || travelledM < OVERRUN_DISTANCE_M ? 'wrongWay' : null;
 }
 
 function isReturningAlongRide(step: Step, progress: LegProgress, match: PathMatch | null): boolean {
-  if (step.kind === 'walk' || step.kind === 'arrival' || !match?.isReversed) return false;
+  if (!isRideStep(step) || !match?.isReversed) return false;
   return match.remainingM - progress.minRemainingM >= MAX_REGRESSION_M;
 }
 
@@ -60,7 +61,7 @@ function detectDeviation(
 
   const hasVehicleLeftLeg = isInVehicle(fix) && !isOnPath(match, OVERRUN_DISTANCE_M);
   const overrun = hasVehicleLeftLeg ? findOverrun(step, session, fix) : null;
-  return overrun ?? (match === null && step.kind !== 'arrival' ? 'offLeg' : null);
+  return overrun ?? (match === null && getActivity(step) !== 'arrived' ? 'offLeg' : null);
 }
 
 function hasRecovered({ deviation, progress }: GuidanceSession, match: PathMatch | null): boolean {

@@ -1,7 +1,8 @@
 import { toLatLng } from '@/domain/geo/coordinates';
-import type { RideLeg, TripOption } from '@/domain/planner/types';
+import type { Leg, RideLeg, TripOption } from '@/domain/planner/types';
 
 import { buildPathIndex } from './pathIndex';
+import { isRideStep } from './steps';
 import type { Itinerary, RideStep, Step } from './types';
 
 function buildRideStep(leg: RideLeg, legIndex: number, tripOffsetM: number): RideStep {
@@ -19,21 +20,34 @@ function buildRideStep(leg: RideLeg, legIndex: number, tripOffsetM: number): Rid
   };
 }
 
+function buildLegSteps(
+  leg: Leg,
+  legIndex: number,
+  tripOffsetM: number,
+  previousRide: RideStep | null,
+): Step[] {
+  switch (leg.kind) {
+    case 'walk': {
+      const path = buildPathIndex(leg.geometry);
+      return [{ kind: 'walk', leg, legIndex, tripOffsetM, path, previousRide }];
+    }
+    case 'ride': {
+      const ride = buildRideStep(leg, legIndex, tripOffsetM);
+      return [{ ...ride, kind: 'wait', previousRide }, ride];
+    }
+  }
+}
+
 export function buildItinerary(option: TripOption): Itinerary {
   const steps: Step[] = [];
   let previousRide: RideStep | null = null;
   let tripOffsetM = 0;
 
   for (const [legIndex, leg] of option.legs.entries()) {
-    if (leg.kind === 'walk') {
-      const path = buildPathIndex(leg.geometry);
-      steps.push({ kind: 'walk', leg, legIndex, tripOffsetM, path, previousRide });
-    } else {
-      const ride = buildRideStep(leg, legIndex, tripOffsetM);
-      steps.push({ ...ride, kind: 'wait', previousRide }, ride);
-      previousRide = ride;
-    }
-    tripOffsetM += steps[steps.length - 1].path.lengthM;
+    steps.push(...buildLegSteps(leg, legIndex, tripOffsetM, previousRide));
+    const lastStep = steps[steps.length - 1];
+    if (isRideStep(lastStep)) previousRide = lastStep;
+    tripOffsetM += lastStep.path.lengthM;
   }
 
   steps.push({ ...steps[steps.length - 1], kind: 'arrival', previousRide });

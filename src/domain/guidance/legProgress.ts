@@ -1,4 +1,5 @@
 import type { PathMatch } from './matchFix';
+import { getActivity, getManeuvers } from './steps';
 import { GET_READY_DISTANCE_M, MAX_REGRESSION_M } from './thresholds';
 import type { LegProgress, Step } from './types';
 
@@ -14,9 +15,8 @@ function clamp(value: number, min: number, max: number): number {
 
 /** Returns the distance along the leg of each of its maneuvers. */
 export function getManeuverOffsetsM(step: Step): number[] {
-  if (step.kind !== 'walk') return [];
   let endOffsetM = 0;
-  return step.leg.maneuvers.map(({ distanceM }) => {
+  return getManeuvers(step).map(({ distanceM }) => {
     endOffsetM += distanceM;
     return endOffsetM - distanceM;
   });
@@ -52,5 +52,5 @@ export function createProgress(step: Step, match: PathMatch | null): LegProgress
 }
 
 export function isDropOffNear(step: Step, progress: LegProgress): boolean {
-  return step.kind === 'ride' && progress.minRemainingM <= GET_READY_DISTANCE_M;
+  return getActivity(step) === 'riding' && progress.minRemainingM <= GET_READY_DISTANCE_M;
 }

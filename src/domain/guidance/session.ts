@@ -1,6 +1,6 @@
-import { applyFix } from './applyFix';
+import { applyFix, enterStep } from './applyFix';
 import { createProgress } from './legProgress';
-import { enterStep } from './stepTransition';
+import { getActivity } from './steps';
 import { SIGNAL_TIMEOUT_MS } from './thresholds';
 import type { Guidance, GuidanceEvent, GuidanceSession, Itinerary, Step } from './types';
 
@@ -63,7 +63,8 @@ function deriveState(
   session: GuidanceSession,
   event: GuidanceEvent,
 ): GuidanceSession['state'] {
-  if (steps[session.stepIndex].kind === 'arrival') return session.deviation ? 'offRoute' : 'ended';
+  if (getActivity(steps[session.stepIndex]) === 'arrived')
+    return session.deviation ? 'offRoute' : 'ended';
 
   const isSignalLost =
     'nowMs' in event

@@ -3,6 +3,7 @@ import { measureDistanceM } from '@/domain/geo/distance';
 import type { LocationFix } from '@/domain/geo/locationFix';
 
 import { isInVehicle, isOnPath, matchFix, type PathMatch } from './matchFix';
+import { getActivity } from './steps';
 import { STEP_END_RADIUS_M } from './thresholds';
 import type { GuidanceSession, Itinerary, Step } from './types';
 
@@ -87,7 +88,10 @@ function findLaterStepIndex(steps: Step[], session: GuidanceSession, fix: Locati
     const match = step.legIndex > currentStep.legIndex ? matchFix(step.path, fix) : null;
     if (!match || !isOnPath(match)) return false;
     if (step.tripOffsetM + match.offsetM > maxTripOffsetM) return false;
-    return step.kind !== 'wait' || (!isInVehicle(fix) && match.offsetM <= MAX_WAITING_OFFSET_M);
+    return (
+      getActivity(step) !== 'waiting' ||
+      (!isInVehicle(fix) && match.offsetM <= MAX_WAITING_OFFSET_M)
+    );
   });
 }
 
@@ -106,7 +110,7 @@ export function findStepIndex(
   if (match && isStepComplete(step, session, fix, match)) return stepIndex + 1;
 
   // A vehicle keeps to its path. A pedestrian may stray as far as the off-route distance.
-  const isRiding = step.kind === 'ride' || isInNextVehicle(session, fix);
+  const isRiding = getActivity(step) === 'riding' || isInNextVehicle(session, fix);
   const hasLeftLeg = isRiding ? !isOnPath(match) : match === null;
   return hasLeftLeg ? Math.max(stepIndex, findLaterStepIndex(steps, session, fix)) : stepIndex;
 }

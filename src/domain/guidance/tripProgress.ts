@@ -4,6 +4,7 @@ import type { WalkManeuver } from '@/domain/walking/types';
 
 import { getManeuverOffsetsM } from './legProgress';
 import { measureDistanceToEndM } from './stepAdvance';
+import { getManeuvers } from './steps';
 import type { GuidanceSession, Itinerary, Step } from './types';
 
 export interface NextManeuver {
@@ -22,18 +23,24 @@ export interface TripProgress {
 /** Returns the distance to the end of the step's leg: along it, or direct while off it. */
 export function getLegRemainingM(step: Step, session: GuidanceSession): number {
   const { deviation, fix, progress } = session;
-  if (step.kind === 'wait') return step.path.lengthM - progress.initialOffsetM;
-  if (deviation && fix) return measureDistanceToEndM(step, fix);
-  return step.kind === 'arrival' ? 0 : progress.remainingM;
+  const directDistanceM = deviation && fix ? measureDistanceToEndM(step, fix) : null;
+  switch (step.kind) {
+    case 'wait':
+      return step.path.lengthM - progress.initialOffsetM;
+    case 'walk':
+    case 'ride':
+      return directDistanceM ?? progress.remainingM;
+    case 'arrival':
+      return directDistanceM ?? 0;
+  }
 }
 
 /** Returns null off the leg, after the last turn, and on a step without maneuvers. */
 export function findNextManeuver(step: Step, session: GuidanceSession): NextManeuver | null {
   const { maneuverIndex, remainingM } = session.progress;
-  if (step.kind !== 'walk' || session.deviation) return null;
-  if (maneuverIndex >= step.leg.maneuvers.length) return null;
+  const maneuver = getManeuvers(step).at(maneuverIndex);
+  if (!maneuver || session.deviation) return null;
 
-  const maneuver = step.leg.maneuvers[maneuverIndex];
   const targetOffsetM =
     maneuver.turn === 'depart' ? maneuver.distanceM : getManeuverOffsetsM(step)[maneuverIndex];
   const offsetM = step.path.lengthM - remainingM;
@@ -41,9 +48,17 @@ export function findNextManeuver(step: Step, session: GuidanceSession): NextMane
 }
 
 function estimateStepDurationMin(step: Step, remainingM: number): number {
-  if (step.kind === 'walk' || step.kind === 'arrival') return estimateWalkDurationMin(remainingM);
-  const elapsedWaitMin = step.kind === 'ride' ? estimateRideDurationMin(0) : 0;
-  return estimateRideDurationMin(remainingM) - elapsedWaitMin;
+  switch (step.kind) {
+    case 'walk':
+    case 'arrival':
+      return estimateWalkDurationMin(remainingM);
+    case 'wait':
+      return estimateRideDurationMin(remainingM);
+    case 'ride': {
+      const elapsedWaitMin = estimateRideDurationMin(0);
+      return estimateRideDurationMin(remainingM) - elapsedWaitMin;
+    }
+  }
 }
 
 export function getTripProgress(itinerary: Itinerary, session: GuidanceSession): TripProgress {
