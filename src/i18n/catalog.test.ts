@@ -1,6 +1,7 @@
 import { catalog } from './catalog';
 import type { MessageTree } from './defineMessages';
-import { PLACEHOLDER_PATTERN } from './translate';
+
+const PLACEHOLDER_PATTERN = /%\{\w+\}/g;
 
 /** Replaces each message with the sorted names of its placeholders. */
 function extractPlaceholders(tree: MessageTree | string): unknown {

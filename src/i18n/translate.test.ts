@@ -7,6 +7,9 @@ test('count selects the plural form', () => {
   ]);
 });
 
-test.each(['%{to}', '$&', '{{to}}'])('the parameter value %s is inserted verbatim', (from) => {
-  expect(translators.en('trip.endpoints', { from, to: 'Bata' })).toBe(`${from} to Bata`);
-});
+test.each(['%{to}', '%{x}', '{{to}}', '$&', '$1', '_#$#_'])(
+  'the parameter value %s is inserted verbatim',
+  (from) => {
+    expect(translators.en('trip.endpoints', { from, to: 'Bata' })).toBe(`${from} to Bata`);
+  },
+);

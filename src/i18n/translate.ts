@@ -15,20 +15,29 @@ export type MessageKey = MessagePath<{
   [Namespace in keyof typeof catalog]: (typeof catalog)[Namespace]['en'];
 }>;
 
-export type Translate = (key: MessageKey, parameters?: Record<string, string | number>) => string;
+type MessageParameters = Record<string, string | number>;
 
-export const PLACEHOLDER_PATTERN = /%\{(\w+)\}/g;
+export type Translate = (key: MessageKey, parameters?: MessageParameters) => string;
+
+/** i18n-js expands placeholders inside parameter values too, unless their braces are escaped. */
+const ESCAPED_BRACE = '{\u2060';
+
+function escapeParameters(parameters: MessageParameters): MessageParameters {
+  return Object.fromEntries(
+    Object.entries(parameters).map(([name, value]) => [
+      name,
+      typeof value === 'string' ? value.replaceAll('{', ESCAPED_BRACE) : value,
+    ]),
+  );
+}
 
 function createTranslator(language: Language): Translate {
   const messages = Object.fromEntries(
     Object.entries(catalog).map(([namespace, byLanguage]) => [namespace, byLanguage[language]]),
   );
   const i18n = new I18n({ [language]: messages }, { locale: language });
-  // The default implementation makes one pass per placeholder, so it would also expand a
-  // placeholder inside a user's saved-place label.
-  i18n.interpolate = (_, message, parameters) =>
-    message.replace(PLACEHOLDER_PATTERN, (_match, name: string) => String(parameters[name]));
-  return (key, parameters) => i18n.t(key, parameters);
+  return (key, parameters = {}) =>
+    i18n.t(key, escapeParameters(parameters)).replaceAll(ESCAPED_BRACE, '{');
 }
 
 export const translators: Record<Language, Translate> = {
