@@ -40,7 +40,12 @@ function describeRide(t: Translate, ride: RideLeg, passengerType: PassengerType)
 
 /** Returns the leg's instruction as one sentence. */
 export function describeLeg(t: Translate, leg: Leg, passengerType: PassengerType): string {
-  return leg.kind === 'walk' ? describeWalk(t, leg) : describeRide(t, leg, passengerType);
+  switch (leg.kind) {
+    case 'walk':
+      return describeWalk(t, leg);
+    case 'ride':
+      return describeRide(t, leg, passengerType);
+  }
 }
 
 /** Returns a sentence such as "Turn left at Capitol Park onto Lacson Street". */

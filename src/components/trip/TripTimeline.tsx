@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import type { RouteLine } from '@/domain/dataset/types';
-import type { Endpoint, TripOption } from '@/domain/planner/types';
+import type { Endpoint, Leg, TripOption } from '@/domain/planner/types';
 import { spacing } from '@/theme/metrics';
 
 import { EndpointMarker } from './EndpointMarker';
@@ -39,22 +39,32 @@ interface TripTimelineProps {
   onAvoidRoute: (route: RouteLine) => void;
 }
 
+function hasWalkRail(leg: Leg | undefined): boolean {
+  return leg !== undefined && { walk: true, ride: false }[leg.kind];
+}
+
 export function TripTimeline({ option, onAvoidRoute }: TripTimelineProps): ReactElement {
   const { legs } = option;
+
+  function renderStep(leg: Leg): ReactElement {
+    switch (leg.kind) {
+      case 'walk':
+        return <WalkStep walk={leg} />;
+      case 'ride':
+        return <RideStep option={option} ride={leg} onAvoidRoute={onAvoidRoute} />;
+    }
+  }
+
   return (
     <View>
       <EndpointRow option={option} endpoint="from" />
-      {legs[0].kind === 'ride' && <ConnectorRow />}
-      {legs.map((leg, index) =>
-        leg.kind === 'walk' ? (
-          <WalkStep key={index} walk={leg} />
-        ) : (
-          <View key={index}>
-            <RideStep option={option} ride={leg} onAvoidRoute={onAvoidRoute} />
-            {legs.at(index + 1)?.kind !== 'walk' && <ConnectorRow />}
-          </View>
-        ),
-      )}
+      {!hasWalkRail(legs[0]) && <ConnectorRow />}
+      {legs.map((leg, index) => (
+        <View key={index}>
+          {renderStep(leg)}
+          {!hasWalkRail(leg) && !hasWalkRail(legs[index + 1]) && <ConnectorRow />}
+        </View>
+      ))}
       <EndpointRow option={option} endpoint="to" />
     </View>
   );

@@ -6,8 +6,13 @@ import { measureDistanceM } from '@/domain/geo/distance';
 import type { WalkSection } from '../streets/pathSections';
 import type { WalkContext } from '../streets/walkContext';
 import type { TurnKind, WalkManeuver } from '../types';
-import { selectSignificantSteps, splitIntoSteps, type ManeuverStep } from './steps';
-import { classifyTurn, measureInitialBearingDeg } from './turns';
+import {
+  classifyTurn,
+  measureInitialBearingDeg,
+  selectSignificantSteps,
+  splitIntoSteps,
+  type ManeuverStep,
+} from './steps';
 
 const MAX_TURN_LANDMARK_DISTANCE_M = 50;
 /** A landmark this close to the start is the place being left, which does not locate a turn. */

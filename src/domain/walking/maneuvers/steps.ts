@@ -1,13 +1,20 @@
 import { isCorner, measurePlanarDistanceM, type PlanarPoint } from '@/domain/geo/projection';
 import type { StreetMap } from '@/domain/mapPack/types';
 
-import { classifyTurn, MAX_STRAIGHT_DEG } from './turns';
 import type { WalkSection } from '../streets/pathSections';
+import type { TurnKind } from '../types';
 
 /** A shorter step, such as the offset of a staggered crossing, gets no instruction. */
 const MIN_STREET_STEP_M = 18;
 /** The way between a door and the street in front of it needs no instruction. */
 const MIN_OFF_STREET_STEP_M = 35;
+
+/** Directions are measured over this length, so that a rounded corner reads as one turn. */
+const BEARING_BASELINE_M = 30;
+
+const MAX_STRAIGHT_DEG = 30;
+const MAX_SLIGHT_TURN_DEG = 55;
+const MAX_TURN_DEG = 160;
 
 /** A part of a walk that stays on one street and has no corner. */
 export interface ManeuverStep {
@@ -74,4 +81,30 @@ export function selectSignificantSteps(steps: ManeuverStep[]): ManeuverStep[] {
 
 function findLongestStep(steps: ManeuverStep[]): ManeuverStep {
   return steps.reduce((longest, step) => (step.distanceM > longest.distanceM ? step : longest));
+}
+
+/** Returns the bearing from the first of `points` to the point a baseline further along them. */
+export function measureInitialBearingDeg(points: PlanarPoint[]): number {
+  let deltaX = 0;
+  let deltaY = 0;
+  let remainingM = BEARING_BASELINE_M;
+  for (let index = 1; index < points.length && remainingM > 0; index++) {
+    const lengthM = measurePlanarDistanceM(points[index - 1], points[index]);
+    const fraction = Math.min(1, remainingM / lengthM);
+    deltaX += (points[index].x - points[index - 1].x) * fraction;
+    deltaY += (points[index].y - points[index - 1].y) * fraction;
+    remainingM -= lengthM;
+  }
+  return (Math.atan2(deltaX, deltaY) * 180) / Math.PI;
+}
+
+/** Classifies the change of direction between the end of `before` and the start of `after`. */
+export function classifyTurn(before: PlanarPoint[], after: PlanarPoint[]): TurnKind {
+  const backwardBearingDeg = measureInitialBearingDeg(before.slice().reverse());
+  const clockwiseDeg = ((measureInitialBearingDeg(after) - backwardBearingDeg + 360) % 360) - 180;
+  const magnitudeDeg = Math.abs(clockwiseDeg);
+  if (magnitudeDeg <= MAX_STRAIGHT_DEG) return 'straight';
+  if (magnitudeDeg <= MAX_SLIGHT_TURN_DEG) return clockwiseDeg > 0 ? 'slightRight' : 'slightLeft';
+  if (magnitudeDeg <= MAX_TURN_DEG) return clockwiseDeg > 0 ? 'right' : 'left';
+  return 'uTurn';
 }
