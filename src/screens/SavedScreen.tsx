@@ -1,11 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { LocationProblem } from '@/components/location/LocationProblem';
+import { useCurrentLocation } from '@/components/location/useCurrentLocation';
 import { LabelSheet } from '@/components/saved/LabelSheet';
 import { SavedList } from '@/components/saved/SavedList';
-import { SavedNotices } from '@/components/saved/SavedNotices';
 import { SavePlaceSheet } from '@/components/saved/SavePlaceSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import type { RecentSearch } from '@/domain/saved/recentSearch';
@@ -14,6 +17,7 @@ import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTranslate } from '@/hooks/useTranslate';
 import { getNextEndpoint } from '@/store/placeSelectionStore';
+import { spacing } from '@/theme/metrics';
 
 export function SavedScreen(): ReactElement {
   const t = useTranslate();
@@ -83,3 +87,35 @@ export function SavedScreen(): ReactElement {
     </Screen>
   );
 }
+
+function SavedNotices(): ReactElement {
+  const t = useTranslate();
+  const hasUnreadableRecords = useAppStore('saved', (state) => state.hasUnreadableRecords);
+  const { isLocating, cancelRequest } = useCurrentLocation('savedPlace');
+  return (
+    <>
+      {hasUnreadableRecords && (
+        <Notice
+          icon="alert-circle"
+          tone="warning"
+          title={t('saved.unreadableTitle')}
+          message={t('saved.unreadableMessage')}
+          style={styles.notice}
+        />
+      )}
+      {isLocating && (
+        <Notice
+          icon="locate"
+          title={t('plan.locating')}
+          action={{ label: t('common.cancel'), onPress: cancelRequest }}
+          style={styles.notice}
+        />
+      )}
+      <LocationProblem targets={['savedPlace']} style={styles.notice} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+});

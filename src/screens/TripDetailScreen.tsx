@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TripMap } from '@/components/map/TripMap';
 import { SavePlaceSheet } from '@/components/saved/SavePlaceSheet';
+import { useIsPlaceSaved } from '@/components/saved/useIsPlaceSaved';
 import { TripTimeline } from '@/components/trip/TripTimeline';
 import { TripTitle } from '@/components/trip/TripTitle';
 import { useTripActions } from '@/components/trip/useTripActions';
@@ -14,7 +15,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { MapSheetLayout } from '@/components/ui/MapSheetLayout';
 import type { TripOption } from '@/domain/planner/types';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useIsPlaceSaved } from '@/hooks/useIsPlaceSaved';
 import { usePassengerType } from '@/hooks/usePassengerType';
 import { useTranslate } from '@/hooks/useTranslate';
 import { summarizeTrip } from '@/i18n/describeTrip';

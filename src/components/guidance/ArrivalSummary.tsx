@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Illustration } from '@/components/illustrations/Illustration';
+import { useIsPlaceSaved } from '@/components/saved/useIsPlaceSaved';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -9,7 +10,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import type { PlaceRef } from '@/domain/places/types';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useIsPlaceSaved } from '@/hooks/useIsPlaceSaved';
 import { useTranslate } from '@/hooks/useTranslate';
 import { spacing } from '@/theme/metrics';
 

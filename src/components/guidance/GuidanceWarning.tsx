@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { useGpsPlace } from '@/components/location/useCurrentLocation';
 import type { LatLng } from '@/domain/geo/coordinates';
 import type { Guidance } from '@/domain/guidance/types';
 import { validateEndpoints } from '@/domain/planner/validateEndpoints';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useGpsPlace } from '@/hooks/useGpsPlace';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useTripSearch } from '@/hooks/useTripSearch';
 import type { AccessProblem } from '@/services/location/types';

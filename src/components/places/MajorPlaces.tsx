@@ -5,12 +5,11 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { listMajorPlaces } from '@/domain/saved/suggestions';
 import { useAppStore } from '@/hooks/useAppContext';
-import type { PlacePicker } from '@/hooks/usePlacePicker';
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { categoryIcons } from './categoryIcons';
-import { PlaceMatchRow } from './PlaceMatchRow';
-import { RowList } from './RowList';
+import { PlaceMatchRow, RowList } from './PlaceRows';
+import type { PlacePicker } from './usePlacePicker';
 
 const CATEGORIES = [
   'mall',

@@ -1,27 +1,53 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Illustration } from '@/components/illustrations/Illustration';
-import { SavedPlaceRow } from '@/components/saved/SavedPlaceRow';
+import { SavedPlaceRow } from '@/components/saved/SavedRows';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import type { PlaceMatch } from '@/domain/places/types';
+import type { PlaceMatch, PlaceRef } from '@/domain/places/types';
 import { toPlaceRef, type SavedPlace } from '@/domain/saved/savedPlace';
+import { filterSavedPlaces } from '@/domain/saved/suggestions';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { usePlacePicker, type PlacePicker } from '@/hooks/usePlacePicker';
+import { useAppStore, useServices } from '@/hooks/useAppContext';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useColors } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
+import { OfflineError } from '@/services/placeSearch';
 import type { PlaceTarget } from '@/store/placeSelectionStore';
 import { spacing } from '@/theme/metrics';
 
 import { MajorPlaces } from './MajorPlaces';
-import { PlaceHistory } from './PlaceHistory';
-import { PlaceMatchRow } from './PlaceMatchRow';
-import { MapPickRow, PlaceShortcuts } from './PlaceShortcuts';
-import { RowList } from './RowList';
-import { usePlaceSearch } from './usePlaceSearch';
+import { MapPickRow, PlaceHistory, PlaceMatchRow, PlaceShortcuts, RowList } from './PlaceRows';
+import { usePlacePicker, type PlacePicker } from './usePlacePicker';
+
+type PlaceSearchResult =
+  | { status: 'idle' | 'offline' | 'loading' | 'noMatch' }
+  | { status: 'matches'; savedPlaces: SavedPlace[]; matches: PlaceMatch[] };
+
+function usePlaceSearch(query: string, origin: PlaceRef | null): PlaceSearchResult {
+  const { createPlaceSearch } = useServices();
+  const gazetteer = useAppStore('dataset', (state) => state.gazetteer);
+  const allSavedPlaces = useAppStore('saved', (state) => state.places);
+  const isOnline = useIsOnline();
+
+  return useMemo(() => {
+    let matches: PlaceMatch[];
+    try {
+      // An empty query is searched too, so that the offline message precedes any typing.
+      matches = createPlaceSearch({ gazetteer, isOnline }).search(query, origin);
+    } catch (error) {
+      if (error instanceof OfflineError) return { status: 'offline' };
+      throw error;
+    }
+    if (query === '') return { status: 'idle' };
+    const savedPlaces = filterSavedPlaces(allSavedPlaces, query);
+    if (savedPlaces.length + matches.length > 0) return { status: 'matches', savedPlaces, matches };
+    return { status: gazetteer ? 'noMatch' : 'loading' };
+  }, [createPlaceSearch, gazetteer, isOnline, allSavedPlaces, query, origin]);
+}
 
 interface PlaceSearchResultsProps {
   query: string;

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
+import { useCurrentLocation } from '@/components/location/useCurrentLocation';
 import { EndpointMarker } from '@/components/trip/EndpointMarker';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Endpoint } from '@/domain/planner/types';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useCurrentLocation } from '@/hooks/useCurrentLocation';
 import { createStylesHook, useColors } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { spacing } from '@/theme/metrics';

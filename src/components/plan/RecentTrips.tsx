@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { RecentSearchRow } from '@/components/saved/RecentSearchRow';
+import { RecentSearchRow } from '@/components/saved/SavedRows';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useTranslate } from '@/hooks/useTranslate';

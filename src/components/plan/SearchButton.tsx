@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import { useCurrentLocation } from '@/components/location/useCurrentLocation';
 import { Button } from '@/components/ui/Button';
 import type { PlaceRef } from '@/domain/places/types';
 import type { Endpoint } from '@/domain/planner/types';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useCurrentLocation } from '@/hooks/useCurrentLocation';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useTripSearch } from '@/hooks/useTripSearch';
 

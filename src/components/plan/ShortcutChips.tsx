@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { getSavedPlaceIcon } from '@/components/saved/savedPlaceIcons';
+import { useCurrentLocation } from '@/components/location/useCurrentLocation';
+import { getSavedPlaceIcon } from '@/components/saved/SavedRows';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { toPlaceRef } from '@/domain/saved/savedPlace';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useCurrentLocation } from '@/hooks/useCurrentLocation';
 import { useTranslate } from '@/hooks/useTranslate';
 import { getNextEndpoint } from '@/store/placeSelectionStore';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { useLocationRequest } from '@/components/location/useCurrentLocation';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import type { RouteFilter } from '@/domain/routes/listRoutes';
 import { useAppStore, useServices } from '@/hooks/useAppContext';
-import { useLocationRequest } from '@/hooks/useLocationRequest';
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { formatAreaName } from './RouteFacts';

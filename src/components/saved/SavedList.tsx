@@ -2,7 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { Illustration } from '@/components/illustrations/Illustration';
+import { Button } from '@/components/ui/Button';
 import { Divider, ROW_TITLE_INSET } from '@/components/ui/Divider';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { RecentSearch } from '@/domain/saved/recentSearch';
 import type { SavedPlace } from '@/domain/saved/savedPlace';
@@ -10,10 +13,7 @@ import { useAppStore } from '@/hooks/useAppContext';
 import { useTranslate } from '@/hooks/useTranslate';
 import { spacing } from '@/theme/metrics';
 
-import { NoSavedPlaces } from './NoSavedPlaces';
-import { RecentSearchItem } from './RecentSearchItem';
-import { RecentsHeader } from './RecentsHeader';
-import { SavedPlaceItem } from './SavedPlaceItem';
+import { RecentSearchItem, RecentsHeader, SavedPlaceItem } from './SavedItems';
 
 type Entry =
   | { type: 'place'; key: string; place: SavedPlace }
@@ -94,7 +94,26 @@ export function SavedList({
   );
 }
 
+function NoSavedPlaces({ onAddPlace }: { onAddPlace: () => void }): ReactElement {
+  const t = useTranslate();
+  return (
+    <EmptyState
+      illustration={<Illustration name="saved" />}
+      title={t('saved.emptyTitle')}
+      message={t('saved.emptyMessage')}
+    >
+      <Button
+        icon="add"
+        label={t('saved.addPlace')}
+        onPress={onAddPlace}
+        style={styles.addButton}
+      />
+    </EmptyState>
+  );
+}
+
 const styles = StyleSheet.create({
+  addButton: { alignSelf: 'center', maxWidth: '100%' },
   content: { paddingBottom: spacing.section },
   emptyContent: { flexGrow: 1, justifyContent: 'center', paddingBottom: spacing.section },
   sectionGap: { height: spacing.md },

@@ -1,14 +1,18 @@
 import { forEachInBatches } from '@/domain/collections';
 import type { Dataset } from '@/domain/dataset/types';
-import { toGeoPoint } from '@/domain/geo/coordinates';
+import { computeBounds, getBoundsCenter, type Bounds } from '@/domain/geo/bounds';
+import { toGeoPoint, type LatLng } from '@/domain/geo/coordinates';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 import type { StreetMap } from '@/domain/mapPack/types';
 
 import { createRegionLookup } from './coverage';
-import { listDistinctStreets } from './distinctStreets';
 import type { NamedPlace } from './placeMatch';
-import { listStreetCorners } from './streetCorners';
-import { listMapSections, listRouteSections } from './streetSections';
+import {
+  listMapSections,
+  listRouteSections,
+  snapToSections,
+  type NamedSection,
+} from './streetSections';
 
 type StreetPlace = NamedPlace & { isOnRoute: boolean };
 
@@ -51,4 +55,107 @@ export function* listStreetPlaces(
 function listAliases(name: string): string[] {
   const alias = name.replace(/\b([A-Z])[a-z]+ (?=[A-Z]\. )/, '$1. ');
   return alias === name ? [] : [alias];
+}
+
+/**
+ * Lists the corners on the streets in `mainStreetNames`, as zero-length sections named "A & B".
+ * A corner is how a rider names one spot on a street that is kilometres long.
+ */
+function* listStreetCorners(
+  sections: NamedSection[],
+  mainStreetNames: Set<string>,
+): IncrementalTask<NamedSection[]> {
+  const mainStreetNamesByVertex = new Map<number, string>();
+  const mainSections = sections.filter(({ name }) => mainStreetNames.has(name));
+  yield* forEachInBatches(mainSections, ({ name, path }) => {
+    for (const vertex of path) mainStreetNamesByVertex.set(getVertexKey(vertex), name);
+  });
+
+  const corners: NamedSection[] = [];
+  yield* forEachInBatches(sections, ({ name, path }) => {
+    for (const vertex of path) {
+      const otherName = mainStreetNamesByVertex.get(getVertexKey(vertex));
+      if (otherName === undefined || isSameStreet(name, otherName)) continue;
+      const cornerName = [name, otherName].sort().join(' & ');
+      corners.push({ name: cornerName, path: [vertex, vertex], isOnRoute: false });
+    }
+  });
+  return corners;
+}
+
+/** Packs a vertex of five decimals into one integer, which is much cheaper than a string key. */
+function getVertexKey(vertex: LatLng): number {
+  return Math.round(vertex[0] * 1e5) * 1e8 + Math.round(vertex[1] * 1e5);
+}
+
+/** Burgos Street continues as Burgos Extension without a corner. */
+function isSameStreet(name: string, otherName: string): boolean {
+  return name === otherName || dropLastWord(name) === dropLastWord(otherName);
+}
+
+function dropLastWord(name: string): string {
+  return name.replace(/ \S+$/, '');
+}
+
+/** About 550 m. Sections of one name that lie further apart are different streets. */
+const MAX_GAP_DEG = 0.005;
+
+interface DistinctStreet {
+  name: string;
+  /** A point on the street near its middle, on a stretch that a route follows if there is one. */
+  point: LatLng;
+  isOnRoute: boolean;
+}
+
+interface Cluster {
+  bounds: Bounds;
+  sections: NamedSection[];
+}
+
+/** Merges sections into streets. Every town has a Rizal Street, so a name alone is no identity. */
+function* listDistinctStreets(sections: NamedSection[]): IncrementalTask<DistinctStreet[]> {
+  const clustersByName = new Map<string, Cluster[]>();
+  yield* forEachInBatches(sections, (section) => {
+    clustersByName.set(section.name, addSection(clustersByName.get(section.name) ?? [], section));
+  });
+  const streets: DistinctStreet[] = [];
+  for (const [name, clusters] of clustersByName) {
+    streets.push(...clusters.map((cluster) => toStreet(name, cluster)));
+    yield;
+  }
+  return streets;
+}
+
+/** Returns `clusters` with `section` and every cluster near it merged into one. */
+function addSection(clusters: Cluster[], section: NamedSection): Cluster[] {
+  let merged: Cluster = { bounds: computeBounds(section.path), sections: [section] };
+  const distantClusters: Cluster[] = [];
+  for (const cluster of clusters) {
+    if (areNear(cluster.bounds, merged.bounds)) merged = mergeClusters(cluster, merged);
+    else distantClusters.push(cluster);
+  }
+  return [...distantClusters, merged];
+}
+
+function areNear(a: Bounds, b: Bounds): boolean {
+  const gapDeg = Math.max(a.south - b.north, b.south - a.north, a.west - b.east, b.west - a.east);
+  return gapDeg <= MAX_GAP_DEG;
+}
+
+function mergeClusters(a: Cluster, b: Cluster): Cluster {
+  const bounds = {
+    south: Math.min(a.bounds.south, b.bounds.south),
+    west: Math.min(a.bounds.west, b.bounds.west),
+    north: Math.max(a.bounds.north, b.bounds.north),
+    east: Math.max(a.bounds.east, b.bounds.east),
+  };
+  return { bounds, sections: a.sections.concat(b.sections) };
+}
+
+function toStreet(name: string, { bounds, sections }: Cluster): DistinctStreet {
+  const routeSections = sections.filter(({ isOnRoute }) => isOnRoute);
+  const isOnRoute = routeSections.length > 0;
+  const center = getBoundsCenter(bounds);
+  const snap = snapToSections(isOnRoute ? routeSections : sections, center);
+  return { name, point: snap?.point ?? center, isOnRoute };
 }

@@ -1,9 +1,8 @@
+import { useCurrentLocation } from '@/components/location/useCurrentLocation';
 import type { PlaceRef } from '@/domain/places/types';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { PlaceTarget } from '@/store/placeSelectionStore';
-
-import { useAppStore } from './useAppContext';
-import { useAppNavigation } from './useAppNavigation';
-import { useCurrentLocation } from './useCurrentLocation';
 
 export interface PlacePicker {
   /** The trip's other end, if set. The distance from it tells branches and namesakes apart. */
