@@ -1,38 +1,49 @@
 """Assembles and runs the FastAPI application."""
 
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+import logging
 
 import uvicorn
-from fastapi import FastAPI
+from fastapi import FastAPI, Request, status
+from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
+from fastapi.responses import JSONResponse
 from sqlalchemy import Engine
-from starlette.types import ASGIApp
+from sqlalchemy.exc import DBAPIError
 
-from pakadto.api.catalog import ReleaseCatalog
 from pakadto.api.routes import router
+
+logger = logging.getLogger(__name__)
 
 
 def create_app(engine: Engine) -> FastAPI:
-    @asynccontextmanager
-    async def provide_catalog(_app: FastAPI) -> AsyncIterator[dict[str, ReleaseCatalog]]:
-        with engine.connect() as connection:
-            yield {"catalog": ReleaseCatalog(connection)}
-
     app = FastAPI(
         title="Pakadto",
         summary="Read-only releases of the route dataset and the map pack.",
         version="1.0.0",
-        lifespan=provide_catalog,
         generate_unique_id_function=lambda route: route.name,
+        exception_handlers={DBAPIError: handle_database_error},
         # Both documentation pages load scripts from a third-party host.
         docs_url=None,
         redoc_url=None,
         telemetry={"auto_configure": False, "tracing": False, "metrics": False, "logs": False},
     )
+    app.state.engine = engine
+    app.add_middleware(GZipMiddleware, minimum_size=100, compresslevel=6)
+    app.add_middleware(
+        CORSMiddleware, allow_origins=["*"], allow_methods=["GET", "HEAD"], allow_headers=["*"]
+    )
     app.include_router(router)
     return app
 
 
-def run_server(app: ASGIApp, host: str, port: int) -> None:
+async def handle_database_error(_request: Request, error: DBAPIError) -> JSONResponse:
+    detail = f"the database is not readable: {error.orig}"
+    logger.error(detail)
+    return JSONResponse(
+        {"detail": detail}, status.HTTP_503_SERVICE_UNAVAILABLE, {"Cache-Control": "no-store"}
+    )
+
+
+def run_server(app: FastAPI, host: str, port: int) -> None:
     # The access log and the WebSocket handshake log would both record client addresses.
     uvicorn.run(app, host=host, port=port, access_log=False, ws="none", proxy_headers=False)

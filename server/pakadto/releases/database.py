@@ -1,20 +1,20 @@
 """Connects to the database and migrates it."""
 
-import sqlite3
 from collections.abc import Iterator
 from contextlib import contextmanager
 
 from alembic import command
 from alembic.config import Config
 from alembic.util import CommandError
-from sqlalchemy import Engine, event
+from sqlalchemy import Engine, NullPool
 from sqlalchemy.exc import ArgumentError, DBAPIError
 from sqlmodel import Session, create_engine
 
 from pakadto.errors import PakadtoError
 from pakadto.files import SERVER_DIRECTORY
 
-LOCK_TIMEOUT_MS = 30_000
+# Readers keep the driver's timeout of 5 s, which ends before the app's request timeout.
+WRITE_LOCK_TIMEOUT_MS = 30_000
 
 
 @contextmanager
@@ -33,17 +33,11 @@ def open_database(database_url: str) -> Iterator[Engine]:
 
 
 def create_database_engine(database_url: str) -> Engine:
+    """Connections are not pooled, because an open one keeps reading a file that was replaced."""
     try:
-        engine = create_engine(database_url)
+        return create_engine(database_url, poolclass=NullPool)
     except (ArgumentError, ImportError) as error:
         raise PakadtoError(f"PAKADTO_DATABASE_URL is not usable: {error}") from error
-    if engine.dialect.name == "sqlite":
-        event.listen(engine, "connect", set_lock_timeout)
-    return engine
-
-
-def set_lock_timeout(connection: sqlite3.Connection, _record: object) -> None:
-    connection.execute(f"PRAGMA busy_timeout = {LOCK_TIMEOUT_MS}")
 
 
 @contextmanager
@@ -55,7 +49,9 @@ def begin_write(engine: Engine) -> Iterator[Session]:
     """
     with Session(engine, expire_on_commit=False) as session, session.begin():
         if engine.dialect.name == "sqlite":
-            session.connection().exec_driver_sql("BEGIN IMMEDIATE")
+            connection = session.connection()
+            connection.exec_driver_sql(f"PRAGMA busy_timeout = {WRITE_LOCK_TIMEOUT_MS}")
+            connection.exec_driver_sql("BEGIN IMMEDIATE")
         yield session
 
 
