@@ -2,18 +2,24 @@
 
 import csv
 import io
+from collections import defaultdict
+from collections.abc import Iterable
 from dataclasses import dataclass
 from itertools import pairwise, zip_longest
 from pathlib import Path
 
-from pakadto.geometry import measure_distance_m
+import shapely
+
+from pakadto.geometry import measure_distance_m, project_points
 from pakadto.schemas.dataset import LatLng
 from pakadto.source.directory import read_source
 from pakadto.source.rows import PathRow
+from pakadto.source.table import Table
 from pakadto.tracks.reader import read_tracks
 from pakadto.tracks.simplify import close_loop, find_turning_points, is_round_trip, join_parts
-from pakadto.tracks.streets import find_street_names
 from pakadto.tracks.track import select_tracks
+
+MAX_STREET_OFFSET_M = 25
 
 
 @dataclass(frozen=True)
@@ -49,3 +55,27 @@ def import_path(
     turning_points = find_turning_points(close_loop(points) if is_loop else points)
     known_paths = read_source(source_directory).paths.values()
     return ImportedPath(turning_points, find_street_names(turning_points, known_paths))
+
+
+def find_street_names(points: list[LatLng], paths: Iterable[Table[PathRow]]) -> list[str | None]:
+    """Return for each segment the one known street that it follows from end to end, if any."""
+    corridors = build_street_corridors(paths)
+    names = list(corridors)
+    index = shapely.STRtree(list(corridors.values()))
+    segments = (shapely.LineString(project_points(ends)) for ends in pairwise(points))
+    matches = (index.query(segment, predicate="within") for segment in segments)
+    return [names[match[0]] if len(match) == 1 else None for match in matches]
+
+
+def build_street_corridors(paths: Iterable[Table[PathRow]]) -> dict[str, shapely.Geometry]:
+    segments_by_street = defaultdict(list)
+    for path in paths:
+        if path.problems:
+            continue
+        for start, end in pairwise(path.rows):
+            if start.street:
+                segments_by_street[start.street].append(project_points([start.point, end.point]))
+    return {
+        street: shapely.MultiLineString(segments).buffer(MAX_STREET_OFFSET_M)
+        for street, segments in segments_by_street.items()
+    }

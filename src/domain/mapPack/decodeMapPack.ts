@@ -1,12 +1,12 @@
 import { decode } from '@mapbox/polyline';
 
-import { mapIncrementally } from '@/domain/collections';
+import { findMinBy, mapIncrementally } from '@/domain/collections';
 import type { LatLng } from '@/domain/geo/coordinates';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 
 import { decodeStreets, type DecodedStreets } from './decodeStreets';
-import { findNearestStreet } from './nearestStreet';
-import type { MapPack, StreetLayer, StreetMap } from './types';
+import type { SegmentMatch } from './segmentGrid';
+import type { MapPack, NearestStreet, StreetLabel, StreetLayer, StreetMap } from './types';
 import { sliceVertices } from './vertices';
 
 const MIN_RING_VERTEX_COUNT = 4;
@@ -46,6 +46,25 @@ function createStreetLayer(streets: DecodedStreets): StreetLayer {
     findNearestStreet: (point, maxDistanceM, isEligible) =>
       findNearestStreet(streets, point, maxDistanceM, isEligible),
   };
+}
+
+function findNearestStreet(
+  { labels, network }: DecodedStreets,
+  point: LatLng,
+  maxDistanceM: number,
+  isEligible: (street: StreetLabel) => boolean = () => true,
+): NearestStreet | null {
+  const { edges, vertices, projection, segmentGrid } = network;
+  const getStreetIndex = (match: SegmentMatch): number =>
+    edges.streetIndexes[vertices.edgeIndexes[match.segmentIndex]];
+
+  const matches = segmentGrid
+    .findSegmentsWithin(projection.project(point), maxDistanceM)
+    .filter((match) => isEligible(labels[getStreetIndex(match)]));
+  if (matches.length === 0) return null;
+
+  const nearest = findMinBy(matches, (match) => match.distanceM);
+  return { ...labels[getStreetIndex(nearest)], distanceM: nearest.distanceM };
 }
 
 function decodeRing(encodedRing: string): LatLng[] {

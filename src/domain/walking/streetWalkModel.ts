@@ -6,14 +6,13 @@ import type { StreetMap } from '@/domain/mapPack/types';
 import { createRegionLookup } from '@/domain/places/coverage';
 import { buildLandmarkIndex } from '@/domain/places/landmarkIndex';
 
-import { buildShoreline } from './streets/shoreline';
 import { buildShortestPathTree } from './streets/shortestPaths';
 import { snapPin } from './streets/snapPin';
 import { snapRoutePoint } from './streets/snapRoutePoint';
 import { buildStopTable, collectNearbyStops } from './streets/stopTable';
 import { buildStreetGraph } from './streets/streetGraph';
 import { findTreeWalk } from './streets/streetWalk';
-import type { WalkContext } from './streets/walkContext';
+import { buildShoreline, type WalkContext } from './streets/walkContext';
 import type { Walk, WalkModel, WalkRouter } from './walkModel';
 
 /** Most walks are shorter than this multiple of the straight line. */
