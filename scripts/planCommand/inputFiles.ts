@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { z } from 'zod';
 
 import { geoPointSchema } from '@/domain/dataset/datasetSchema';
@@ -9,12 +11,30 @@ import type { StreetMap } from '@/domain/mapPack/types';
 import { bundledDataset } from '@/services/bundledDataset';
 
 import { buildGeojsonDataset, routeCollectionSchema } from './geojsonDataset';
-import { readJsonFile } from './readJsonFile';
 
 const placeSchema = geoPointSchema.extend({ label: z.string().optional() });
 const querySchema = z.object({ from: placeSchema, to: placeSchema });
 
 export type QueryJson = z.infer<typeof querySchema>;
+
+const MAX_REPORTED_ISSUE_COUNT = 5;
+
+function describeError(error: Error): string {
+  if (error instanceof z.ZodError) {
+    const issues = error.issues.slice(0, MAX_REPORTED_ISSUE_COUNT);
+    return `invalid content\n${z.prettifyError({ issues })}`;
+  }
+  return error instanceof SyntaxError ? `invalid JSON (${error.message})` : error.message;
+}
+
+/** Reads and validates a JSON file. Any error's message names `filePath` and the cause. */
+function readJsonFile<Value>(filePath: string, parse: (json: unknown) => Value): Value {
+  try {
+    return parse(JSON.parse(new TextDecoder().decode(readFileSync(filePath))));
+  } catch (error) {
+    throw new Error(`Cannot read ${filePath}: ${describeError(error as Error)}`, { cause: error });
+  }
+}
 
 export function readQueriesFile(filePath: string): QueryJson[] {
   return readJsonFile(filePath, (json) => z.array(querySchema).parse(json));

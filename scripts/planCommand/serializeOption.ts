@@ -21,14 +21,19 @@ function serializePlace({ label, lat, lng, source }: PlaceRef): PlaceRef {
   return { label, lat, lng, source };
 }
 
+function serializeVehicle(leg: Leg): Partial<LegJson> {
+  switch (leg.kind) {
+    case 'walk':
+      return {};
+    case 'ride':
+      return { routeId: leg.route.id, vehicleKind: leg.vehicleKind, fare: leg.fare };
+  }
+}
+
 function serializeLeg(leg: Leg): LegJson {
   return {
     kind: leg.kind,
-    ...(leg.kind === 'ride' && {
-      routeId: leg.route.id,
-      vehicleKind: leg.vehicleKind,
-      fare: leg.fare,
-    }),
+    ...serializeVehicle(leg),
     from: serializePlace(leg.from),
     to: serializePlace(leg.to),
     distanceM: leg.distanceM,

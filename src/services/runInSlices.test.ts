@@ -1,4 +1,4 @@
-import { runInSlices } from './runInSlices';
+import { AbortError, ignoreAbortError, runInSlices } from './runInSlices';
 
 const STEP_MS = 5;
 
@@ -37,11 +37,20 @@ test('yields to the event loop within one frame', async () => {
 
 test('stops the task when the signal aborts', async () => {
   const controller = new AbortController();
-  void runInSlices(countSteps(10), controller.signal);
+  runInSlices(countSteps(10), controller.signal).catch(ignoreAbortError);
   await waitForNextTurn();
 
   controller.abort();
   await waitForNextTurn();
 
   expect(stepCount).toBe(3);
+});
+
+test('rejects when the signal aborts', async () => {
+  const controller = new AbortController();
+  const run = runInSlices(countSteps(10), controller.signal);
+
+  controller.abort();
+
+  await expect(run).rejects.toThrow(AbortError);
 });

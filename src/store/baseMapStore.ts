@@ -1,17 +1,16 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import type { ActiveData } from '@/domain/indexes/activation';
 import { buildBaseMap } from '@/services/map/buildBaseMap';
 import type { BaseMap, WriteMapSource } from '@/services/map/types';
-import { runInSlices } from '@/services/runInSlices';
-
-import type { DatasetState } from './datasetStore';
+import { AbortError, runInSlices } from '@/services/runInSlices';
 
 export interface BaseMapState {
   /** Null until the first build ends, a few frames after start-up. */
   baseMap: BaseMap | null;
 }
 
-type BaseMapInput = Pick<DatasetState, 'dataset' | 'streetMap'>;
+type BaseMapInput = Pick<ActiveData, 'dataset' | 'streetMap'>;
 
 /**
  * Holds the base map that every screen shares, and rebuilds it after a dataset or map pack change.
@@ -30,6 +29,7 @@ export function createBaseMapStore(
     runInSlices(buildBaseMap(dataset, streetMap, writeMapSource), activeBuild.signal).then(
       (baseMap) => store.setState({ baseMap }),
       (error: unknown) => {
+        if (error instanceof AbortError) return;
         console.warn(error);
         store.setState(({ baseMap }) => ({ baseMap: baseMap ?? {} }));
       },

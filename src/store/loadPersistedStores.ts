@@ -1,19 +1,19 @@
 import type { StoreApi } from 'zustand';
 
+import type { ActiveData } from '@/domain/indexes/activation';
 import { translators } from '@/i18n/translate';
 import type { AppServices } from '@/services/appServices';
 import { openRecordStorage } from '@/services/storage/recordStorage';
 import { createRecordWriter } from '@/services/storage/recordWriter';
+import { openReleases } from '@/services/updater/releaseManager';
 
-import type { DatasetState } from './datasetStore';
 import { createPreferencesStore, type PreferencesState } from './preferencesStore';
-import { loadReleaseManager } from './releaseManager';
 import { createSavedStore, type SavedState } from './savedStore';
 import type { ToastState } from './toastStore';
 import { createUpdateStore, type UpdateState } from './updateStore';
 
 interface PersistedStores {
-  dataset: StoreApi<DatasetState>;
+  dataset: StoreApi<ActiveData>;
   preferences: StoreApi<PreferencesState>;
   saved: StoreApi<SavedState>;
   update: StoreApi<UpdateState>;
@@ -24,7 +24,7 @@ export async function loadPersistedStores(
   toast: StoreApi<ToastState>,
 ): Promise<PersistedStores> {
   const records = await openRecordStorage(services.keyValueStorage);
-  const releases = await loadReleaseManager(services, records);
+  const releases = await openReleases(records, services.fileStorage, services.bundledDataset);
   const saveRecord = createRecordWriter(records, reportWriteFailure);
   const preferences = createPreferencesStore(records, saveRecord, services.deviceLanguage);
 
@@ -38,9 +38,14 @@ export async function loadPersistedStores(
   }
 
   return {
-    dataset: releases.datasetStore,
+    dataset: releases.activeData,
     preferences,
     saved: createSavedStore(records, saveRecord),
-    update: createUpdateStore(records, { services, releases, preferences }),
+    update: createUpdateStore(records, {
+      ...releases,
+      connectivity: services.connectivity,
+      downloadFile: services.downloadFile,
+      onDatasetConfirmed: ({ routes }) => preferences.getState().pruneAvoidedRoutes(routes),
+    }),
   };
 }

@@ -1,9 +1,9 @@
 import type { StoreApi } from 'zustand';
 
+import type { ActiveData } from '@/domain/indexes/activation';
 import type { AppServices } from '@/services/appServices';
 
 import { createBaseMapStore, type BaseMapState } from './baseMapStore';
-import type { DatasetState } from './datasetStore';
 import { createGuidanceStore, type GuidanceState } from './guidanceStore';
 import { loadPersistedStores } from './loadPersistedStores';
 import { createLocationRequestStore, type LocationRequestState } from './locationRequestStore';
@@ -16,7 +16,7 @@ import type { UpdateState } from './updateStore';
 
 export interface StateByStoreName {
   baseMap: BaseMapState;
-  dataset: DatasetState;
+  dataset: ActiveData;
   guidance: GuidanceState;
   locationRequest: LocationRequestState;
   placeSelection: PlaceSelectionState;

@@ -2,13 +2,13 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { toManilaDate } from '@/domain/dataset/fareRules';
 import type { VehicleKind } from '@/domain/dataset/types';
+import type { ActiveData } from '@/domain/indexes/activation';
 import type { PlaceRef } from '@/domain/places/types';
 import { planTrips } from '@/domain/planner/planTrips';
 import { selectVehicle } from '@/domain/planner/tripOption';
 import type { NoTripCause, PlanRequest, TripOption } from '@/domain/planner/types';
 import { validateEndpoints, type EndpointError } from '@/domain/planner/validateEndpoints';
 
-import type { DatasetState } from './datasetStore';
 import type { PlaceSelectionState } from './placeSelectionStore';
 import type { PreferencesState } from './preferencesStore';
 
@@ -31,7 +31,7 @@ export interface TripState {
 }
 
 interface Dependencies {
-  dataset: StoreApi<DatasetState>;
+  dataset: StoreApi<ActiveData>;
   placeSelection: StoreApi<PlaceSelectionState>;
   preferences: StoreApi<PreferencesState>;
 }

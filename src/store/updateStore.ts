@@ -1,17 +1,17 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
-import { isCheckDue } from '@/domain/dataset/updateSchedule';
 import type { RecordStorage } from '@/services/storage/recordStorage';
-
+import { loadMapPackAndIndexes } from '@/services/updater/releaseManager';
 import {
-  hasRejectedDownload,
-  isCheckComplete,
   runUpdateCheck,
-  type CheckDependencies,
-  type UpdatePhase,
+  type CheckContext,
+  type CheckPhase,
   type UpdateResult,
-} from './updateCheck';
+} from '@/services/updater/updateCheck';
+import type { UpdateFailure } from '@/services/updater/updateError';
+
+export type UpdatePhase = 'loading' | 'idle' | CheckPhase;
 
 export interface UpdateState {
   phase: UpdatePhase;
@@ -29,11 +29,39 @@ const LAST_CHECK_KEY = 'release/lastCheckedAt';
 /** Retrying a bad release on every return to the foreground would use up the rider's mobile data. */
 const MAX_REJECTED_DOWNLOAD_COUNT = 3;
 
+const REJECTION_FAILURES: UpdateFailure[] = [
+  'tooLarge',
+  'checksumMismatch',
+  'invalidContent',
+  'storageError',
+];
+
+const CHECK_INTERVAL_MS = 24 * 60 * 60 * 1000;
+
+/** `lastCheckedAt` is the ISO timestamp of the last completed check, or null before the first. */
+function isCheckDue(lastCheckedAt: string | null, nowMs: number): boolean {
+  if (lastCheckedAt === null) return true;
+  const elapsedMs = nowMs - Date.parse(lastCheckedAt);
+  // A negative value means that the clock was set back, so the real interval is unknown.
+  return elapsedMs < 0 || elapsedMs >= CHECK_INTERVAL_MS;
+}
+
+/** A check is complete unless a retry could install more. A newer schema needs a newer app. */
+function isCheckComplete({ datasetFailure, mapPackFailure }: UpdateResult): boolean {
+  return [datasetFailure, mapPackFailure].every((failure) => !failure || failure === 'newerSchema');
+}
+
+/** Checks whether a file was downloaded and then discarded. */
+function hasRejectedDownload({ datasetFailure, mapPackFailure }: UpdateResult): boolean {
+  return REJECTION_FAILURES.some(
+    (failure) => failure === datasetFailure || failure === mapPackFailure,
+  );
+}
+
 export function createUpdateStore(
   records: RecordStorage,
-  dependencies: CheckDependencies,
+  context: Omit<CheckContext, 'onPhaseChange'>,
 ): StoreApi<UpdateState> {
-  const { releases } = dependencies;
   let loading: Promise<void> | null = null;
   let runningCheck: Promise<UpdateResult> | null = null;
   let rejectedDownloadCount = 0;
@@ -41,7 +69,7 @@ export function createUpdateStore(
   return createStore<UpdateState>((set, get) => {
     async function runAndRecordCheck(): Promise<UpdateResult> {
       await get().finishLoading();
-      const result = await runUpdateCheck(dependencies, (phase) => set({ phase }));
+      const result = await runUpdateCheck({ ...context, onPhaseChange: (phase) => set({ phase }) });
       if (hasRejectedDownload(result)) rejectedDownloadCount++;
       if (isCheckComplete(result) || rejectedDownloadCount === MAX_REJECTED_DOWNLOAD_COUNT) {
         rejectedDownloadCount = 0;
@@ -57,7 +85,7 @@ export function createUpdateStore(
       phase: 'loading',
       lastCheckedAt: records.getRecord(LAST_CHECK_KEY, z.iso.datetime()) ?? null,
       finishLoading: () => {
-        loading ??= releases.loadMapPackAndIndexes().then(() => set({ phase: 'idle' }));
+        loading ??= loadMapPackAndIndexes(context).then(() => set({ phase: 'idle' }));
         return loading;
       },
       checkForUpdates: () => {
@@ -69,7 +97,7 @@ export function createUpdateStore(
       },
       checkForUpdatesIfDue: async () => {
         await get().finishLoading();
-        if (releases.hasCorruptRelease() || isCheckDue(get().lastCheckedAt, Date.now())) {
+        if (context.corruptKinds.size > 0 || isCheckDue(get().lastCheckedAt, Date.now())) {
           await get().checkForUpdates();
         }
       },

@@ -8,7 +8,7 @@ import {
 } from '@/domain/routes/listRoutes';
 import { buildRouteSearchIndex, type RouteSearchIndex } from '@/domain/routes/routeSearchIndex';
 import { useAppStore } from '@/hooks/useAppContext';
-import { runInSlices } from '@/services/runInSlices';
+import { ignoreAbortError, runInSlices } from '@/services/runInSlices';
 
 /** Returns the rows for `filter`. The search index is built in the background on first use. */
 export function useRouteList(filter: RouteFilter): RouteListItem[] {
@@ -18,7 +18,10 @@ export function useRouteList(filter: RouteFilter): RouteListItem[] {
 
   useEffect(() => {
     const build = new AbortController();
-    void runInSlices(buildRouteSearchIndex(routes, dataset.landmarks), build.signal).then(setIndex);
+    runInSlices(buildRouteSearchIndex(routes, dataset.landmarks), build.signal).then(
+      setIndex,
+      ignoreAbortError,
+    );
     return () => build.abort();
   }, [routes, dataset]);
 

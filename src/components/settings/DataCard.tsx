@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Divider, ROW_TITLE_INSET } from '@/components/ui/Divider';
 import { IconTile } from '@/components/ui/IconTile';
@@ -11,10 +12,10 @@ import { useAppStore } from '@/hooks/useAppContext';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatDate } from '@/i18n/format';
 import type { Translate } from '@/i18n/translate';
-import type { UpdatePhase } from '@/store/updateCheck';
+import type { UpdatePhase } from '@/store/updateStore';
 import { spacing } from '@/theme/metrics';
 
-import { UpdateButton } from './UpdateButton';
+import { describeUpdateResult } from './describeUpdateResult';
 
 function describeRelease(
   t: Translate,
@@ -39,6 +40,34 @@ function describeLastCheck(t: Translate, checkedAt: string | null): string {
     minute: '2-digit',
   });
   return t('settings.lastChecked', { date: formatDate(t, checkedAt), time });
+}
+
+/** Shows progress only for a check that the user asked for: automatic checks are silent. */
+function UpdateButton(): ReactElement {
+  const t = useTranslate();
+  const phase = useAppStore('update', (state) => state.phase);
+  const checkForUpdates = useAppStore('update', (state) => state.checkForUpdates);
+  const showToast = useAppStore('toast', (state) => state.showToast);
+  const [isBusy, setIsBusy] = useState(false);
+
+  async function runManualCheck(): Promise<void> {
+    setIsBusy(true);
+    const result = await checkForUpdates();
+    setIsBusy(false);
+    showToast(describeUpdateResult(t, result));
+  }
+
+  const isDownloading = phase === 'downloadingDataset' || phase === 'downloadingMapPack';
+  const busyLabel = t(isDownloading ? `settings.${phase}` : 'settings.checking');
+  return (
+    <Button
+      variant="tinted"
+      icon="refresh"
+      label={isBusy ? busyLabel : t('settings.checkForUpdates')}
+      isBusy={isBusy}
+      onPress={() => void runManualCheck()}
+    />
+  );
 }
 
 export function DataCard(): ReactElement {

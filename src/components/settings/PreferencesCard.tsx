@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -9,10 +10,31 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/i18n/language';
 import { spacing } from '@/theme/metrics';
 
-import { PreferenceField } from './PreferenceField';
 import { RidePreferenceControl } from './RidePreferenceControl';
 
 const LANGUAGE_SEGMENTS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
+interface PreferenceFieldProps {
+  title: string;
+  hint?: string;
+  children: ReactNode;
+}
+
+function PreferenceField({ title, hint, children }: PreferenceFieldProps): ReactElement {
+  return (
+    <View style={styles.field}>
+      <View>
+        <AppText role="heading">{title}</AppText>
+        {hint ? (
+          <AppText variant="secondary" color="secondaryText">
+            {hint}
+          </AppText>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}
 
 export function PreferencesCard(): ReactElement {
   const t = useTranslate();
@@ -56,4 +78,5 @@ export function PreferencesCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.xxs },
+  field: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
 });

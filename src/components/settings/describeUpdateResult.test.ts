@@ -1,5 +1,5 @@
 import { translators } from '@/i18n/translate';
-import type { UpdateResult } from '@/store/updateCheck';
+import type { UpdateResult } from '@/services/updater/updateCheck';
 
 import { describeUpdateResult } from './describeUpdateResult';
 

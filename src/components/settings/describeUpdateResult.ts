@@ -1,9 +1,9 @@
 import type { DatasetChanges } from '@/domain/dataset/diffDatasets';
 import { capitalizeText } from '@/i18n/format';
 import type { MessageKey, Translate } from '@/i18n/translate';
+import type { UpdateResult } from '@/services/updater/updateCheck';
 import type { UpdateFailure } from '@/services/updater/updateError';
 import type { Toast } from '@/store/toastStore';
-import type { UpdateResult } from '@/store/updateCheck';
 
 const MESSAGE_KEYS_BY_FAILURE: Record<UpdateFailure, MessageKey> = {
   notConfigured: 'settings.failure.unavailable',

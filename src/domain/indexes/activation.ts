@@ -3,41 +3,51 @@ import type { Dataset } from '@/domain/dataset/types';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 import { decodeMapPack } from '@/domain/mapPack/decodeMapPack';
 import type { MapPack } from '@/domain/mapPack/types';
-import type { WalkModel } from '@/domain/walking/walkModel';
 
 import { buildIndexes, type Indexes, type IndexSources } from './buildIndexes';
 
-export interface ActiveData extends IndexSources {
+/** Each index is null until its first build, which starts after the first frame. */
+type PendingIndexes = { [Name in keyof Indexes]: Indexes[Name] | null };
+
+/** The data in use with its indexes. An update replaces all of it in one write. */
+export interface ActiveData extends IndexSources, PendingIndexes {
   /** Identifies the map pack that `streetMap` was decoded from. */
   mapPackInfo: Pick<MapPack, 'version' | 'publishedAt'> | null;
 }
 
-/** New data with its indexes, ready to replace the active data in one step. */
-export interface Activation {
-  data: ActiveData;
-  indexes: Indexes;
+export function createActiveData(dataset: Dataset): ActiveData {
+  return {
+    dataset,
+    streetMap: null,
+    mapPackInfo: null,
+    gazetteer: null,
+    addressIndex: null,
+    walkModel: null,
+    routeIndex: null,
+  };
 }
 
-export function* replaceMapPack(data: ActiveData, mapPack: MapPack): IncrementalTask<ActiveData> {
+export function* decodeStreetData(
+  mapPack: MapPack,
+): IncrementalTask<Pick<ActiveData, 'streetMap' | 'mapPackInfo'>> {
   const mapPackInfo = { version: mapPack.version, publishedAt: mapPack.publishedAt };
-  return { ...data, mapPackInfo, streetMap: yield* decodeMapPack(mapPack) };
+  return { mapPackInfo, streetMap: yield* decodeMapPack(mapPack) };
 }
 
 export function* prepareMapPack(
-  currentData: ActiveData,
+  current: ActiveData,
   mapPack: MapPack,
-): IncrementalTask<Activation> {
-  const data = yield* replaceMapPack(currentData, mapPack);
-  return { data, indexes: yield* buildIndexes(data) };
+): IncrementalTask<ActiveData> {
+  const sources = { ...current, ...(yield* decodeStreetData(mapPack)) };
+  return { ...sources, ...(yield* buildIndexes(sources)) };
 }
 
 export function* prepareDataset(
-  currentData: ActiveData,
-  currentWalkModel: WalkModel | null,
+  current: ActiveData,
   dataset: Dataset,
-): IncrementalTask<Activation & { changes: DatasetChanges }> {
-  const data = { ...currentData, dataset };
-  const changes = yield* diffDatasets(currentData.dataset, dataset);
-  const reusedWalkModel = changes.haveLandmarksChanged ? null : currentWalkModel;
-  return { data, changes, indexes: yield* buildIndexes(data, reusedWalkModel) };
+): IncrementalTask<{ data: ActiveData; changes: DatasetChanges }> {
+  const sources = { ...current, dataset };
+  const changes = yield* diffDatasets(current.dataset, dataset);
+  const reusedWalkModel = changes.haveLandmarksChanged ? null : current.walkModel;
+  return { data: { ...sources, ...(yield* buildIndexes(sources, reusedWalkModel)) }, changes };
 }

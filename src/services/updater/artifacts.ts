@@ -5,10 +5,12 @@ import { MAP_PACK_SCHEMA_VERSION } from '@/domain/mapPack/mapPackSchema';
 import { parseMapPack } from '@/domain/mapPack/parseMapPack';
 import type { MapPack } from '@/domain/mapPack/types';
 
+export type ArtifactKind = 'dataset' | 'mapPack';
+
 /** A kind of file that the server publishes. Each has its own sequence of versions. */
 export interface Artifact<Content> {
   /** Part of the storage key and the file name. */
-  kind: 'dataset' | 'mapPack';
+  kind: ArtifactKind;
   /** The uncompressed size limit. The server applies the same limit when it publishes. */
   maxBytes: number;
   schemaVersion: number;

@@ -1,3 +1,4 @@
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { z } from 'zod';
 
 import { releaseInfoSchema } from '@/domain/dataset/manifestSchema';
@@ -6,7 +7,6 @@ import type { FileStorage } from '@/services/storage/fileStorage';
 import type { RecordStorage } from '@/services/storage/recordStorage';
 
 import type { Artifact } from './artifacts';
-import { deleteFiles, readVerifiedText } from './releaseFiles';
 import { UpdateError } from './updateError';
 
 /**
@@ -20,15 +20,44 @@ export interface ReleaseRepository<Content> {
    * Rejects if its file is corrupt. Call it once, at launch.
    */
   loadRelease: (bundledVersion?: number) => Promise<Content | null>;
-  /** Writes the file beside the installed one, and returns its text as read back from disk. */
+  /** Verifies `bytes`, writes them beside the installed file, and returns the text read back. */
   stageRelease: (release: ReleaseInfo, bytes: Uint8Array<ArrayBuffer>) => Promise<string>;
   discardRelease: (release: ReleaseInfo) => Promise<void>;
   commitRelease: (release: ReleaseInfo) => Promise<void>;
 }
 
-const datasetMetaSchema = releaseInfoSchema.omit({ url: true }).extend({ fetchedAt: z.string() });
+const releaseRecordSchema = releaseInfoSchema.omit({ url: true }).extend({ fetchedAt: z.string() });
 
-type DatasetMeta = z.infer<typeof datasetMetaSchema>;
+type ReleaseRecord = z.infer<typeof releaseRecordSchema>;
+
+async function verifyChecksum(bytes: Uint8Array<ArrayBuffer>, expected: string): Promise<void> {
+  const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes));
+  const actual = Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
+  if (actual !== expected) {
+    throw new UpdateError('checksumMismatch', `SHA-256 is ${actual}, expected ${expected}.`);
+  }
+}
+
+async function readVerifiedText(
+  files: FileStorage,
+  name: string,
+  checksum: string,
+): Promise<string> {
+  // The second read decodes natively. Expo's TextDecoder would run on the JavaScript thread.
+  const [bytes, text] = await Promise.all([files.readBytes(name), files.readText(name)]);
+  await verifyChecksum(bytes, checksum);
+  // Android keeps a byte order mark, which JSON.parse rejects and `trimStart` removes.
+  return text.trimStart();
+}
+
+/** Ignores failures: a leftover file is harmless, and every launch repeats the clean-up. */
+async function deleteFiles(
+  files: FileStorage,
+  isObsolete: (name: string) => boolean,
+): Promise<void> {
+  const names = await files.listNames().catch((): string[] => []);
+  await Promise.allSettled(names.filter(isObsolete).map((name) => files.deleteFile(name)));
+}
 
 export function createReleaseRepository<Content>(
   artifact: Artifact<Content>,
@@ -38,7 +67,7 @@ export function createReleaseRepository<Content>(
   const { kind } = artifact;
   const recordKey = `release/${kind}`;
 
-  function getFileName({ version, checksum }: ReleaseInfo | DatasetMeta): string {
+  function getFileName({ version, checksum }: ReleaseInfo | ReleaseRecord): string {
     return `${kind}-${version}-${checksum}.json`;
   }
 
@@ -50,9 +79,9 @@ export function createReleaseRepository<Content>(
     throw new UpdateError('storageError', `Storing the ${kind} release failed.`, cause);
   }
 
-  async function readContent(meta: DatasetMeta): Promise<Content> {
+  async function readContent(record: ReleaseRecord): Promise<Content> {
     const json: unknown = JSON.parse(
-      await readVerifiedText(files, getFileName(meta), meta.checksum),
+      await readVerifiedText(files, getFileName(record), record.checksum),
     );
     z.object({ schemaVersion: z.literal(artifact.schemaVersion) }).parse(json);
     // The checksum proves that these bytes passed full validation when they were installed.
@@ -62,15 +91,16 @@ export function createReleaseRepository<Content>(
   return {
     artifact,
     loadRelease: async (bundledVersion = 0) => {
-      const meta = records.getRecord(recordKey, datasetMetaSchema);
-      const isInUse = meta && meta.version > bundledVersion;
+      const record = records.getRecord(recordKey, releaseRecordSchema);
+      const isInUse = record && record.version > bundledVersion;
       // An unreadable record may still point to a file.
-      if (meta || !records.hasUnreadableRecords) {
-        await deleteFilesExcept(isInUse ? getFileName(meta) : null);
+      if (record || !records.hasUnreadableRecords) {
+        await deleteFilesExcept(isInUse ? getFileName(record) : null);
       }
-      return isInUse ? readContent(meta) : null;
+      return isInUse ? readContent(record) : null;
     },
     stageRelease: async (release, bytes) => {
+      await verifyChecksum(bytes, release.checksum);
       const fileName = getFileName(release);
       await files.writeBytes(fileName, bytes).catch(throwStorageError);
       // On Android, expo-file-system does not report a short write.
@@ -79,10 +109,10 @@ export function createReleaseRepository<Content>(
     discardRelease: (release) => deleteFiles(files, (name) => name === getFileName(release)),
     commitRelease: async ({ version, publishedAt, checksum }) => {
       const fetchedAt = new Date().toISOString();
-      const meta: DatasetMeta = { version, publishedAt, checksum, fetchedAt };
+      const record: ReleaseRecord = { version, publishedAt, checksum, fetchedAt };
       // A failure keeps both files: iOS holds a rejected value in memory and may persist it later.
-      await records.writeRecord(recordKey, meta).catch(throwStorageError);
-      await deleteFilesExcept(getFileName(meta));
+      await records.writeRecord(recordKey, record).catch(throwStorageError);
+      await deleteFilesExcept(getFileName(record));
     },
   };
 }
