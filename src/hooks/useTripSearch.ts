@@ -1,25 +1,35 @@
-import type { PlaceRef } from '@/domain/places/types';
+import { useMemo } from 'react';
 
-import { useAppStore, useServices } from './useAppContext';
+import type { PlaceRef } from '@/domain/places/types';
+import { validateEndpoints, type EndpointError } from '@/domain/planner/validateEndpoints';
+
+import { useAppStore, useServices, useStores } from './useAppContext';
 import { useAppNavigation } from './useAppNavigation';
 
+/** Returns why the selected From and To cannot be searched. Null while either is empty. */
+export function useEndpointError(): EndpointError | null {
+  const areas = useAppStore('dataset', (state) => state.dataset.areas);
+  const from = useAppStore('placeSelection', (state) => state.from);
+  const to = useAppStore('placeSelection', (state) => state.to);
+  return useMemo(() => from && to && validateEndpoints(areas, from, to), [areas, from, to]);
+}
+
 /**
- * Returns a function that fills Plan, searches, and shows Results; or Plan with the validation
+ * Returns a function that selects the endpoints and shows Results; or Plan, with the validation
  * message. For screens of the Plan stack.
  */
 export function useTripSearch(): (from: PlaceRef, to: PlaceRef) => void {
   const navigation = useAppNavigation();
   const { playHaptic } = useServices();
-  const setPlace = useAppStore('placeSelection', (state) => state.setPlace);
-  const searchTrips = useAppStore('trip', (state) => state.searchTrips);
-  const addRecent = useAppStore('saved', (state) => state.addRecent);
+  const { dataset, placeSelection, saved, trip } = useStores();
 
   return (from, to) => {
-    setPlace('from', from);
-    setPlace('to', to);
-    const isValid = searchTrips(from, to);
-    if (isValid) addRecent(from, to);
-    else playHaptic('warning');
-    navigation.navigate(isValid ? 'Results' : 'Plan', undefined, { pop: true });
+    placeSelection.getState().setPlace('from', from);
+    placeSelection.getState().setPlace('to', to);
+    trip.getState().clearVehicleOverrides();
+    const error = validateEndpoints(dataset.getState().dataset.areas, from, to);
+    if (error) playHaptic('warning');
+    else saved.getState().addRecent(from, to);
+    navigation.navigate(error ? 'Plan' : 'Results', undefined, { pop: true });
   };
 }

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { createDataset, createLandmark } from '@test/fixtures/dataset';
+import { createFakeLocation, createFix } from '@test/fakes/location';
+import { createDataset, createLandmark, createPoint } from '@test/fixtures/dataset';
 import { renderApp } from '@test/renderApp';
 import { getRecommendedOption, pickPlace, pressButton, searchTrip } from '@test/userActions';
 
@@ -37,6 +38,20 @@ test('the swap button exchanges From and To', async () => {
 
   expect(screen.getByRole('button', { name: 'From: Capitol Park' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'To: Libertad Market' })).toBeOnTheScreen();
+});
+
+test('a swap carries a pending location request to the other field', async () => {
+  const location = createFakeLocation();
+  await renderApp({ location });
+  await pickPlace('To', 'Libertad Market');
+  await pressButton('Use current location');
+  await screen.findByText('Finding your location…');
+
+  await pressButton('Swap From and To');
+  act(() => location.emitFix(createFix(createPoint(0, 4000))));
+
+  expect(await screen.findByRole('button', { name: /^To: .*Capitol Park/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'From: Libertad Market' })).toBeOnTheScreen();
 });
 
 test('points under 50 m apart are refused, and the fields keep their values', async () => {

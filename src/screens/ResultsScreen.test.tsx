@@ -40,6 +40,15 @@ describe('options', () => {
     );
   });
 
+  test('choosing a dearer vehicle does not reorder the options', async () => {
+    await renderTwoOptions();
+
+    await pressRadio('Aircon ₱15');
+
+    const [firstOption] = screen.getAllByRole('button', { name: /₱/ });
+    expect(firstOption).toHaveAccessibleName(/^Recommended, 12B .*₱15/);
+  });
+
   test('a short trip recommends a free walk', async () => {
     await renderApp();
 

@@ -6,30 +6,42 @@ import { NoTripState } from '@/components/results/NoTripState';
 import { OptionCard } from '@/components/results/OptionCard';
 import { OptionsSheet } from '@/components/results/OptionsSheet';
 import { ResultsHeading } from '@/components/results/ResultsHeading';
+import { useTripResults } from '@/components/results/useTripResults';
 import { TripTitle } from '@/components/trip/TripTitle';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { MapSheetLayout, type MapSheetHandle } from '@/components/ui/MapSheetLayout';
+import type { PlaceRef } from '@/domain/places/types';
+import type { TripOption } from '@/domain/planner/types';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useColors } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { spacing } from '@/theme/metrics';
 
-export function ResultsScreen(): ReactElement | null {
+const NO_OPTIONS: TripOption[] = [];
+
+function Results({ from, to }: { from: PlaceRef; to: PlaceRef }): ReactElement {
   const t = useTranslate();
   const colors = useColors();
   const navigation = useAppNavigation();
   const layoutRef = useRef<MapSheetHandle>(null);
   const [isOptionsSheetOpen, setIsOptionsSheetOpen] = useState(false);
-  const { query, isSearching, options, noTripCause, selectedOptionId, selectOption } = useAppStore(
-    'trip',
-    (state) => state,
-  );
-  if (!query) return null;
+  const [allowsDetour, setAllowsDetour] = useState(false);
+  const [chosenOption, setChosenOption] = useState<TripOption>();
+  const openOption = useAppStore('trip', (state) => state.openOption);
+  const results = useTripResults(from, to, allowsDetour);
+  const options = results?.options ?? NO_OPTIONS;
+  // A new search returns new objects, so its selection starts at the recommended option.
+  const selectedOption = options.find((option) => option === chosenOption) ?? options.at(0);
 
-  function openOption(optionId: string): void {
-    selectOption(optionId);
+  function selectOption(optionId: string): void {
+    setChosenOption(options.find(({ id }) => id === optionId));
+  }
+
+  function openTripDetail(option: TripOption): void {
+    setChosenOption(option);
+    openOption(option);
     navigation.navigate('TripDetail');
   }
 
@@ -45,17 +57,17 @@ export function ResultsScreen(): ReactElement | null {
         collapsedFraction={0.54}
         renderMap={(padding) => (
           <TripMap
-            from={query.from}
-            to={query.to}
+            from={from}
+            to={to}
             options={options}
-            selectedOptionId={selectedOptionId}
+            selectedOptionId={selectedOption?.id ?? null}
             padding={padding}
             onSelectOption={selectOption}
           />
         )}
         topBar={
           <>
-            <TripTitle from={query.from} to={query.to} />
+            <TripTitle from={from} to={to} />
             <IconButton
               icon="options-outline"
               variant="floating"
@@ -65,25 +77,29 @@ export function ResultsScreen(): ReactElement | null {
           </>
         }
       >
-        {isSearching && (
+        {!results && (
           <EmptyState
             illustration={<ActivityIndicator size="large" color={colors.accent} />}
             title={t('results.searching')}
           />
         )}
-        {noTripCause && (
-          <NoTripState cause={noTripCause} onOpenOptions={() => setIsOptionsSheetOpen(true)} />
+        {results?.noTripCause && (
+          <NoTripState
+            cause={results.noTripCause}
+            onAllowDetour={() => setAllowsDetour(true)}
+            onOpenOptions={() => setIsOptionsSheetOpen(true)}
+          />
         )}
-        {options.length > 0 && (
+        {results && options.length > 0 && (
           <View style={styles.list}>
-            <ResultsHeading optionCount={options.length} allowsDetour={query.allowsDetour} />
+            <ResultsHeading optionCount={options.length} isDetour={results.isDetour} />
             {options.map((option) => (
               <OptionCard
                 key={option.id}
                 option={option}
                 recommendedOption={options[0]}
-                isSelected={option.id === selectedOptionId}
-                onOpen={() => openOption(option.id)}
+                isSelected={option === selectedOption}
+                onOpen={() => openTripDetail(option)}
                 onShowOnMap={() => showOptionOnMap(option.id)}
               />
             ))}
@@ -93,6 +109,12 @@ export function ResultsScreen(): ReactElement | null {
       {isOptionsSheetOpen && <OptionsSheet onClose={() => setIsOptionsSheetOpen(false)} />}
     </>
   );
+}
+
+export function ResultsScreen(): ReactElement | null {
+  const from = useAppStore('placeSelection', (state) => state.from);
+  const to = useAppStore('placeSelection', (state) => state.to);
+  return from && to && <Results from={from} to={to} />;
 }
 
 const styles = StyleSheet.create({ list: { gap: spacing.sm, paddingHorizontal: spacing.gutter } });

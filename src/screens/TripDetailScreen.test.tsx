@@ -88,6 +88,30 @@ test('Undo restores the avoided route', async () => {
   expect(getRecommendedOption()).toHaveAccessibleName(/^Recommended, 12B /);
 });
 
+test('Undo keeps the vehicle chosen before the route was avoided', async () => {
+  await renderApp();
+  await openTrip('Libertad Market', 'Capitol Park');
+  await pressRadio('Aircon ₱15');
+  await pressButton('Avoid this route: 12B');
+
+  await pressButton('Undo');
+
+  expect(screen.getByRole('radio', { name: 'Aircon ₱15' })).toBeChecked();
+});
+
+test('an Undo during guidance does not replace the trip that End returns to', async () => {
+  await renderApp();
+  await openTrip('Libertad Market', 'Capitol Park');
+  await pressButton('Avoid this route: 12B');
+  await pressButton(/^Recommended, 7 /);
+  await pressButton('Start guidance');
+
+  await pressButton('Undo');
+  await pressButton('End');
+
+  expect(await screen.findByRole('button', { name: 'Avoid this route: 7' })).toBeOnTheScreen();
+});
+
 test('a saved destination is marked as saved', async () => {
   await renderApp();
   await openTrip('Libertad Market', 'Capitol Park');

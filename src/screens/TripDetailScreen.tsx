@@ -7,6 +7,7 @@ import { useIsPlaceSaved } from '@/components/saved/useIsPlaceSaved';
 import { TripTimeline } from '@/components/trip/TripTimeline';
 import { TripTitle } from '@/components/trip/TripTitle';
 import { useTripActions } from '@/components/trip/useTripActions';
+import { useChosenVehicles } from '@/components/trip/VehicleChoice';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
@@ -18,7 +19,6 @@ import { useAppStore } from '@/hooks/useAppContext';
 import { usePassengerType } from '@/hooks/usePassengerType';
 import { useTranslate } from '@/hooks/useTranslate';
 import { summarizeTrip } from '@/i18n/describeTrip';
-import { getSelectedOption } from '@/store/tripStore';
 import { spacing } from '@/theme/metrics';
 
 function TripTotals({ option }: { option: TripOption }): ReactElement {
@@ -78,8 +78,9 @@ function TripFooter({
   );
 }
 
-function TripDetail({ option }: { option: TripOption }): ReactElement {
+function TripDetail({ openedOption }: { openedOption: TripOption }): ReactElement {
   const t = useTranslate();
+  const option = useChosenVehicles(openedOption);
   const { startTrip, shareTrip, avoidRoute } = useTripActions(option);
   const mapOptions = useMemo(() => [option], [option]);
   const { from, to } = option;
@@ -119,9 +120,8 @@ function TripDetail({ option }: { option: TripOption }): ReactElement {
 }
 
 export function TripDetailScreen(): ReactElement | null {
-  const option = useAppStore('trip', getSelectedOption);
-  // Avoiding the only route leaves no option during the transition back to Results.
-  return option ? <TripDetail option={option} /> : null;
+  const openedOption = useAppStore('trip', (state) => state.openedOption);
+  return openedOption && <TripDetail openedOption={openedOption} />;
 }
 
 const styles = StyleSheet.create({

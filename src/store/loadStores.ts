@@ -33,14 +33,14 @@ export type AppStores = { [Name in keyof StateByStoreName]: StoreApi<StateByStor
 export async function loadStores(services: AppServices): Promise<AppStores> {
   const toast = createToastStore();
   const persistedStores = await loadPersistedStores(services, toast);
-  const placeSelection = createPlaceSelectionStore();
+  const locationRequest = createLocationRequestStore(services.location);
   return {
     ...persistedStores,
     baseMap: createBaseMapStore(persistedStores.dataset, services.writeMapSource),
     guidance: createGuidanceStore(),
-    locationRequest: createLocationRequestStore(services.location, placeSelection),
-    placeSelection,
+    locationRequest,
+    placeSelection: createPlaceSelectionStore(locationRequest),
     toast,
-    trip: createTripStore({ ...persistedStores, placeSelection }),
+    trip: createTripStore(),
   };
 }

@@ -4,52 +4,56 @@ import type { LocationFix } from '@/domain/geo/locationFix';
 import { requestFix } from '@/services/location/requestFix';
 import type { LocationFailure, LocationService } from '@/services/location/types';
 
-import type { PlaceSelectionState, PlaceTarget } from './placeSelectionStore';
+const LOCATION_TARGETS = ['from', 'to', 'savedPlace', 'nearbyRoutes'] as const;
 
 /** What a one-shot location request is for. Each target has at most one request. */
-export type LocationTarget = PlaceTarget | 'nearbyRoutes';
+export type LocationTarget = (typeof LOCATION_TARGETS)[number];
+
+/** After a swap of the endpoints, `target` differs from the one that the request started with. */
+export type FixHandler = (fix: LocationFix, target: LocationTarget) => void;
 
 interface LocationRequest {
-  onFix: (fix: LocationFix) => void;
+  onFix: FixHandler;
   /** Null while the request is pending. */
   failure: LocationFailure | null;
 }
 
 export interface LocationRequestState extends Record<LocationTarget, LocationRequest | null> {
-  startRequest: (target: LocationTarget, onFix: LocationRequest['onFix']) => void;
+  startRequest: (target: LocationTarget, onFix: FixHandler) => void;
   /** Discards the request of `target`, so that its late fix has no effect. */
   cancelRequest: (target: LocationTarget) => void;
+  swapEndpointRequests: () => void;
   retryFailures: (targets: LocationTarget[]) => void;
   dismissFailures: (targets: LocationTarget[]) => void;
 }
 
-const PLACE_TARGETS: PlaceTarget[] = ['from', 'to', 'savedPlace'];
-
 export function createLocationRequestStore(
   location: LocationService,
-  placeSelection: StoreApi<PlaceSelectionState>,
 ): StoreApi<LocationRequestState> {
-  const store = createStore<LocationRequestState>((set, get) => ({
+  return createStore<LocationRequestState>((set, get) => ({
     from: null,
     to: null,
     savedPlace: null,
     nearbyRoutes: null,
 
-    startRequest(target, onFix) {
+    startRequest(initialTarget, onFix) {
       const request: LocationRequest = { onFix, failure: null };
-      set({ [target]: request });
+      set({ [initialTarget]: request });
       void requestFix(location).then((result) => {
-        if (get()[target] !== request) return;
+        const target = LOCATION_TARGETS.find((candidate) => get()[candidate] === request);
+        if (!target) return;
         if ('failure' in result) {
           set({ [target]: { onFix, failure: result.failure } });
         } else {
           set({ [target]: null });
-          onFix(result.fix);
+          onFix(result.fix, target);
         }
       });
     },
 
     cancelRequest: (target) => set({ [target]: null }),
+
+    swapEndpointRequests: () => set(({ from, to }) => ({ from: to, to: from })),
 
     retryFailures(targets) {
       for (const target of targets) {
@@ -62,12 +66,4 @@ export function createLocationRequestStore(
       targets.filter((target) => get()[target]?.failure).forEach(get().cancelRequest);
     },
   }));
-
-  // A place that the user chooses meanwhile supersedes the request, and its error.
-  placeSelection.subscribe((selection, previousSelection) => {
-    for (const target of PLACE_TARGETS) {
-      if (selection[target] !== previousSelection[target]) store.getState().cancelRequest(target);
-    }
-  });
-  return store;
 }

@@ -1,10 +1,9 @@
 import { toGeoPoint, type LatLng } from '@/domain/geo/coordinates';
-import type { LocationFix } from '@/domain/geo/locationFix';
 import type { PlaceRef } from '@/domain/places/types';
 import { useAppStore, useStores } from '@/hooks/useAppContext';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatAddress } from '@/i18n/format';
-import type { LocationTarget } from '@/store/locationRequestStore';
+import type { FixHandler, LocationTarget } from '@/store/locationRequestStore';
 import type { PlaceTarget } from '@/store/placeSelectionStore';
 
 export interface LocationRequestControls {
@@ -19,7 +18,7 @@ export interface LocationRequestControls {
  */
 export function useLocationRequest(
   target: LocationTarget,
-  onFix: (fix: LocationFix) => void,
+  onFix: FixHandler,
 ): LocationRequestControls {
   const isLocating = useAppStore('locationRequest', (state) => state[target]?.failure === null);
   const startRequest = useAppStore('locationRequest', (state) => state.startRequest);
@@ -50,5 +49,7 @@ export function useGpsPlace(): (point: LatLng) => PlaceRef {
 export function useCurrentLocation(target: PlaceTarget): LocationRequestControls {
   const setPlace = useAppStore('placeSelection', (state) => state.setPlace);
   const createGpsPlace = useGpsPlace();
-  return useLocationRequest(target, (fix) => setPlace(target, createGpsPlace(fix.point)));
+  return useLocationRequest(target, (fix, currentTarget) => {
+    if (currentTarget !== 'nearbyRoutes') setPlace(currentTarget, createGpsPlace(fix.point));
+  });
 }

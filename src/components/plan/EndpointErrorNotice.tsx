@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useTranslate } from '@/hooks/useTranslate';
+import { useEndpointError } from '@/hooks/useTripSearch';
 
-/** Explains why the last search was refused. */
+/** Explains why the selected From and To cannot be searched. */
 export function EndpointErrorNotice(): ReactElement | null {
   const t = useTranslate();
-  const error = useAppStore('trip', (state) => state.endpointError);
+  const error = useEndpointError();
   const selection = useAppStore('placeSelection', (state) => state);
 
   if (!error) return null;

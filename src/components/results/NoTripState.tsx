@@ -15,6 +15,7 @@ import { capitalizeText } from '@/i18n/format';
 interface NoTripStateProps {
   cause: NoTripCause;
   onOpenOptions: () => void;
+  onAllowDetour: () => void;
 }
 
 function MovePinButtons({ endpoints }: { endpoints: Endpoint[] }): ReactElement[] {
@@ -38,10 +39,10 @@ function NearestRouteButton({
 }): ReactElement | null {
   const t = useTranslate();
   const searchTrips = useTripSearch();
-  const query = useAppStore('trip', (state) => state.query);
-  if (!query) return null;
+  const { from, to } = useAppStore('placeSelection', (state) => state);
+  if (!from || !to) return null;
 
-  const places = { from: query.from, to: query.to };
+  const places = { from, to };
   for (const { endpoint, nearestRoutePoint } of distantEndpoints) {
     const { lat, lng } = nearestRoutePoint;
     const label = capitalizeText(describeWaypointAddress(t, nearestRoutePoint));
@@ -55,9 +56,8 @@ function NearestRouteButton({
   );
 }
 
-function RecoveryActions({ cause, onOpenOptions }: NoTripStateProps): ReactElement {
+function RecoveryActions({ cause, onOpenOptions, onAllowDetour }: NoTripStateProps): ReactElement {
   const t = useTranslate();
-  const allowDetour = useAppStore('trip', (state) => state.allowDetour);
 
   switch (cause.kind) {
     case 'tooFarFromRoute':
@@ -72,20 +72,20 @@ function RecoveryActions({ cause, onOpenOptions }: NoTripStateProps): ReactEleme
     case 'avoidedRoutes':
       return <Button label={t('results.noTrip.reviewAvoided')} onPress={onOpenOptions} />;
     case 'detourOnly':
-      return <Button label={t('results.noTrip.showLongWayRound')} onPress={allowDetour} />;
+      return <Button label={t('results.noTrip.showLongWayRound')} onPress={onAllowDetour} />;
   }
 }
 
 /** Names why the search found nothing, and offers the action that resolves it. */
-export function NoTripState({ cause, onOpenOptions }: NoTripStateProps): ReactElement {
+export function NoTripState(props: NoTripStateProps): ReactElement {
   const t = useTranslate();
   return (
     <EmptyState
       illustration={<Illustration name="noTrip" width={150} />}
       title={t('results.noTrip.title')}
-      message={describeNoTrip(t, cause)}
+      message={describeNoTrip(t, props.cause)}
     >
-      <RecoveryActions cause={cause} onOpenOptions={onOpenOptions} />
+      <RecoveryActions {...props} />
     </EmptyState>
   );
 }

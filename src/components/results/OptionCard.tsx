@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useChosenVehicles } from '@/components/trip/VehicleChoice';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Divider } from '@/components/ui/Divider';
@@ -30,8 +31,8 @@ interface OptionCardProps {
 }
 
 export function OptionCard({
-  option,
-  recommendedOption,
+  option: plannedOption,
+  recommendedOption: plannedRecommendedOption,
   isSelected,
   onOpen,
   onShowOnMap,
@@ -39,6 +40,8 @@ export function OptionCard({
   const t = useTranslate();
   const styles = useStyles();
   const passengerType = usePassengerType();
+  const option = useChosenVehicles(plannedOption);
+  const recommendedOption = useChosenVehicles(plannedRecommendedOption);
 
   const rides = getRideLegs(option);
   const { fare, duration, totals } = summarizeTrip(t, option, passengerType);

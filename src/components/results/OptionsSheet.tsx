@@ -13,7 +13,7 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { formatRouteName } from '@/i18n/format';
 import { spacing } from '@/theme/metrics';
 
-/** Edits the search preferences. The trip store re-runs the search on each change. */
+/** Edits the search preferences. Results plans again on each change. */
 export function OptionsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const t = useTranslate();
   const routes = useAppStore('dataset', (state) => state.dataset.routes);

@@ -10,11 +10,11 @@ import { useTranslate } from '@/hooks/useTranslate';
 
 interface ResultsHeadingProps {
   optionCount: number;
-  allowsDetour: boolean;
+  isDetour: boolean;
 }
 
 /** The option count, and each setting that makes these results differ from the default ones. */
-export function ResultsHeading({ optionCount, allowsDetour }: ResultsHeadingProps): ReactElement {
+export function ResultsHeading({ optionCount, isDetour }: ResultsHeadingProps): ReactElement {
   const t = useTranslate();
   const { ridePreference, passengerType, avoidedRouteIds } = useAppStore(
     'preferences',
@@ -28,7 +28,7 @@ export function ResultsHeading({ optionCount, allowsDetour }: ResultsHeadingProp
       <AppText role="heading" variant="header" style={layoutStyles.grow}>
         {title}
       </AppText>
-      {allowsDetour && <Badge tone="accent" icon="sync" label={t('results.longWayRound')} />}
+      {isDetour && <Badge tone="accent" icon="sync" label={t('results.longWayRound')} />}
       {ridePreference === 'aircon' && (
         <Badge tone="aircon" icon="snow" label={t('common.ridePreference.aircon')} />
       )}

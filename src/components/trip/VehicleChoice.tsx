@@ -1,14 +1,25 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { Hint } from '@/components/ui/Hint';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { VehicleKind } from '@/domain/dataset/types';
-import { getRideFare } from '@/domain/planner/tripOption';
+import { getRideFare, getRideLegs } from '@/domain/planner/tripOption';
 import type { RideLeg, TripOption } from '@/domain/planner/types';
 import { useAppStore } from '@/hooks/useAppContext';
 import { usePassengerType } from '@/hooks/usePassengerType';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatFare, formatRouteName } from '@/i18n/format';
+import { applyVehicleOverrides } from '@/store/tripStore';
+
+/** Returns `option` repriced with the vehicles that the rider chose for its rides. */
+export function useChosenVehicles(option: TripOption): TripOption {
+  const overrides = useAppStore('trip', (state) => state.vehicleOverrides);
+  const ridePreference = useAppStore('preferences', (state) => state.ridePreference);
+  return useMemo(
+    () => applyVehicleOverrides(option, overrides, ridePreference),
+    [option, overrides, ridePreference],
+  );
+}
 
 interface VehicleChoiceProps {
   option: TripOption;
@@ -19,8 +30,13 @@ interface VehicleChoiceProps {
 export function VehicleChoice({ option, ride }: VehicleChoiceProps): ReactElement | null {
   const t = useTranslate();
   const passengerType = usePassengerType();
-  const prefersAircon = useAppStore('preferences', (state) => state.ridePreference === 'aircon');
-  const setRideVehicle = useAppStore('trip', (state) => state.setRideVehicle);
+  const ridePreference = useAppStore('preferences', (state) => state.ridePreference);
+  const overrideVehicle = useAppStore('trip', (state) => state.overrideVehicle);
+
+  function chooseVehicle(vehicleKind: VehicleKind): void {
+    const rideIndex = getRideLegs(option).indexOf(ride);
+    overrideVehicle({ ridePreference, optionId: option.id, rideIndex, vehicleKind });
+  }
 
   function formatVehicleFare(vehicleKind: VehicleKind): string {
     const fare = getRideFare(ride, passengerType, vehicleKind);
@@ -28,7 +44,7 @@ export function VehicleChoice({ option, ride }: VehicleChoiceProps): ReactElemen
   }
 
   const { traditional, modern } = ride.faresByVehicle;
-  if (!modern) return prefersAircon ? <Hint text={t('trip.noAircon')} /> : null;
+  if (!modern) return ridePreference === 'aircon' ? <Hint text={t('trip.noAircon')} /> : null;
   if (!traditional) return <Hint icon="snow" text={formatVehicleFare('modern')} />;
 
   return (
@@ -39,7 +55,7 @@ export function VehicleChoice({ option, ride }: VehicleChoiceProps): ReactElemen
         { value: 'modern', label: formatVehicleFare('modern'), icon: 'snow', iconColor: 'aircon' },
       ]}
       selectedValue={ride.vehicleKind}
-      onChange={(vehicleKind) => setRideVehicle(option.id, option.legs.indexOf(ride), vehicleKind)}
+      onChange={chooseVehicle}
     />
   );
 }
