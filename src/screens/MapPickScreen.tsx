@@ -4,8 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CenterPin } from '@/components/map/CenterPin';
 import { MapCanvas } from '@/components/map/MapCanvas';
-import { PinAddressPanel } from '@/components/map/PinAddressPanel';
-import { useMapPin } from '@/components/map/useMapPin';
+import { PinAddressPanel, useMapPin } from '@/components/map/PinAddressPanel';
 import { useNetwork } from '@/components/map/useNetwork';
 import { usePlacePicker } from '@/components/places/usePlacePicker';
 import { AppText } from '@/components/ui/AppText';
@@ -31,7 +30,7 @@ export function MapPickScreen({ route }: ScreenProps<'MapPick'>): ReactElement {
   const { selectPlace, otherEndpoint } = usePlacePicker(target);
   const network = useNetwork({ isMuted: true });
   const startPlace = useAppStore('placeSelection', (state) => state[target]) ?? otherEndpoint;
-  const [startPoint] = useState(startPlace ? toLatLng(startPlace) : network.hub);
+  const [startPoint] = useState(startPlace ? toLatLng(startPlace) : network.medianPoint);
   const [pin, onCameraChange] = useMapPin(startPoint);
   const [panelHeight, onPanelLayout] = useLayoutHeight(MAP_BOTTOM);
   const coveredHeight = panelHeight - MAP_BOTTOM;

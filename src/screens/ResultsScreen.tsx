@@ -5,19 +5,59 @@ import { TripMap } from '@/components/map/TripMap';
 import { NoTripState } from '@/components/results/NoTripState';
 import { OptionCard } from '@/components/results/OptionCard';
 import { OptionsSheet } from '@/components/results/OptionsSheet';
-import { ResultsHeading } from '@/components/results/ResultsHeading';
 import { useTripResults } from '@/components/results/useTripResults';
 import { TripTitle } from '@/components/trip/TripTitle';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { MapSheetLayout, type MapSheetHandle } from '@/components/ui/MapSheetLayout';
 import type { PlaceRef } from '@/domain/places/types';
 import type { TripOption } from '@/domain/planner/types';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useColors } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { spacing } from '@/theme/metrics';
+
+interface ResultsHeadingProps {
+  optionCount: number;
+  isDetour: boolean;
+}
+
+/** The option count, and each setting that makes these results differ from the default ones. */
+function ResultsHeading({ optionCount, isDetour }: ResultsHeadingProps): ReactElement {
+  const t = useTranslate();
+  const { ridePreference, passengerType, avoidedRouteIds } = useAppStore(
+    'preferences',
+    (state) => state,
+  );
+  const title = t('results.optionCount', { count: optionCount });
+  useAnnouncement(title);
+
+  return (
+    <View style={layoutStyles.wrappingRow}>
+      <AppText role="heading" variant="header" style={layoutStyles.grow}>
+        {title}
+      </AppText>
+      {isDetour && <Badge tone="accent" icon="sync" label={t('results.longWayRound')} />}
+      {ridePreference === 'aircon' && (
+        <Badge tone="aircon" icon="snow" label={t('common.ridePreference.aircon')} />
+      )}
+      {avoidedRouteIds.length > 0 && (
+        <Badge
+          icon="remove-circle-outline"
+          label={t('results.avoidedCount', { count: avoidedRouteIds.length })}
+        />
+      )}
+      {passengerType === 'discounted' && (
+        <Badge icon="pricetag-outline" label={t('trip.discountedFare')} />
+      )}
+    </View>
+  );
+}
 
 const NO_OPTIONS: TripOption[] = [];
 
@@ -117,4 +157,6 @@ export function ResultsScreen(): ReactElement | null {
   return from && to && <Results from={from} to={to} />;
 }
 
-const styles = StyleSheet.create({ list: { gap: spacing.sm, paddingHorizontal: spacing.gutter } });
+const styles = StyleSheet.create({
+  list: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+});

@@ -3,7 +3,7 @@ import { act } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 
 import { GLYPH_RANGE, mapFonts } from '@/services/map/assetTypes';
-import { STYLE_TIMEOUT_MS } from '@/services/map/mapbox/useHostedStyle';
+import { STYLE_TIMEOUT_MS } from '@/services/map/mapbox/MapboxMap';
 
 import {
   emitMapEvent,

@@ -2,10 +2,10 @@ import { useCallback, useMemo, type ReactElement } from 'react';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
 import { toLatLng, type LatLng } from '@/domain/geo/coordinates';
-import { createPositionFeature, type UserPosition } from '@/domain/map/positionFeature';
+import { createPositionFeature, type UserPosition } from '@/domain/map/markerFeatures';
 import type { TripOption } from '@/domain/planner/types';
 import { useTranslate } from '@/hooks/useTranslate';
-import { createPositionLayers } from '@/services/map/layers/positionLayers';
+import { createPositionLayers } from '@/services/map/layers/markerLayers';
 import type { CameraChange } from '@/services/map/types';
 
 import { MapCanvas } from './MapCanvas';

@@ -1,16 +1,79 @@
-import { useState, type ReactElement } from 'react';
+import { transparentize } from 'color2k';
+import { useId, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { useSafeAreaFrame, type EdgeInsets } from 'react-native-safe-area-context';
+import { useReducedMotion } from 'react-native-reanimated';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+  type EdgeInsets,
+} from 'react-native-safe-area-context';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import type { CameraTarget } from '@/domain/map/camera';
+import { AppText } from '@/components/ui/AppText';
+import { fitCamera, type CameraTarget, type Viewport } from '@/domain/map/camera';
 import { useAppStore, useServices } from '@/hooks/useAppContext';
 import { useScheme } from '@/hooks/useTheme';
-import type { MapViewProps } from '@/services/map/types';
+import type { MapCamera, MapViewProps } from '@/services/map/types';
 import { mapColorsByScheme } from '@/theme/mapColors';
+import { radii, spacing } from '@/theme/metrics';
 
-import { MapAttribution } from './MapAttribution';
-import { StatusBarScrim } from './StatusBarScrim';
-import { useMapCamera } from './useMapCamera';
+const TRANSITION_MS = 600;
+
+/**
+ * Returns a new camera only when the fitted position changes or `isPaused` ends, so that a render
+ * with equal values never undoes the user's pan.
+ */
+function useMapCamera(target: CameraTarget, viewport: Viewport, isPaused: boolean): MapCamera {
+  const transitionMs = useReducedMotion() ? 0 : TRANSITION_MS;
+  const { center, zoom } = fitCamera(target, viewport);
+  const [lat, lng] = center;
+  const activeCamera = useMemo<MapCamera | null>(
+    () => (isPaused ? null : { center: [lat, lng], zoom, transitionMs }),
+    [isPaused, lat, lng, zoom, transitionMs],
+  );
+
+  const [lastCamera, setLastCamera] = useState(activeCamera ?? { center, zoom, transitionMs });
+  if (activeCamera && activeCamera !== lastCamera) setLastCamera(activeCamera);
+  return activeCamera ?? lastCamera;
+}
+
+/** Fades the top of the map, so that its labels and lines do not cross the status bar's text. */
+function StatusBarScrim(): ReactElement {
+  const gradientId = useId();
+  const height = useSafeAreaInsets().top + spacing.section;
+  const { land } = mapColorsByScheme[useScheme()];
+  return (
+    <View aria-hidden style={[styles.scrim, { height }]}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={land} stopOpacity={0.95} />
+            <Stop offset={0.5} stopColor={land} stopOpacity={0.75} />
+            <Stop offset={1} stopColor={land} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
+
+/** The credit that the ODbL requires on the map. Mapbox's own is at the bottom left. */
+function MapAttribution({ bottomInset }: { bottomInset: number }): ReactElement {
+  const backgroundColor = transparentize(mapColorsByScheme[useScheme()].labelHalo, 0.15);
+  return (
+    <View style={[styles.attribution, { bottom: bottomInset + spacing.xs, backgroundColor }]}>
+      <AppText
+        variant="secondary"
+        color="secondaryText"
+        maxFontSizeMultiplier={1.2}
+        style={styles.attributionText}
+      >
+        © OpenStreetMap
+      </AppText>
+    </View>
+  );
+}
 
 interface MapCanvasProps extends Pick<MapViewProps, 'overlays' | 'onCameraChange'> {
   accessibilityLabel: string;
@@ -61,3 +124,15 @@ export function MapCanvas({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  scrim: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'none' },
+  attribution: {
+    position: 'absolute',
+    right: spacing.md,
+    paddingHorizontal: 5,
+    borderRadius: radii.chip,
+    pointerEvents: 'none',
+  },
+  attributionText: { fontSize: 10, lineHeight: 15 },
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,14 +7,52 @@ import { BottomPanel } from '@/components/ui/BottomPanel';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import type { PlaceRef } from '@/domain/places/types';
+import { toGeoPoint, type LatLng } from '@/domain/geo/coordinates';
+import type { AddressIndex, PlaceRef } from '@/domain/places/types';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useTranslate } from '@/hooks/useTranslate';
+import { formatAddress } from '@/i18n/format';
 import type { Translate } from '@/i18n/translate';
+import type { CameraChange } from '@/services/map/types';
 import { spacing } from '@/theme/metrics';
 
-import type { PinState } from './useMapPin';
+/** Mapbox's idle event also waits for tiles, which on a slow connection takes seconds. */
+export const SETTLE_DELAY_MS = 180;
+
+type PinState = { status: 'moving' | 'outsideArea' } | { status: 'settled'; place: PlaceRef };
+
+function resolvePin(
+  t: Translate,
+  addressIndex: AddressIndex | null,
+  point: LatLng | null,
+): PinState {
+  if (!addressIndex || !point) return { status: 'moving' };
+  const address = addressIndex.findAddress(point);
+  if (!address) return { status: 'outsideArea' };
+  const label = formatAddress(t, address);
+  return { status: 'settled', place: { ...toGeoPoint(point), label, source: 'pin' } };
+}
+
+/** Tracks the place under a pin at the map's centre. */
+export function useMapPin(
+  initialPoint: LatLng,
+): [pin: PinState, onCameraChange: (change: CameraChange) => void] {
+  const t = useTranslate();
+  const addressIndex = useAppStore('dataset', (state) => state.addressIndex);
+  const [settledPoint, setSettledPoint] = useState<LatLng | null>(initialPoint);
+  const settleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  const onCameraChange = useCallback(({ center }: CameraChange) => {
+    setSettledPoint(null);
+    clearTimeout(settleTimer.current);
+    settleTimer.current = setTimeout(() => setSettledPoint(center), SETTLE_DELAY_MS);
+  }, []);
+
+  useEffect(() => () => clearTimeout(settleTimer.current), []);
+
+  return [resolvePin(t, addressIndex, settledPoint), onCameraChange];
+}
 
 /** Larger text would let the panel cover the pin on a small phone. */
 const MAX_FONT_SCALE = 1.3;

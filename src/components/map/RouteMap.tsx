@@ -5,9 +5,8 @@ import type { RouteLine } from '@/domain/dataset/types';
 import { createDirectionFeatures, createTerminalFeatures } from '@/domain/map/routeFeatures';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatRouteName } from '@/i18n/format';
-import { createLabelMaskLayers } from '@/services/map/layers/labelMaskLayers';
 import { createMarkerLayers } from '@/services/map/layers/markerLayers';
-import { createRouteLayers } from '@/services/map/layers/routeLayers';
+import { createLabelMaskLayers, createRouteLayers } from '@/services/map/layers/routeLayers';
 
 import { MapCanvas } from './MapCanvas';
 import { useOverlays } from './useOverlays';

@@ -1,7 +1,7 @@
 import type { Feature } from 'geojson';
 import { useMemo } from 'react';
 
-import { createNetworkGeometry, type NetworkGeometry } from '@/domain/map/networkGeometry';
+import { createNetworkGeometry, type NetworkGeometry } from '@/domain/map/routeFeatures';
 import { useAppStore } from '@/hooks/useAppContext';
 import {
   createMutedNetworkLayers,
@@ -12,7 +12,7 @@ import type { MapOverlay } from '@/services/map/types';
 
 import { useOverlays } from './useOverlays';
 
-interface Network extends Pick<NetworkGeometry, 'hub' | 'coreCorners'> {
+interface Network extends Pick<NetworkGeometry, 'medianPoint' | 'coreCorners'> {
   overlays: MapOverlay[];
 }
 
@@ -21,11 +21,14 @@ const NO_FEATURES: Feature[] = [];
 /** A muted network has one colour and no route codes. */
 export function useNetwork({ isMuted }: { isMuted: boolean }): Network {
   const routes = useAppStore('dataset', (state) => state.dataset.routes);
-  const { hub, coreCorners, lines, codes } = useMemo(() => createNetworkGeometry(routes), [routes]);
+  const { medianPoint, coreCorners, lines, codes } = useMemo(
+    () => createNetworkGeometry(routes),
+    [routes],
+  );
   const createLayers = isMuted ? createMutedNetworkLayers : createNetworkLayers;
   const overlays = [
     ...useOverlays('network', lines, createLayers, { isBelowBaseLabels: true }),
     ...useOverlays('route-codes', isMuted ? NO_FEATURES : codes, createRouteCodeLayers),
   ];
-  return { hub, coreCorners, overlays };
+  return { medianPoint, coreCorners, overlays };
 }

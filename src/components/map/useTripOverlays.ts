@@ -9,10 +9,9 @@ import {
 } from '@/domain/map/tripFeatures';
 import type { PlaceRef } from '@/domain/places/types';
 import type { Leg } from '@/domain/planner/types';
-import { createLabelMaskLayers } from '@/services/map/layers/labelMaskLayers';
 import { createLegLayers, createWalkStreetLayers } from '@/services/map/layers/legLayers';
 import { createMarkerLayers } from '@/services/map/layers/markerLayers';
-import { createRouteCodeLayers } from '@/services/map/layers/routeLayers';
+import { createLabelMaskLayers, createRouteCodeLayers } from '@/services/map/layers/routeLayers';
 import type { MapOverlay } from '@/services/map/types';
 
 import { useOverlays } from './useOverlays';

@@ -1,26 +1,82 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
-import { useChosenVehicles } from '@/components/trip/VehicleChoice';
+import { RouteChip } from '@/components/trip/RouteChip';
+import { RouteLabel } from '@/components/trip/RouteLabel';
+import { useChosenVehicles, VehicleChoice } from '@/components/trip/VehicleChoice';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Divider } from '@/components/ui/Divider';
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Touchable } from '@/components/ui/Touchable';
+import type { RouteLine } from '@/domain/dataset/types';
 import { compareOptions } from '@/domain/planner/compareOptions';
-import { getRideLegs } from '@/domain/planner/tripOption';
-import type { TripOption } from '@/domain/planner/types';
+import { getInterchangeableRoutes, getRideLegs } from '@/domain/planner/tripOption';
+import type { Leg, RideLeg, TripOption } from '@/domain/planner/types';
 import { usePassengerType } from '@/hooks/usePassengerType';
 import { createStylesHook } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { describeTradeOffs } from '@/i18n/describeTradeOffs';
 import { summarizeTrip } from '@/i18n/describeTrip';
 import { formatRouteName } from '@/i18n/format';
+import type { Translate } from '@/i18n/translate';
 import { iconSizes, radii, spacing } from '@/theme/metrics';
 
-import { LegStrip } from './LegStrip';
-import { RideSummary } from './RideSummary';
+function LegIcon({ leg }: { leg: Leg }): ReactElement {
+  switch (leg.kind) {
+    case 'walk':
+      return <Icon name="walk" />;
+    case 'ride':
+      return <RouteChip route={leg.route} showsAircon />;
+  }
+}
+
+/** The trip at a glance: walk › route › route › walk. */
+function LegStrip({ option: { legs, rides } }: { option: TripOption }): ReactElement {
+  const t = useTranslate();
+  const isWalkOnly = rides === 0;
+  return (
+    <View style={styles.strip}>
+      {legs.map((leg, index) => (
+        <View key={index} style={styles.leg}>
+          {index > 0 && <Icon name="chevron-forward" size={11} color="secondaryText" />}
+          <LegIcon leg={leg} />
+        </View>
+      ))}
+      {isWalkOnly && <AppText>{t('results.walkThere')}</AppText>}
+    </View>
+  );
+}
+
+/** Trip detail lists the rest. */
+const MAX_NAMED_ROUTE_COUNT = 2;
+
+function describeInterchangeableRoutes(t: Translate, routes: RouteLine[]): string {
+  const names = routes.slice(0, MAX_NAMED_ROUTE_COUNT).map(formatRouteName).join(', ');
+  const count = routes.length - MAX_NAMED_ROUTE_COUNT;
+  return t('results.orTake', {
+    routes: count > 0 ? t('results.moreRoutes', { routes: names, count }) : names,
+  });
+}
+
+/** One ride on an option card: the signboard, the other jeeps that work, and the vehicle choice. */
+function RideSummary({ option, ride }: { option: TripOption; ride: RideLeg }): ReactElement {
+  const t = useTranslate();
+  const interchangeableRoutes = getInterchangeableRoutes(ride);
+  return (
+    <View style={styles.ride}>
+      <RouteLabel route={ride.route} />
+      {interchangeableRoutes.length > 0 && (
+        <AppText variant="secondary" color="secondaryText" style={styles.otherRoutes}>
+          {describeInterchangeableRoutes(t, interchangeableRoutes)}
+        </AppText>
+      )}
+      <VehicleChoice option={option} ride={ride} />
+    </View>
+  );
+}
 
 interface OptionCardProps {
   option: TripOption;
@@ -66,7 +122,7 @@ export function OptionCard({
     >
       <Touchable accessibilityLabel={accessibilityLabel} onPress={onOpen} style={styles.summary}>
         <View style={styles.overview}>
-          <LegStrip legs={option.legs} />
+          <LegStrip option={option} />
           <View style={styles.badges}>
             {option.isRecommended && (
               <Badge tone="accent" icon="star" label={t('results.recommended')} />
@@ -112,6 +168,14 @@ export function OptionCard({
     </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 2, rowGap: 4 },
+  leg: { flexDirection: 'row', alignItems: 'center', gap: 2, minHeight: 24 },
+  ride: { gap: spacing.xs },
+  // Aligned with the signboard.
+  otherRoutes: { marginLeft: 38 },
+});
 
 const useStyles = createStylesHook((colors) => ({
   card: {

@@ -1,12 +1,12 @@
 import type { Feature } from 'geojson';
 
 import { computeBounds } from '@/domain/geo/bounds';
-import { toLatLng } from '@/domain/geo/coordinates';
+import { toLatLng, type LatLng } from '@/domain/geo/coordinates';
 import { measureDistanceM } from '@/domain/geo/distance';
 import type { PlaceRef } from '@/domain/places/types';
 import type { Leg } from '@/domain/planner/types';
 
-import { computeZoom, MAX_ZOOM } from './camera';
+import { computeMetresPerDp, computeZoom, MAX_ZOOM } from './camera';
 import { createPointFeature } from './geoJson';
 import { findMapSide, toMapLabel } from './mapLabel';
 import type { IsLegFaded } from './tripFeatures';
@@ -22,10 +22,19 @@ interface Marker {
 }
 
 function listStops(legs: Leg[], isLegFaded: IsLegFaded): Marker[] {
-  return legs.flatMap((leg, legIndex) => {
-    if (leg.kind !== 'ride') return [];
-    const stop = { kind: 'stop', isFaded: isLegFaded(legIndex), color: leg.route.color } as const;
-    return [leg.from, leg.to].map((place) => ({ ...stop, place }));
+  return legs.flatMap((leg, legIndex): Marker[] => {
+    const isFaded = isLegFaded(legIndex);
+    switch (leg.kind) {
+      case 'walk':
+        return [];
+      case 'ride':
+        return [leg.from, leg.to].map((place) => ({
+          kind: 'stop',
+          place,
+          isFaded,
+          color: leg.route.color,
+        }));
+    }
   });
 }
 
@@ -65,5 +74,20 @@ export function createMarkerFeatures(
       side: findMapSide(toLatLng(place), bounds),
       labelMinZoom: computeLabelMinZoom(marker, stops),
     });
+  });
+}
+
+export interface UserPosition {
+  point: LatLng;
+  /** Degrees clockwise from north; null while the direction of travel is unknown. */
+  headingDeg: number | null;
+  accuracyM: number;
+}
+
+export function createPositionFeature({ point, headingDeg, accuracyM }: UserPosition): Feature {
+  return createPointFeature(point, {
+    kind: 'position',
+    accuracyRadiusAtMaxZoom: accuracyM / computeMetresPerDp(point[0], MAX_ZOOM),
+    ...(headingDeg !== null && { headingDeg }),
   });
 }

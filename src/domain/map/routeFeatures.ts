@@ -6,6 +6,7 @@ import { computeBounds } from '@/domain/geo/bounds';
 import type { LatLng } from '@/domain/geo/coordinates';
 import { createProjection } from '@/domain/geo/projection';
 
+import { findQuantilePoint } from './camera';
 import { createLineFeature, createPointFeature } from './geoJson';
 import { findMapSide, toMapLabel } from './mapLabel';
 
@@ -17,7 +18,7 @@ export function createRouteCodeFeature({ code, color }: RouteLine, point: LatLng
   });
 }
 
-export function createRouteLineFeature({ path, color }: RouteLine): Feature {
+function createRouteLineFeature({ path, color }: RouteLine): Feature {
   return createLineFeature(path, { kind: 'route', color });
 }
 
@@ -34,9 +35,9 @@ export function createTerminalFeatures({ terminals, path, color }: RouteLine): F
   );
 }
 
-/** Puts each route's code at its vertex furthest from `hub`, where the fewest routes overlap. */
-export function createOuterCodeFeatures(routes: RouteLine[], hub: LatLng): Feature[] {
-  const { project } = createProjection(hub);
+/** Puts each route's code at its vertex furthest from `medianPoint`, where the fewest routes overlap. */
+function createOuterCodeFeatures(routes: RouteLine[], medianPoint: LatLng): Feature[] {
+  const { project } = createProjection(medianPoint);
   return routes.map((route) => {
     const distancesM = route.path.map(project).map(({ x, y }) => Math.hypot(x, y));
     return createRouteCodeFeature(route, route.path[distancesM.indexOf(Math.max(...distancesM))]);
@@ -48,4 +49,31 @@ export function createDirectionFeatures(route: RouteLine): Feature[] {
   const paths =
     route.direction === 'bidirectional' ? [route.path, [...route.path].reverse()] : [route.path];
   return paths.map((path) => createRouteLineFeature({ ...route, path }));
+}
+
+/** The share of route vertices, on each side, that the opening view leaves out. */
+const OUTER_VERTEX_FRACTION = 0.12;
+
+export interface NetworkGeometry {
+  /** The median of the route vertices, which is where the routes converge. */
+  medianPoint: LatLng;
+  /** Opposite corners of the dense part of the network. */
+  coreCorners: LatLng[];
+  lines: Feature[];
+  codes: Feature[];
+}
+
+export function createNetworkGeometry(routes: RouteLine[]): NetworkGeometry {
+  const activeRoutes = routes.filter((route) => route.active);
+  const vertices = routes.flatMap((route) => route.path);
+  const medianPoint = findQuantilePoint(vertices, 0.5);
+  return {
+    medianPoint,
+    coreCorners: [
+      findQuantilePoint(vertices, OUTER_VERTEX_FRACTION),
+      findQuantilePoint(vertices, 1 - OUTER_VERTEX_FRACTION),
+    ],
+    lines: activeRoutes.map(createRouteLineFeature),
+    codes: createOuterCodeFeatures(activeRoutes, medianPoint),
+  };
 }

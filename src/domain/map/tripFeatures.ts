@@ -1,8 +1,11 @@
 import type { Feature } from 'geojson';
 
+import type { RouteLine } from '@/domain/dataset/types';
 import { fromLngLat, toLngLat, type LatLng } from '@/domain/geo/coordinates';
 import { createRuler } from '@/domain/geo/distance';
+import { getRideLegs } from '@/domain/planner/tripOption';
 import type { Leg, TripOption } from '@/domain/planner/types';
+import type { WalkManeuver } from '@/domain/walking/types';
 
 import { createLineFeature } from './geoJson';
 import { toMapLabel } from './mapLabel';
@@ -10,22 +13,41 @@ import { createRouteCodeFeature } from './routeFeatures';
 
 export type IsLegFaded = (legIndex: number) => boolean;
 
+/** Returns the route whose colour and code `leg` is drawn with, if it has one. */
+function getLegRoute(leg: Leg): RouteLine | null {
+  switch (leg.kind) {
+    case 'walk':
+      return null;
+    case 'ride':
+      return leg.route;
+  }
+}
+
+function getManeuvers(leg: Leg): WalkManeuver[] {
+  switch (leg.kind) {
+    case 'walk':
+      return leg.maneuvers;
+    case 'ride':
+      return [];
+  }
+}
+
 export function createLegFeatures(legs: Leg[], isLegFaded: IsLegFaded): Feature[] {
   return legs.map((leg, legIndex) =>
     createLineFeature(leg.geometry, {
       kind: leg.kind,
       isFaded: isLegFaded(legIndex),
-      ...(leg.kind === 'ride' && { color: leg.route.color }),
+      color: getLegRoute(leg)?.color,
     }),
   );
 }
 
 /** Returns the rides of `options`. Their walks would only add clutter. */
 export function createAlternativeFeatures(options: TripOption[]): Feature[] {
-  return options.flatMap(({ id, legs }) =>
-    legs
-      .filter((leg) => leg.kind === 'ride')
-      .map((ride) => createLineFeature(ride.geometry, { optionId: id, color: ride.route.color })),
+  return options.flatMap((option) =>
+    getRideLegs(option).map((ride) =>
+      createLineFeature(ride.geometry, { optionId: option.id, color: ride.route.color }),
+    ),
   );
 }
 
@@ -37,18 +59,21 @@ function findMidpoint(path: LatLng[]): LatLng {
 
 /** Returns a route code at the midpoint of each ride that is not faded. */
 export function createRideCodeFeatures(legs: Leg[], isLegFaded: IsLegFaded): Feature[] {
-  return legs
-    .filter((_, legIndex) => !isLegFaded(legIndex))
-    .filter((leg) => leg.kind === 'ride')
-    .map((ride) => createRouteCodeFeature(ride.route, findMidpoint(ride.geometry)));
+  return legs.flatMap((leg, legIndex) => {
+    const route = getLegRoute(leg);
+    if (!route || isLegFaded(legIndex)) return [];
+    return createRouteCodeFeature(route, findMidpoint(leg.geometry));
+  });
 }
 
 /** Returns the stretch of each named street that the walks follow, to be labelled beside them. */
 export function createWalkStreetFeatures(legs: Leg[]): Feature[] {
   const features: Feature[] = [];
-  for (const { geometry, maneuvers } of legs.filter((leg) => leg.kind === 'walk')) {
-    const ruler = createRuler(geometry[0]);
-    const line = geometry.map(toLngLat);
+  for (const leg of legs) {
+    const maneuvers = getManeuvers(leg);
+    if (maneuvers.length === 0) continue;
+    const ruler = createRuler(leg.geometry[0]);
+    const line = leg.geometry.map(toLngLat);
     let startM = 0;
     for (const { streetName, distanceM } of maneuvers) {
       const path = ruler.lineSliceAlong(startM, startM + distanceM, line).map(fromLngLat);

@@ -2,15 +2,14 @@ import { validateStyleMin, type LayerSpecification } from '@maplibre/maplibre-gl
 
 import { mapColorsByScheme } from '@/theme/mapColors';
 
-import { createLabelMaskLayers } from './layers/labelMaskLayers';
 import {
   createAlternativeLayers,
   createLegLayers,
   createWalkStreetLayers,
 } from './layers/legLayers';
-import { createMarkerLayers } from './layers/markerLayers';
-import { createPositionLayers } from './layers/positionLayers';
+import { createMarkerLayers, createPositionLayers } from './layers/markerLayers';
 import {
+  createLabelMaskLayers,
   createNetworkLayers,
   createRouteCodeLayers,
   createRouteLayers,

@@ -5,9 +5,8 @@ import { createFeatureCollection } from '@/domain/map/geoJson';
 import type { ColorScheme } from '@/theme/colors';
 import { mapColorsByScheme } from '@/theme/mapColors';
 
-import { createAreaLayers } from './layers/areaLayers';
+import { createAreaLayers, createRoadLayers } from './layers/groundLayers';
 import { createLabelLayers } from './layers/labelLayers';
-import { createRoadLayers } from './layers/roadLayers';
 import type { BaseMap } from './types';
 
 function createSource(url: string | undefined): SourceSpecification {

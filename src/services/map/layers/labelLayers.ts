@@ -1,17 +1,106 @@
-import type { SymbolLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type {
+  ExpressionSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
 
+import type { PlaceKind } from '@/domain/map/baseFeatures';
 import type { RoadClass } from '@/domain/mapPack/types';
 import type { MapColors } from '@/theme/mapColors';
 
-import { mapFonts } from '../assetTypes';
-import { interpolateByZoom } from './expressions';
-import { createLabelPaint } from './labelPaint';
-import {
-  createBarangayLayer,
-  createLandmarkLayer,
-  createSubdivisionLayer,
-  createTownLayer,
-} from './placeLayers';
+import { mapFonts, PLACE_IMAGE_PREFIX } from '../assetTypes';
+import type { SymbolLayer } from '../types';
+import { createLabelPaint, interpolateByZoom, matchProperty } from './layerBuilders';
+
+function selectCategoryColor(colors: MapColors): ExpressionSpecification {
+  // prettier-ignore
+  return [
+    'match', ['get', 'category'],
+    ['mall', 'market', 'food'], colors.shoppingPlace,
+    ['attraction', 'hotel'], colors.leisurePlace,
+    'school', colors.educationPlace,
+    'hospital', colors.healthPlace,
+    'terminal', colors.transportPlace,
+    'park', colors.parkPlace,
+    colors.civicPlace,
+  ];
+}
+
+/** Where labels collide, the place with the lowest `minZoom` stays. */
+function createPlaceLayer(
+  kind: PlaceKind,
+  layout: SymbolLayer['layout'],
+  paint: SymbolLayer['paint'],
+): SymbolLayerSpecification {
+  return {
+    id: `${kind}-names`,
+    type: 'symbol',
+    source: 'places',
+    filter: ['all', matchProperty('kind', kind), ['>=', ['zoom'], ['get', 'minZoom']]],
+    layout: {
+      'symbol-sort-key': ['get', 'minZoom'],
+      'text-field': ['get', 'name'],
+      'text-font': [mapFonts.medium],
+      'text-line-height': 1.15,
+      'text-max-width': 8,
+      'text-padding': 8,
+      ...layout,
+    },
+    paint,
+  };
+}
+
+function createLandmarkLayer(colors: MapColors, kind: PlaceKind): SymbolLayerSpecification {
+  const color = selectCategoryColor(colors);
+  return createPlaceLayer(
+    kind,
+    {
+      'icon-image': ['concat', PLACE_IMAGE_PREFIX, ['get', 'category']],
+      'icon-padding': 0,
+      'text-size': interpolateByZoom([12, 10], [17, 11.5]),
+      'text-variable-anchor': ['left', 'right', 'top', 'bottom'],
+      'text-radial-offset': 0.95,
+      'text-justify': 'auto',
+    },
+    {
+      ...createLabelPaint(colors, color),
+      'icon-color': color,
+      'icon-halo-color': colors.labelHalo,
+      'icon-halo-width': 1.4,
+    },
+  );
+}
+
+function createTownLayer(colors: MapColors): SymbolLayerSpecification {
+  return {
+    id: 'town-names',
+    type: 'symbol',
+    source: 'places',
+    maxzoom: 12.5,
+    filter: matchProperty('kind', 'town'),
+    layout: {
+      'text-field': ['get', 'name'],
+      'text-font': [mapFonts.bold],
+      'text-size': interpolateByZoom([8, 12], [12, 16]),
+      'text-variable-anchor': ['right', 'left', 'top', 'bottom'],
+      'text-radial-offset': 1,
+    },
+    paint: createLabelPaint(colors, colors.townLabel, 1.8),
+  };
+}
+
+function createSubdivisionLayer(colors: MapColors): SymbolLayerSpecification {
+  const paint = createLabelPaint(colors, colors.districtLabel);
+  return createPlaceLayer('subdivision', { 'text-size': 10.5 }, paint);
+}
+
+function createBarangayLayer(colors: MapColors): SymbolLayerSpecification {
+  const layout: SymbolLayer['layout'] = {
+    'text-size': interpolateByZoom([11, 8.5], [15, 11]),
+    'text-transform': 'uppercase',
+    'text-letter-spacing': 0.12,
+  };
+  return createPlaceLayer('barangay', layout, createLabelPaint(colors, colors.districtLabel));
+}
 
 export const LOWEST_LABEL_LAYER_ID = 'minor-street-names';
 

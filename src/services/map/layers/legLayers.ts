@@ -4,9 +4,13 @@ import type { MapColors } from '@/theme/mapColors';
 
 import { mapFonts } from '../assetTypes';
 import type { OverlayLayer } from '../types';
-import { matchProperty, selectByFade } from './expressions';
-import { createLabelPaint } from './labelPaint';
-import { createArrowLayer, createLineLayer } from './lineLayers';
+import {
+  createArrowLayer,
+  createLabelPaint,
+  createLineLayer,
+  matchProperty,
+  selectByFade,
+} from './layerBuilders';
 
 const RIDE_WIDTH = 7;
 const FADED_OPACITY = 0.35;

@@ -1,17 +1,17 @@
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 
+import { MAX_ZOOM } from '@/domain/map/camera';
 import type { MapSide } from '@/domain/map/mapLabel';
 import type { MapColors } from '@/theme/mapColors';
 
 import { mapFonts, mapImageNames } from '../assetTypes';
 import type { CircleLayer, OverlayLayer, SymbolLayer } from '../types';
-import { matchProperty, selectByFade } from './expressions';
-import { createLabelPaint } from './labelPaint';
+import { createLabelPaint, matchProperty, selectByFade } from './layerBuilders';
 
 const RING_WIDTH = 3;
 
 /** Returns a white-ringed disc over a soft shadow. */
-export function createDiscLayers(
+function createDiscLayers(
   colors: MapColors,
   kind: string,
   fillColor: string | ExpressionSpecification,
@@ -102,5 +102,44 @@ export function createMarkerLayers(colors: MapColors): OverlayLayer[] {
     createLabelLayer(colors, 'east'),
     MARKER_MASK_LAYER,
     DESTINATION_PIN_LAYER,
+  ];
+}
+
+export function createPositionLayers(colors: MapColors): OverlayLayer[] {
+  return [
+    {
+      id: 'position-accuracy',
+      type: 'circle',
+      paint: {
+        'circle-color': colors.brand,
+        'circle-opacity': 0.14,
+        // Doubling with each zoom level keeps the radius constant in metres.
+        // prettier-ignore
+        'circle-radius': [
+          'interpolate', ['exponential', 2], ['zoom'],
+          0, 0,
+          MAX_ZOOM, ['get', 'accuracyRadiusAtMaxZoom'],
+        ],
+      },
+    },
+    // The halo tells the rider's disc from a stop of an orange route.
+    {
+      id: 'position-halo',
+      type: 'circle',
+      paint: { 'circle-color': colors.brand, 'circle-opacity': 0.24, 'circle-radius': 20 },
+    },
+    ...createDiscLayers(colors, 'position', colors.brand, 8),
+    {
+      id: 'position-heading',
+      type: 'symbol',
+      filter: ['has', 'headingDeg'],
+      layout: {
+        'icon-image': mapImageNames.heading,
+        'icon-rotate': ['get', 'headingDeg'],
+        'icon-rotation-alignment': 'map',
+        'icon-allow-overlap': true,
+        'icon-ignore-placement': true,
+      },
+    },
   ];
 }

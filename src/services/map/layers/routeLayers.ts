@@ -2,8 +2,12 @@ import type { MapColors } from '@/theme/mapColors';
 
 import { mapFonts, mapImageNames } from '../assetTypes';
 import type { LineLayer, OverlayLayer } from '../types';
-import { interpolateByZoom, matchProperty } from './expressions';
-import { createArrowLayer, createLineLayer } from './lineLayers';
+import {
+  createArrowLayer,
+  createLineLayer,
+  interpolateByZoom,
+  matchProperty,
+} from './layerBuilders';
 
 const IS_ROUTE = matchProperty('kind', 'route');
 
@@ -80,6 +84,27 @@ export function createRouteCodeLayers(colors: MapColors): OverlayLayer[] {
         'icon-halo-color': colors.lineCasing,
         'icon-halo-width': 1.5,
         'text-color': ['get', 'textColor'],
+      },
+    },
+  ];
+}
+
+/**
+ * Labels avoid other symbols but not lines. Transparent symbols along each line, placed first,
+ * keep the labels of every lower layer off it.
+ */
+export function createLabelMaskLayers(): OverlayLayer[] {
+  return [
+    {
+      id: 'line-mask',
+      type: 'symbol',
+      filter: ['!=', ['get', 'isFaded'], true],
+      layout: {
+        'symbol-placement': 'line',
+        'symbol-spacing': 8,
+        'icon-image': mapImageNames.blank,
+        'icon-allow-overlap': true,
+        'icon-padding': 0,
       },
     },
   ];

@@ -1,18 +1,91 @@
-import { Images, MapView, type MapState } from '@rnmapbox/maps';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { Camera, Images, MapView, type CameraStop, type MapState } from '@rnmapbox/maps';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { fromLngLat, type LngLat } from '@/domain/geo/coordinates';
+import { fromLngLat, toLngLat, type LngLat } from '@/domain/geo/coordinates';
+import { MAX_ZOOM, MIN_ZOOM } from '@/domain/map/camera';
 import type { ColorScheme } from '@/theme/colors';
 
 import { MAP_IMAGE_SCALE } from '../assetTypes';
 import { createLocalStyle } from '../localStyle';
 import { mapAssets } from '../mapAssets';
-import type { MapViewProps } from '../types';
-import { MapboxCamera } from './MapboxCamera';
+import type { MapCamera, MapViewProps } from '../types';
 import { MapboxOverlay } from './MapboxOverlay';
 import { getGlyphDirectory } from './mapFiles';
-import { useHostedStyle } from './useHostedStyle';
+
+/** No layer is drawn until a style has loaded, so a slow style must not be awaited for long. */
+export const STYLE_TIMEOUT_MS = 2500;
+
+type HostedStyleStatus = 'loading' | 'loaded' | 'styleUnavailable' | 'tilesUnavailable';
+
+interface HostedStyle {
+  status: HostedStyleStatus;
+  onStyleLoad: () => void;
+  onLoadError: () => void;
+}
+
+const STATUS_AFTER_ERROR: Partial<Record<HostedStyleStatus, HostedStyleStatus>> = {
+  loading: 'styleUnavailable',
+  loaded: 'tilesUnavailable',
+};
+
+/**
+ * Tracks whether Mapbox's style can be shown. It is tried offline too, because Mapbox's cache
+ * serves the style and the tiles that were viewed before.
+ */
+function useHostedStyle(hasAccessToken: boolean): HostedStyle {
+  const [status, setStatus] = useState<HostedStyleStatus>(
+    hasAccessToken ? 'loading' : 'styleUnavailable',
+  );
+
+  useEffect(() => {
+    if (status !== 'loading') return;
+    const timer = setTimeout(() => setStatus('styleUnavailable'), STYLE_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [status]);
+
+  const onStyleLoad = useCallback(
+    () => setStatus((current) => (current === 'loading' ? 'loaded' : current)),
+    [],
+  );
+  const onLoadError = useCallback(
+    () => setStatus((current) => STATUS_AFTER_ERROR[current] ?? current),
+    [],
+  );
+  return { status, onStyleLoad, onLoadError };
+}
+
+function toCameraStop({ center, zoom, transitionMs }: MapCamera): CameraStop {
+  return {
+    centerCoordinate: toLngLat(center),
+    zoomLevel: zoom,
+    animationDuration: transitionMs,
+    animationMode: transitionMs > 0 ? 'easeTo' : 'none',
+  };
+}
+
+/**
+ * Moves the camera by command. As a prop, an unchanged position would not reach the native view,
+ * so the map could not return to it after a pan.
+ */
+function MapboxCamera({ camera }: { camera: MapCamera }): ReactElement {
+  const cameraRef = useRef<Camera>(null);
+  const [initialCamera] = useState(camera);
+  const [initialStop] = useState(() => toCameraStop({ ...camera, transitionMs: 0 }));
+
+  useEffect(() => {
+    cameraRef.current?.setCamera(camera === initialCamera ? initialStop : toCameraStop(camera));
+  }, [camera, initialCamera, initialStop]);
+
+  return (
+    <Camera
+      ref={cameraRef}
+      defaultSettings={initialStop}
+      minZoomLevel={MIN_ZOOM}
+      maxZoomLevel={MAX_ZOOM}
+    />
+  );
+}
 
 const HOSTED_STYLE_URLS: Record<ColorScheme, string> = {
   light: 'mapbox://styles/mapbox/streets-v12',

@@ -1,8 +1,38 @@
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 
+import type { MapColors } from '@/theme/mapColors';
+
 import { ARROW_IMAGE_SIZE, mapImageNames } from '../assetTypes';
 import type { LineLayer, SymbolLayer } from '../types';
-import { ROUND_LINE_LAYOUT } from './expressions';
+
+export type ZoomStop = [zoom: number, value: number];
+
+export const ROUND_LINE_LAYOUT = { 'line-cap': 'round', 'line-join': 'round' } as const;
+
+export function interpolateByZoom(...stops: ZoomStop[]): ExpressionSpecification {
+  return ['interpolate', ['exponential', 1.4], ['zoom'], ...stops.flat()];
+}
+
+export function matchProperty(name: string, value: string | boolean): ExpressionSpecification {
+  return ['==', ['get', name], value];
+}
+
+/** Selects a value by the feature's `isFaded` property. */
+export function selectByFade(fadedValue: number, normalValue: number): ExpressionSpecification {
+  return ['case', matchProperty('isFaded', true), fadedValue, normalValue];
+}
+
+export function createLabelPaint(
+  colors: MapColors,
+  textColor: string | ExpressionSpecification,
+  haloWidth = 1.4,
+): SymbolLayer['paint'] {
+  return {
+    'text-color': textColor,
+    'text-halo-color': colors.labelHalo,
+    'text-halo-width': haloWidth,
+  };
+}
 
 export function createLineLayer(
   id: string,

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useCurrentLocation } from '@/components/location/useCurrentLocation';
-import { getSavedPlaceIcon } from '@/components/saved/SavedRows';
+import { getSavedPlaceIcon, RecentSearchRow } from '@/components/saved/SavedRows';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { toPlaceRef } from '@/domain/saved/savedPlace';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTranslate } from '@/hooks/useTranslate';
+import { useTripSearch } from '@/hooks/useTripSearch';
 import { getNextEndpoint } from '@/store/placeSelectionStore';
 
 /** One-tap ways to fill a field without opening place search. */
@@ -36,5 +39,28 @@ export function ShortcutChips(): ReactElement {
         onPress={() => navigation.navigate('MapPick', { target: nextEndpoint })}
       />
     </ChipRow>
+  );
+}
+
+/** The Saved tab lists the rest. */
+const MAX_ROW_COUNT = 2;
+
+export function RecentTrips(): ReactElement | null {
+  const t = useTranslate();
+  const searchTrips = useTripSearch();
+  const recents = useAppStore('saved', (state) => state.recents);
+  if (recents.length === 0) return null;
+
+  return (
+    <View>
+      <SectionHeader title={t('plan.recentTrips')} />
+      {recents.slice(0, MAX_ROW_COUNT).map((recent) => (
+        <RecentSearchRow
+          key={recent.id}
+          recent={recent}
+          onPress={() => searchTrips(recent.from, recent.to)}
+        />
+      ))}
+    </View>
   );
 }
