@@ -16,3 +16,12 @@ export const MAX_OPTION_COUNT = 5;
 
 /** The endpoints of a trip must be further apart than this. */
 export const MIN_ENDPOINT_DISTANCE_M = 50;
+
+/** What the search adds to the limits of walks to and between stops. Refinement is exact. */
+export interface WalkTolerance {
+  accessM: number;
+  transferM: number;
+}
+
+/** A route can be within a limit at a point between two stops that both exceed it. */
+export const RELAXED_WALK_TOLERANCE: WalkTolerance = { accessM: 80, transferM: 30 };

@@ -5,7 +5,7 @@ import { MAX_ACCESS_WALK_M } from './limits';
 import { projectOntoTrack } from './network/trackGeometry';
 import { buildTrackWaypoint } from './options/waypoints';
 import type { Query } from './query';
-import { selectTrips } from './selection/selectTrips';
+import { selectTrips } from './selection/findTrips';
 import type { DistantEndpoint, Endpoint, NoTripCause } from './types';
 
 const ENDPOINTS: Endpoint[] = ['from', 'to'];

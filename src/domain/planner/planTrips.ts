@@ -2,8 +2,7 @@ import { findNoTripCause } from './noTripCause';
 import { buildOption } from './options/buildOption';
 import { createQuery } from './query';
 import type { RouteIndex } from './routeIndex';
-import { rankTrips } from './selection/rankTrips';
-import { selectTrips } from './selection/selectTrips';
+import { rankTrips, selectTrips } from './selection/findTrips';
 import type { PlanRequest, PlanResult } from './types';
 
 /** Plans a trip. docs/planning.md describes the rules and the algorithm. */

@@ -4,8 +4,8 @@ import type { PlaceRef } from '@/domain/places/types';
 import type { WalkTree } from '@/domain/walking/walkModel';
 
 import { resolveFareTable, type FareTable } from './cost';
+import { MAX_ACCESS_WALK_M, RELAXED_WALK_TOLERANCE, type WalkTolerance } from './limits';
 import type { RouteIndex } from './routeIndex';
-import { RELAXED_WALK_LIMITS, type WalkLimits } from './search/walkLimits';
 import type { PlanRequest } from './types';
 
 export interface QueryEndpoint {
@@ -14,6 +14,8 @@ export interface QueryEndpoint {
   walkTree: WalkTree;
   /** The walk to the nearest stop; infinite if the tree reaches none. */
   shortestWalkM: number;
+  /** The longest walk between the endpoint and a ride. */
+  maxWalkM: number;
 }
 
 /** A request resolved against an index. */
@@ -22,17 +24,32 @@ export interface Query extends Omit<PlanRequest, 'from' | 'to'> {
   fareTable: FareTable;
   from: QueryEndpoint;
   to: QueryEndpoint;
-  walkLimits: WalkLimits;
+  walkTolerance: WalkTolerance;
 }
 
-function resolveEndpoint(index: RouteIndex, place: PlaceRef): QueryEndpoint {
-  const walkTree = index.walkRouter.buildWalkTree(toLatLng(place), RELAXED_WALK_LIMITS.accessM);
+export function createQueryEndpoint(
+  index: RouteIndex,
+  place: PlaceRef,
+  walkTree: WalkTree,
+  maxWalkM: number,
+): QueryEndpoint {
   return {
     place,
     position: index.projection.project(toLatLng(place)),
     walkTree,
     shortestWalkM: Math.min(...walkTree.nearbyStops.distancesM),
+    maxWalkM,
   };
+}
+
+export function resolveEndpoint(
+  index: RouteIndex,
+  place: PlaceRef,
+  maxWalkM: number,
+): QueryEndpoint {
+  const radiusM = maxWalkM + RELAXED_WALK_TOLERANCE.accessM;
+  const walkTree = index.walkRouter.buildWalkTree(toLatLng(place), radiusM);
+  return createQueryEndpoint(index, place, walkTree, maxWalkM);
 }
 
 export function createQuery(index: RouteIndex, request: PlanRequest): Query {
@@ -40,8 +57,8 @@ export function createQuery(index: RouteIndex, request: PlanRequest): Query {
     ...request,
     index,
     fareTable: resolveFareTable(index.dataset, request.travelDate, request.ridePreference),
-    from: resolveEndpoint(index, request.from),
-    to: resolveEndpoint(index, request.to),
-    walkLimits: RELAXED_WALK_LIMITS,
+    from: resolveEndpoint(index, request.from, MAX_ACCESS_WALK_M),
+    to: resolveEndpoint(index, request.to, MAX_ACCESS_WALK_M),
+    walkTolerance: RELAXED_WALK_TOLERANCE,
   };
 }

@@ -4,13 +4,10 @@ import type { IncrementalTask } from '@/domain/incrementalTask';
 import { buildLandmarkIndex, type LandmarkIndex } from '@/domain/places/landmarkIndex';
 import type { NearbyStops, WalkModel, WalkRouter } from '@/domain/walking/walkModel';
 
-import { MIN_RIDE_M } from './limits';
-import { buildTracks } from './network/buildTracks';
-import { sampleTrack } from './network/sampleTrack';
-import { createStopRegistry, type StopRegistry } from './network/stopRegistry';
-import { computeTransferPenalties } from './network/transferPenalties';
+import { MAX_TRANSFER_WALK_M, MIN_RIDE_M, RELAXED_WALK_TOLERANCE } from './limits';
+import { buildTracks, sampleTrack } from './network/buildTracks';
+import { computeTransferPenalties, createStopRegistry, type StopRegistry } from './network/stops';
 import type { Pattern, Stop } from './network/types';
-import { RELAXED_WALK_LIMITS } from './search/walkLimits';
 
 /** The geometry that `planTrips` precomputes. It depends on no preference, date or price. */
 export interface RouteIndex {
@@ -60,7 +57,9 @@ export function* buildRouteIndex(
   const walkRouter = yield* walkModel.buildRouter(stops.map(projection.unproject));
   const transfers: NearbyStops[] = [];
   for (let stopIndex = 0; stopIndex < stops.length; stopIndex++) {
-    transfers.push(walkRouter.findNearbyStops(stopIndex, RELAXED_WALK_LIMITS.transferM));
+    transfers.push(
+      walkRouter.findNearbyStops(stopIndex, MAX_TRANSFER_WALK_M + RELAXED_WALK_TOLERANCE.transferM),
+    );
     yield;
   }
   return {

@@ -2,10 +2,19 @@ import { sumBy } from '@/domain/collections';
 import type { RouteLine, VehicleKind } from '@/domain/dataset/types';
 import type { PassengerType } from '@/domain/fares/types';
 
-import type { RideLeg, TripOption } from './types';
+import type { Leg, RideLeg, TripOption } from './types';
+
+export function isRideLeg(leg: Leg): leg is RideLeg {
+  switch (leg.kind) {
+    case 'ride':
+      return true;
+    case 'walk':
+      return false;
+  }
+}
 
 export function getRideLegs(option: TripOption): RideLeg[] {
-  return option.legs.filter((leg) => leg.kind === 'ride');
+  return option.legs.filter(isRideLeg);
 }
 
 /** Returns the fare in pesos. Throws if the ride does not offer `vehicleKind`. */
@@ -19,8 +28,17 @@ export function getRideFare(
   return quote[passengerType];
 }
 
+function getLegFare(leg: Leg, passengerType: PassengerType): number {
+  switch (leg.kind) {
+    case 'ride':
+      return getRideFare(leg, passengerType);
+    case 'walk':
+      return 0;
+  }
+}
+
 export function getTripFare(option: TripOption, passengerType: PassengerType): number {
-  return sumBy(getRideLegs(option), (ride) => getRideFare(ride, passengerType));
+  return sumBy(option.legs, (leg) => getLegFare(leg, passengerType));
 }
 
 /** Returns the ride's interchangeable routes that offer its selected vehicle kind. */
@@ -40,7 +58,7 @@ export function selectVehicle(
   vehicleKind: VehicleKind,
 ): TripOption {
   const legs = option.legs.map((leg, index) =>
-    index === legIndex && leg.kind === 'ride' && leg.faresByVehicle[vehicleKind]
+    index === legIndex && isRideLeg(leg) && leg.faresByVehicle[vehicleKind]
       ? { ...leg, vehicleKind, fare: getRideFare(leg, 'regular', vehicleKind) }
       : leg,
   );

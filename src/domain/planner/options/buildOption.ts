@@ -72,7 +72,7 @@ function buildWalkLeg(
   };
 }
 
-export function buildOption(query: Query, trip: Trip, isRecommended: boolean): TripOption {
+export function buildLegs(query: Query, trip: Trip): Leg[] {
   const rideLegs = trip.rides.map((ride, index) =>
     buildRideLeg(query, ride, trip.interchangeableRides[index]),
   );
@@ -82,6 +82,11 @@ export function buildOption(query: Query, trip: Trip, isRecommended: boolean): T
       legs.push(buildWalkLeg(query, walk, rideLegs[index - 1], rideLegs[index]));
     if (index < rideLegs.length) legs.push(rideLegs[index]);
   });
+  return legs;
+}
+
+export function buildOption(query: Query, trip: Trip, isRecommended: boolean): TripOption {
+  const legs = buildLegs(query, trip);
   const { rideCount, rideM, walkM, fare, score } = trip.metrics;
   return {
     id: rideCount === 0 ? 'walk' : `ride:${getRouteSequenceId(trip.rides)}`,

@@ -1,7 +1,7 @@
 import { computeFare } from '@/domain/fares/computeFare';
 import { measurePlanarDistanceM, type PlanarPoint } from '@/domain/geo/projection';
 
-import { SAMPLE_SPACING_M } from '../network/sampleTrack';
+import { SAMPLE_SPACING_M } from '../network/buildTracks';
 import type { Pattern, PatternStop, Stop } from '../network/types';
 import type { Query } from '../query';
 import { createRide, isRideAllowed, type Ride } from '../ride';
@@ -14,7 +14,9 @@ const LENGTH_TOLERANCE_RATIO = 0.1;
 function findStopsAround({ index }: Query, point: PlanarPoint, anchor: PatternStop): Stop[] {
   const { stopIndexes, distancesM } = index.transfers[anchor.stopIndex];
   return stopIndexes
-    .filter((_, position) => distancesM[position] <= MAX_END_DISTANCE_M + SAMPLE_SPACING_M / 2)
+    .filter(
+      (_, neighborIndex) => distancesM[neighborIndex] <= MAX_END_DISTANCE_M + SAMPLE_SPACING_M / 2,
+    )
     .map((stopIndex) => index.stops[stopIndex])
     .filter((stop) => measurePlanarDistanceM(stop, point) <= MAX_END_DISTANCE_M);
 }
