@@ -16,7 +16,7 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
 const HERMES_MESSAGE = 'Hermes does not implement this method.';
 
 module.exports = defineConfig([
-  globalIgnores(['**/.expo', '**/dist', 'build', 'server', 'src/api/schema.ts']),
+  globalIgnores(['**/.expo', '**/dist', 'build', 'server', 'src/api']),
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],

@@ -3,10 +3,37 @@ import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import openapiTS, { astToString, COMMENT_HEADER } from 'openapi-typescript';
-
 import { PROJECT_DIRECTORY } from './support/paths';
 import { runServerCommand } from './support/serverCli';
+
+const API_DIRECTORY = 'src/api';
+
+/** Returns the TypeScript types and the zod schemas, by their paths in the project. */
+async function generateApiFiles(openApiDocument: string): Promise<Record<string, string>> {
+  // The package cannot be loaded with `require`, to which tsx compiles a static import.
+  const { createClient } = await import('@hey-api/openapi-ts');
+  const [context] = await createClient({
+    input: JSON.parse(openApiDocument) as Record<string, unknown>,
+    // `clean` empties the directory even in a dry run.
+    output: { path: API_DIRECTORY, entryFile: false, clean: false },
+    // The updater needs no client, so only the models are generated.
+    parser: {
+      filters: {
+        operations: { exclude: ['/./'] },
+        schemas: { include: ['Dataset', 'Manifest', 'MapPack'] },
+        orphans: true,
+      },
+    },
+    plugins: ['@hey-api/typescript', { name: 'zod', comments: false }],
+    logs: { level: 'silent', file: false },
+    dryRun: true,
+  });
+  return Object.fromEntries(
+    context.gen
+      .render()
+      .map((file) => [`${API_DIRECTORY}/${path.basename(file.path)}`, file.content]),
+  );
+}
 
 /** Returns the expected content of each generated file, by its path in the project. */
 async function generateFiles(): Promise<Record<string, string>> {
@@ -16,7 +43,7 @@ async function generateFiles(): Promise<Record<string, string>> {
   ]);
   return {
     'server/openapi.json': openApiDocument,
-    'src/api/schema.ts': COMMENT_HEADER + astToString(await openapiTS(openApiDocument)),
+    ...(await generateApiFiles(openApiDocument)),
     'assets/data/dataset.json': bundledDataset,
   };
 }

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { z } from 'zod';
 
-import { geoPointSchema } from '@/domain/dataset/datasetSchema';
+import { geoPointSchema } from '@/domain/dataset/schemas';
 import type { Dataset } from '@/domain/dataset/types';
 import { runToCompletion } from '@/domain/incrementalTask';
 import { decodeMapPack } from '@/domain/mapPack/decodeMapPack';

@@ -6,7 +6,7 @@ import type { GeoPoint } from '@/domain/geo/coordinates';
 import { runToCompletion } from '@/domain/incrementalTask';
 import { buildPlannerIndexes } from '@/domain/indexes/buildIndexes';
 import { decodeMapPack } from '@/domain/mapPack/decodeMapPack';
-import { mapPackSchema } from '@/domain/mapPack/mapPackSchema';
+import { parseMapPack } from '@/domain/mapPack/parseMapPack';
 import { planTrips } from '@/domain/planner/planTrips';
 import type { RouteIndex } from '@/domain/planner/routeIndex';
 import { bundledDataset } from '@/services/bundledDataset';
@@ -31,7 +31,8 @@ describeWithSharedData('walks on the Bacolod map pack', () => {
 
   beforeAll(async () => {
     packJson = readFileSync(await ensureMapPack(), 'utf8');
-    const streetMap = runToCompletion(decodeMapPack(mapPackSchema.parse(JSON.parse(packJson))));
+    const mapPack = runToCompletion(parseMapPack(JSON.parse(packJson)));
+    const streetMap = runToCompletion(decodeMapPack(mapPack));
     ({ routeIndex } = runToCompletion(buildPlannerIndexes({ dataset: bundledDataset, streetMap })));
   }, BUILD_TIMEOUT_MS);
 

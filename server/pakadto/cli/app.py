@@ -5,13 +5,13 @@ from contextlib import contextmanager
 
 import typer
 
-from pakadto.cli import generation, map_pack, publishing, serving, source
+from pakadto.cli import generation, map_pack, publishing, serving, tracks
 from pakadto.errors import PakadtoError
 
 COMMAND_GROUPS: dict[str, dict[str, Callable[..., None]]] = {
     "Edit": {
-        "validate": source.validate_source,
-        "import-track": source.import_track,
+        "validate": publishing.validate_source,
+        "import-track": tracks.import_track,
     },
     "Release": {
         "publish": publishing.publish_dataset,

@@ -4,9 +4,12 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
+from rich.console import Console
 
 from pakadto.errors import PakadtoError
 from pakadto.files import SERVER_DIRECTORY, write_atomically
+from pakadto.map_pack.builder import BuildStage, compile_map_pack, measure_download_bytes
+from pakadto.source.compiler import compile_dataset
 
 
 def build_map_pack(
@@ -28,11 +31,6 @@ def build_map_pack(
     ] = SERVER_DIRECTORY / "data",
 ) -> None:
     """Build the map pack (streets, places, barangays, water and parks) from a map extract."""
-    from rich.console import Console
-
-    from pakadto.map_pack.builder import BuildStage, compile_map_pack, measure_download_bytes
-    from pakadto.source.compiler import compile_dataset
-
     check_output_file(output_file, source)
     dataset = compile_dataset(data_directory)
     console = Console(stderr=True, highlight=False)

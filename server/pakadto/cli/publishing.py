@@ -1,17 +1,24 @@
-"""Commands that create and list releases."""
+"""Commands that validate data, and create and list releases."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
-from typing import TYPE_CHECKING, Annotated
+from typing import Annotated
 
 import typer
+from rich.console import Console
+from rich.table import Table
+from sqlmodel import Session
 
 from pakadto.cli.parameters import SourceDirectory
 from pakadto.releases.artifacts import ArtifactKind
-
-if TYPE_CHECKING:
-    from pakadto.releases.publisher import Publication, Publisher
+from pakadto.releases.content import dump_content, get_publication_date, read_document
+from pakadto.releases.database import open_database
+from pakadto.releases.publisher import Publication, Publisher
+from pakadto.releases.queries import list_releases
+from pakadto.schemas.map_pack import MapPack
+from pakadto.settings import Settings
+from pakadto.source.compiler import compile_dataset
 
 MAX_VERSION = 1_000_000
 
@@ -21,13 +28,20 @@ MinVersion = Annotated[
 ]
 
 
+def validate_source(directory: SourceDirectory) -> None:
+    """Report every problem in a source directory."""
+    dataset = compile_dataset(directory)
+    point_count = sum(len(route.path) for route in dataset.routes)
+    typer.echo(
+        f"Valid: {len(dataset.routes)} routes, {point_count} path points, "
+        f"{len(dataset.fare_rules)} fare rules, {len(dataset.landmarks)} landmarks."
+    )
+
+
 def publish_dataset(
     directory: SourceDirectory, is_dry_run: DryRun = False, min_version: MinVersion = 1
 ) -> None:
     """Validate a source directory and store it as the current dataset release."""
-    from pakadto.releases.content import dump_content
-    from pakadto.source.compiler import compile_dataset
-
     content = dump_content(compile_dataset(directory))
     with open_publisher(is_dry_run, min_version) as publisher:
         print_publication(publisher.publish_release(ArtifactKind.DATASET, content), is_dry_run)
@@ -39,9 +53,6 @@ def publish_map_pack(
     min_version: MinVersion = 1,
 ) -> None:
     """Store a built map pack as the current map pack release."""
-    from pakadto.releases.content import dump_content, read_document
-    from pakadto.schemas.map_pack import MapPack
-
     content = dump_content(read_document(file, ArtifactKind.MAP_PACK, MapPack))
     with open_publisher(is_dry_run, min_version) as publisher:
         print_publication(publisher.publish_release(ArtifactKind.MAP_PACK, content), is_dry_run)
@@ -59,14 +70,6 @@ def roll_back_release(
 
 def print_history() -> None:
     """List every release."""
-    from rich.console import Console
-    from rich.table import Table
-    from sqlmodel import Session
-
-    from pakadto.releases.database import open_database
-    from pakadto.releases.queries import list_releases
-    from pakadto.settings import Settings
-
     with open_database(Settings().database_url) as engine, Session(engine) as session:
         releases = list_releases(session)
     table = Table("Artifact", "Version", "Published", "SHA-256", "Changes", box=None)
@@ -77,19 +80,14 @@ def print_history() -> None:
 
 
 @contextmanager
-def open_publisher(is_dry_run: bool, min_version: int = 1) -> Iterator["Publisher"]:
-    from pakadto.releases.content import get_publication_date
-    from pakadto.releases.database import open_database
-    from pakadto.releases.publisher import Publisher
-    from pakadto.settings import Settings
-
+def open_publisher(is_dry_run: bool, min_version: int = 1) -> Iterator[Publisher]:
     settings = Settings()
     today = get_publication_date()
     with open_database(settings.database_url) as engine:
         yield Publisher(engine, settings.bundled_dataset, today, is_dry_run, min_version)
 
 
-def print_publication(publication: "Publication", is_dry_run: bool) -> None:
+def print_publication(publication: Publication, is_dry_run: bool) -> None:
     release = publication.release
     name = f"{release.kind} version {release.version}"
     if not publication.is_new:

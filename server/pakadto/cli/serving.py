@@ -4,6 +4,12 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
+from sqlmodel import Session
+
+from pakadto.api.app import create_app, run_server
+from pakadto.releases.database import open_database
+from pakadto.releases.export import export_releases
+from pakadto.settings import Settings
 
 
 def serve_releases(
@@ -11,10 +17,6 @@ def serve_releases(
     host: Annotated[str, typer.Option(help="Address to listen on.")] = "127.0.0.1",
 ) -> None:
     """Serve the manifest and the releases over HTTP."""
-    from pakadto.api.app import create_app, run_server
-    from pakadto.releases.database import open_database
-    from pakadto.settings import Settings
-
     with open_database(Settings().database_url) as engine:
         run_server(create_app(engine), host, port)
 
@@ -23,12 +25,6 @@ def export_static_files(
     output_directory: Annotated[Path, typer.Argument(metavar="DIR", help="Output directory.")],
 ) -> None:
     """Write the manifest and every release as static files for any web host."""
-    from sqlmodel import Session
-
-    from pakadto.releases.database import open_database
-    from pakadto.releases.export import export_releases
-    from pakadto.settings import Settings
-
     with open_database(Settings().database_url) as engine, Session(engine) as session:
         release_count = export_releases(session, output_directory)
     typer.echo(f"Exported manifest.json and {release_count} release file(s) to {output_directory}.")

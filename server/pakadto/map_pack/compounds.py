@@ -5,7 +5,7 @@ import shapely
 from pakadto.map_pack.coverage import MAIN_ROAD_CLASSES
 from pakadto.map_pack.extract import Way
 from pakadto.map_pack.features import list_lines, list_polygons
-from pakadto.map_pack.polyline import encode_polyline
+from pakadto.polyline import encode_polyline
 from pakadto.schemas.map_pack import Compound, RoadClass
 
 INSET_M = 20

@@ -7,8 +7,8 @@ import shapely
 
 from pakadto.map_pack.extract import Way
 from pakadto.map_pack.graph import Edge, StreetLabel, drop_fragments, list_vertices, split_ways
-from pakadto.map_pack.polyline import encode_polyline
 from pakadto.map_pack.streets import Street, chain_streets
+from pakadto.polyline import encode_polyline
 from pakadto.schemas.map_pack import EdgeTable, StreetGroup
 
 SIMPLIFY_TOLERANCE_M = 1.5

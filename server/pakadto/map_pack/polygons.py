@@ -5,7 +5,7 @@ import shapely
 from pakadto.map_pack.coverage import Coverage
 from pakadto.map_pack.extract import Boundary
 from pakadto.map_pack.features import list_polygons
-from pakadto.map_pack.polyline import encode_polyline
+from pakadto.polyline import encode_polyline
 from pakadto.schemas.map_pack import Barangay
 
 SIMPLIFY_TOLERANCE_M = 2

@@ -16,10 +16,16 @@ from pakadto.errors import PakadtoError
 from pakadto.releases.artifacts import MAX_BODY_BYTES, ArtifactKind
 from pakadto.releases.models import Release
 from pakadto.schemas.base import WireModel
+from pakadto.schemas.dataset import Dataset
+from pakadto.schemas.map_pack import MapPack
 
 Content = dict[str, Any]
 ModelT = TypeVar("ModelT", bound=WireModel)
 
+ARTIFACT_MODELS: dict[ArtifactKind, type[WireModel]] = {
+    ArtifactKind.DATASET: Dataset,
+    ArtifactKind.MAP_PACK: MapPack,
+}
 PHILIPPINE_TIME = timezone(timedelta(hours=8))
 
 
@@ -58,9 +64,15 @@ def check_body_size(kind: ArtifactKind, size_bytes: int) -> None:
 
 def read_document(file: Path, kind: ArtifactKind, model: type[ModelT]) -> ModelT:
     check_body_size(kind, file.stat().st_size)
+    return parse_document(file.read_bytes(), str(file), kind, model)
+
+
+def parse_document(body: bytes, name: str, kind: ArtifactKind, model: type[ModelT]) -> ModelT:
+    """Validate as the app does: with no type coercion, and with camelCase keys only."""
     try:
-        return model.model_validate_json(file.read_bytes())
+        return model.model_validate_json(body, strict=True, by_name=False)
     except ValidationError as error:
         detail = error.errors()[0]
         location = ".".join(map(str, detail["loc"])) or "document"
-        raise PakadtoError(f"{file} is not a valid {kind}: {location}: {detail['msg']}") from error
+        reason = detail["msg"].removeprefix("Value error, ")
+        raise PakadtoError(f"{name} is not a valid {kind}: {location}: {reason}") from error

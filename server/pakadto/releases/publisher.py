@@ -11,7 +11,7 @@ from pakadto.errors import PakadtoError
 from pakadto.releases.artifacts import ArtifactKind
 from pakadto.releases.bundle import read_bundled_release
 from pakadto.releases.changes import Change, list_changes, summarize_changes
-from pakadto.releases.content import Content, load_content
+from pakadto.releases.content import ARTIFACT_MODELS, Content, load_content, parse_document
 from pakadto.releases.database import begin_write
 from pakadto.releases.models import Release
 from pakadto.releases.queries import find_latest_release, find_release
@@ -63,4 +63,6 @@ class Publisher:
             target = find_release(session, kind, version)
         if target is None:
             raise PakadtoError(f"{kind} version {version} does not exist; see `history`")
+        # The release may predate a constraint of the models.
+        parse_document(target.body, f"version {version}", kind, ARTIFACT_MODELS[kind])
         return self.publish_release(kind, load_content(target), f"rollback to version {version}")

@@ -1,12 +1,20 @@
 """The route dataset: routes, fare rules, landmarks and area outlines."""
 
+from collections import Counter
+from collections.abc import Iterable
 from datetime import date
 from enum import StrEnum
-from typing import Literal
+from typing import Annotated, Self
 
-from pakadto.schemas.base import WireModel
+from pydantic import Field, NonNegativeFloat, model_validator
 
-LatLng = tuple[float, float]
+from pakadto.schemas.base import Index, NonEmptyText, SchemaVersion, Version, WireModel
+
+Latitude = Annotated[float, Field(ge=-90, le=90)]
+Longitude = Annotated[float, Field(ge=-180, le=180)]
+LatLng = tuple[Latitude, Longitude]
+
+MIN_RING_VERTEX_COUNT = 4
 
 
 class AreaId(StrEnum):
@@ -52,7 +60,7 @@ class LandmarkCategory(StrEnum):
 
 class Terminal(WireModel):
     name: str
-    path_index: int
+    path_index: Index
     """Index of the path vertex at the terminal."""
 
 
@@ -61,23 +69,23 @@ class StreetSection(WireModel):
 
     name: str | None
     """Null for an unnamed street."""
-    start_index: int
+    start_index: Index
     """Index of the path vertex where the section starts."""
 
 
 class RouteLine(WireModel):
-    id: str
-    code: str
+    id: NonEmptyText
+    code: NonEmptyText
     name: str
     signboard: str
     """Text on the vehicle's signboard, in title case, such as "Bata - Libertad"."""
     area: AreaId
-    vehicle_kinds: list[VehicleKind]
-    path: list[LatLng]
+    vehicle_kinds: list[VehicleKind] = Field(min_length=1)
+    path: list[LatLng] = Field(min_length=2)
     """[lat, lng] vertices in driving order. A loop's last vertex equals its first."""
     direction: RouteDirection
-    color: str
-    fare_zone_id: str
+    color: str = Field(pattern="^#[0-9A-Fa-f]{6}$")
+    fare_zone_id: NonEmptyText
     active: bool
     terminals: list[Terminal]
     """Sorted by pathIndex."""
@@ -87,17 +95,25 @@ class RouteLine(WireModel):
     source: str
     source_date: date
 
+    @model_validator(mode="after")
+    def check_path_indexes(self) -> Self:
+        indexes = [terminal.path_index for terminal in self.terminals]
+        indexes += [street.start_index for street in self.streets]
+        if (max_index := max(indexes, default=0)) >= len(self.path):
+            raise ValueError(f"route {self.id!r} refers to the missing path index {max_index}")
+        return self
+
 
 class FareRule(WireModel):
     """Amounts are in pesos."""
 
-    id: str
-    zone_id: str
+    id: NonEmptyText
+    zone_id: NonEmptyText
     vehicle_kind: VehicleKind
-    base_fare: float
-    base_km: float
-    per_km: float
-    min_fare: float
+    base_fare: NonNegativeFloat
+    base_km: NonNegativeFloat
+    per_km: NonNegativeFloat
+    min_fare: NonNegativeFloat
     effective_date: date
     is_estimated: bool
     source: str
@@ -107,8 +123,8 @@ class Landmark(WireModel):
     name: str
     aliases: list[str]
     category: LandmarkCategory
-    lat: float
-    lng: float
+    lat: Latitude
+    lng: Longitude
     area: AreaId
     barangay: str | None
     is_major: bool
@@ -118,19 +134,41 @@ class Landmark(WireModel):
 class Area(WireModel):
     id: AreaId
     name: str
-    outline: list[LatLng]
+    outline: list[LatLng] = Field(min_length=MIN_RING_VERTEX_COUNT)
     """Closed ring of [lat, lng] vertices."""
 
 
 class Dataset(WireModel):
-    schema_version: Literal[1]
-    version: int
+    schema_version: SchemaVersion
+    version: Version
     published_at: date
-    routes: list[RouteLine]
+    routes: list[RouteLine] = Field(min_length=1)
     fare_rules: list[FareRule]
     landmarks: list[Landmark]
     areas: list[Area]
-    sea_outline: list[LatLng]
+    sea_outline: list[LatLng] = Field(min_length=MIN_RING_VERTEX_COUNT)
     """Closed ring of [lat, lng] vertices."""
     attribution: str
     """Credit and licence notice of the data."""
+
+    @model_validator(mode="after")
+    def check_references(self) -> Self:
+        area_ids = {area.id for area in self.areas}
+        fare_keys = [f"{rule.zone_id}/{rule.vehicle_kind}" for rule in self.fare_rules]
+        check_unique_keys("route id", (route.id for route in self.routes))
+        check_unique_keys("fare rule", fare_keys)
+        for route in self.routes:
+            if route.area not in area_ids:
+                raise ValueError(f"route {route.id!r} refers to the missing area '{route.area}'")
+            for kind in route.vehicle_kinds:
+                if f"{route.fare_zone_id}/{kind}" not in fare_keys:
+                    raise ValueError(
+                        f"route {route.id!r} has no {kind} fare rule in {route.fare_zone_id!r}"
+                    )
+        return self
+
+
+def check_unique_keys(key_name: str, keys: Iterable[str]) -> None:
+    for key, count in Counter(keys).items():
+        if count > 1:
+            raise ValueError(f"duplicate {key_name} {key!r}")

@@ -2,15 +2,17 @@
 
 from datetime import date
 
-from pakadto.schemas.base import WireModel
+from pydantic import Field
+
+from pakadto.schemas.base import NonEmptyText, Version, WireModel
 
 
 class ReleaseInfo(WireModel):
-    version: int
+    version: Version
     published_at: date
-    checksum: str
-    """Lowercase hexadecimal SHA-256 of the file's uncompressed bytes."""
-    url: str
+    checksum: str = Field(pattern="^[0-9A-Fa-f]{64}$")
+    """Hexadecimal SHA-256 of the file's uncompressed bytes."""
+    url: NonEmptyText
     """Location of the file, relative to the manifest."""
 
 

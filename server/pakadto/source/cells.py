@@ -113,10 +113,10 @@ def parse_pesos(cell: str) -> float:
 
 
 def parse_date(cell: str) -> date:
-    """Accept any spelling that has exactly one reading."""
+    """Accept any spelling that parses to exactly one date."""
     starts_with_year = re.match(r"\d{4}", cell) is not None
     try:
-        readings: set[date] = {
+        candidates: set[date] = {
             date_parser.parse(cell, default=default, dayfirst=is_day_first, ignoretz=True).date()
             for default in DATE_DEFAULTS
             for is_day_first in ([False] if starts_with_year else [False, True])
@@ -124,6 +124,6 @@ def parse_date(cell: str) -> date:
     except (ValueError, ArithmeticError):
         raise ValueError("is not a date; write it as YYYY-MM-DD") from None
     has_only_short_numbers = re.match(r"\d\d?\W\d\d?\W\d\d?\b|\d{6}$", cell) is not None
-    if len(readings) > 1 or has_only_short_numbers:
+    if len(candidates) > 1 or has_only_short_numbers:
         raise ValueError("is ambiguous: day, month or year is unclear; write it as YYYY-MM-DD")
-    return readings.pop()
+    return candidates.pop()

@@ -15,10 +15,12 @@ from pakadto.schemas.dataset import (
     Terminal,
 )
 from pakadto.source.directory import Source, read_source
-from pakadto.source.problems import InvalidSourceError
+from pakadto.source.problems import InvalidSourceError, Problem
 from pakadto.source.rows import FareRow, LandmarkRow, PathRow, RouteRow, TerminalRow
 from pakadto.source.terminals import PathPosition, locate_terminals
-from pakadto.validation.source import find_problems
+from pakadto.validation.coordinates import build_service_area, check_areas
+from pakadto.validation.paths import check_paths, check_terminals
+from pakadto.validation.tables import check_fares, check_landmarks, check_routes
 
 
 def compile_dataset(directory: Path) -> Dataset:
@@ -32,17 +34,31 @@ def compile_dataset(directory: Path) -> Dataset:
     return build_dataset(source)
 
 
+def find_problems(source: Source) -> list[Problem]:
+    """Run every check. A check skips the cells that failed to parse, so no problem cascades."""
+    service_area = build_service_area(source)
+    return [
+        *source.list_syntax_problems(),
+        *check_areas(source),
+        *check_routes(source),
+        *check_paths(source, service_area),
+        *check_terminals(source, service_area),
+        *check_fares(source.fares),
+        *check_landmarks(source.landmarks, service_area),
+    ]
+
+
 def build_dataset(source: Source) -> Dataset:
     """Lists are sorted, so that re-sorting a table in a spreadsheet changes no content."""
     terminals = source.group_terminals()
-    routes = sorted(source.routes.rows, key=lambda row: (pad_numbers(row.code), row.id))
+    routes = sorted(source.routes.rows, key=lambda row: (create_natural_sort_key(row.code), row.id))
     fares = sorted(source.fares.rows, key=lambda row: (row.zone, row.vehicle_kind))
     landmarks = sorted(source.landmarks.rows, key=lambda row: (row.name.casefold(), row.point))
     area_names = {row.id: row.name for row in source.areas.rows}
     outlines = {area: [row.point for row in table.rows] for area, table in source.outlines.items()}
     return Dataset(
         schema_version=1,
-        version=0,
+        version=1,
         published_at=date.min,
         routes=[build_route(row, source.paths[row.id].rows, terminals[row.id]) for row in routes],
         fare_rules=[build_fare_rule(row) for row in fares],
@@ -53,7 +69,7 @@ def build_dataset(source: Source) -> Dataset:
     )
 
 
-def pad_numbers(code: str) -> str:
+def create_natural_sort_key(code: str) -> str:
     """Return a sort key under which 3 precedes 3B, and 3B precedes 10."""
     return re.sub(r"\d+", lambda match: match[0].zfill(8), code)
 

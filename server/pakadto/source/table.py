@@ -1,6 +1,7 @@
 """Parses the records of one CSV file into typed rows, collecting every problem."""
 
 import reprlib
+from collections.abc import Iterator
 from dataclasses import dataclass, field
 from functools import cache
 from itertools import zip_longest
@@ -46,6 +47,17 @@ class Table(Generic[RowT_co]):
 
     def create_problem(self, row: Row | None, message: str) -> Problem:
         return Problem(self.file_name, row.row_number if row else None, message)
+
+    def check_unique(self, *columns: str) -> Iterator[Problem]:
+        """Report each row that repeats an earlier row's values in `columns`, ignoring case."""
+        first_rows: dict[tuple[str, ...], Row] = {}
+        for row in self.select_rows(*columns):
+            values = {column: str(getattr(row, column)) for column in columns}
+            first_row = first_rows.setdefault(tuple(map(str.casefold, values.values())), row)
+            if first_row is not row:
+                key = " and ".join(f"{column} {value!r}" for column, value in values.items())
+                message = f"duplicate {key}, also in row {first_row.row_number}"
+                yield self.create_problem(row, message)
 
 
 def read_table(directory: Path, file_name: str, row_type: type[RowT]) -> Table[RowT]:

@@ -3,7 +3,7 @@ from hypothesis import strategies as st
 
 from pakadto.geometry import project_points
 from pakadto.map_pack.network import build_network
-from pakadto.map_pack.polyline import encode_polyline
+from pakadto.polyline import encode_polyline
 from pakadto.schemas.map_pack import RoadClass
 from tests.map_pack.support import create_way, offset_vertices
 

@@ -4,7 +4,7 @@ from pakadto.map_pack.compounds import build_compounds
 from pakadto.map_pack.extract import Boundary
 from pakadto.map_pack.features import list_polygons
 from pakadto.map_pack.polygons import build_barangays, encode_polygons
-from pakadto.map_pack.polyline import encode_polyline
+from pakadto.polyline import encode_polyline
 from pakadto.schemas.map_pack import RoadClass
 from tests.map_pack.support import create_rectangle, create_way, offset_vertices
 

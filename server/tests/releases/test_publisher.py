@@ -110,3 +110,9 @@ def test_rollback_to_the_current_content_makes_no_version(publisher, engine, edi
     publisher.publish_release(DATASET, edited_content)
     publisher.roll_back_release(DATASET, 6)
     assert list_versions(engine) == [6]
+
+
+def test_rollback_refuses_a_release_that_the_app_would_refuse(publisher):
+    publisher.publish_release(ArtifactKind.MAP_PACK, {"places": []})
+    with pytest.raises(PakadtoError, match="version 1 is not a valid map-pack"):
+        publisher.roll_back_release(ArtifactKind.MAP_PACK, 1)

@@ -1,6 +1,6 @@
+import { zLandmark } from '@/api/zod.gen';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 
-import { landmarkSchema } from './datasetSchema';
 import { findFareRule } from './fareRules';
 import type { Dataset, FareRule, Landmark, RouteLine } from './types';
 
@@ -23,7 +23,7 @@ const ROUTE_FIELDS: (keyof RouteLine)[] = [
   'fareZoneId',
 ];
 const FARE_FIELDS: (keyof FareRule)[] = ['baseFare', 'baseKm', 'perKm', 'minFare'];
-const LANDMARK_FIELDS = landmarkSchema.keyof().options;
+const LANDMARK_FIELDS = zLandmark.keyof().options;
 
 function differInFields<Item>(first: Item, second: Item, fields: (keyof Item & string)[]): boolean {
   return JSON.stringify(first, fields) !== JSON.stringify(second, fields);

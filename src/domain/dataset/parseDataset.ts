@@ -1,31 +1,18 @@
 import { z } from 'zod';
 
+import { zDataset, zLandmark, zRouteLine } from '@/api/zod.gen';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 
-import {
-  areaSchema,
-  fareRuleSchema,
-  landmarkSchema,
-  ringSchema,
-  routeSchema,
-} from './datasetSchema';
 import { findFareRule } from './fareRules';
-import { parseItems } from './parseItems';
+import { parseItems } from './schemas';
 import type { Dataset, RouteLine } from './types';
 
-export const DATASET_SCHEMA_VERSION = 1;
+export const DATASET_SCHEMA_VERSION = zDataset.shape.schemaVersion.value;
 
 /** Leaves the items of the long arrays to `parseItems`. */
-const topLevelSchema = z.object({
-  schemaVersion: z.literal(DATASET_SCHEMA_VERSION),
-  version: z.int().positive(),
-  publishedAt: z.iso.date(),
+const topLevelSchema = zDataset.extend({
   routes: z.array(z.unknown()).min(1),
-  fareRules: z.array(fareRuleSchema),
   landmarks: z.array(z.unknown()),
-  areas: z.array(areaSchema),
-  seaOutline: ringSchema,
-  attribution: z.string(),
 });
 
 function assertUnique(keyName: string, keys: string[]): void {
@@ -54,8 +41,8 @@ function assertRouteReferences(route: RouteLine, { areas, fareRules }: Dataset):
 /** Validates the schema and the references of `json`. Throws on the first violation. */
 export function* parseDataset(json: unknown): IncrementalTask<Dataset> {
   const fields = topLevelSchema.parse(json);
-  const routes = yield* parseItems(routeSchema, fields.routes);
-  const landmarks = yield* parseItems(landmarkSchema, fields.landmarks);
+  const routes = yield* parseItems(zRouteLine, fields.routes);
+  const landmarks = yield* parseItems(zLandmark, fields.landmarks);
   const dataset = { ...fields, routes, landmarks };
 
   const routeIds = routes.map((route) => route.id);

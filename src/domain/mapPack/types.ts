@@ -1,12 +1,11 @@
-import type { components } from '@/api/schema';
+import type { RoadClass } from '@/api/types.gen';
 import type { AreaId, Landmark } from '@/domain/dataset/types';
 import type { LatLng } from '@/domain/geo/coordinates';
 import type { Projection } from '@/domain/geo/projection';
 
 import type { SegmentGrid } from './segmentGrid';
 
-export type MapPack = components['schemas']['MapPack'];
-export type RoadClass = components['schemas']['RoadClass'];
+export type { MapPack, RoadClass } from '@/api/types.gen';
 
 export interface StreetLabel {
   name: string | null;

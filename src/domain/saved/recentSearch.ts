@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { geoPointSchema } from '@/domain/dataset/datasetSchema';
+import { geoPointSchema } from '@/domain/dataset/schemas';
 import type { PlaceRef } from '@/domain/places/types';
 
 import { isSameLocation } from './savedPlace';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { geoPointSchema } from '@/domain/dataset/datasetSchema';
+import { geoPointSchema } from '@/domain/dataset/schemas';
 import { toLatLng, type GeoPoint } from '@/domain/geo/coordinates';
 import { measureDistanceM } from '@/domain/geo/distance';
 import type { PlaceRef } from '@/domain/places/types';

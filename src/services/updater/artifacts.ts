@@ -1,8 +1,7 @@
 import { DATASET_SCHEMA_VERSION, parseDataset } from '@/domain/dataset/parseDataset';
 import type { Dataset } from '@/domain/dataset/types';
 import type { IncrementalTask } from '@/domain/incrementalTask';
-import { MAP_PACK_SCHEMA_VERSION } from '@/domain/mapPack/mapPackSchema';
-import { parseMapPack } from '@/domain/mapPack/parseMapPack';
+import { MAP_PACK_SCHEMA_VERSION, parseMapPack } from '@/domain/mapPack/parseMapPack';
 import type { MapPack } from '@/domain/mapPack/types';
 
 export type ArtifactKind = 'dataset' | 'mapPack';

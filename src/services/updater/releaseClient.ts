@@ -1,6 +1,6 @@
 import axios, { isAxiosError } from 'axios';
 
-import { manifestSchema } from '@/domain/dataset/manifestSchema';
+import { manifestSchema } from '@/domain/dataset/schemas';
 import type { Manifest } from '@/domain/dataset/types';
 
 import { UpdateError } from './updateError';

@@ -1,7 +1,7 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { z } from 'zod';
 
-import { releaseInfoSchema } from '@/domain/dataset/manifestSchema';
+import { releaseInfoSchema } from '@/domain/dataset/schemas';
 import type { ReleaseInfo } from '@/domain/dataset/types';
 import type { FileStorage } from '@/services/storage/fileStorage';
 import type { RecordStorage } from '@/services/storage/recordStorage';

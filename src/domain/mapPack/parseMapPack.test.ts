@@ -1,16 +1,20 @@
+import { runToCompletion } from '@/domain/incrementalTask';
 import { createMapPack } from '@test/fixtures/mapPack';
 
-import { mapPackSchema } from './mapPackSchema';
+import { parseMapPack } from './parseMapPack';
 
 const PACK = createMapPack();
 
+function parseWithFields(fields: object) {
+  return runToCompletion(parseMapPack({ ...PACK, ...fields }));
+}
+
 test('ignores fields that a later server adds', () => {
-  expect(mapPackSchema.parse({ ...PACK, buildings: [] })).toEqual(PACK);
+  expect(parseWithFields({ buildings: [] })).toEqual(PACK);
 });
 
 test('accepts the placeholder version and date of an unpublished pack', () => {
-  const unpublishedPack = { ...PACK, version: 0, publishedAt: '0001-01-01' };
-  expect(mapPackSchema.safeParse(unpublishedPack).success).toBe(true);
+  expect(parseWithFields({ version: 0, publishedAt: '0001-01-01' }).version).toBe(0);
 });
 
 test.each([
@@ -19,5 +23,5 @@ test.each([
   ['an unknown road class', { streetGroups: [{ name: null, roadClass: 'canal', paths: [] }] }],
   ['a polygon without rings', { waterPolygons: [[]] }],
 ])('refuses %s', (_description, fields) => {
-  expect(mapPackSchema.safeParse({ ...PACK, ...fields }).success).toBe(false);
+  expect(() => parseWithFields(fields)).toThrow();
 });

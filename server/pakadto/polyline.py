@@ -1,13 +1,19 @@
 """The Encoded Polyline Algorithm Format, at precision 5."""
 
+import re
 from collections.abc import Iterable
+from itertools import accumulate
 
 from pakadto.geometry import METRES_PER_DEGREE_LAT, METRES_PER_DEGREE_LNG
+from pakadto.schemas.dataset import LatLng
 
 UNITS_PER_DEGREE = 100_000
 CHUNK_BITS = 5
 CONTINUATION_FLAG = 1 << CHUNK_BITS
 ASCII_OFFSET = 63
+# Up to 6 chunks with CONTINUATION_FLAG, then one without.
+ENCODED_INTEGER = re.compile(r"[_-~]{0,6}[?-^]")
+ENCODED_POLYLINE = re.compile(f"(?:{ENCODED_INTEGER.pattern * 2})*")
 
 
 def encode_polyline(vertices_m: Iterable[tuple[float, float]]) -> str:
@@ -29,3 +35,21 @@ def encode_integer(value: int) -> str:
         remainder, chunk = divmod(remainder, CONTINUATION_FLAG)
         text += chr((chunk | CONTINUATION_FLAG) + ASCII_OFFSET)
     return text + chr(remainder + ASCII_OFFSET)
+
+
+def decode_polyline(text: str) -> list[LatLng]:
+    """Raises ValueError if `text` is malformed."""
+    if not ENCODED_POLYLINE.fullmatch(text):
+        raise ValueError("not an encoded polyline")
+    deltas = [decode_integer(chunks) for chunks in ENCODED_INTEGER.findall(text)]
+    return [
+        (lat / UNITS_PER_DEGREE, lng / UNITS_PER_DEGREE)
+        for lat, lng in zip(accumulate(deltas[::2]), accumulate(deltas[1::2]), strict=True)
+    ]
+
+
+def decode_integer(text: str) -> int:
+    value = 0
+    for character in reversed(text):
+        value = (value << CHUNK_BITS) + (ord(character) - ASCII_OFFSET) % CONTINUATION_FLAG
+    return ~(value >> 1) if value & 1 else value >> 1

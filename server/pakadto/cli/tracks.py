@@ -1,28 +1,15 @@
-"""Commands that work on the source directory."""
+"""The import-track command."""
 
 from pathlib import Path
-from typing import TYPE_CHECKING, Annotated
+from typing import Annotated
 
 import typer
 
 from pakadto.cli.parameters import SourceDirectory
 from pakadto.errors import PakadtoError
 from pakadto.files import write_atomically
-
-if TYPE_CHECKING:
-    from pakadto.tracks.importer import ImportedPath
-
-
-def validate_source(directory: SourceDirectory) -> None:
-    """Report every problem in a source directory."""
-    from pakadto.source.compiler import compile_dataset
-
-    dataset = compile_dataset(directory)
-    point_count = sum(len(route.path) for route in dataset.routes)
-    typer.echo(
-        f"Valid: {len(dataset.routes)} routes, {point_count} path points, "
-        f"{len(dataset.fare_rules)} fare rules, {len(dataset.landmarks)} landmarks."
-    )
+from pakadto.source.cells import parse_identifier
+from pakadto.tracks.importer import ImportedPath, import_path
 
 
 def import_track(
@@ -41,26 +28,23 @@ def import_track(
             "--loop/--no-loop", help="Close the path. Default: if it ends near its start."
         ),
     ] = None,
-    may_overwrite: Annotated[
+    allows_overwrite: Annotated[
         bool, typer.Option("--overwrite", help="Replace an existing path file.")
     ] = False,
 ) -> None:
     """Make a route's path file from a ride recording, a drawn line or a GTFS feed."""
-    from pakadto.source.cells import parse_identifier
-    from pakadto.tracks.importer import import_path
-
     try:
         output_file = directory / "paths" / f"{parse_identifier(route_id)}.csv"
     except ValueError as error:
         raise PakadtoError(f"--id {route_id!r} {error}") from error
-    if output_file.exists() and not may_overwrite:
+    if output_file.exists() and not allows_overwrite:
         raise PakadtoError(f"{output_file} exists; pass --overwrite to replace it")
     path = import_path(file, selectors or [], directory, is_loop)
     write_atomically(output_file, path.format_csv().encode())
     print_import_report(path, output_file)
 
 
-def print_import_report(path: "ImportedPath", output_file: Path) -> None:
+def print_import_report(path: ImportedPath, output_file: Path) -> None:
     shape = "loop" if path.is_loop else "open path"
     named_count = sum(street is not None for street in path.streets)
     typer.echo(

@@ -1,21 +1,36 @@
-"""Checks on routes.csv and on what each route needs from the other tables."""
+"""Checks on the rows of routes.csv, fares.csv and landmarks.csv, and on their references."""
 
 import re
+from collections import defaultdict
 from collections.abc import Iterator
 
+from pakadto.geometry import measure_distance_m
+from pakadto.schemas.dataset import VehicleKind
 from pakadto.source.directory import Source
 from pakadto.source.problems import Problem
-from pakadto.validation.duplicates import check_unique
+from pakadto.source.rows import FareRow, LandmarkRow
+from pakadto.source.table import Table
+from pakadto.validation.coordinates import Region, check_coordinates
 
 HEX_COLOR = re.compile(r"#[0-9A-Fa-f]{6}")
+MIN_MODERN_FARE_PESOS = 15
+# Wide enough for any jeepney fare, narrow enough to catch a lost decimal point.
+PLAUSIBLE_RANGES = {
+    "base_fare": (1, 200),
+    "min_fare": (1, 200),
+    "per_km": (0, 15),
+    "base_km": (0, 100),
+}
+# Branches of a chain, and barangays of different towns, share a name but not a position.
+MAX_DUPLICATE_DISTANCE_M = 100
 
 
 def check_routes(source: Source) -> Iterator[Problem]:
     routes = source.routes
     if not routes.rows and not routes.problems:
         yield routes.create_problem(None, "the table has no routes")
-    yield from check_unique(routes, "id")
-    yield from check_unique(routes, "code")
+    yield from routes.check_unique("id")
+    yield from routes.check_unique("code")
     for route in routes.select_rows("color"):
         if not HEX_COLOR.fullmatch(route.color):
             yield routes.create_problem(route, f"color {route.color!r} must have the form #RRGGBB")
@@ -59,3 +74,32 @@ def check_terminal_references(source: Source) -> Iterator[Problem]:
             if terminal.route_id not in route_ids:
                 message = f"route {terminal.route_id!r} is not in routes.csv"
                 yield source.terminals.create_problem(terminal, message)
+
+
+def check_fares(fares: Table[FareRow]) -> Iterator[Problem]:
+    yield from fares.check_unique("zone", "vehicle_kind")
+    for column, (minimum, maximum) in PLAUSIBLE_RANGES.items():
+        for fare in fares.select_rows(column):
+            value = getattr(fare, column)
+            if not minimum <= value <= maximum:
+                message = f"{column} {value:g} must be between {minimum} and {maximum}"
+                yield fares.create_problem(fare, message)
+    for fare in fares.select_rows("vehicle_kind", "min_fare"):
+        if fare.vehicle_kind is VehicleKind.MODERN and fare.min_fare < MIN_MODERN_FARE_PESOS:
+            minimum_fare = f"the modern minimum of {MIN_MODERN_FARE_PESOS} pesos"
+            yield fares.create_problem(fare, f"min_fare {fare.min_fare:g} is under {minimum_fare}")
+
+
+def check_landmarks(landmarks: Table[LandmarkRow], service_area: Region) -> Iterator[Problem]:
+    if not landmarks.rows and not landmarks.problems:
+        yield landmarks.create_problem(None, "the table has no landmarks")
+    yield from check_coordinates(landmarks, service_area)
+    rows_by_name: dict[str, list[LandmarkRow]] = defaultdict(list)
+    for row in landmarks.select_rows("name", "lat", "lng"):
+        earlier_rows = rows_by_name[row.name.casefold()]
+        for earlier_row in earlier_rows:
+            if measure_distance_m(earlier_row.point, row.point) <= MAX_DUPLICATE_DISTANCE_M:
+                message = f"duplicate landmark {row.name!r}, also in row {earlier_row.row_number}"
+                yield landmarks.create_problem(row, message)
+                break
+        earlier_rows.append(row)
