@@ -15,6 +15,13 @@ const layerZones = LAYERS.slice(1).map((directories, index) => ({
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
 const HERMES_MESSAGE = 'Hermes does not implement this method.';
 
+/** A comparison would send a new kind of leg or step down the wrong branch without an error. */
+const KIND_COMPARISON = {
+  selector:
+    'BinaryExpression:matches([left.name="kind"], [left.property.name="kind"], [left.expression.property.name="kind"])[right.value=/^(walk|wait|ride|feeder|arrival)$/]',
+  message: 'Branch on a leg or step kind with an exhaustive switch, or a Record keyed by kind.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/.expo', '**/dist', 'build', 'server', 'src/api']),
   expoConfig,
@@ -24,10 +31,7 @@ module.exports = defineConfig([
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
-      '@typescript-eslint/switch-exhaustiveness-check': [
-        'error',
-        { considerDefaultExhaustiveForUnions: true },
-      ],
+      '@typescript-eslint/switch-exhaustiveness-check': 'error',
       'import/order': [
         'error',
         {
@@ -47,6 +51,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'no-restricted-syntax': ['error', KIND_COMPARISON],
     },
   },
   {

@@ -33,6 +33,7 @@ const sharedConfig = {
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
   modulePathIgnorePatterns: ['<rootDir>/(build|dist|dev/dist|server)/'],
+  setupFilesAfterEnv: ['<rootDir>/test/setupConsole.ts'],
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
 };
 
@@ -43,7 +44,7 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.ts?(x)'],
     testPathIgnorePatterns: ['/node_modules/', ...PLATFORM_INDEPENDENT_DIRECTORIES],
-    setupFilesAfterEnv: ['<rootDir>/test/setupNativeMocks.ts'],
+    setupFilesAfterEnv: [...sharedConfig.setupFilesAfterEnv, '<rootDir>/test/setupNativeMocks.ts'],
   };
 }
 

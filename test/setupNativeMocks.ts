@@ -1,11 +1,15 @@
 import 'react-native-gesture-handler/jestSetup';
 import '@rnmapbox/maps/setup-jest';
+import '@testing-library/react-native/dont-cleanup-after-each';
 
 import { createHash as mockCreateHash, randomUUID as mockRandomUuid } from 'node:crypto';
 
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// The library's own hook yields to the event loop first, so the app's timers would fire outside act().
+afterEach(cleanupAsync);
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual<object>('react-native-worklets/src/mock'),

@@ -1,22 +1,22 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 export async function pressRadio(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
+  await fireEventAsync.press(await screen.findByRole('radio', { name }));
 }
 
 export async function openTab(name: string) {
-  fireEvent.press(await screen.findByRole('tab', { name }));
+  await fireEventAsync.press(await screen.findByRole('tab', { name }));
 }
 
 /** Types `placeName` into the open Place search and presses its first match. */
 async function selectMatch(placeName: string) {
-  fireEvent.changeText(await screen.findByPlaceholderText(/.+/), placeName);
+  await fireEventAsync.changeText(await screen.findByPlaceholderText(/.+/), placeName);
   const [firstMatch] = await screen.findAllByRole('button', { name: new RegExp(`^${placeName}`) });
-  fireEvent.press(firstMatch);
+  await fireEventAsync.press(firstMatch);
 }
 
 /** Fills a Plan field through place search. */
@@ -30,7 +30,7 @@ export async function savePlace(placeName: string, label: string) {
   await openTab('Saved');
   await pressButton('Add a place');
   await selectMatch(placeName);
-  fireEvent.changeText(await screen.findByLabelText('Name'), label);
+  await fireEventAsync.changeText(await screen.findByLabelText('Name'), label);
   await pressButton('Save');
 }
 

@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CreditsSection } from '@/components/about/CreditsSection';
-import { HowToRideSection } from '@/components/about/HowToRideSection';
-import { PrivacySection } from '@/components/about/PrivacySection';
+import { CreditsSection, HowToRideSection, PrivacySection } from '@/components/about/AboutSections';
 import { Illustration } from '@/components/illustrations/Illustration';
 import { Wordmark } from '@/components/illustrations/Wordmark';
 import { AppText } from '@/components/ui/AppText';

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ArrivalSummary } from '@/components/guidance/ArrivalSummary';
@@ -8,16 +8,19 @@ import { GuidanceLayout } from '@/components/guidance/GuidanceLayout';
 import { GuidanceWarning } from '@/components/guidance/GuidanceWarning';
 import { TripControls } from '@/components/guidance/TripControls';
 import { useGuidanceCues } from '@/components/guidance/useGuidanceCues';
-import { useGuidanceTracking } from '@/components/guidance/useGuidanceTracking';
-import { useLocationAccess } from '@/components/guidance/useLocationAccess';
-import { useWakeLock } from '@/components/guidance/useWakeLock';
+import {
+  useGuidanceTracking,
+  useLocationAccess,
+  useWakeLock,
+} from '@/components/guidance/useGuidanceTracking';
 import { LocationAccessSheet } from '@/components/location/LocationAccessSheet';
 import { SavePlaceSheet } from '@/components/saved/SavePlaceSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { getCurrentStep } from '@/domain/guidance/session';
+import { isRideStep } from '@/domain/guidance/steps';
 import type { Guidance } from '@/domain/guidance/types';
-import { useAppStore } from '@/hooks/useAppContext';
+import { useStores } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useIsInForeground } from '@/hooks/useIsInForeground';
@@ -35,7 +38,7 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }): ReactElement {
   const destination = guidance.itinerary.option.to;
   const hasEnded = guidance.session.state === 'ended';
   const step = getCurrentStep(guidance);
-  const dropOff = step.kind === 'wait' || step.kind === 'ride' ? step.leg.to : null;
+  const dropOff = isRideStep(step) ? step.leg.to : null;
 
   const isFocused = useIsFocused();
   const isVisible = useIsInForeground() && isFocused;
@@ -115,6 +118,19 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }): ReactElement {
 }
 
 export function GuidanceScreen(): ReactElement | null {
-  const guidance = useAppStore('guidance', (state) => state.guidance);
+  const navigation = useAppNavigation();
+  const store = useStores().guidance;
+  const [guidance, setGuidance] = useState(store.getState().guidance);
+
+  // The last state stays on screen during the closing transition, after guidance has ended.
+  useLayoutEffect(
+    () => store.subscribe((state) => state.guidance && setGuidance(state.guidance)),
+    [store],
+  );
+  useEffect(
+    () => navigation.addListener('beforeRemove', store.getState().endGuidance),
+    [navigation, store],
+  );
+
   return guidance && <ActiveGuidance guidance={guidance} />;
 }

@@ -1,24 +1,41 @@
-import * as KeepAwake from 'expo-keep-awake';
-
 import { acquireWakeLock } from './wakeLock';
 
-jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(() => Promise.resolve()),
-  deactivateKeepAwake: jest.fn(() => Promise.resolve()),
-}));
+/** The native module keeps the screen on while any tag is active. */
+const mockWindow = { activeTags: new Set<string>(), isDestroyed: false };
 
-const { activateKeepAwakeAsync, deactivateKeepAwake } = jest.mocked(KeepAwake);
-
-beforeEach(() => jest.clearAllMocks());
-
-test('keeps the screen on until it is released', () => {
-  acquireWakeLock();
-  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
-  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+jest.mock('expo-keep-awake', () => {
+  function updateTags(update: () => void) {
+    if (mockWindow.isDestroyed) return Promise.reject(new Error('The activity is unavailable.'));
+    return Promise.resolve(update());
+  }
+  return {
+    activateKeepAwakeAsync: (tag: string) => updateTags(() => mockWindow.activeTags.add(tag)),
+    deactivateKeepAwake: (tag: string) => updateTags(() => mockWindow.activeTags.delete(tag)),
+  };
 });
 
-test('releases the tag that it activated', () => {
+const isScreenKeptOn = () => mockWindow.activeTags.size > 0;
+
+beforeEach(() => Object.assign(mockWindow, { activeTags: new Set(), isDestroyed: false }));
+
+test('a released lock lets the screen sleep', () => {
   const releaseWakeLock = acquireWakeLock();
   releaseWakeLock();
-  expect(deactivateKeepAwake).toHaveBeenCalledWith(activateKeepAwakeAsync.mock.calls[0][0]);
+  expect(isScreenKeptOn()).toBe(false);
+});
+
+test('releasing an earlier lock leaves a later one in force', () => {
+  const releaseFirstLock = acquireWakeLock();
+  acquireWakeLock();
+  releaseFirstLock();
+  expect(isScreenKeptOn()).toBe(true);
+});
+
+test('a lock works again after a destroyed activity rejected one', () => {
+  mockWindow.isDestroyed = true;
+  const releaseRejectedLock = acquireWakeLock();
+  releaseRejectedLock();
+  mockWindow.isDestroyed = false;
+  acquireWakeLock();
+  expect(isScreenKeptOn()).toBe(true);
 });

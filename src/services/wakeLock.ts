@@ -1,14 +1,14 @@
+import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-
-const WAKE_LOCK_TAG = 'guidance';
 
 /** Keeps the screen on until the returned function is called. */
 export type AcquireWakeLock = () => () => void;
 
 export function acquireWakeLock(): () => void {
+  const tag = randomUUID();
   // Android rejects both calls once its activity is destroyed, when there is no screen to keep on.
-  activateKeepAwakeAsync(WAKE_LOCK_TAG).catch(() => undefined);
+  activateKeepAwakeAsync(tag).catch(() => undefined);
   return () => {
-    deactivateKeepAwake(WAKE_LOCK_TAG).catch(() => undefined);
+    deactivateKeepAwake(tag).catch(() => undefined);
   };
 }

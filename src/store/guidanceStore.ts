@@ -6,10 +6,11 @@ import type { Guidance, GuidanceEvent } from '@/domain/guidance/types';
 import type { TripOption } from '@/domain/planner/types';
 
 export interface GuidanceState {
-  /** The most recently started trip. */
+  /** Null unless a trip is being guided. */
   guidance: Guidance | null;
   startGuidance: (option: TripOption) => void;
   dispatchEvent: (event: GuidanceEvent) => void;
+  endGuidance: () => void;
 }
 
 export function createGuidanceStore(): StoreApi<GuidanceState> {
@@ -27,5 +28,7 @@ export function createGuidanceStore(): StoreApi<GuidanceState> {
       const session = reduceSession(guidance.itinerary, guidance.session, event);
       if (session !== guidance.session) set({ guidance: { ...guidance, session } });
     },
+
+    endGuidance: () => set({ guidance: null }),
   }));
 }

@@ -7,18 +7,18 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { toLatLng } from '@/domain/geo/coordinates';
 import { measureDistanceM } from '@/domain/geo/distance';
 import { getCurrentStep } from '@/domain/guidance/session';
-import type { Guidance } from '@/domain/guidance/types';
+import type { Guidance, Step } from '@/domain/guidance/types';
+import type { Waypoint } from '@/domain/planner/types';
 import { useTranslate } from '@/hooks/useTranslate';
 import { describeWaypoint } from '@/i18n/describeLeg';
 import { capitalizeText } from '@/i18n/format';
 import { radii } from '@/theme/metrics';
 
 import { ACTION_ICON_SIZE, ActionHeader } from './ActionHeader';
-import { DirectWalkInstruction } from './DirectWalkInstruction';
 import { RideInstruction } from './RideInstruction';
 import { UpcomingStep } from './UpcomingStep';
 import { WaitInstruction } from './WaitInstruction';
-import { WalkInstruction } from './WalkInstruction';
+import { DirectWalkInstruction, WalkInstruction } from './WalkInstruction';
 
 interface StepCardProps {
   guidance: Guidance;
@@ -39,12 +39,25 @@ function AlightingInstruction({ guidance }: StepCardProps): ReactElement | null 
   );
 }
 
+/** Returns where a rider who has strayed from `step` walks to, or null if they are in a vehicle. */
+function getWalkTarget(step: Step): Waypoint | null {
+  switch (step.kind) {
+    case 'wait':
+      return step.leg.from;
+    case 'walk':
+    case 'arrival':
+      return step.leg.to;
+    case 'ride':
+      return null;
+  }
+}
+
 function CurrentInstruction({ guidance }: StepCardProps): ReactElement | null {
   const { session } = guidance;
   const step = getCurrentStep(guidance);
-  if (session.deviation && session.fix && step.kind !== 'ride') {
+  const target = getWalkTarget(step);
+  if (session.deviation && session.fix && target) {
     const origin = session.fix.point;
-    const target = step.kind === 'wait' ? step.leg.from : step.leg.to;
     const distanceM = measureDistanceM(origin, toLatLng(target));
     return <DirectWalkInstruction target={target} distanceM={distanceM} origin={origin} />;
   }

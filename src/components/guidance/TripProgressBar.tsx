@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { Leg } from '@/domain/planner/types';
 import { createStylesHook, useColors } from '@/hooks/useTheme';
+import type { Colors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
 
 const THUMB_SIZE = 16;
@@ -11,6 +12,15 @@ interface TripProgressBarProps {
   legs: Leg[];
   completedFraction: number;
   accessibilityLabel: string;
+}
+
+function getLegColor(leg: Leg, colors: Colors): string {
+  switch (leg.kind) {
+    case 'walk':
+      return colors.outline;
+    case 'ride':
+      return leg.route.color;
+  }
 }
 
 /** The trip to scale, with each ride in its route's colour and the travelled part faded. */
@@ -33,7 +43,7 @@ export function TripProgressBar({
       style={styles.track}
     >
       {legs.map((leg, legIndex) => {
-        const backgroundColor = leg.kind === 'ride' ? leg.route.color : colors.outline;
+        const backgroundColor = getLegColor(leg, colors);
         return (
           <View key={legIndex} style={[styles.leg, { flex: leg.distanceM, backgroundColor }]} />
         );

@@ -4,18 +4,29 @@ import { View } from 'react-native';
 import { RouteLabel } from '@/components/trip/RouteLabel';
 import { AppText } from '@/components/ui/AppText';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { getActivity } from '@/domain/guidance/steps';
 import type { Guidance, Step } from '@/domain/guidance/types';
 import type { TripOption } from '@/domain/planner/types';
 import { createStylesHook } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { describeWalk } from '@/i18n/describeLeg';
 import { describeDropOff } from '@/i18n/describeStep';
-import type { Translate } from '@/i18n/translate';
 import { spacing } from '@/theme/metrics';
 
-function summarizeStep(t: Translate, step: Step, option: TripOption): string {
-  if (step.kind === 'arrival') return t('guidance.arriveAt', { place: option.to.label });
-  return step.kind === 'walk' ? describeWalk(t, step.leg) : describeDropOff(t, step.leg);
+function StepSummary({ step, option }: { step: Step; option: TripOption }): ReactElement {
+  const t = useTranslate();
+  switch (step.kind) {
+    case 'walk':
+      return <AppText variant="label">{describeWalk(t, step.leg)}</AppText>;
+    case 'wait':
+      return <RouteLabel route={step.leg.route} />;
+    case 'ride':
+      return <AppText variant="label">{describeDropOff(t, step.leg)}</AppText>;
+    case 'arrival':
+      return (
+        <AppText variant="label">{t('guidance.arriveAt', { place: option.to.label })}</AppText>
+      );
+  }
 }
 
 /** The "Then" line under the current instruction. */
@@ -26,21 +37,18 @@ export function UpcomingStep({ guidance }: { guidance: Guidance }): ReactElement
   const { stepIndex, state } = guidance.session;
   const step = steps[stepIndex];
   // A rider who has left the boarding point walks back to it first.
-  const nextStep = step.kind === 'wait' && state === 'offRoute' ? step : steps[stepIndex + 1];
-  const isLastWalk = step.kind === 'walk' && nextStep.kind === 'arrival';
-  if (step.kind === 'arrival' || isLastWalk) return null;
+  const nextStep =
+    getActivity(step) === 'waiting' && state === 'offRoute' ? step : steps.at(stepIndex + 1);
+  const isLastWalk = getActivity(step) === 'walking' && nextStep === steps.at(-1);
+  if (!nextStep || isLastWalk) return null;
 
   return (
     <View accessible style={[layoutStyles.row, styles.strip]}>
       <AppText variant="label" color="secondaryText">
-        {t(nextStep.kind === 'wait' ? 'guidance.thenRide' : 'guidance.then')}
+        {t(getActivity(nextStep) === 'waiting' ? 'guidance.thenRide' : 'guidance.then')}
       </AppText>
       <View style={layoutStyles.shrink}>
-        {nextStep.kind === 'wait' ? (
-          <RouteLabel route={nextStep.leg.route} />
-        ) : (
-          <AppText variant="label">{summarizeStep(t, nextStep, option)}</AppText>
-        )}
+        <StepSummary step={nextStep} option={option} />
       </View>
     </View>
   );

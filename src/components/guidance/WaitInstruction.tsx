@@ -5,17 +5,39 @@ import { RouteChip } from '@/components/trip/RouteChip';
 import { RouteLabel } from '@/components/trip/RouteLabel';
 import { Signboard } from '@/components/trip/Signboard';
 import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
 import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { getInterchangeableRoutes } from '@/domain/planner/tripOption';
+import { getInterchangeableRoutes, getRideFare } from '@/domain/planner/tripOption';
 import type { RideLeg } from '@/domain/planner/types';
+import { usePassengerType } from '@/hooks/usePassengerType';
 import { useTranslate } from '@/hooks/useTranslate';
 import { describeWaypointAddress } from '@/i18n/describeLeg';
 import { describeRideDirection } from '@/i18n/describeStep';
+import { formatFare } from '@/i18n/format';
 import { spacing } from '@/theme/metrics';
 
-import { FareLine } from './FareLine';
+/** The fare to have ready, with the vehicle and passenger type that it applies to. */
+function FareLine({ ride }: { ride: RideLeg }): ReactElement {
+  const t = useTranslate();
+  const passengerType = usePassengerType();
+  const vehicleName = t(`common.vehicle.${ride.vehicleKind}`);
+  return (
+    <View style={[layoutStyles.wrappingRow, layoutStyles.fill]}>
+      <AppText isTabular>
+        {t('guidance.fareReady', { fare: formatFare(getRideFare(ride, passengerType)) })}
+      </AppText>
+      {ride.vehicleKind === 'modern' ? (
+        <Badge label={vehicleName} tone="aircon" icon="snow" />
+      ) : (
+        <Badge label={vehicleName} />
+      )}
+      {passengerType !== 'regular' && <Badge label={t('trip.discountedFare')} />}
+      {ride.isFareEstimated && <Badge label={t('trip.estimatedFare')} />}
+    </View>
+  );
+}
 
 /** What to look for at the kerb. */
 export function WaitInstruction({ ride }: { ride: RideLeg }): ReactElement {

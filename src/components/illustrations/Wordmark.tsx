@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Path } from 'react-native-svg';
 
-import { Canvas } from './Canvas';
-import { Plate } from './parts/Plate';
+import { Canvas, Plate } from './parts';
 
 const WIDTHS_BY_SIZE = { small: 98, large: 168 };
 

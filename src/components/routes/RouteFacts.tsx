@@ -9,6 +9,11 @@ import type { Translate } from '@/i18n/translate';
 import type { ColorName } from '@/theme/colors';
 import { iconSizes, spacing } from '@/theme/metrics';
 
+/** Formats the route's name, which spells out what its signboard abbreviates. */
+export function formatFullName(route: RouteLine): string {
+  return route.name.replaceAll(' - ', ' – ');
+}
+
 export interface RouteFact {
   text: string;
   icon?: IconName;

@@ -15,8 +15,7 @@ import type { Translate } from '@/i18n/translate';
 import { spacing } from '@/theme/metrics';
 
 import { AvoidSwitch, useIsRouteAvoided } from './AvoidSwitch';
-import { formatFullName } from './formatFullName';
-import { listRouteFacts, RouteFacts, type RouteFact } from './RouteFacts';
+import { formatFullName, listRouteFacts, RouteFacts, type RouteFact } from './RouteFacts';
 
 const CHIP_COLUMN_WIDTH = 44;
 

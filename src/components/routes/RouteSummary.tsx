@@ -1,19 +1,43 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RouteChip } from '@/components/trip/RouteChip';
 import { Signboard } from '@/components/trip/Signboard';
 import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
 import { Divider } from '@/components/ui/Divider';
 import { Hint } from '@/components/ui/Hint';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Notice } from '@/components/ui/Notice';
 import type { RouteLine } from '@/domain/dataset/types';
 import { measurePathLengthM } from '@/domain/geo/distance';
+import { useAppStore } from '@/hooks/useAppContext';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatDistance } from '@/i18n/format';
 import { spacing } from '@/theme/metrics';
 
-import { AvoidSwitch } from './AvoidSwitch';
+import { AvoidSwitch, useIsRouteAvoided } from './AvoidSwitch';
+import { formatFullName, listRouteFacts, RouteFacts } from './RouteFacts';
+
+export function RouteHeader({ route }: { route: RouteLine }): ReactElement {
+  const t = useTranslate();
+  const areas = useAppStore('dataset', (state) => state.dataset.areas);
+  const isAvoided = useIsRouteAvoided(route);
+  return (
+    <View style={styles.header}>
+      <View style={layoutStyles.row}>
+        <RouteChip route={route} />
+        <AppText role="heading" variant="header" style={layoutStyles.fill}>
+          {formatFullName(route)}
+        </AppText>
+      </View>
+      <View style={[layoutStyles.wrappingRow, styles.facts]}>
+        <RouteFacts facts={listRouteFacts(t, areas, route)} />
+        {isAvoided && <Badge tone="warning" icon="ban" label={t('routes.avoided')} />}
+      </View>
+    </View>
+  );
+}
 
 const DIRECTION_ICONS = {
   loop: 'repeat',
@@ -61,6 +85,8 @@ export function RouteSummary({ route }: { route: RouteLine }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  header: { gap: spacing.xs },
+  facts: { justifyContent: 'space-between', minHeight: 21 },
   summary: { gap: spacing.md },
   hints: { gap: 4 },
 });

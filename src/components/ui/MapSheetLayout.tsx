@@ -24,8 +24,7 @@ import { MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
 
 import { BackButton } from './BackButton';
 import { layoutStyles } from './layoutStyles';
-import { SHEET_DEFAULTS } from './sheetDefaults';
-import { IsSheetExpandedContext, SheetToggle } from './SheetHandle';
+import { IsSheetExpandedContext, SHEET_DEFAULTS, SheetToggle } from './sheetParts';
 
 export interface MapSheetHandle {
   collapseSheet: () => void;

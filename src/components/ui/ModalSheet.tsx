@@ -3,8 +3,19 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { Portal } from '@gorhom/portal';
-import { useId, type ReactElement, type ReactNode } from 'react';
+import { Portal, PortalProvider } from '@gorhom/portal';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useId,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,8 +28,32 @@ import { spacing } from '@/theme/metrics';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { layoutStyles } from './layoutStyles';
-import { useSheetRegistration } from './ModalSheetHost';
-import { SHEET_DEFAULTS } from './sheetDefaults';
+import { SHEET_DEFAULTS } from './sheetParts';
+
+const SetSheetCountContext = createContext<Dispatch<SetStateAction<number>>>(() => undefined);
+
+/** Draws modal sheets above `children`, and hides `children` from screen readers meanwhile. */
+export function ModalSheetHost({ children }: PropsWithChildren): ReactElement {
+  const [sheetCount, setSheetCount] = useState(0);
+  return (
+    <SetSheetCountContext value={setSheetCount}>
+      <PortalProvider>
+        <View aria-hidden={sheetCount > 0} collapsable={false} style={layoutStyles.fill}>
+          {children}
+        </View>
+      </PortalProvider>
+    </SetSheetCountContext>
+  );
+}
+
+/** Counts the calling component as an open sheet while it is mounted. */
+function useSheetRegistration(): void {
+  const setSheetCount = useContext(SetSheetCountContext);
+  useEffect(() => {
+    setSheetCount((count) => count + 1);
+    return () => setSheetCount((count) => count - 1);
+  }, [setSheetCount]);
+}
 
 interface ModalSheetProps {
   title: string;
@@ -35,6 +70,9 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 /**
  * A sheet above the whole app, open while it is mounted. It renders through a portal, so its
  * children have no navigation context.
+ *
+ * `BottomSheetModal` (5.2.14) cannot do this: unmounted before its opening animation starts, it
+ * leaves its portal on screen with no owner. It also leaves the app readable by screen readers.
  */
 export function ModalSheet({ title, onClose, children }: ModalSheetProps): ReactElement {
   const t = useTranslate();

@@ -1,4 +1,8 @@
-import { useBottomSheet } from '@gorhom/bottom-sheet';
+import {
+  useBottomSheet,
+  type BottomSheetBackgroundProps,
+  type BottomSheetProps,
+} from '@gorhom/bottom-sheet';
 import { createContext, useContext, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -6,8 +10,10 @@ import { createStylesHook } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { radii, spacing } from '@/theme/metrics';
 
+import { BottomPanel } from './BottomPanel';
+
 /** Replaces the library's handle, whose accessibility label is always English. */
-export function SheetHandle(): ReactElement {
+function SheetHandle(): ReactElement {
   return <View style={useStyles().indicator} />;
 }
 
@@ -30,6 +36,22 @@ export function SheetToggle(): ReactElement {
     </Pressable>
   );
 }
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <BottomPanel style={[style, { pointerEvents: 'none' }]} />;
+}
+
+/**
+ * The props that every bottom sheet shares. By default the library exposes the whole sheet to
+ * screen readers as one slider with an English label.
+ */
+export const SHEET_DEFAULTS: Partial<BottomSheetProps> = {
+  accessible: false,
+  accessibilityLabel: null,
+  accessibilityRole: null,
+  backgroundComponent: SheetBackground,
+  handleComponent: SheetHandle,
+};
 
 const useStyles = createStylesHook((colors) => ({
   indicator: {
