@@ -9,12 +9,14 @@ import type { FileStorage } from '@/services/storage/fileStorage';
 import type { RecordStorage } from '@/services/storage/recordStorage';
 
 import { datasetArtifact, mapPackArtifact, type ArtifactKind } from './artifacts';
+import { createDownloadLog, type DownloadLog } from './downloadLog';
 import { createReleaseRepository, type ReleaseRepository } from './releaseRepository';
 
 /** The releases on the phone's storage, and the data in use. */
 export interface Releases {
   datasets: ReleaseRepository<Dataset>;
   mapPacks: ReleaseRepository<MapPack>;
+  downloadLog: DownloadLog;
   /** The artifacts whose installed release failed to load, so that a fallback is in use. */
   corruptKinds: Set<ArtifactKind>;
   /** The app's `dataset` store. Only the updater writes it. */
@@ -35,7 +37,7 @@ export async function openReleases(
     return null;
   });
   const activeData = createStore(() => createActiveData(installedDataset ?? bundledDataset));
-  return { datasets, mapPacks, corruptKinds, activeData };
+  return { datasets, mapPacks, downloadLog: createDownloadLog(records), corruptKinds, activeData };
 }
 
 async function loadStreetData({ mapPacks, corruptKinds }: Releases): Promise<Partial<ActiveData>> {

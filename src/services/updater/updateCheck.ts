@@ -27,6 +27,8 @@ export interface UpdateResult {
 export interface CheckContext extends Releases {
   connectivity: Connectivity;
   downloadFile: DownloadFile;
+  /** The user asked for the check, so it also retries a recently rejected release. */
+  isManual: boolean;
   onPhaseChange: (phase: CheckPhase) => void;
   /** Called when the active dataset proves to be the server's latest. */
   onDatasetConfirmed: (dataset: Dataset) => void;
@@ -57,26 +59,38 @@ function* parseRelease<Content>(
  * `prepareContent` runs before the commit, so content that the app cannot index is never installed.
  */
 async function installRelease<Content, Result>(
-  { downloadFile, corruptKinds }: CheckContext,
+  { downloadFile, downloadLog, corruptKinds, isManual }: CheckContext,
   repository: ReleaseRepository<Content>,
   release: ReleaseInfo,
   prepareContent: (content: Content) => IncrementalTask<Result>,
 ): Promise<Result> {
   const { artifact } = repository;
-  const bytes = await downloadFile(release.url, artifact.maxBytes);
+  const { kind } = artifact;
+  const rejection = isManual ? null : downloadLog.findRecentRejection(kind, release);
+  if (rejection) throw new UpdateError(rejection, `${release.url} was rejected within 24 hours.`);
+  await downloadLog.recordStart(kind, release);
 
-  let result: Result;
+  async function stageAndPrepare(): Promise<Result> {
+    const bytes = await downloadFile(release.url, artifact.maxBytes);
+    try {
+      const text = await repository.stageRelease(release, bytes);
+      const content = await runInSlices(parseRelease(artifact, release, text));
+      return await runInSlices(prepareContent(content));
+    } catch (error) {
+      await repository.discardRelease(release);
+      throw error;
+    }
+  }
+
   try {
-    const text = await repository.stageRelease(release, bytes);
-    const content = await runInSlices(parseRelease(artifact, release, text));
-    result = await runInSlices(prepareContent(content));
+    const result = await stageAndPrepare();
+    await repository.commitRelease(release);
+    corruptKinds.delete(kind);
+    return result;
   } catch (error) {
-    await repository.discardRelease(release);
+    await downloadLog.recordFailure(kind, release, getUpdateFailure(error));
     throw error;
   }
-  await repository.commitRelease(release);
-  corruptKinds.delete(artifact.kind);
-  return result;
 }
 
 async function updateDataset(context: CheckContext, manifest: Manifest): Promise<UpdateResult> {
