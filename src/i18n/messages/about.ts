@@ -24,7 +24,7 @@ export const aboutMessages = defineMessages({
   fil: {
     tagline:
       'Biyaheng jeep sa Bacolod, Silay, Talisay at Murcia. Ang “Pakadto” ay Hiligaynon ng “papunta”.',
-    version: 'Bersyon %{version}',
+    version: 'Bersiyon %{version}',
     credits: {
       title: 'Pinagmulan ng datos',
       routes: 'Mga ruta ng jeep',
