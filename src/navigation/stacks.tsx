@@ -53,6 +53,7 @@ export function PlanStack(): ReactElement {
     <TabStack firstScreenName="Plan">
       <Stack.Screen name="Plan" component={PlanScreen} />
       {placePickerScreens}
+      <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
       <Stack.Screen name="Results" component={ResultsScreen} />
       <Stack.Screen name="TripDetail" component={TripDetailScreen} />
       <Stack.Screen

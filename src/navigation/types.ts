@@ -6,7 +6,7 @@ import type { PlaceTarget } from '@/store/placeSelectionStore';
 /** The screens of all four stacks. Each tab registers its own subset. */
 export type StackParamList = {
   Plan: undefined;
-  PlaceSearch: { target: PlaceTarget };
+  PlaceSearch: { target: PlaceTarget; query?: string };
   MapPick: { target: PlaceTarget };
   Results: undefined;
   TripDetail: undefined;

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { PlaceRef } from '@/domain/places/types';
 import type { Endpoint } from '@/domain/planner/types';
+import { areEndpointsTooClose } from '@/domain/planner/validateEndpoints';
 
 import type { LocationRequestState } from './locationRequestStore';
 
@@ -11,6 +12,9 @@ export type PlaceTarget = Endpoint | 'savedPlace';
 export interface PlaceSelectionState extends Record<PlaceTarget, PlaceRef | null> {
   /** Supersedes the location request of `target`, and its error. */
   setPlace: (target: PlaceTarget, place: PlaceRef | null) => void;
+  /** Swaps the endpoints first when the other one is already at `place`. */
+  fillEndpoint: (endpoint: Endpoint, place: PlaceRef) => void;
+  fillNextEndpoint: (place: PlaceRef) => void;
   swapEndpoints: () => void;
 }
 
@@ -22,7 +26,7 @@ export function getNextEndpoint({ from, to }: PlaceSelectionState): Endpoint {
 export function createPlaceSelectionStore(
   locationRequest: StoreApi<LocationRequestState>,
 ): StoreApi<PlaceSelectionState> {
-  return createStore<PlaceSelectionState>((set) => ({
+  return createStore<PlaceSelectionState>((set, get) => ({
     from: null,
     to: null,
     savedPlace: null,
@@ -30,6 +34,12 @@ export function createPlaceSelectionStore(
       locationRequest.getState().cancelRequest(target);
       set({ [target]: place });
     },
+    fillEndpoint(endpoint, place) {
+      const otherPlace = get()[endpoint === 'from' ? 'to' : 'from'];
+      if (otherPlace && areEndpointsTooClose(otherPlace, place)) get().swapEndpoints();
+      get().setPlace(endpoint, place);
+    },
+    fillNextEndpoint: (place) => get().fillEndpoint(getNextEndpoint(get()), place),
     swapEndpoints() {
       locationRequest.getState().swapEndpointRequests();
       set(({ from, to }) => ({ from: to, to: from }));

@@ -1,3 +1,5 @@
+import type { LandmarkCategory } from '@/domain/dataset/types';
+
 import { colorsByScheme, type ColorScheme } from './colors';
 
 /** The base map is low in saturation, so that the route colours are the strongest on screen. */
@@ -73,4 +75,22 @@ const darkMapColors: MapColors = {
 export const mapColorsByScheme: Record<ColorScheme, MapColors> = {
   light: lightMapColors,
   dark: darkMapColors,
+};
+
+export const placeColorNames: Record<LandmarkCategory, keyof MapColors> = {
+  attraction: 'leisurePlace',
+  barangay: 'civicPlace',
+  business: 'civicPlace',
+  church: 'civicPlace',
+  food: 'shoppingPlace',
+  government: 'civicPlace',
+  hospital: 'healthPlace',
+  hotel: 'leisurePlace',
+  junction: 'civicPlace',
+  mall: 'shoppingPlace',
+  market: 'shoppingPlace',
+  park: 'parkPlace',
+  school: 'educationPlace',
+  subdivision: 'civicPlace',
+  terminal: 'transportPlace',
 };

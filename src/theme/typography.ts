@@ -18,6 +18,11 @@ export const textStyles = {
   label: { fontFamily: fontFamilies.semibold, fontSize: 13, lineHeight: 18 },
   secondary: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: fontFamilies.semibold, fontSize: 11, lineHeight: 15, letterSpacing: 0.1 },
+  compactLabel: { fontFamily: fontFamilies.semibold, fontSize: 12, lineHeight: 16 },
+  caption: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 16 },
+  mapCredit: { fontFamily: fontFamilies.regular, fontSize: 10, lineHeight: 15 },
+  signboard: { fontFamily: fontFamilies.bold, fontSize: 11, lineHeight: 16, letterSpacing: 0.5 },
+  largeSignboard: { fontFamily: fontFamilies.bold, fontSize: 21, lineHeight: 26, letterSpacing: 1 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textStyles;

@@ -63,12 +63,7 @@ function MapAttribution({ bottomInset }: { bottomInset: number }): ReactElement 
   const backgroundColor = transparentize(mapColorsByScheme[useScheme()].labelHalo, 0.15);
   return (
     <View style={[styles.attribution, { bottom: bottomInset + spacing.xs, backgroundColor }]}>
-      <AppText
-        variant="secondary"
-        color="secondaryText"
-        maxFontSizeMultiplier={1.2}
-        style={styles.attributionText}
-      >
+      <AppText variant="mapCredit" color="secondaryText" maxFontSizeMultiplier={1.2}>
         © OpenStreetMap
       </AppText>
     </View>
@@ -134,5 +129,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.chip,
     pointerEvents: 'none',
   },
-  attributionText: { fontSize: 10, lineHeight: 15 },
 });

@@ -20,7 +20,7 @@ export function ShortcutChips(): ReactElement {
   const { requestLocation } = useCurrentLocation('from');
   const savedPlaces = useAppStore('saved', (state) => state.places);
   const nextEndpoint = useAppStore('placeSelection', getNextEndpoint);
-  const setPlace = useAppStore('placeSelection', (state) => state.setPlace);
+  const fillNextEndpoint = useAppStore('placeSelection', (state) => state.fillNextEndpoint);
 
   return (
     <ChipRow>
@@ -30,7 +30,7 @@ export function ShortcutChips(): ReactElement {
           key={place.id}
           icon={getSavedPlaceIcon(place.label)}
           label={place.label}
-          onPress={() => setPlace(nextEndpoint, toPlaceRef(place))}
+          onPress={() => fillNextEndpoint(toPlaceRef(place))}
         />
       ))}
       <Chip

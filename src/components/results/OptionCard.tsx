@@ -29,7 +29,7 @@ function LegIcon({ leg }: { leg: Leg }): ReactElement {
     case 'walk':
       return <Icon name="walk" />;
     case 'ride':
-      return <RouteChip route={leg.route} showsAircon />;
+      return <RouteChip route={leg.route} />;
   }
 }
 
@@ -67,7 +67,7 @@ function RideSummary({ option, ride }: { option: TripOption; ride: RideLeg }): R
   const interchangeableRoutes = getInterchangeableRoutes(ride);
   return (
     <View style={styles.ride}>
-      <RouteLabel route={ride.route} />
+      <RouteLabel route={ride.route} showsAircon />
       {interchangeableRoutes.length > 0 && (
         <AppText variant="secondary" color="secondaryText" style={styles.otherRoutes}>
           {describeInterchangeableRoutes(t, interchangeableRoutes)}

@@ -6,47 +6,40 @@ import type { RouteLine } from '@/domain/dataset/types';
 import { createStylesHook } from '@/hooks/useTheme';
 import { formatSignboard } from '@/i18n/format';
 import { radii, spacing } from '@/theme/metrics';
-import { fontFamilies } from '@/theme/typography';
-
-interface SignboardProps {
-  route: RouteLine;
-  size?: 'small' | 'large';
-}
 
 /** The plate in the jeep's windscreen, which is how a rider recognises the route. */
-export function Signboard({ route, size = 'small' }: SignboardProps): ReactElement {
+export function Signboard({ route }: { route: RouteLine; size?: 'large' }): ReactElement {
   const styles = useStyles();
-  const isLarge = size === 'large';
-  const lettering = (
-    <AppText
-      color="onSignboard"
-      isCentered={isLarge}
-      maxFontSizeMultiplier={isLarge ? 1.3 : 2}
-      style={[styles.lettering, isLarge ? styles.largeLettering : styles.smallLettering]}
-    >
-      {formatSignboard(route)}
-    </AppText>
-  );
-
-  if (!isLarge) return <View style={[styles.plate, styles.smallPlate]}>{lettering}</View>;
   return (
-    <View style={[styles.plate, styles.largePlate]}>
-      <View style={styles.pinstripe}>{lettering}</View>
+    <View style={styles.plate}>
+      <View style={styles.pinstripe}>
+        <AppText
+          variant="largeSignboard"
+          color="onSignboard"
+          isCentered
+          maxFontSizeMultiplier={1.3}
+          style={styles.lettering}
+        >
+          {formatSignboard(route)}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  plate: { borderWidth: 1, borderColor: colors.signboardBorder, backgroundColor: colors.signboard },
-  smallPlate: { flexShrink: 1, paddingHorizontal: 8, paddingVertical: 3, borderRadius: radii.chip },
-  largePlate: { padding: 4, borderRadius: radii.tile },
+  plate: {
+    padding: 4,
+    borderWidth: 1,
+    borderColor: colors.signboardBorder,
+    borderRadius: radii.tile,
+    backgroundColor: colors.signboard,
+  },
   pinstripe: {
     padding: spacing.sm,
     borderWidth: 1.5,
     borderColor: colors.brand,
     borderRadius: radii.chip,
   },
-  lettering: { fontFamily: fontFamilies.bold, textTransform: 'uppercase' },
-  smallLettering: { fontSize: 11, lineHeight: 16, letterSpacing: 0.5 },
-  largeLettering: { fontSize: 21, lineHeight: 26, letterSpacing: 1 },
+  lettering: { textTransform: 'uppercase' },
 }));

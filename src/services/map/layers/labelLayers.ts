@@ -5,24 +5,17 @@ import type {
 
 import type { PlaceKind } from '@/domain/map/baseFeatures';
 import type { RoadClass } from '@/domain/mapPack/types';
-import type { MapColors } from '@/theme/mapColors';
+import { placeColorNames, type MapColors } from '@/theme/mapColors';
 
 import { mapFonts, PLACE_IMAGE_PREFIX } from '../assetTypes';
 import type { SymbolLayer } from '../types';
 import { createLabelPaint, interpolateByZoom, matchProperty } from './layerBuilders';
 
 function selectCategoryColor(colors: MapColors): ExpressionSpecification {
-  // prettier-ignore
-  return [
-    'match', ['get', 'category'],
-    ['mall', 'market', 'food'], colors.shoppingPlace,
-    ['attraction', 'hotel'], colors.leisurePlace,
-    'school', colors.educationPlace,
-    'hospital', colors.healthPlace,
-    'terminal', colors.transportPlace,
-    'park', colors.parkPlace,
-    colors.civicPlace,
-  ];
+  const [category, color, ...otherCases] = Object.entries(placeColorNames).flatMap(
+    ([placeCategory, colorName]) => [placeCategory, colors[colorName]],
+  );
+  return ['match', ['get', 'category'], category, color, ...otherCases, colors.civicPlace];
 }
 
 /** Where labels collide, the place with the lowest `minZoom` stays. */
