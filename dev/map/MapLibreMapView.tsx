@@ -1,14 +1,25 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
 import { Map as MapLibreMap, type MapMouseEvent } from 'maplibre-gl';
-import { useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 
-import { toLatLng, toLngLat } from '@/domain/geo/coordinates';
+import { toLatLng, toLngLat, type LatLng } from '@/domain/geo/coordinates';
 import { MAX_ZOOM, MIN_ZOOM } from '@/domain/map/camera';
-import type { MapOverlay, MapViewProps } from '@/services/map/types';
-import { MIN_TARGET_SIZE } from '@/theme/metrics';
+import type { MapPress } from '@/domain/map/mapPress';
+import { IS_PRESSABLE, PRESS_RADIUS } from '@/services/map/layers/layerBuilders';
+import type { MapViewProps } from '@/services/map/types';
 
 import { addMapImages, createPreviewStyle } from './previewSources';
+
+const LONG_PRESS_DELAY_MS = 500;
+const PRESS_END_EVENT_NAMES = ['mouseup', 'touchend', 'touchcancel', 'movestart'];
 
 function createMap(container: HTMLElement): MapLibreMap {
   const map = new MapLibreMap({
@@ -50,22 +61,52 @@ function useMapLibreMap(containerRef: RefObject<HTMLElement | null>): MapLibreMa
   return loadedMap;
 }
 
-function dispatchPress(
-  { target: map, point: { x, y } }: MapMouseEvent,
-  overlays: MapOverlay[],
+function queryPress({ target: map, point: { x, y }, lngLat }: MapMouseEvent): MapPress {
+  const features = map.queryRenderedFeatures(
+    [
+      [x - PRESS_RADIUS, y - PRESS_RADIUS],
+      [x + PRESS_RADIUS, y + PRESS_RADIUS],
+    ],
+    { filter: IS_PRESSABLE },
+  );
+  return { point: toLatLng(lngLat), features };
+}
+
+/** MapLibre has no long press event, and reports the release of one as a click. */
+function usePressEvents(
+  map: MapLibreMap | null,
+  { onPress, onLongPress }: Pick<MapViewProps, 'onPress' | 'onLongPress'>,
 ): void {
-  const radius = MIN_TARGET_SIZE / 2;
-  for (const { layers, onPress } of overlays) {
-    if (!onPress) continue;
-    const features = map.queryRenderedFeatures(
-      [
-        [x - radius, y - radius],
-        [x + radius, y + radius],
-      ],
-      { layers: layers.map((layer) => layer.id) },
-    );
-    if (features.length > 0) onPress(features[0]);
-  }
+  const reportPress = useEffectEvent((event: MapMouseEvent) => onPress?.(queryPress(event)));
+  const reportLongPress = useEffectEvent((point: LatLng) => onLongPress?.(point));
+
+  useEffect(() => {
+    if (!map) return;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let isLongPress = false;
+
+    function startTimer({ lngLat }: Pick<MapMouseEvent, 'lngLat'>): void {
+      clearTimeout(timer);
+      isLongPress = false;
+      timer = setTimeout(() => {
+        isLongPress = true;
+        reportLongPress(toLatLng(lngLat));
+      }, LONG_PRESS_DELAY_MS);
+    }
+
+    const subscriptions = [
+      map.on('mousedown', startTimer),
+      map.on('touchstart', startTimer),
+      ...PRESS_END_EVENT_NAMES.map((name) => map.on(name, () => clearTimeout(timer))),
+      map.on('click', (event) => {
+        if (!isLongPress) reportPress(event);
+      }),
+    ];
+    return () => {
+      clearTimeout(timer);
+      subscriptions.forEach((subscription) => subscription.unsubscribe());
+    };
+  }, [map]);
 }
 
 /** The preview's stand-in for the Mapbox component: it draws the local style in a browser. */
@@ -75,9 +116,12 @@ export function MapLibreMapView({
   overlays,
   camera,
   onCameraChange,
+  onPress,
+  onLongPress,
 }: MapViewProps): ReactElement {
   const containerRef = useRef<HTMLDivElement>(null);
   const map = useMapLibreMap(containerRef);
+  usePressEvents(map, { onPress, onLongPress });
 
   useEffect(() => {
     if (!map) return;
@@ -90,8 +134,6 @@ export function MapLibreMapView({
 
   useEffect(() => {
     map?.setStyle(createPreviewStyle(scheme, baseMap, overlays));
-    const subscription = map?.on('click', (event) => dispatchPress(event, overlays));
-    return () => subscription?.unsubscribe();
   }, [map, scheme, baseMap, overlays]);
 
   useEffect(() => {

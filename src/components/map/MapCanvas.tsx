@@ -70,7 +70,10 @@ function MapAttribution({ bottomInset }: { bottomInset: number }): ReactElement 
   );
 }
 
-interface MapCanvasProps extends Pick<MapViewProps, 'overlays' | 'onCameraChange'> {
+interface MapCanvasProps extends Pick<
+  MapViewProps,
+  'overlays' | 'onCameraChange' | 'onPress' | 'onLongPress'
+> {
   accessibilityLabel: string;
   target: CameraTarget;
   /** The part of the map that other views cover. */

@@ -1,8 +1,8 @@
-import type { Feature } from 'geojson';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
 import { toLatLng } from '@/domain/geo/coordinates';
+import { findPressedOptionId, type MapPress } from '@/domain/map/mapPress';
 import { createAlternativeFeatures } from '@/domain/map/tripFeatures';
 import type { PlaceRef } from '@/domain/places/types';
 import type { Leg, TripOption } from '@/domain/planner/types';
@@ -41,17 +41,17 @@ export function TripMap({
     () => createAlternativeFeatures(options.filter(({ id }) => id !== selectedOptionId)),
     [options, selectedOptionId],
   );
-  const onPress = useCallback(
-    ({ properties }: Feature) => onSelectOption?.(String(properties?.optionId)),
-    [onSelectOption],
-  );
   const overlays = [
     ...useOverlays('alternatives', alternatives, createAlternativeLayers, {
-      onPress,
       isBelowBaseLabels: true,
     }),
     ...useTripOverlays(from, to, legs),
   ];
+
+  function selectPressedOption(press: MapPress): void {
+    const optionId = findPressedOptionId(press);
+    if (optionId) onSelectOption?.(optionId);
+  }
 
   const tripPoints = [toLatLng(from), toLatLng(to), ...legs.flatMap((leg) => leg.geometry)];
   return (
@@ -60,6 +60,7 @@ export function TripMap({
       overlays={overlays}
       target={{ points: tripPoints, maxZoom: MAX_FIT_ZOOM }}
       padding={padding}
+      onPress={onSelectOption && selectPressedOption}
     />
   );
 }

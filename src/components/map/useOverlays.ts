@@ -14,7 +14,7 @@ export function useOverlays(
   id: string,
   features: Feature[],
   createLayers: (colors: MapColors) => OverlayLayer[],
-  options?: Pick<MapOverlay, 'isBelowBaseLabels' | 'onPress'>,
+  options?: Pick<MapOverlay, 'isBelowBaseLabels'>,
 ): MapOverlay[] {
   const scheme = useScheme();
   const data = useMemo(() => createFeatureCollection(features), [features]);

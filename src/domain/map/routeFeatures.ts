@@ -1,5 +1,5 @@
 import { readableColor } from 'color2k';
-import type { Feature } from 'geojson';
+import type { Feature, GeoJsonProperties } from 'geojson';
 
 import type { RouteLine } from '@/domain/dataset/types';
 import { computeBounds } from '@/domain/geo/bounds';
@@ -10,16 +10,13 @@ import { findQuantilePoint } from './camera';
 import { createLineFeature, createPointFeature } from './geoJson';
 import { findMapSide, toMapLabel } from './mapLabel';
 
-export function createRouteCodeFeature({ code, color }: RouteLine, point: LatLng): Feature {
-  return createPointFeature(point, {
-    code: toMapLabel(code),
-    color,
-    textColor: readableColor(color),
-  });
+/** Returns the properties that a route code layer reads. */
+export function createCodeProperties(code: string, color: string): GeoJsonProperties {
+  return { code: toMapLabel(code), color, textColor: readableColor(color) };
 }
 
-function createRouteLineFeature({ path, color }: RouteLine): Feature {
-  return createLineFeature(path, { kind: 'route', color });
+function createRouteLineFeature({ id, path, color }: RouteLine): Feature {
+  return createLineFeature(path, { kind: 'route', routeId: id, color });
 }
 
 export function createTerminalFeatures({ terminals, path, color }: RouteLine): Feature[] {
@@ -38,9 +35,10 @@ export function createTerminalFeatures({ terminals, path, color }: RouteLine): F
 /** Puts each route's code at its vertex furthest from `medianPoint`, where the fewest routes overlap. */
 function createOuterCodeFeatures(routes: RouteLine[], medianPoint: LatLng): Feature[] {
   const { project } = createProjection(medianPoint);
-  return routes.map((route) => {
-    const distancesM = route.path.map(project).map(({ x, y }) => Math.hypot(x, y));
-    return createRouteCodeFeature(route, route.path[distancesM.indexOf(Math.max(...distancesM))]);
+  return routes.map(({ id, code, color, path }) => {
+    const distancesM = path.map(project).map(({ x, y }) => Math.hypot(x, y));
+    const point = path[distancesM.indexOf(Math.max(...distancesM))];
+    return createPointFeature(point, { routeId: id, ...createCodeProperties(code, color) });
   });
 }
 

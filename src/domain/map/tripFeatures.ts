@@ -7,9 +7,9 @@ import { getRideLegs } from '@/domain/planner/tripOption';
 import type { Leg, TripOption } from '@/domain/planner/types';
 import type { WalkManeuver } from '@/domain/walking/types';
 
-import { createLineFeature } from './geoJson';
+import { createLineFeature, createPointFeature } from './geoJson';
 import { toMapLabel } from './mapLabel';
-import { createRouteCodeFeature } from './routeFeatures';
+import { createCodeProperties } from './routeFeatures';
 
 export type IsLegFaded = (legIndex: number) => boolean;
 
@@ -62,7 +62,10 @@ export function createRideCodeFeatures(legs: Leg[], isLegFaded: IsLegFaded): Fea
   return legs.flatMap((leg, legIndex) => {
     const route = getLegRoute(leg);
     if (!route || isLegFaded(legIndex)) return [];
-    return createRouteCodeFeature(route, findMidpoint(leg.geometry));
+    return createPointFeature(
+      findMidpoint(leg.geometry),
+      createCodeProperties(route.code, route.color),
+    );
   });
 }
 

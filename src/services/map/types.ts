@@ -3,13 +3,14 @@ import type {
   LineLayerSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import type { Feature, FeatureCollection } from 'geojson';
+import type { FeatureCollection } from 'geojson';
 import type { ComponentType } from 'react';
 
 import type { LatLng } from '@/domain/geo/coordinates';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 import type { BaseSourceId } from '@/domain/map/baseFeatures';
 import type { CameraPosition } from '@/domain/map/camera';
+import type { MapPress } from '@/domain/map/mapPress';
 import type { ColorScheme } from '@/theme/colors';
 
 /** The URL of each base source's GeoJSON. A source without a URL is drawn empty. */
@@ -32,7 +33,6 @@ export interface MapOverlay {
   data: FeatureCollection;
   layers: OverlayLayer[];
   isBelowBaseLabels?: boolean;
-  onPress?: (feature: Feature) => void;
 }
 
 export interface MapCamera extends CameraPosition {
@@ -55,6 +55,8 @@ export interface MapViewProps {
   bottomInset: number;
   /** Called on every frame in which the camera moves. */
   onCameraChange?: (change: CameraChange) => void;
+  onPress?: (press: MapPress) => void;
+  onLongPress?: (point: LatLng) => void;
 }
 
 export type MapViewComponent = ComponentType<MapViewProps>;

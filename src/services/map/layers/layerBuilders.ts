@@ -9,6 +9,17 @@ export type ZoomStop = [zoom: number, value: number];
 
 export const ROUND_LINE_LAYOUT = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
+/** In dp. With the width of a line or an icon, this gives a 44 dp target. */
+export const PRESS_RADIUS = 20;
+
+/** Routes, trip options, and the named points of our base map or of Mapbox's. */
+export const IS_PRESSABLE: ExpressionSpecification = [
+  'any',
+  ['has', 'routeId'],
+  ['has', 'optionId'],
+  ['all', ['has', 'name'], ['==', ['geometry-type'], 'Point']],
+];
+
 export function interpolateByZoom(...stops: ZoomStop[]): ExpressionSpecification {
   return ['interpolate', ['exponential', 1.4], ['zoom'], ...stops.flat()];
 }

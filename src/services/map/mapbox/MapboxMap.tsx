@@ -1,4 +1,12 @@
-import { Camera, Images, MapView, type CameraStop, type MapState } from '@rnmapbox/maps';
+import {
+  Camera,
+  Images,
+  MapView,
+  type CameraStop,
+  type MapState,
+  type ScreenPointPayload,
+} from '@rnmapbox/maps';
+import type { Feature, Point } from 'geojson';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,6 +15,7 @@ import { MAX_ZOOM, MIN_ZOOM } from '@/domain/map/camera';
 import type { ColorScheme } from '@/theme/colors';
 
 import { MAP_IMAGE_SCALE } from '../assetTypes';
+import { IS_PRESSABLE, PRESS_RADIUS } from '../layers/layerBuilders';
 import { createLocalStyle } from '../localStyle';
 import { mapAssets } from '../mapAssets';
 import type { MapCamera, MapViewProps } from '../types';
@@ -102,6 +111,9 @@ const IMAGES = Object.fromEntries(
 const ORNAMENT_MARGIN = 8;
 const LOGO_WIDTH = 88;
 
+type PressEvent = Feature<Point, ScreenPointPayload>;
+type QueryFilter = Parameters<MapView['queryRenderedFeaturesInRect']>[1];
+
 interface MapboxMapProps extends MapViewProps {
   hasAccessToken: boolean;
 }
@@ -114,7 +126,10 @@ export function MapboxMap({
   camera,
   bottomInset,
   onCameraChange,
+  onPress,
+  onLongPress,
 }: MapboxMapProps): ReactElement {
+  const mapRef = useRef<MapView>(null);
   const { status, onStyleLoad, onLoadError } = useHostedStyle(hasAccessToken);
   const isHosted = status === 'loading' || status === 'loaded';
   const styleProps = useMemo(
@@ -134,6 +149,21 @@ export function MapboxMap({
     [onCameraChange],
   );
 
+  // A source's own `onPress` cannot reach the base style's layers, and Android reads its hitbox in
+  // pixels. This query takes dp on both platforms.
+  async function reportPress({ geometry, properties }: PressEvent): Promise<void> {
+    const { screenPointX: x, screenPointY: y } = properties;
+    const collection = await mapRef.current?.queryRenderedFeaturesInRect(
+      [y - PRESS_RADIUS, x - PRESS_RADIUS, y + PRESS_RADIUS, x + PRESS_RADIUS],
+      IS_PRESSABLE as QueryFilter,
+      [],
+    );
+    onPress?.({
+      point: fromLngLat(geometry.coordinates as LngLat),
+      features: collection?.features ?? [],
+    });
+  }
+
   const ornamentBottom = Math.round(bottomInset) + ORNAMENT_MARGIN;
   return (
     <MapView
@@ -150,6 +180,8 @@ export function MapboxMap({
       logoPosition={{ bottom: ornamentBottom, left: ORNAMENT_MARGIN }}
       attributionPosition={{ bottom: ornamentBottom, left: ORNAMENT_MARGIN + LOGO_WIDTH }}
       onCameraChanged={onCameraChange && reportCameraChange}
+      onPress={onPress && ((event) => void reportPress(event).catch(console.warn))}
+      onLongPress={({ geometry }) => onLongPress?.(fromLngLat(geometry.coordinates as LngLat))}
       onDidFinishLoadingStyle={onStyleLoad}
       onMapLoadingError={onLoadError}
     >

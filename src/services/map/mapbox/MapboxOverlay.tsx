@@ -40,12 +40,11 @@ export const MapboxOverlay = memo(function MapboxOverlay({
   layers,
   isBelowBaseLabels,
   isOnHostedStyle,
-  onPress,
 }: MapboxOverlayProps): ReactElement {
   // A layer that names an absent layer waits for it forever, so no hosted layer is named.
   const belowLayerId = isBelowBaseLabels && !isOnHostedStyle ? LOWEST_LABEL_LAYER_ID : undefined;
   return (
-    <ShapeSource id={id} shape={data} onPress={onPress && (({ features }) => onPress(features[0]))}>
+    <ShapeSource id={id} shape={data}>
       {layers.map((layer) => {
         const props = {
           id: layer.id,
