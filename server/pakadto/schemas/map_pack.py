@@ -7,6 +7,7 @@ JSON parsing short, which is the one step of loading that the app cannot interru
 from datetime import date
 from enum import StrEnum
 from itertools import accumulate, pairwise
+from operator import not_
 from typing import Annotated, Self
 
 from pydantic import AfterValidator, Field, PositiveInt, model_validator
@@ -58,10 +59,14 @@ class RoadClass(StrEnum):
 
 
 class StreetGroup(WireModel):
-    """The streets that share a name and a road class."""
+    """The streets that share a name, a road class and an access rule."""
 
     name: str | None
     road_class: RoadClass
+    is_track: bool = Field(default_factory=bool, exclude_if=not_)
+    """True for farm tracks, whose road class is service."""
+    is_private: bool = Field(default_factory=bool, exclude_if=not_)
+    """True for streets that an access rule or a gate closes to the public."""
     paths: list[EncodedStreet]
     """One encoded polyline for each street. A street continues through junctions."""
 

@@ -25,15 +25,15 @@ export function* decodeStreets(pack: MapPack): IncrementalTask<DecodedStreets> {
   let edgeCount = 0;
   let sliceEnd = 0;
 
-  for (const { name, roadClass, paths } of pack.streetGroups) {
-    const label = { name, roadClass };
+  for (const { name, roadClass, isTrack = false, isPrivate = false, paths } of pack.streetGroups) {
+    const label = { name, roadClass, isTrack, isPrivate };
     for (const encodedPath of paths) {
       if (vertexCount >= sliceEnd) {
         sliceEnd = vertexCount + VERTICES_PER_SLICE;
         yield;
       }
       const path = decode(encodedPath);
-      const street = { streetIndex: labels.length, firstVertex: vertexCount, path };
+      const street = { streetIndex: labels.length, firstVertex: vertexCount, path, isPrivate };
       addVertices(network, street);
       edgeCount = addEdges(network, street, pack.edges, edgeCount);
       vertexCount += path.length;
@@ -53,6 +53,7 @@ interface StreetRecord {
   streetIndex: number;
   firstVertex: number;
   path: LatLng[];
+  isPrivate: boolean;
 }
 
 function allocateNetwork(pack: MapPack): StreetNetwork {
@@ -81,6 +82,7 @@ function allocateNetwork(pack: MapPack): StreetNetwork {
     gradeSeparatedEdges: new Set(
       pack.gradeSeparatedEdges.map((edgeIndex) => checkIndex('edge', edgeIndex, edgeCount)),
     ),
+    privateEdges: new Set(),
     projection: createProjection(decode(paths[0])[0]),
     segmentGrid: new SegmentGrid(vertexCount),
   };
@@ -104,8 +106,8 @@ function addVertices(network: StreetNetwork, street: StreetRecord): void {
 
 /** Adds the edges that cover `street`, from `firstEdge` on, and returns the next edge's index. */
 function addEdges(
-  { edges, vertices, nodeCount }: StreetNetwork,
-  { streetIndex, firstVertex, path }: StreetRecord,
+  { edges, vertices, nodeCount, privateEdges }: StreetNetwork,
+  { streetIndex, firstVertex, path, isPrivate }: StreetRecord,
   { segmentCounts, startNodes, endNodes }: MapPack['edges'],
   firstEdge: number,
 ): number {
@@ -121,6 +123,7 @@ function addEdges(
     edges.endVertices[edgeIndex] = endVertex;
     edges.startNodes[edgeIndex] = checkIndex('node', startNodes[edgeIndex], nodeCount);
     edges.endNodes[edgeIndex] = checkIndex('node', endNodes[edgeIndex], nodeCount);
+    if (isPrivate) privateEdges.add(edgeIndex);
     for (; vertex < endVertex; vertex++) vertices.edgeIndexes[vertex] = edgeIndex;
   }
   return edgeIndex;

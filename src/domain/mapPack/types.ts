@@ -10,9 +10,13 @@ export type { MapPack, RoadClass } from '@/api/types.gen';
 export interface StreetLabel {
   name: string | null;
   roadClass: RoadClass;
+  /** A farm track. */
+  isTrack: boolean;
+  /** Closed to the public, by its own access rule or by a gate. */
+  isPrivate: boolean;
 }
 
-export interface Street extends StreetLabel {
+export interface Street extends Pick<StreetLabel, 'name' | 'roadClass'> {
   path: LatLng[];
 }
 
@@ -63,6 +67,8 @@ export interface StreetNetwork {
   edges: EdgeTable;
   /** Edges on a bridge or in a tunnel. */
   gradeSeparatedEdges: Set<number>;
+  /** Edges of the private streets. */
+  privateEdges: Set<number>;
   projection: Projection;
   segmentGrid: SegmentGrid;
 }

@@ -37,6 +37,7 @@ function* buildRouter(stops: LatLng[]): IncrementalTask<WalkRouter> {
       findWalkFrom: (point) => findStraightLineWalk(point, root, maxDistanceM),
     }),
     findWalk: findStraightLineWalk,
+    streets: null,
   };
 }
 

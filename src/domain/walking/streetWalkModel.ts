@@ -60,6 +60,7 @@ function* buildRouter(context: WalkContext, stops: LatLng[]): IncrementalTask<Wa
       };
     },
     findWalk: (from, to, maxDistanceM) => findWalk(context, from, to, maxDistanceM),
+    streets: { context, stopTable },
   };
 }
 

@@ -1,6 +1,8 @@
 import type { LatLng } from '@/domain/geo/coordinates';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 
+import type { AttachedStops } from './streets/anchors';
+import type { WalkContext } from './streets/walkContext';
 import type { WalkManeuver } from './types';
 
 export interface Walk {
@@ -36,6 +38,8 @@ export interface WalkRouter {
   buildWalkTree: (root: LatLng, maxDistanceM: number) => WalkTree;
   /** Returns the shortest walk between two route points, or null if it exceeds `maxDistanceM`. */
   findWalk: (from: LatLng, to: LatLng, maxDistanceM: number) => Walk | null;
+  /** The street graph with the stops attached; null in the straight-line model. */
+  streets: { context: WalkContext; stopTable: AttachedStops } | null;
 }
 
 /** Measures walks for the planner: by straight lines, or along the streets of a map pack. */

@@ -18,6 +18,9 @@ const ROAD_CLASS_WEIGHTS: Record<RoadClass, number> = {
   footpath: 2.5,
 };
 
+/** Keeps a pin on a public street from joining the mouth of a private one. */
+const PRIVATE_STREET_PENALTY_M = 8;
+
 /** No mapped water is narrow enough for a shorter line to cross it. */
 const MIN_WATER_WIDTH_M = 4;
 
@@ -30,7 +33,7 @@ export interface Anchor {
   offsetM: number;
   /** Straight-line distance between the point and the anchor. */
   gapM: number;
-  /** The gap weighted by road class, which is never less than the gap. */
+  /** The gap weighted by road class and access, which is never less than the gap. */
   costM: number;
 }
 
@@ -41,6 +44,13 @@ export interface SnappedPoint {
   anchors: Anchor[];
   /** The gap of the best anchor; infinite outside the pack. */
   gapM: number;
+}
+
+/** The stops, attached to the street graph. */
+export interface AttachedStops {
+  stops: SnappedPoint[];
+  linksByNode: Map<number, { stopIndex: number; distanceM: number }[]>;
+  stopIndexesByEdge: Map<number, number[]>;
 }
 
 export function createSnappedPoint(
@@ -62,13 +72,15 @@ export function listAnchors(
   const anchors = segmentGrid.findSegmentsWithin(position, radiusM).map((match) => {
     const edgeIndex = vertices.edgeIndexes[match.segmentIndex];
     const streetIndex = edges.streetIndexes[edgeIndex];
+    const { roadClass, isPrivate } = streetMap.getStreetLabel(streetIndex);
+    const penaltyM = isPrivate ? PRIVATE_STREET_PENALTY_M : 0;
     return {
       match,
       edgeIndex,
       streetIndex,
       offsetM: interpolateColumn(offsetsM, match) - offsetsM[edges.startVertices[edgeIndex]],
       gapM: match.distanceM,
-      costM: match.distanceM * ROAD_CLASS_WEIGHTS[streetMap.getStreetLabel(streetIndex).roadClass],
+      costM: match.distanceM * ROAD_CLASS_WEIGHTS[roadClass] + penaltyM,
     };
   });
   return anchors.sort((first, second) => first.costM - second.costM);
@@ -92,4 +104,8 @@ export function isAcrossWater(
 
 export function isAtGroundLevel({ streetMap }: WalkContext, anchor: Anchor): boolean {
   return !streetMap.network.gradeSeparatedEdges.has(anchor.edgeIndex);
+}
+
+export function isOnPublicStreet({ streetMap }: WalkContext, anchor: Anchor): boolean {
+  return !streetMap.getStreetLabel(anchor.streetIndex).isPrivate;
 }

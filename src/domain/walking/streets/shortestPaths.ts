@@ -1,7 +1,7 @@
 import FlatQueue from 'flatqueue';
 
 import type { Anchor, SnappedPoint } from './anchors';
-import { getEdgeArcs, NO_ARC, type StreetGraph } from './streetGraph';
+import { findConnectedExits, getEdgeArcs, NO_ARC, type StreetGraph } from './streetGraph';
 
 /** The end of a path, linked backward to its start. */
 export interface PathLabel {
@@ -49,13 +49,18 @@ export function listNodeLinks(graph: StreetGraph, anchor: Anchor): NodeLink[] {
   ];
 }
 
-/** Runs Dijkstra's algorithm from every anchor of `source`. */
+/**
+ * Runs Dijkstra's algorithm from every anchor of `source`. A path may enter any private street, but
+ * leaves only those that `source` is inside, so that none serves as a shortcut.
+ */
 export function buildShortestPathTree(
   graph: StreetGraph,
   source: SnappedPoint,
   maxDistanceM: number,
 ): ShortestPathTree {
-  const { firstArcs, nextArcs, targetNodes, lengthsM } = graph;
+  const { firstArcs, nextArcs, targetNodes, lengthsM, exitFlags } = graph;
+  const sourceEdges = source.anchors.map((anchor) => anchor.edgeIndex);
+  const openExits = findConnectedExits(graph, sourceEdges);
   const labelsByNode = new Map<number, PathLabel>();
   const queue = new FlatQueue<PathLabel>();
 
@@ -73,6 +78,7 @@ export function buildShortestPathTree(
     for (let arc = firstArcs[node]; arc !== NO_ARC; arc = nextArcs[arc]) {
       const distanceM = label.distanceM + lengthsM[arc];
       if (distanceM > maxDistanceM || labelsByNode.has(targetNodes[arc])) continue;
+      if (exitFlags[arc] && !openExits.has(arc)) continue;
       queue.push({ distanceM, arc, previous: label, sourceAnchor: label.sourceAnchor }, distanceM);
     }
   }

@@ -6,6 +6,7 @@ import {
   getAnchorPosition,
   isAcrossWater,
   isAtGroundLevel,
+  isOnPublicStreet,
   listAnchors,
   type Anchor,
   type SnappedPoint,
@@ -36,7 +37,7 @@ export function snapPin(context: WalkContext, point: LatLng): SnappedPoint {
   return createSnappedPoint(point, pin.position, [...pin.anchors, ...gateAnchors]);
 }
 
-function snapToNearestStreets(context: WalkContext, point: LatLng): SnappedPoint {
+export function snapToNearestStreets(context: WalkContext, point: LatLng): SnappedPoint {
   const position = context.streetMap.network.projection.project(point);
   const isAccessible = (anchor: Anchor): boolean =>
     (anchor.gapM <= MAX_ON_STREET_GAP_M || isAtGroundLevel(context, anchor)) &&
@@ -48,7 +49,13 @@ function snapToNearestStreets(context: WalkContext, point: LatLng): SnappedPoint
     const best = anchors.find(isAccessible);
     if (!best) continue;
     const maxCostM = best.costM * (best.gapM > MAX_FRONTAGE_GAP_M ? MAX_EXIT_COST_RATIO : 1);
-    exits = anchors.filter((anchor) => anchor.costM <= maxCostM && isAccessible(anchor));
+    const isOnPrivateGrounds = !isOnPublicStreet(context, best);
+    exits = anchors.filter(
+      (anchor) =>
+        anchor.costM <= maxCostM &&
+        (isOnPrivateGrounds || isOnPublicStreet(context, anchor)) &&
+        isAccessible(anchor),
+    );
     if (maxCostM <= radiusM) break;
   }
   return createSnappedPoint(point, position, exits);

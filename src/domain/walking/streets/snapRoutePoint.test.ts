@@ -53,3 +53,9 @@ test('a route on a road that the pack lacks is reached from the nearest street',
     '0,0 > 0,400 > 100,400',
   );
 });
+
+test('a stop far from a winding road joins it at one point, which bounds the index build', () => {
+  const vertices = Array.from({ length: 100 }, (_, index): Offset => [(index % 2) * 5, index * 10]);
+  const { streets } = createWalkRouter({ streets: [{ ...HIGHWAY, vertices }] }, [[300, 500]]);
+  expect(streets?.stopTable.stops[0].anchors).toHaveLength(1);
+});

@@ -7,11 +7,12 @@ import {
   createSnappedPoint,
   isAcrossWater,
   isAtGroundLevel,
+  isOnPublicStreet,
   listAnchors,
   type Anchor,
   type SnappedPoint,
 } from './anchors';
-import { snapPin } from './snapPin';
+import { snapToNearestStreets } from './snapPin';
 import type { WalkContext } from './walkContext';
 
 /** Covers the error of a simplified route path, and the width of a divided road. */
@@ -28,10 +29,16 @@ const MAIN_ROAD_CLASSES: RoadClass[] = ['major', 'secondary'];
 export function snapRoutePoint(context: WalkContext, point: LatLng): SnappedPoint {
   const { streetMap } = context;
   const position = streetMap.network.projection.project(point);
-  const anchors = keepBestPerStreet(listAnchors(context, position, ROADWAY_RADIUS_M));
-  // The route's road is missing from the pack.
-  if (anchors.length === 0) return snapPin(context, point);
+  const nearbyAnchors = keepBestPerStreet(listAnchors(context, position, ROADWAY_RADIUS_M));
+  if (nearbyAnchors.length === 0) {
+    // The pack lacks the route's road. A point far from the streets has dozens of exits, and the
+    // work for a pair of stops grows with the cube of that count, so only the best exit is kept.
+    const pin = snapToNearestStreets(context, point);
+    return createSnappedPoint(point, position, pin.anchors.slice(0, 1));
+  }
 
+  const publicAnchors = nearbyAnchors.filter((anchor) => isOnPublicStreet(context, anchor));
+  const anchors = publicAnchors.length > 0 ? publicAnchors : nearbyAnchors;
   const [best] = anchors;
   const maxRoadGapM = best.gapM + MAX_PATH_ERROR_M;
   const road =

@@ -4,7 +4,7 @@ import type { IncrementalTask } from '@/domain/incrementalTask';
 
 import { straightLineWalkModel } from '../straightLineWalkModel';
 import type { NearbyStops, WalkRouter } from '../walkModel';
-import type { SnappedPoint } from './anchors';
+import type { AttachedStops } from './anchors';
 import { findPath, listNodeLinks, type ShortestPathTree } from './shortestPaths';
 import { snapRoutePoint } from './snapRoutePoint';
 import { isDirectlyWalkable } from './streetWalk';
@@ -12,16 +12,7 @@ import type { WalkContext } from './walkContext';
 
 const STOPS_PER_SLICE = 50;
 
-interface StopLink {
-  stopIndex: number;
-  distanceM: number;
-}
-
-/** The stops, attached to the street graph. */
-interface StopTable {
-  stops: SnappedPoint[];
-  linksByNode: Map<number, StopLink[]>;
-  stopIndexesByEdge: Map<number, number[]>;
+interface StopTable extends AttachedStops {
   /** The largest gap between a stop and its street; infinite if a route leaves the pack. */
   maxGapM: number;
   straightLineRouter: WalkRouter;

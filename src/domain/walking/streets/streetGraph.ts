@@ -16,6 +16,9 @@ export interface StreetGraph {
   nextArcs: Int32Array;
   targetNodes: Int32Array;
   lengthsM: Float64Array;
+  privateEdges: Set<number>;
+  /** 1 for each arc that leads from a private street onto a public one. */
+  exitFlags: Uint8Array;
 }
 
 export function getArcEdge(arc: number): number {
@@ -53,5 +56,46 @@ export function* buildStreetGraph(network: StreetNetwork): IncrementalTask<Stree
     addArc(forwardArc, startNodes[edgeIndex], endNodes[edgeIndex], lengthM);
     addArc(backwardArc, endNodes[edgeIndex], startNodes[edgeIndex], lengthM);
   }
-  return { firstArcs, nextArcs, targetNodes, lengthsM };
+
+  const { privateEdges } = network;
+  const exitFlags = new Uint8Array(arcCount);
+  const graph = { firstArcs, nextArcs, targetNodes, lengthsM, privateEdges, exitFlags };
+  yield* flagExits(graph);
+  return graph;
+}
+
+function* flagExits(graph: StreetGraph): IncrementalTask<void> {
+  const isPublicArc = (arc: number): boolean => !graph.privateEdges.has(getArcEdge(arc));
+  for (const edgeIndex of graph.privateEdges) {
+    for (const arc of Object.values(getEdgeArcs(edgeIndex))) {
+      if (listFollowingArcs(graph, arc).some(isPublicArc)) graph.exitFlags[arc] = 1;
+    }
+    yield;
+  }
+}
+
+/** Returns the exit arcs that private streets alone connect to any of `edgeIndexes`. */
+export function findConnectedExits(graph: StreetGraph, edgeIndexes: number[]): Set<number> {
+  const exitArcs = new Set<number>();
+  const reachedEdges = new Set(edgeIndexes.filter((index) => graph.privateEdges.has(index)));
+  // Iteration over a Set includes the elements that are added during it.
+  for (const edgeIndex of reachedEdges) {
+    for (const arc of Object.values(getEdgeArcs(edgeIndex))) {
+      if (graph.exitFlags[arc]) exitArcs.add(arc);
+      else listFollowingArcs(graph, arc).forEach((next) => reachedEdges.add(getArcEdge(next)));
+    }
+  }
+  return exitArcs;
+}
+
+/** Returns the arcs that leave the target node of `arc`. */
+function listFollowingArcs(
+  { firstArcs, nextArcs, targetNodes }: StreetGraph,
+  arc: number,
+): number[] {
+  const arcs: number[] = [];
+  for (let next = firstArcs[targetNodes[arc]]; next !== NO_ARC; next = nextArcs[next]) {
+    arcs.push(next);
+  }
+  return arcs;
 }
