@@ -1,6 +1,6 @@
 import type { VehicleKind } from '@/domain/dataset/types';
 import type { PlaceRef } from '@/domain/places/types';
-import type { Leg, TripOption } from '@/domain/planner/types';
+import type { FeederLeg, Leg, TripOption } from '@/domain/planner/types';
 import { describeLeg } from '@/i18n/describeLeg';
 import { translators } from '@/i18n/translate';
 
@@ -8,6 +8,7 @@ interface LegJson extends Pick<Leg, 'kind' | 'distanceM' | 'geometry'> {
   routeId?: string;
   vehicleKind?: VehicleKind;
   fare?: number;
+  mode?: FeederLeg['mode'];
   from: PlaceRef;
   to: PlaceRef;
   instruction: string;
@@ -23,6 +24,8 @@ function serializePlace({ label, lat, lng, source }: PlaceRef): PlaceRef {
 
 function serializeVehicle(leg: Leg): Partial<LegJson> {
   switch (leg.kind) {
+    case 'feeder':
+      return { mode: leg.mode };
     case 'walk':
       return {};
     case 'ride':

@@ -6,7 +6,7 @@ import type { Guidance } from '@/domain/guidance/types';
 import { getRideFare } from '@/domain/planner/tripOption';
 import type { RideLeg } from '@/domain/planner/types';
 
-import { describeManeuver, describeWaypointAddress } from './describeLeg';
+import { describeLeg, describeManeuver, describeWaypointAddress } from './describeLeg';
 import { describeDropOff, describeRideDirection } from './describeStep';
 import { toDisplayDistance } from './format';
 import type { Translate } from './translate';
@@ -47,6 +47,8 @@ function describeNextManeuver(t: Translate, guidance: Guidance): string | null {
 function describeStep(t: Translate, guidance: Guidance, passengerType: PassengerType): string[] {
   const step = getCurrentStep(guidance);
   switch (step.kind) {
+    case 'feeder':
+      return [describeLeg(t, step.leg, passengerType)];
     case 'walk':
       return [describeRemainingWalk(t, guidance)].concat(describeNextManeuver(t, guidance) ?? []);
     case 'wait':

@@ -41,6 +41,8 @@ function describeRide(t: Translate, ride: RideLeg, passengerType: PassengerType)
 /** Returns the leg's instruction as one sentence. */
 export function describeLeg(t: Translate, leg: Leg, passengerType: PassengerType): string {
   switch (leg.kind) {
+    case 'feeder':
+      return t(`steps.feederTo.${leg.mode}`, { place: describeWaypoint(t, leg.to) });
     case 'walk':
       return describeWalk(t, leg);
     case 'ride':

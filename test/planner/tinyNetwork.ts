@@ -75,6 +75,9 @@ function formatWaypoint(waypoint: Waypoint) {
 function formatLeg(leg: Leg) {
   const distance = `${roundToFiveMetres(leg.distanceM)} m`;
   if (leg.kind === 'walk') return `walk ${distance}`;
+  if (leg.kind === 'feeder') {
+    return `${leg.mode} ${formatWaypoint(leg.from)}→${formatWaypoint(leg.to)} ${distance}`;
+  }
 
   const codes = [leg.route, ...leg.interchangeableRoutes].map((route) => route.code).join('/');
   const vehicle = leg.vehicleKind === 'modern' ? ' aircon' : '';

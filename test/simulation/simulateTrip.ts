@@ -61,6 +61,8 @@ function createTrafficSpeed(random: Random): () => number {
 
 function simulateLeg(leg: Leg, random: Random): Motion[] {
   switch (leg.kind) {
+    case 'feeder':
+      return simulateMotion(leg.geometry, createTrafficSpeed(random));
     case 'walk':
       return simulateMotion(leg.geometry, () => WALK_SPEED_MPS);
     case 'ride':

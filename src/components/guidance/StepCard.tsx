@@ -44,6 +44,7 @@ function getWalkTarget(step: Step): Waypoint | null {
   switch (step.kind) {
     case 'wait':
       return step.leg.from;
+    case 'feeder':
     case 'walk':
     case 'arrival':
       return step.leg.to;
@@ -63,6 +64,8 @@ function CurrentInstruction({ guidance }: StepCardProps): ReactElement | null {
   }
 
   switch (step.kind) {
+    case 'feeder':
+      return null;
     case 'walk':
       return <WalkInstruction step={step} session={session} />;
     case 'wait':

@@ -16,6 +16,8 @@ interface TripProgressBarProps {
 
 function getLegColor(leg: Leg, colors: Colors): string {
   switch (leg.kind) {
+    case 'feeder':
+      return colors.secondaryText;
     case 'walk':
       return colors.outline;
     case 'ride':

@@ -9,13 +9,15 @@ import type { Guidance, Step } from '@/domain/guidance/types';
 import type { TripOption } from '@/domain/planner/types';
 import { createStylesHook } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
-import { describeWalk } from '@/i18n/describeLeg';
+import { describeLeg, describeWalk } from '@/i18n/describeLeg';
 import { describeDropOff } from '@/i18n/describeStep';
 import { spacing } from '@/theme/metrics';
 
 function StepSummary({ step, option }: { step: Step; option: TripOption }): ReactElement {
   const t = useTranslate();
   switch (step.kind) {
+    case 'feeder':
+      return <AppText variant="label">{describeLeg(t, step.leg, 'regular')}</AppText>;
     case 'walk':
       return <AppText variant="label">{describeWalk(t, step.leg)}</AppText>;
     case 'wait':

@@ -12,7 +12,7 @@ import { MapCanvas } from './MapCanvas';
 import { useOverlays } from './useOverlays';
 import { useTripOverlays } from './useTripOverlays';
 
-const FOLLOW_ZOOM_BY_LEG_KIND = { walk: 16.5, ride: 15 };
+const FOLLOW_ZOOM_BY_LEG_KIND = { walk: 16.5, ride: 15, feeder: 15 };
 
 interface GuidanceMapProps {
   option: TripOption;

@@ -26,6 +26,8 @@ import { iconSizes, radii, spacing } from '@/theme/metrics';
 
 function LegIcon({ leg }: { leg: Leg }): ReactElement {
   switch (leg.kind) {
+    case 'feeder':
+      return <Icon name="bicycle" />;
     case 'walk':
       return <Icon name="walk" />;
     case 'ride':

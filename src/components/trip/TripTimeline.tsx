@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import type { RouteLine } from '@/domain/dataset/types';
 import type { Endpoint, Leg, TripOption } from '@/domain/planner/types';
+import { useTranslate } from '@/hooks/useTranslate';
+import { describeLeg } from '@/i18n/describeLeg';
 import { spacing } from '@/theme/metrics';
 
 import { EndpointMarker } from './EndpointMarker';
@@ -40,14 +42,17 @@ interface TripTimelineProps {
 }
 
 function hasWalkRail(leg: Leg | undefined): boolean {
-  return leg !== undefined && { walk: true, ride: false }[leg.kind];
+  return leg !== undefined && { walk: true, ride: false, feeder: false }[leg.kind];
 }
 
 export function TripTimeline({ option, onAvoidRoute }: TripTimelineProps): ReactElement {
+  const t = useTranslate();
   const { legs } = option;
 
   function renderStep(leg: Leg): ReactElement {
     switch (leg.kind) {
+      case 'feeder':
+        return <AppText>{describeLeg(t, leg, 'regular')}</AppText>;
       case 'walk':
         return <WalkStep walk={leg} />;
       case 'ride':

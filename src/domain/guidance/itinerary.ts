@@ -27,6 +27,17 @@ function buildLegSteps(
   previousRide: RideStep | null,
 ): Step[] {
   switch (leg.kind) {
+    case 'feeder':
+      return [
+        {
+          kind: 'feeder',
+          leg,
+          legIndex,
+          tripOffsetM,
+          path: buildPathIndex(leg.geometry),
+          previousRide,
+        },
+      ];
     case 'walk': {
       const path = buildPathIndex(leg.geometry);
       return [{ kind: 'walk', leg, legIndex, tripOffsetM, path, previousRide }];

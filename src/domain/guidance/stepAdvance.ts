@@ -61,6 +61,7 @@ function isStepComplete(
   match: PathMatch,
 ): boolean {
   switch (step.kind) {
+    case 'feeder':
     case 'walk':
       return isAtLegEnd(step, fix, match) || measureDistanceToEndM(step, fix) <= SHORTCUT_RADIUS_M;
     case 'wait':

@@ -8,6 +8,7 @@ const ACTIVITY_BY_STEP_KIND: Record<Step['kind'], Activity> = {
   walk: 'walking',
   wait: 'waiting',
   ride: 'riding',
+  feeder: 'riding',
   arrival: 'arrived',
 };
 
@@ -22,6 +23,7 @@ export function isRideStep(step: Step): step is RideStep {
     case 'wait':
     case 'ride':
       return true;
+    case 'feeder':
     case 'walk':
     case 'arrival':
       return false;
@@ -30,6 +32,8 @@ export function isRideStep(step: Step): step is RideStep {
 
 export function getManeuvers(step: Step): WalkManeuver[] {
   switch (step.kind) {
+    case 'feeder':
+      return [];
     case 'walk':
       return step.leg.maneuvers;
     case 'wait':

@@ -27,6 +27,7 @@ export function getLegRemainingM(step: Step, session: GuidanceSession): number {
   switch (step.kind) {
     case 'wait':
       return step.path.lengthM - progress.initialOffsetM;
+    case 'feeder':
     case 'walk':
     case 'ride':
       return directDistanceM ?? progress.remainingM;
@@ -49,6 +50,8 @@ export function findNextManeuver(step: Step, session: GuidanceSession): NextMane
 
 function estimateStepDurationMin(step: Step, remainingM: number): number {
   switch (step.kind) {
+    case 'feeder':
+      return estimateRideDurationMin(remainingM);
     case 'walk':
     case 'arrival':
       return estimateWalkDurationMin(remainingM);

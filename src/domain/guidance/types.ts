@@ -1,6 +1,6 @@
 import type { LatLng } from '@/domain/geo/coordinates';
 import type { LocationFix } from '@/domain/geo/locationFix';
-import type { Leg, RideLeg, TripOption, WalkLeg } from '@/domain/planner/types';
+import type { FeederLeg, Leg, RideLeg, TripOption, WalkLeg } from '@/domain/planner/types';
 
 import type { PathIndex } from './pathIndex';
 
@@ -26,13 +26,18 @@ export interface RideStep extends StepBase {
   routePaths: PathIndex;
 }
 
+interface FeederStep extends StepBase {
+  kind: 'feeder';
+  leg: FeederLeg;
+}
+
 interface ArrivalStep extends StepBase {
   kind: 'arrival';
   /** The last leg. */
   leg: Leg;
 }
 
-export type Step = WalkStep | RideStep | ArrivalStep;
+export type Step = WalkStep | RideStep | FeederStep | ArrivalStep;
 
 /** A trip option, indexed for guidance. It does not change during a session. */
 export interface Itinerary {

@@ -25,6 +25,7 @@ function listStops(legs: Leg[], isLegFaded: IsLegFaded): Marker[] {
   return legs.flatMap((leg, legIndex): Marker[] => {
     const isFaded = isLegFaded(legIndex);
     switch (leg.kind) {
+      case 'feeder':
       case 'walk':
         return [];
       case 'ride':

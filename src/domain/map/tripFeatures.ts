@@ -16,6 +16,7 @@ export type IsLegFaded = (legIndex: number) => boolean;
 /** Returns the route whose colour and code `leg` is drawn with, if it has one. */
 function getLegRoute(leg: Leg): RouteLine | null {
   switch (leg.kind) {
+    case 'feeder':
     case 'walk':
       return null;
     case 'ride':
@@ -25,6 +26,8 @@ function getLegRoute(leg: Leg): RouteLine | null {
 
 function getManeuvers(leg: Leg): WalkManeuver[] {
   switch (leg.kind) {
+    case 'feeder':
+      return [];
     case 'walk':
       return leg.maneuvers;
     case 'ride':

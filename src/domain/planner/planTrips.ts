@@ -9,9 +9,10 @@ import type { PlanRequest, PlanResult } from './types';
 export function planTrips(index: RouteIndex, request: PlanRequest): PlanResult {
   const query = createQuery(index, request);
   const trips = selectTrips(query);
-  if (trips.length === 0) return { options: [], noTripCause: findNoTripCause(query) };
+  if (trips.length === 0)
+    return { options: [], feederOptions: [], noTripCause: findNoTripCause(query) };
 
   const rankedTrips = rankTrips(trips, request.ridePreference);
   const options = rankedTrips.map((trip, rank) => buildOption(query, trip, rank === 0));
-  return { options, noTripCause: null };
+  return { options, feederOptions: [], noTripCause: null };
 }

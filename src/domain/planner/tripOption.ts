@@ -2,12 +2,13 @@ import { sumBy } from '@/domain/collections';
 import type { RouteLine, VehicleKind } from '@/domain/dataset/types';
 import type { PassengerType } from '@/domain/fares/types';
 
-import type { Leg, RideLeg, TripOption } from './types';
+import type { FeederLeg, Leg, RideLeg, TripOption } from './types';
 
 export function isRideLeg(leg: Leg): leg is RideLeg {
   switch (leg.kind) {
     case 'ride':
       return true;
+    case 'feeder':
     case 'walk':
       return false;
   }
@@ -15,6 +16,20 @@ export function isRideLeg(leg: Leg): leg is RideLeg {
 
 export function getRideLegs(option: TripOption): RideLeg[] {
   return option.legs.filter(isRideLeg);
+}
+
+export function isFeederLeg(leg: Leg): leg is FeederLeg {
+  switch (leg.kind) {
+    case 'feeder':
+      return true;
+    case 'ride':
+    case 'walk':
+      return false;
+  }
+}
+
+export function getFeederLegs(option: TripOption): FeederLeg[] {
+  return option.legs.filter(isFeederLeg);
 }
 
 /** Returns the fare in pesos. Throws if the ride does not offer `vehicleKind`. */
@@ -32,6 +47,9 @@ function getLegFare(leg: Leg, passengerType: PassengerType): number {
   switch (leg.kind) {
     case 'ride':
       return getRideFare(leg, passengerType);
+    case 'feeder':
+      // Unknown, so whatever shows the total must say that it excludes this fare.
+      return 0;
     case 'walk':
       return 0;
   }

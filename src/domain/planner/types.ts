@@ -53,7 +53,29 @@ export interface RideLeg extends LegBase {
   viaTerminalNames: string[];
 }
 
-export type Leg = WalkLeg | RideLeg;
+/** Where to look for the vehicle of a feeder leg, relative to the leg's start. */
+export type PickupHint =
+  /** At the start, according to the leg's connection. */
+  | { kind: 'connection' }
+  /** At a mapped tricycle terminal, or at a kind of landmark where tricycles usually wait. */
+  | { kind: 'stand' | 'landmark'; name: string; distanceM: number }
+  | { kind: 'roadside' };
+
+/** A tricycle or shuttle beyond the jeep routes. Its fare is unknown. */
+export interface FeederLeg extends LegBase {
+  kind: 'feeder';
+  mode: 'tricycle' | 'shuttle';
+  purpose: 'access' | 'egress' | 'direct';
+  /** True if no mapped road is known, so that `distanceM` is estimated from the straight line. */
+  isStraightLine: boolean;
+  /** The listed account that the leg follows. */
+  connection: { year: number; source: string } | null;
+  pickupHint: PickupHint;
+  /** True if a tricycle leaves the rider so far out that none may be found for the way back. */
+  needsReturnArrangement: boolean;
+}
+
+export type Leg = WalkLeg | RideLeg | FeederLeg;
 
 export interface TripOption {
   id: string;
@@ -99,6 +121,8 @@ export type NoTripCause =
 export interface PlanResult {
   /** The recommended option, then up to four alternatives. */
   options: TripOption[];
+  /** Up to three trips with a feeder leg or a longer walk. Empty unless `options` is. */
+  feederOptions: TripOption[];
   /** Null unless `options` is empty. */
   noTripCause: NoTripCause | null;
 }

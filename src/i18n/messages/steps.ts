@@ -2,6 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const stepsMessages = defineMessages({
   en: {
+    feederTo: { tricycle: 'Take a tricycle to %{place}', shuttle: 'Take the shuttle to %{place}' },
     walkTo: 'Walk %{distance} to %{place}',
     walkToTransfer: 'Walk %{distance} to transfer',
     ride: 'Ride %{route}, get off at %{place} (%{distance}, %{fare})',
@@ -31,6 +32,10 @@ export const stepsMessages = defineMessages({
     },
   },
   fil: {
+    feederTo: {
+      tricycle: 'Sumakay ng traysikel papunta sa %{place}',
+      shuttle: 'Sumakay ng shuttle papunta sa %{place}',
+    },
     walkTo: 'Maglakad nang %{distance} papunta sa %{place}',
     walkToTransfer: 'Maglakad nang %{distance} para lumipat',
     ride: 'Sumakay sa %{route}, bumaba sa %{place} (%{distance}, %{fare})',
@@ -61,6 +66,10 @@ export const stepsMessages = defineMessages({
     },
   },
   hil: {
+    feederTo: {
+      tricycle: 'Sakay sang traysikel pakadto sa %{place}',
+      shuttle: 'Sakay sang shuttle pakadto sa %{place}',
+    },
     walkTo: 'Lakat sang %{distance} pakadto sa %{place}',
     walkToTransfer: 'Lakat sang %{distance} para magsaylo',
     ride: 'Sakay sa %{route}, naog sa %{place} (%{distance}, %{fare})',
