@@ -46,6 +46,17 @@ function serializeLeg(leg: Leg): LegJson {
 }
 
 export function serializeOption(option: TripOption): TripOptionJson {
-  const { id, rides, totalKm, walkM, fare, score, isRecommended, legs } = option;
-  return { id, rides, totalKm, walkM, fare, score, isRecommended, legs: legs.map(serializeLeg) };
+  const { id, rides, totalKm, walkM, fare, score, isRecommended, reason, isDetour, legs } = option;
+  return {
+    id,
+    rides,
+    totalKm,
+    walkM,
+    fare,
+    score,
+    isRecommended,
+    reason,
+    isDetour,
+    legs: legs.map(serializeLeg),
+  };
 }

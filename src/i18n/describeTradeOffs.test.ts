@@ -1,7 +1,7 @@
 import { describeTradeOffs } from './describeTradeOffs';
 import { translators } from './translate';
 
-const NO_DIFFERENCE = { fare: 0, walkM: 0, rides: 0, durationMin: 0, modernRides: 0 };
+const NO_DIFFERENCE = { fare: 0, walkM: 0, rides: 0, durationMin: 0, aircon: null };
 
 test('gains are listed before costs', () => {
   expect(describeTradeOffs(translators.en, { ...NO_DIFFERENCE, fare: 2, walkM: -300 })).toEqual([

@@ -14,7 +14,8 @@ export interface TradeOff {
 
 /** Lists what an alternative gains against the recommended option, then what it costs. */
 export function describeTradeOffs(t: Translate, difference: OptionDifference): TradeOff[] {
-  const { fare, rides, walkM, durationMin, modernRides } = difference;
+  const { fare, rides, walkM, durationMin, aircon } = difference;
+  const gainsAircon = aircon === 'available' || aircon === 'everyRide';
 
   function describeCost(
     name: 'fare' | 'rides' | 'walk' | 'duration',
@@ -36,9 +37,9 @@ export function describeTradeOffs(t: Translate, difference: OptionDifference): T
     Math.abs(walkM) >= MIN_WALK_DIFFERENCE_M && describeCost('walk', walkM, formatDistance),
     Math.abs(durationMin) >= MIN_DURATION_DIFFERENCE_MIN &&
       describeCost('duration', durationMin, (minutes) => formatDuration(t, minutes)),
-    modernRides !== 0 && {
-      text: t(`results.difference.aircon.${modernRides > 0 ? 'more' : 'less'}`),
-      isGain: modernRides > 0,
+    (gainsAircon || aircon === 'none') && {
+      text: t(`results.difference.aircon.${gainsAircon ? 'more' : 'less'}`),
+      isGain: gainsAircon,
     },
   ].filter((tradeOff) => tradeOff !== false);
 

@@ -18,7 +18,7 @@ test('each difference is the alternative minus the recommended option', () => {
     walkM: -700,
     rides: 1,
     durationMin: -1,
-    modernRides: 0,
+    aircon: null,
   });
 });
 
@@ -31,6 +31,6 @@ test('the differences follow the selected vehicles', () => {
 
   expect(compareOptions(alternative, airconRecommended, 'regular')).toMatchObject({
     fare: 11,
-    modernRides: -1,
+    aircon: null,
   });
 });

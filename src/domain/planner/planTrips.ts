@@ -13,6 +13,8 @@ export function planTrips(index: RouteIndex, request: PlanRequest): PlanResult {
     return { options: [], feederOptions: [], noTripCause: findNoTripCause(query) };
 
   const rankedTrips = rankTrips(trips, request.ridePreference);
-  const options = rankedTrips.map((trip, rank) => buildOption(query, trip, rank === 0));
+  const options = rankedTrips.map((trip, rank) =>
+    buildOption(query, trip, rank === 0 ? 'recommended' : 'anotherJeep'),
+  );
   return { options, feederOptions: [], noTripCause: null };
 }

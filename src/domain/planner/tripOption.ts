@@ -1,8 +1,9 @@
 import { sumBy } from '@/domain/collections';
 import type { RouteLine, VehicleKind } from '@/domain/dataset/types';
 import type { PassengerType } from '@/domain/fares/types';
+import { roundDistanceM } from '@/domain/geo/distance';
 
-import type { FeederLeg, Leg, RideLeg, TripOption } from './types';
+import type { FeederLeg, Leg, RideLeg, RouteRide, TripOption } from './types';
 
 export function isRideLeg(leg: Leg): leg is RideLeg {
   switch (leg.kind) {
@@ -59,11 +60,40 @@ export function getTripFare(option: TripOption, passengerType: PassengerType): n
   return sumBy(option.legs, (leg) => getLegFare(leg, passengerType));
 }
 
-/** Returns the ride's interchangeable routes that offer its selected vehicle kind. */
-export function getInterchangeableRoutes(ride: RideLeg): RouteLine[] {
-  return ride.interchangeableRoutes.filter((route) =>
-    route.vehicleKinds.includes(ride.vehicleKind),
+function getDisplayedLegWalkM(leg: Leg): number {
+  switch (leg.kind) {
+    case 'walk':
+      return roundDistanceM(leg.distanceM);
+    case 'ride':
+    case 'feeder':
+      return 0;
+  }
+}
+
+/** Returns the sum of the rounded walks, so that the steps add up to the total beside them. */
+export function getDisplayedWalkM(option: TripOption): number {
+  return sumBy(option.legs, getDisplayedLegWalkM);
+}
+
+/** Returns the rides of `leg` whose route offers `vehicleKind`. The first is the one to name. */
+export function getRouteRides(leg: RideLeg, vehicleKind = leg.vehicleKind): RouteRide[] {
+  return [leg, ...leg.interchangeableRides].filter(({ route }) =>
+    route.vehicleKinds.includes(vehicleKind),
   );
+}
+
+/** Returns the routes that can replace the named one, with the selected vehicle kind. */
+export function getInterchangeableRoutes(leg: RideLeg): RouteLine[] {
+  return getRouteRides(leg)
+    .slice(1)
+    .map((ride) => ride.route);
+}
+
+export function hasUnconfirmedRoute(option: TripOption): boolean {
+  return getRideLegs(option).some((leg) => {
+    const { route } = getRouteRides(leg)[0];
+    return 'isUnconfirmed' in route && route.isUnconfirmed === true;
+  });
 }
 
 /**

@@ -34,10 +34,24 @@ export interface WalkLeg extends LegBase {
   maneuvers: WalkManeuver[];
 }
 
-export interface RideLeg extends LegBase {
-  kind: 'ride';
+/** A ride on one route. */
+export interface RouteRide {
   /** Held by reference, so that a dataset update does not affect an open trip. */
   route: RouteLine;
+  distanceM: number;
+  /** Ends at this route's own drop-off. */
+  geometry: LatLng[];
+  faresByVehicle: Partial<Record<VehicleKind, FareQuote>>;
+  /** The terminal that the vehicle is heading for at the boarding point. */
+  towardTerminalName: string | null;
+  /** Terminals that the ride passes through, in order. */
+  viaTerminalNames: string[];
+}
+
+export interface RideLeg extends LegBase, RouteRide {
+  kind: 'ride';
+  /** Rides on other routes from the same spot. They may take other streets between the ends. */
+  interchangeableRides: RouteRide[];
   /** Other routes that serve the same ride. */
   interchangeableRoutes: RouteLine[];
   /** The path of each interchangeable route, which may take other streets between the ends. */
@@ -45,12 +59,9 @@ export interface RideLeg extends LegBase {
   vehicleKind: VehicleKind;
   /** The regular fare of `vehicleKind`, in pesos. */
   fare: number;
-  faresByVehicle: Partial<Record<VehicleKind, FareQuote>>;
+  /** Includes a vehicle kind that only an interchangeable route offers. */
+  faresByVehicle: RouteRide['faresByVehicle'];
   isFareEstimated: boolean;
-  /** The terminal that the vehicle is heading for at the boarding point. */
-  towardTerminalName: string | null;
-  /** Terminals that the ride passes through, in order. */
-  viaTerminalNames: string[];
 }
 
 /** Where to look for the vehicle of a feeder leg, relative to the leg's start. */
@@ -77,6 +88,17 @@ export interface FeederLeg extends LegBase {
 
 export type Leg = WalkLeg | RideLeg | FeederLeg;
 
+/** Why an option is in the list. docs/planning.md defines each reason. */
+export type OptionReason =
+  | 'recommended'
+  | 'leastWalking'
+  | 'fastest'
+  | 'cheapest'
+  | 'fewerRides'
+  | 'aircon'
+  | 'confirmedRoute'
+  | 'anotherJeep';
+
 export interface TripOption {
   id: string;
   from: PlaceRef;
@@ -91,6 +113,10 @@ export interface TripOption {
   durationMin: number;
   score: number;
   isRecommended: boolean;
+  /** Null for an option that is compared with no recommended one. */
+  reason: OptionReason | null;
+  /** True if the rides together exceed the loop guard, which only `allowsDetour` permits. */
+  isDetour: boolean;
 }
 
 export interface PlanRequest {

@@ -1,46 +1,54 @@
 import { sumBy } from '@/domain/collections';
 import { computeFare, computeFareQuote } from '@/domain/fares/computeFare';
-import type { LatLng } from '@/domain/geo/coordinates';
 import type { Walk } from '@/domain/walking/walkModel';
 
 import { estimateRideDurationMin, estimateWalkDurationMin } from '../duration';
 import { getVerticesBetween } from '../network/trackGeometry';
 import type { Query } from '../query';
-import { getRouteSequenceId, type Ride } from '../ride';
+import { getRouteSequenceId, isDetour, type Ride } from '../ride';
 import type { Trip } from '../selection/trip';
-import type { Leg, RideLeg, TripOption, WalkLeg } from '../types';
+import type { Leg, RideLeg, RouteRide, TripOption, WalkLeg } from '../types';
 import { findRideTerminals } from './terminals';
 import { buildEndpointWaypoint, buildTrackWaypoint } from './waypoints';
 
-function buildRideGeometry({ index }: Query, { pattern, board, alight }: Ride): LatLng[] {
-  const { unproject } = index.projection;
-  return [unproject(board)].concat(getVerticesBetween(pattern.track, board, alight), [
-    unproject(alight),
-  ]);
-}
-
-function buildRideLeg(query: Query, ride: Ride, interchangeableRides: Ride[]): RideLeg {
+function buildRouteRide({ index, fareTable }: Query, ride: Ride): RouteRide {
   const { pattern, board, alight, distanceM } = ride;
-  const { fareRule, fareRules } = query.fareTable.getPricing(pattern.route);
-  const from = buildTrackWaypoint(query.index, pattern.track, board);
-  const to = buildTrackWaypoint(query.index, pattern.track, alight);
+  const { unproject } = index.projection;
+  const { fareRules } = fareTable.getPricing(pattern.route);
+  const vertices = getVerticesBetween(pattern.track, board, alight);
   return {
-    kind: 'ride',
-    from,
-    to,
-    distanceM,
-    durationMin: estimateRideDurationMin(distanceM),
-    geometry: buildRideGeometry(query, ride),
     route: pattern.route,
-    interchangeableRoutes: interchangeableRides.map((other) => other.pattern.route),
-    interchangeableGeometries: interchangeableRides.map((other) => buildRideGeometry(query, other)),
-    vehicleKind: fareRule.vehicleKind,
-    fare: computeFare(fareRule, distanceM, 'regular'),
+    distanceM,
+    geometry: [unproject(board)].concat(vertices, [unproject(alight)]),
     faresByVehicle: Object.fromEntries(
       fareRules.map((rule) => [rule.vehicleKind, computeFareQuote(rule, distanceM)]),
     ),
-    isFareEstimated: fareRules.some((rule) => rule.isEstimated),
     ...findRideTerminals(ride),
+  };
+}
+
+function buildRideLeg(query: Query, ride: Ride, substitutes: Ride[]): RideLeg {
+  const { pattern, board, alight, distanceM } = ride;
+  const { fareRule, fareRules } = query.fareTable.getPricing(pattern.route);
+  const routeRide = buildRouteRide(query, ride);
+  const interchangeableRides = substitutes.map((substitute) => buildRouteRide(query, substitute));
+  return {
+    ...routeRide,
+    kind: 'ride',
+    from: buildTrackWaypoint(query.index, pattern.track, board),
+    to: buildTrackWaypoint(query.index, pattern.track, alight),
+    durationMin: estimateRideDurationMin(distanceM),
+    interchangeableRides,
+    interchangeableRoutes: interchangeableRides.map((other) => other.route),
+    interchangeableGeometries: interchangeableRides.map((other) => other.geometry),
+    vehicleKind: fareRule.vehicleKind,
+    fare: computeFare(fareRule, distanceM, 'regular'),
+    // Each vehicle kind is priced by the first route that offers it.
+    faresByVehicle: interchangeableRides.reduce(
+      (fares, other) => ({ ...other.faresByVehicle, ...fares }),
+      routeRide.faresByVehicle,
+    ),
+    isFareEstimated: fareRules.some((rule) => rule.isEstimated),
   };
 }
 
@@ -85,7 +93,7 @@ export function buildLegs(query: Query, trip: Trip): Leg[] {
   return legs;
 }
 
-export function buildOption(query: Query, trip: Trip, isRecommended: boolean): TripOption {
+export function buildOption(query: Query, trip: Trip, reason: TripOption['reason']): TripOption {
   const legs = buildLegs(query, trip);
   const { rideCount, rideM, walkM, fare, score } = trip.metrics;
   return {
@@ -99,6 +107,8 @@ export function buildOption(query: Query, trip: Trip, isRecommended: boolean): T
     fare,
     durationMin: sumBy(legs, (leg) => leg.durationMin),
     score,
-    isRecommended,
+    isRecommended: reason === 'recommended',
+    reason,
+    isDetour: isDetour(trip.rides),
   };
 }
