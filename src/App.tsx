@@ -13,7 +13,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppErrorBoundary } from '@/AppErrorBoundary';
 import { BackgroundTasks } from '@/components/BackgroundTasks';
 import { ModalSheetHost } from '@/components/ui/ModalSheet';
-import { ToastHost } from '@/components/ui/ToastHost';
+import { ToastTimer } from '@/components/ui/Toast';
+import { DoubleTapGuard } from '@/components/ui/Touchable';
 import { AppContext, type AppContextValue } from '@/hooks/useAppContext';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { AppServices } from '@/services/appServices';
@@ -61,10 +62,12 @@ function AppContent({ services }: AppProps): ReactElement | null {
   return (
     <AppContext value={contextValue}>
       <AppErrorBoundary services={services}>
-        <ModalSheetHost>
-          <RootNavigator />
-        </ModalSheetHost>
-        <ToastHost />
+        <DoubleTapGuard>
+          <ModalSheetHost>
+            <RootNavigator />
+            <ToastTimer />
+          </ModalSheetHost>
+        </DoubleTapGuard>
         <BackgroundTasks />
       </AppErrorBoundary>
     </AppContext>

@@ -2,6 +2,7 @@ import { createStackNavigator, type StackNavigationOptions } from '@react-naviga
 import type { ReactElement, ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { ToastLayout } from '@/components/ui/Toast';
 import { AboutScreen } from '@/screens/AboutScreen';
 import { GuidanceScreen } from '@/screens/GuidanceScreen';
 import { MapPickScreen } from '@/screens/MapPickScreen';
@@ -30,6 +31,9 @@ function TabStack({ firstScreenName, children }: TabStackProps): ReactElement {
   return (
     <Stack.Navigator
       initialRouteName={firstScreenName}
+      screenLayout={({ route, children: screen }) => (
+        <ToastLayout isAboveTabBar={route.name === firstScreenName}>{screen}</ToastLayout>
+      )}
       screenOptions={({ route }) => ({
         ...motionOptions,
         headerShown: false,

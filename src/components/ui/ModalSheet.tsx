@@ -30,6 +30,7 @@ import { IconButton } from './IconButton';
 import { layoutStyles } from './layoutStyles';
 import { SHEET_DEFAULTS } from './sheetParts';
 
+const IsSheetOpenContext = createContext(false);
 const SetSheetCountContext = createContext<Dispatch<SetStateAction<number>>>(() => undefined);
 
 /** Draws modal sheets above `children`, and hides `children` from screen readers meanwhile. */
@@ -39,11 +40,15 @@ export function ModalSheetHost({ children }: PropsWithChildren): ReactElement {
     <SetSheetCountContext value={setSheetCount}>
       <PortalProvider>
         <View aria-hidden={sheetCount > 0} collapsable={false} style={layoutStyles.fill}>
-          {children}
+          <IsSheetOpenContext value={sheetCount > 0}>{children}</IsSheetOpenContext>
         </View>
       </PortalProvider>
     </SetSheetCountContext>
   );
+}
+
+export function useIsModalSheetOpen(): boolean {
+  return useContext(IsSheetOpenContext);
 }
 
 /** Counts the calling component as an open sheet while it is mounted. */
