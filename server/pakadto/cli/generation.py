@@ -8,17 +8,17 @@ from sqlmodel import Session, create_engine
 from pakadto.api.app import create_app
 from pakadto.cli.parameters import SourceDirectory
 from pakadto.releases.bundle import resolve_bundled_release
-from pakadto.releases.content import dump_content, get_publication_date
+from pakadto.releases.content import dump_content
 from pakadto.releases.database import open_database
 from pakadto.releases.export import export_bundle
-from pakadto.settings import Settings
+from pakadto.settings import Settings, get_manila_date
 from pakadto.source.compiler import compile_dataset
 
 
 def print_bundle(directory: SourceDirectory) -> None:
     """Print the dataset that the app must bundle. `npm run generate` calls this."""
     content = dump_content(compile_dataset(directory))
-    release = resolve_bundled_release(Settings().bundled_dataset, content, get_publication_date())
+    release = resolve_bundled_release(Settings().bundled_dataset, content, get_manila_date())
     typer.echo(release.body, nl=False)
 
 

@@ -41,7 +41,7 @@ def build_map_pack(
 
     with console.status("Building"):
         pack = compile_map_pack(source, dataset, report_stage)
-    body = pack.model_dump_json().encode()
+    body = pack.model_dump_json(exclude_defaults=True).encode()
     download_bytes = measure_download_bytes(body)
     write_atomically(output_file, body)
     typer.echo(

@@ -12,12 +12,12 @@ from sqlmodel import Session
 
 from pakadto.cli.parameters import SourceDirectory
 from pakadto.releases.artifacts import ArtifactKind
-from pakadto.releases.content import dump_content, get_publication_date, read_document
+from pakadto.releases.content import dump_content, read_document
 from pakadto.releases.database import open_database
 from pakadto.releases.publisher import Publication, Publisher
 from pakadto.releases.queries import list_releases
 from pakadto.schemas.map_pack import MapPack
-from pakadto.settings import Settings
+from pakadto.settings import Settings, get_manila_date
 from pakadto.source.compiler import compile_dataset
 
 MAX_VERSION = 1_000_000
@@ -82,7 +82,7 @@ def print_history() -> None:
 @contextmanager
 def open_publisher(is_dry_run: bool, min_version: int = 1) -> Iterator[Publisher]:
     settings = Settings()
-    today = get_publication_date()
+    today = get_manila_date()
     with open_database(settings.database_url) as engine:
         yield Publisher(engine, settings.bundled_dataset, today, is_dry_run, min_version)
 

@@ -5,7 +5,7 @@ after the models have gained fields.
 """
 
 import hashlib
-from datetime import date, datetime, timedelta, timezone
+from datetime import date
 from pathlib import Path
 from typing import Any, TypeVar
 
@@ -26,15 +26,12 @@ ARTIFACT_MODELS: dict[ArtifactKind, type[WireModel]] = {
     ArtifactKind.DATASET: Dataset,
     ArtifactKind.MAP_PACK: MapPack,
 }
-PHILIPPINE_TIME = timezone(timedelta(hours=8))
-
-
-def get_publication_date() -> date:
-    return datetime.now(PHILIPPINE_TIME).date()
 
 
 def dump_content(document: WireModel) -> Content:
-    return document.model_dump(mode="json", exclude={"version", "published_at"})
+    return document.model_dump(
+        mode="json", exclude={"version", "published_at"}, exclude_defaults=True
+    )
 
 
 def load_content(release: Release) -> Content:

@@ -1,6 +1,6 @@
 """Base class and field types of the wire models."""
 
-from typing import Annotated, Literal
+from typing import Annotated, Any, Literal
 
 from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, StrictInt, TypeAdapter
 from pydantic.alias_generators import to_camel
@@ -15,8 +15,15 @@ NonEmptyText = Annotated[str, Field(min_length=1)]
 SchemaVersion = Annotated[Literal[1], BeforeValidator(TypeAdapter(StrictInt).validate_python)]
 
 
+def remove_titles_and_defaults(schema: dict[str, Any]) -> None:
+    """A title repeats its field's name, and a default would make zod fill in an absent field."""
+    for field_schema in schema["properties"].values():
+        field_schema.pop("title", None)
+        field_schema.pop("default", None)
+
+
 class WireModel(BaseModel):
-    """Immutable model whose JSON keys are camelCase."""
+    """Immutable model whose JSON keys are camelCase. A release omits a field at its default."""
 
     model_config = ConfigDict(
         alias_generator=to_camel,
@@ -24,5 +31,6 @@ class WireModel(BaseModel):
         serialize_by_alias=True,
         use_attribute_docstrings=True,
         allow_inf_nan=False,
+        json_schema_extra=remove_titles_and_defaults,
         frozen=True,
     )

@@ -1,4 +1,4 @@
-"""The route dataset: routes, fare rules, landmarks and area outlines."""
+"""The route dataset: routes, fare rules, landmarks, area outlines, notices and connections."""
 
 from collections import Counter
 from collections.abc import Iterable
@@ -8,7 +8,13 @@ from typing import Annotated, Self
 
 from pydantic import Field, NonNegativeFloat, model_validator
 
-from pakadto.schemas.base import Index, NonEmptyText, SchemaVersion, Version, WireModel
+from pakadto.schemas.base import (
+    Index,
+    NonEmptyText,
+    SchemaVersion,
+    Version,
+    WireModel,
+)
 
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
@@ -40,6 +46,11 @@ class PathQuality(StrEnum):
     ESTIMATED = "estimated"
 
 
+class ConnectionMode(StrEnum):
+    TRICYCLE = "tricycle"
+    SHUTTLE = "shuttle"
+
+
 class LandmarkCategory(StrEnum):
     MALL = "mall"
     MARKET = "market"
@@ -62,6 +73,8 @@ class Terminal(WireModel):
     name: str
     path_index: Index
     """Index of the path vertex at the terminal."""
+    is_stand: bool = False
+    """True where vehicles wait until they are full, so that riders board at the terminal."""
 
 
 class StreetSection(WireModel):
@@ -94,6 +107,10 @@ class RouteLine(WireModel):
     path_quality: PathQuality
     source: str
     source_date: date
+    is_unconfirmed: bool = False
+    """True if nothing but one feed says that the route runs."""
+    unmapped_end: NonEmptyText | None = None
+    """The end named on the signboard that the path stops short of."""
 
     @model_validator(mode="after")
     def check_path_indexes(self) -> Self:
@@ -129,6 +146,8 @@ class Landmark(WireModel):
     barangay: str | None
     is_major: bool
     """True for a landmark known across its area: ranked first and labelled at low zoom."""
+    short_name: NonEmptyText | None = None
+    """Replaces a long name in directions."""
 
 
 class Area(WireModel):
@@ -138,18 +157,62 @@ class Area(WireModel):
     """Closed ring of [lat, lng] vertices."""
 
 
+class NoticeTranslations(WireModel):
+    fil: NonEmptyText | None = None
+    hil: NonEmptyText | None = None
+
+
+class Notice(WireModel):
+    """A temporary change of service, such as a road closure or a strike."""
+
+    id: NonEmptyText
+    route_ids: list[NonEmptyText]
+    """Empty if the notice concerns every route."""
+    start_date: date
+    end_date: date
+    """The last day on which the notice is shown, in Asia/Manila."""
+    text: NonEmptyText
+    """In English."""
+    translations: NoticeTranslations = NoticeTranslations()
+    source: str
+
+
+class NamedPoint(WireModel):
+    name: NonEmptyText
+    lat: Latitude
+    lng: Longitude
+
+
+class Connection(WireModel):
+    """A traveller's account of a ride to or from a place beyond the routes."""
+
+    id: NonEmptyText
+    mode: ConnectionMode
+    place: NamedPoint
+    pickup: NamedPoint
+    """Where the vehicle leaves for the place."""
+    year: int = Field(ge=1, le=9999)
+    """The year of the account."""
+    source: str
+
+
 class Dataset(WireModel):
     schema_version: SchemaVersion
     version: Version
     published_at: date
     routes: list[RouteLine] = Field(min_length=1)
     fare_rules: list[FareRule]
+    """The one rule for each zone and vehicle kind that is in effect on publishedAt."""
     landmarks: list[Landmark]
     areas: list[Area]
     sea_outline: list[LatLng] = Field(min_length=MIN_RING_VERTEX_COUNT)
     """Closed ring of [lat, lng] vertices."""
     attribution: str
     """Credit and licence notice of the data."""
+    upcoming_fare_rules: list[FareRule] = Field(default_factory=list)
+    """Each replaces the rule of its zone and vehicle kind from its effectiveDate on."""
+    notices: list[Notice] = Field(default_factory=list)
+    connections: list[Connection] = Field(default_factory=list)
 
     @model_validator(mode="after")
     def check_references(self) -> Self:

@@ -19,6 +19,8 @@ MAX_TEXT_LENGTH = 500
 IDENTIFIER = re.compile(r"[A-Za-z0-9][A-Za-z0-9_-]{0,63}")
 DECIMAL_NUMBER = re.compile(r"[+-]?(\d{1,9}([.,]\d*)?|[.,]\d+)(e[+-]?\d{1,2})?", re.IGNORECASE)
 GROUPED_THOUSANDS = re.compile(r"[1-9]\d{0,2},\d{3}")
+# A spreadsheet may format a year as a number: 2,015 or 2015.00.
+YEAR = re.compile(r"([12])[,. ]?(\d{3})(?:[.,]0+)?")
 PESO_UNIT = re.compile(r"^(₱|php|p)\s*|\s*(₱|php|pesos?)$", re.IGNORECASE)
 KILOMETRE_UNIT = re.compile(r"\s*km$", re.IGNORECASE)
 FORMULA_ERROR = re.compile(r"#(N/A|NAME\?|(DIV/0|NULL|NUM|REF|VALUE|ERROR)!)")
@@ -80,6 +82,11 @@ def parse_boolean(cell: str) -> bool:
     return word in TRUE_WORDS
 
 
+def parse_flag(cell: str) -> bool:
+    """An empty cell means no."""
+    return parse_boolean(cell or "no")
+
+
 def parse_number(cell: str) -> float:
     if not DECIMAL_NUMBER.fullmatch(cell):
         raise ValueError("is not a decimal number")
@@ -110,6 +117,12 @@ def parse_pesos(cell: str) -> float:
     if amount != round(amount, 2):
         raise ValueError("is not a whole number of centavos")
     return amount
+
+
+def parse_year(cell: str) -> int:
+    if not (match := YEAR.fullmatch(cell)):
+        raise ValueError("is not a year of four digits")
+    return int(match[1] + match[2])
 
 
 def parse_date(cell: str) -> date:

@@ -7,34 +7,56 @@ from pathlib import Path
 from pakadto.schemas.dataset import (
     Area,
     AreaId,
+    Connection,
     Dataset,
     FareRule,
     Landmark,
+    NamedPoint,
+    Notice,
+    NoticeTranslations,
     RouteLine,
     StreetSection,
     Terminal,
 )
+from pakadto.settings import get_manila_date
 from pakadto.source.directory import Source, read_source
 from pakadto.source.problems import InvalidSourceError, Problem
-from pakadto.source.rows import FareRow, LandmarkRow, PathRow, RouteRow, TerminalRow
+from pakadto.source.rows import (
+    ConnectionRow,
+    FareRow,
+    LandmarkRow,
+    NoticeRow,
+    PathRow,
+    RouteRow,
+    TerminalRow,
+)
 from pakadto.source.terminals import PathPosition, locate_terminals
 from pakadto.validation.coordinates import build_service_area, check_areas
 from pakadto.validation.paths import check_paths, check_terminals
-from pakadto.validation.tables import check_fares, check_landmarks, check_routes
+from pakadto.validation.tables import (
+    check_connections,
+    check_fares,
+    check_landmarks,
+    check_notices,
+    check_routes,
+)
 
 
 def compile_dataset(directory: Path) -> Dataset:
-    """Return the dataset, with a placeholder version and date that publishing replaces.
+    """Return today's dataset, with a placeholder version that publishing replaces."""
+    today = get_manila_date()
+    return build_dataset(load_valid_source(directory, today), today)
 
-    Raises InvalidSourceError with every problem in `directory`.
-    """
+
+def load_valid_source(directory: Path, today: date) -> Source:
+    """Raises InvalidSourceError with every problem in `directory`."""
     source = read_source(directory)
-    if problems := find_problems(source):
+    if problems := find_problems(source, today):
         raise InvalidSourceError(problems)
-    return build_dataset(source)
+    return source
 
 
-def find_problems(source: Source) -> list[Problem]:
+def find_problems(source: Source, today: date) -> list[Problem]:
     """Run every check. A check skips the cells that failed to parse, so no problem cascades."""
     service_area = build_service_area(source)
     return [
@@ -43,29 +65,36 @@ def find_problems(source: Source) -> list[Problem]:
         *check_routes(source),
         *check_paths(source, service_area),
         *check_terminals(source, service_area),
-        *check_fares(source.fares),
+        *check_fares(source.fares, today),
         *check_landmarks(source.landmarks, service_area),
+        *check_notices(source),
+        *check_connections(source.connections, service_area, today),
     ]
 
 
-def build_dataset(source: Source) -> Dataset:
+def build_dataset(source: Source, published_at: date) -> Dataset:
     """Lists are sorted, so that re-sorting a table in a spreadsheet changes no content."""
     terminals = source.group_terminals()
     routes = sorted(source.routes.rows, key=lambda row: (create_natural_sort_key(row.code), row.id))
-    fares = sorted(source.fares.rows, key=lambda row: (row.zone, row.vehicle_kind))
+    fare_rules, upcoming_fare_rules = partition_fare_rules(source.fares.rows, published_at)
+    notices = sorted(source.notices.rows, key=lambda row: (row.start_date, row.id))
+    connections = sorted(source.connections.rows, key=lambda row: row.id)
     landmarks = sorted(source.landmarks.rows, key=lambda row: (row.name.casefold(), row.point))
     area_names = {row.id: row.name for row in source.areas.rows}
     outlines = {area: [row.point for row in table.rows] for area, table in source.outlines.items()}
     return Dataset(
         schema_version=1,
         version=1,
-        published_at=date.min,
+        published_at=published_at,
         routes=[build_route(row, source.paths[row.id].rows, terminals[row.id]) for row in routes],
-        fare_rules=[build_fare_rule(row) for row in fares],
+        fare_rules=fare_rules,
         landmarks=[build_landmark(row) for row in landmarks],
         areas=[Area(id=area, name=area_names[area], outline=outlines[area]) for area in AreaId],
         sea_outline=[row.point for row in source.sea_outline.rows],
         attribution=source.attribution,
+        upcoming_fare_rules=upcoming_fare_rules,
+        notices=[build_notice(row) for row in notices],
+        connections=[build_connection(row) for row in connections],
     )
 
 
@@ -80,7 +109,7 @@ def build_route(route: RouteRow, path: list[PathRow], terminals: list[TerminalRo
     vertex_positions = [PathPosition(index, 0, point) for index, point in enumerate(points)]
     positions = sorted({*vertex_positions, *terminal_positions})
     resolved_terminals = [
-        Terminal(name=row.name, path_index=positions.index(position))
+        Terminal(name=row.name, path_index=positions.index(position), is_stand=row.stand)
         for row, position in zip(terminals, terminal_positions, strict=True)
     ]
     segment_streets = [path[position.vertex_index].street for position in positions[:-1]]
@@ -105,12 +134,32 @@ def build_route(route: RouteRow, path: list[PathRow], terminals: list[TerminalRo
         path_quality=route.path_quality,
         source=route.source,
         source_date=route.source_date,
+        is_unconfirmed=route.unconfirmed,
+        unmapped_end=route.unmapped_end,
     )
 
 
-def build_fare_rule(row: FareRow) -> FareRule:
+def partition_fare_rules(
+    rows: list[FareRow], published_at: date
+) -> tuple[list[FareRule], list[FareRule]]:
+    """Return the rules in effect on `published_at`, and the later ones. Earlier ones are dropped.
+
+    Version 1.0 of the app charges every rule in fareRules, whatever its date.
+    """
+    current_rules: dict[str, FareRule] = {}
+    upcoming_rules = []
+    for row in sorted(rows, key=lambda row: (row.zone, row.vehicle_kind, row.effective_date)):
+        rule_id = f"{row.zone}-{row.vehicle_kind}"
+        if row.effective_date <= published_at:
+            current_rules[rule_id] = build_fare_rule(rule_id, row)
+        else:
+            upcoming_rules.append(build_fare_rule(f"{rule_id}-{row.effective_date}", row))
+    return list(current_rules.values()), upcoming_rules
+
+
+def build_fare_rule(rule_id: str, row: FareRow) -> FareRule:
     return FareRule(
-        id=f"{row.zone}-{row.vehicle_kind}",
+        id=rule_id,
         zone_id=row.zone,
         vehicle_kind=row.vehicle_kind,
         base_fare=row.base_fare,
@@ -133,4 +182,28 @@ def build_landmark(row: LandmarkRow) -> Landmark:
         area=row.area,
         barangay=row.barangay,
         is_major=row.major,
+        short_name=row.short_name,
+    )
+
+
+def build_notice(row: NoticeRow) -> Notice:
+    return Notice(
+        id=row.id,
+        route_ids=sorted(row.route_ids),
+        start_date=row.start_date,
+        end_date=row.end_date,
+        text=row.text,
+        translations=NoticeTranslations(fil=row.text_fil, hil=row.text_hil),
+        source=row.source,
+    )
+
+
+def build_connection(row: ConnectionRow) -> Connection:
+    return Connection(
+        id=row.id,
+        mode=row.mode,
+        place=NamedPoint(name=row.place, lat=row.place_lat, lng=row.place_lng),
+        pickup=NamedPoint(name=row.pickup, lat=row.pickup_lat, lng=row.pickup_lng),
+        year=row.year,
+        source=row.source,
     )

@@ -11,15 +11,17 @@ from pakadto.source.problems import Problem
 from pakadto.source.records import MAX_FILE_BYTES, UnreadableFileError, read_text_file
 from pakadto.source.rows import (
     AreaRow,
+    ConnectionRow,
     FareRow,
     LandmarkRow,
+    NoticeRow,
     PathRow,
     PointRow,
     RouteRow,
     Row,
     TerminalRow,
 )
-from pakadto.source.table import Table, read_table
+from pakadto.source.table import Table, read_optional_table, read_table
 
 MAX_ROUTE_COUNT = 1_000
 ATTRIBUTION_FILE_NAME = "attribution.txt"
@@ -36,12 +38,15 @@ class Source:
     areas: Table[AreaRow]
     outlines: dict[AreaId, Table[PointRow]]
     sea_outline: Table[PointRow]
+    notices: Table[NoticeRow]
+    connections: Table[ConnectionRow]
     attribution: str
     attribution_problems: list[Problem]
 
     def list_syntax_problems(self) -> list[Problem]:
         tables: list[Table[Row]] = [self.routes, self.terminals, self.fares, self.landmarks]
         tables += [self.areas, self.sea_outline, *self.outlines.values(), *self.paths.values()]
+        tables += [self.notices, self.connections]
         table_problems = [problem for table in tables for problem in table.problems]
         return table_problems + self.attribution_problems
 
@@ -69,6 +74,8 @@ def read_source(directory: Path) -> Source:
         areas=read_table(directory, "areas.csv", AreaRow),
         outlines={area: read_table(directory, f"outlines/{area}.csv", PointRow) for area in AreaId},
         sea_outline=read_table(directory, "outlines/sea.csv", PointRow),
+        notices=read_optional_table(directory, "notices.csv", NoticeRow),
+        connections=read_optional_table(directory, "connections.csv", ConnectionRow),
         attribution=attribution,
         attribution_problems=attribution_problems,
     )

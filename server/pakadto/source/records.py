@@ -5,6 +5,7 @@ import io
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass
+from difflib import get_close_matches
 from itertools import islice
 from pathlib import Path
 
@@ -13,7 +14,16 @@ from pakadto.source.cells import normalize_cell
 MAX_FILE_BYTES = 5_000_000
 MAX_HEADER_ROW_NUMBER = 20
 DELIMITERS = ",;\t|"
-COLUMN_SYNONYMS = {"latitude": "lat", "longitude": "lng", "lon": "lng", "colour": "color"}
+COLUMN_SUFFIX_SYNONYMS = {
+    "latitude": "lat",
+    "longitude": "lng",
+    "lon": "lng",
+    "colour": "color",
+    "filipino": "fil",
+    "hiligaynon": "hil",
+}
+# A misspelled optional column or table would otherwise be ignored, and its data lost.
+MIN_TYPO_SIMILARITY = 0.8
 
 
 class UnreadableFileError(Exception):
@@ -29,8 +39,20 @@ class Header:
     names: list[str]
     """One per cell, in lowercase and without spaces or punctuation."""
 
-    def get_index(self, column: str) -> int:
-        return self.names.index(normalize_column_name(column))
+    def index_columns(self, columns: list[str]) -> dict[str, int]:
+        """Return the cell index of each of `columns` that the header has."""
+        names = {column: normalize_column_name(column) for column in columns}
+        if repeated := [column for column, name in names.items() if self.names.count(name) > 1]:
+            raise UnreadableFileError(f"repeated columns: {', '.join(repeated)}", self.row_number)
+        unknown_names = [name for name in self.names if name not in names.values()]
+        indexes = {}
+        for column, name in names.items():
+            if name in self.names:
+                indexes[column] = self.names.index(name)
+            elif matches := get_close_matches(name, unknown_names, cutoff=MIN_TYPO_SIMILARITY):
+                message = f"column {matches[0]!r} resembles {column!r}; rename it"
+                raise UnreadableFileError(message, self.row_number)
+        return indexes
 
 
 def read_text_file(path: Path) -> str:
@@ -49,22 +71,22 @@ def read_text_file(path: Path) -> str:
 
 def normalize_column_name(name: str) -> str:
     letters = re.sub(r"[\W_]", "", name.lower())
-    return COLUMN_SYNONYMS.get(letters, letters)
+    for synonym, suffix in COLUMN_SUFFIX_SYNONYMS.items():
+        if letters.endswith(synonym):
+            return letters.removesuffix(synonym) + suffix
+    return letters
 
 
-def find_header(text: str, columns: list[str]) -> Header:
-    """Return the first row that names all of `columns`, and the delimiter that splits it."""
-    fewest_missing = columns
+def find_header(text: str, required_columns: list[str]) -> Header:
+    """Return the first row that names `required_columns`, and the delimiter that splits it."""
+    fewest_missing = required_columns
     for header in list_header_candidates(text):
-        counts = {name: header.names.count(normalize_column_name(name)) for name in columns}
-        missing = [name for name, count in counts.items() if count == 0]
-        repeated = [name for name, count in counts.items() if count > 1]
-        if missing:
-            fewest_missing = min(fewest_missing, missing, key=len)
-        elif repeated:
-            raise UnreadableFileError(f"repeated columns: {', '.join(repeated)}", header.row_number)
-        else:
+        missing = [
+            name for name in required_columns if normalize_column_name(name) not in header.names
+        ]
+        if not missing:
             return header
+        fewest_missing = min(fewest_missing, missing, key=len)
     raise UnreadableFileError(f"the header row lacks columns: {', '.join(fewest_missing)}")
 
 

@@ -3,6 +3,7 @@
 import reprlib
 from collections.abc import Iterator
 from dataclasses import dataclass, field
+from difflib import get_close_matches
 from functools import cache
 from itertools import zip_longest
 from pathlib import Path
@@ -12,6 +13,7 @@ from pydantic import TypeAdapter, ValidationError
 
 from pakadto.source.problems import Problem
 from pakadto.source.records import (
+    MIN_TYPO_SIMILARITY,
     Header,
     UnreadableFileError,
     find_header,
@@ -61,10 +63,10 @@ class Table(Generic[RowT_co]):
 
 
 def read_table(directory: Path, file_name: str, row_type: type[RowT]) -> Table[RowT]:
-    columns = row_type.get_columns()
     try:
         text = read_text_file(directory / file_name)
-        header = find_header(text, columns)
+        header = find_header(text, row_type.get_required_columns())
+        indexes = header.index_columns(row_type.get_columns())
         records = list(read_records(text, header))
         if len(records) > MAX_ROW_COUNT:
             raise UnreadableFileError(f"file exceeds the limit of {MAX_ROW_COUNT:,} rows")
@@ -72,7 +74,6 @@ def read_table(directory: Path, file_name: str, row_type: type[RowT]) -> Table[R
         return Table(file_name, problems=[Problem(file_name, error.row_number, str(error))])
 
     table: Table[RowT] = Table(file_name)
-    indexes = {column: header.get_index(column) for column in columns}
     for row_number, cells in records:
         if surplus_cell := find_surplus_cell(header, cells):
             row = row_type.model_construct(row_number=row_number)
@@ -85,6 +86,17 @@ def read_table(directory: Path, file_name: str, row_type: type[RowT]) -> Table[R
         table.rows.append(row)
         table.problems.extend(table.create_problem(row, message) for message in messages)
     return table
+
+
+def read_optional_table(directory: Path, file_name: str, row_type: type[RowT]) -> Table[RowT]:
+    """A missing file is an empty table, unless a file of a similar name takes its place."""
+    if (directory / file_name).exists():
+        return read_table(directory, file_name, row_type)
+    names_by_stem = {file.name.split(".")[0].lower(): file.name for file in directory.glob("*.*")}
+    stems = get_close_matches(Path(file_name).stem, names_by_stem, cutoff=MIN_TYPO_SIMILARITY)
+    message = f'file is not read; save it as {file_name}, in the format "CSV UTF-8"'
+    problems = [Problem(names_by_stem[stem], None, message) for stem in stems]
+    return Table(file_name, problems=problems)
 
 
 def find_surplus_cell(header: Header, cells: list[str]) -> str | None:

@@ -1,6 +1,7 @@
 """Checks on the area outlines, and on coordinates that lie outside them."""
 
 from collections.abc import Iterator, Sequence
+from operator import attrgetter
 
 import shapely
 
@@ -8,7 +9,7 @@ from pakadto.geometry import project_points
 from pakadto.schemas.dataset import MIN_RING_VERTEX_COUNT, AreaId, LatLng
 from pakadto.source.directory import Source
 from pakadto.source.problems import Problem
-from pakadto.source.rows import PointRow
+from pakadto.source.rows import PointRow, Row
 from pakadto.source.table import Table
 
 # Outlines are coarse, and a route may cross a neighbouring town's corner.
@@ -36,11 +37,15 @@ NEGROS_REGION = Region(
 )
 
 
-def check_coordinates(table: Table[PointRow], region: Region) -> Iterator[Problem]:
-    rows = table.select_rows("lat", "lng")
-    for row, is_inside in zip(rows, region.contains_each([row.point for row in rows]), strict=True):
+def check_coordinates(
+    table: Table[Row], region: Region, column_prefix: str = ""
+) -> Iterator[Problem]:
+    columns = (f"{column_prefix}lat", f"{column_prefix}lng")
+    rows = table.select_rows(*columns)
+    points = list(map(attrgetter(*columns), rows))
+    for row, point, is_inside in zip(rows, points, region.contains_each(points), strict=True):
         if not is_inside:
-            yield table.create_problem(row, describe_outlier(row.point, region))
+            yield table.create_problem(row, describe_outlier(point, region))
 
 
 def describe_outlier(point: LatLng, region: Region) -> str:

@@ -1,14 +1,15 @@
-"""Checks on the rows of routes.csv, fares.csv and landmarks.csv, and on their references."""
+"""Checks on the rows of each table, and on the references between tables."""
 
 import re
 from collections import defaultdict
 from collections.abc import Iterator
+from datetime import date
 
 from pakadto.geometry import measure_distance_m
 from pakadto.schemas.dataset import VehicleKind
 from pakadto.source.directory import Source
 from pakadto.source.problems import Problem
-from pakadto.source.rows import FareRow, LandmarkRow
+from pakadto.source.rows import ConnectionRow, FareRow, LandmarkRow
 from pakadto.source.table import Table
 from pakadto.validation.coordinates import Region, check_coordinates
 
@@ -23,6 +24,8 @@ PLAUSIBLE_RANGES = {
 }
 # Branches of a chain, and barangays of different towns, share a name but not a position.
 MAX_DUPLICATE_DISTANCE_M = 100
+MIN_CONNECTION_YEAR = 2000
+MIN_CONNECTION_LENGTH_M = 300
 
 
 def check_routes(source: Source) -> Iterator[Problem]:
@@ -34,6 +37,10 @@ def check_routes(source: Source) -> Iterator[Problem]:
     for route in routes.select_rows("color"):
         if not HEX_COLOR.fullmatch(route.color):
             yield routes.create_problem(route, f"color {route.color!r} must have the form #RRGGBB")
+    for route in routes.select_rows("signboard", "unmapped_end"):
+        if route.unmapped_end and route.unmapped_end not in route.signboard:
+            message = f"unmapped_end {route.unmapped_end!r} is not on signboard {route.signboard!r}"
+            yield routes.create_problem(route, message)
     yield from check_fare_references(source)
     yield from check_path_references(source)
     yield from check_terminal_references(source)
@@ -76,8 +83,9 @@ def check_terminal_references(source: Source) -> Iterator[Problem]:
                 yield source.terminals.create_problem(terminal, message)
 
 
-def check_fares(fares: Table[FareRow]) -> Iterator[Problem]:
-    yield from fares.check_unique("zone", "vehicle_kind")
+def check_fares(fares: Table[FareRow], today: date) -> Iterator[Problem]:
+    yield from fares.check_unique("zone", "vehicle_kind", "effective_date")
+    yield from check_current_fares(fares, today)
     for column, (minimum, maximum) in PLAUSIBLE_RANGES.items():
         for fare in fares.select_rows(column):
             value = getattr(fare, column)
@@ -88,6 +96,21 @@ def check_fares(fares: Table[FareRow]) -> Iterator[Problem]:
         if fare.vehicle_kind is VehicleKind.MODERN and fare.min_fare < MIN_MODERN_FARE_PESOS:
             minimum_fare = f"the modern minimum of {MIN_MODERN_FARE_PESOS} pesos"
             yield fares.create_problem(fare, f"min_fare {fare.min_fare:g} is under {minimum_fare}")
+
+
+def check_current_fares(fares: Table[FareRow], today: date) -> Iterator[Problem]:
+    if not fares.is_complete("zone", "vehicle_kind", "effective_date"):
+        return
+    current_keys = {
+        (row.zone, row.vehicle_kind) for row in fares.rows if row.effective_date <= today
+    }
+    for fare in fares.rows:
+        if (fare.zone, fare.vehicle_kind) not in current_keys:
+            yield fares.create_problem(
+                fare,
+                f"zone {fare.zone!r} has no {fare.vehicle_kind} rate before {fare.effective_date}; "
+                "keep the current rate in a row of its own",
+            )
 
 
 def check_landmarks(landmarks: Table[LandmarkRow], service_area: Region) -> Iterator[Problem]:
@@ -103,3 +126,35 @@ def check_landmarks(landmarks: Table[LandmarkRow], service_area: Region) -> Iter
                 yield landmarks.create_problem(row, message)
                 break
         earlier_rows.append(row)
+
+
+def check_notices(source: Source) -> Iterator[Problem]:
+    notices = source.notices
+    yield from notices.check_unique("id")
+    for notice in notices.select_rows("start_date", "end_date"):
+        if notice.end_date < notice.start_date:
+            message = f"end_date {notice.end_date} is before start_date {notice.start_date}"
+            yield notices.create_problem(notice, message)
+    if source.routes.is_complete("id"):
+        route_ids = {route.id for route in source.routes.rows}
+        for notice in notices.select_rows("route_ids"):
+            for route_id in sorted(set(notice.route_ids) - route_ids):
+                message = f'{route_id!r} is not an id in routes.csv; join several ids with "|"'
+                yield notices.create_problem(notice, message)
+
+
+def check_connections(
+    connections: Table[ConnectionRow], service_area: Region, today: date
+) -> Iterator[Problem]:
+    yield from connections.check_unique("id")
+    yield from check_coordinates(connections, service_area, "place_")
+    yield from check_coordinates(connections, service_area, "pickup_")
+    for row in connections.select_rows("year"):
+        if not MIN_CONNECTION_YEAR <= row.year <= today.year:
+            message = f"year {row.year} must be between {MIN_CONNECTION_YEAR} and the current year"
+            yield connections.create_problem(row, message)
+    for row in connections.select_rows("place_lat", "place_lng", "pickup_lat", "pickup_lng"):
+        place, pickup = (row.place_lat, row.place_lng), (row.pickup_lat, row.pickup_lng)
+        if measure_distance_m(place, pickup) < MIN_CONNECTION_LENGTH_M:
+            message = f"pickup {pickup} is within {MIN_CONNECTION_LENGTH_M} m of place {place}"
+            yield connections.create_problem(row, message)

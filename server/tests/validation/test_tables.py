@@ -38,9 +38,7 @@ def test_vehicle_kind_without_a_fare_rule_in_its_zone(source):
 
 def test_duplicate_fare_rule(source):
     replace_text(source / "fares.csv", "city,modern", "city,traditional")
-    expected = (
-        "fares.csv, row 3: duplicate zone 'city' and vehicle_kind 'traditional', also in row 2"
-    )
+    expected = "fares.csv, row 3: duplicate zone 'city' and vehicle_kind 'traditional' and effective_date '2023-10-08', also in row 2"
     assert expected in list_problems(source)
 
 
