@@ -40,7 +40,7 @@ def compile_map_pack(
 
     report_stage(BuildStage.STREETS)
     ways = coverage.select_ways(extract.ways)
-    network = build_network(ways)
+    network = build_network(ways, extract.closed_gates)
     if not network.street_groups:
         area_names = ", ".join(area.name for area in dataset.areas)
         raise PakadtoError(f"{source} has no walkable street in the covered areas ({area_names})")

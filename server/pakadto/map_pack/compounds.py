@@ -18,6 +18,7 @@ MIN_FRONTAGE_M = 2 * MAX_SETBACK_M + 10
 
 
 def build_compounds(polygons: list[shapely.Polygon], ways: list[Way]) -> list[Compound]:
+    ways = [way for way in ways if not way.is_private]
     main_roads = shapely.STRtree([way.line for way in ways if way.road_class in MAIN_ROAD_CLASSES])
     local_roads = shapely.STRtree([way.line for way in ways if way.road_class == RoadClass.LOCAL])
     compounds = []

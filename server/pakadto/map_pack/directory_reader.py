@@ -20,7 +20,7 @@ ATTRIBUTION = (
     "© OpenStreetMap contributors (ODbL), in part through the Overture Maps Foundation. "
     "Barangays from NAMRIA and PSA (CC BY-IGO)."
 )
-PROPERTY_NAMES = ["name", "highway", "bridge", "tunnel", "layer", "tag", "class"]
+WAY_PROPERTY_NAMES = ["name", "highway", "bridge", "tunnel", "layer", "access", "foot"]
 
 
 def read_directory(directory: Path, extent: shapely.Polygon) -> Extract:
@@ -28,19 +28,19 @@ def read_directory(directory: Path, extent: shapely.Polygon) -> Extract:
     if not (directory / "streets.geojson").is_file():
         raise PakadtoError(f"map directory {directory} has no streets.geojson")
 
-    def read_layers(*layer_names: str) -> list[Feature]:
+    def read_layers(*layer_names: str, columns: list[str] | None = None) -> list[Feature]:
         files = [directory / f"{layer_name}.geojson" for layer_name in layer_names]
         return [
             feature
             for file in files
             if file.is_file()
-            for feature in read_layer(file, 0, extent, columns=PROPERTY_NAMES)
+            for feature in read_layer(file, 0, extent, columns=columns)
         ]
 
     land_uses = [restore_tag(feature) for feature in read_layers("landuse")]
     compounds = read_layers("campuses") + [area for area in land_uses if is_compound(area.fields)]
     return Extract(
-        ways=list_ways(read_layers("streets", "footpaths")),
+        ways=list_ways(read_layers("streets", "footpaths", columns=WAY_PROPERTY_NAMES)),
         places=list_places(map(restore_tag, read_layers("places", "named_areas"))),
         barangays=list_boundaries(read_layers("barangays")),
         water=list_polygons(area.geometry for area in read_layers("water")),

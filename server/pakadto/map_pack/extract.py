@@ -10,6 +10,8 @@ import shapely
 from pakadto.schemas.dataset import LandmarkCategory
 from pakadto.schemas.map_pack import RoadClass
 
+Vertex = tuple[float, float]
+
 
 @dataclass(frozen=True)
 class Way:
@@ -18,6 +20,7 @@ class Way:
     is_grade_separated: bool
     is_track: bool
     line: shapely.LineString
+    is_private: bool = False
 
 
 @dataclass(frozen=True)
@@ -44,3 +47,5 @@ class Extract:
     compounds: list[shapely.Polygon]
     """The grounds of campuses, malls and the like."""
     attribution: str
+    closed_gates: frozenset[Vertex] = frozenset()
+    """Vertices of ways that the public cannot pass."""

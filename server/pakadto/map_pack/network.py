@@ -5,7 +5,8 @@ from dataclasses import dataclass
 
 import shapely
 
-from pakadto.map_pack.extract import Way
+from pakadto.map_pack.access import close_enclaves, close_gates
+from pakadto.map_pack.extract import Vertex, Way
 from pakadto.map_pack.graph import Edge, StreetLabel, drop_fragments, list_vertices, split_ways
 from pakadto.map_pack.streets import Street, chain_streets
 from pakadto.polyline import encode_polyline
@@ -22,9 +23,10 @@ class Network:
     grade_separated_edges: list[int]
 
 
-def build_network(ways: list[Way]) -> Network:
+def build_network(ways: list[Way], closed_gates: frozenset[Vertex] = frozenset()) -> Network:
+    connected_edges = drop_fragments(split_ways(ways, closed_gates))
     streets_by_label: dict[StreetLabel, list[Street]] = defaultdict(list)
-    for street in chain_streets(drop_fragments(split_ways(ways))):
+    for street in chain_streets(close_enclaves(close_gates(connected_edges, closed_gates))):
         streets_by_label[street[0].label].append([simplify_edge(edge) for edge in street])
 
     edges = [edge for streets in streets_by_label.values() for street in streets for edge in street]
@@ -35,6 +37,8 @@ def build_network(ways: list[Way]) -> Network:
             StreetGroup(
                 name=label.name or None,
                 road_class=label.road_class,
+                is_track=label.is_track,
+                is_private=label.is_private,
                 paths=[encode_street(street) for street in streets],
             )
             for label, streets in streets_by_label.items()

@@ -1,6 +1,7 @@
 """Reads an extract from an .osm or .osm.pbf file, through GDAL's OSM driver."""
 
 import json
+import warnings
 from pathlib import Path
 
 import shapely
@@ -13,7 +14,18 @@ from pakadto.map_pack.features import (
     list_ways,
     read_layer,
 )
-from pakadto.map_pack.tags import is_barangay, is_compound, is_grade_separated, is_park, is_water
+from pakadto.map_pack.graph import list_vertices
+from pakadto.map_pack.osm_order import open_sorted_file
+from pakadto.map_pack.plazas import Plaza, cross_plazas
+from pakadto.map_pack.tags import (
+    classify_road,
+    is_barangay,
+    is_closed_gate,
+    is_compound,
+    is_grade_separated,
+    is_park,
+    is_water,
+)
 from pakadto.tracks.layers import Feature
 
 ATTRIBUTION = "© OpenStreetMap contributors (ODbL)."
@@ -22,12 +34,22 @@ WATERWAY_WIDTHS_M = {"river": 10, "canal": 6, "stream": 6}
 
 
 def read_osm_file(file: Path, extent: shapely.Polygon) -> Extract:
+    if file.suffix.lower() == ".pbf":
+        return read_sorted_file(file, extent)
+    with open_sorted_file(file) as sorted_file:
+        return read_sorted_file(sorted_file, extent)
+
+
+def read_sorted_file(file: Path, extent: shapely.Polygon) -> Extract:
     points = read_tagged_layer(file, "points", extent)
     lines = read_tagged_layer(file, "lines", extent)
     areas = read_tagged_layer(file, "multipolygons", extent)
+    ways = list_ways(lines)
     water_areas = [area.geometry for area in areas if is_water(area.fields)]
+    gates = shapely.MultiPoint([point.geometry for point in points if is_closed_gate(point.fields)])
     return Extract(
-        ways=list_ways(lines),
+        ways=ways + cross_plazas(list_plazas(areas), ways),
+        closed_gates=frozenset(list_vertices(gates)),
         places=list_places(points + areas),
         barangays=list_boundaries(area for area in areas if is_barangay(area.fields)),
         water=list_polygons(water_areas + buffer_waterways(lines)),
@@ -39,11 +61,27 @@ def read_osm_file(file: Path, extent: shapely.Polygon) -> Extract:
 
 def read_tagged_layer(file: Path, layer: str, extent: shapely.Polygon) -> list[Feature]:
     """The driver gives common tags a field each, and the rest as JSON in `other_tags`."""
+    with warnings.catch_warnings():
+        # GDAL warns about every polygon that the extract's boundary has cut.
+        warnings.filterwarnings("ignore", "Non closed ring|organizePolygons", RuntimeWarning)
+        # The custom index is the faster, but refuses the negative ids of an editor's .osm file.
+        is_pbf = file.suffix.lower() == ".pbf"
+        features = read_layer(file, layer, extent, TAGS_FORMAT="JSON", USE_CUSTOM_INDEXING=is_pbf)
     return [
         Feature(
             feature.fields | json.loads(feature.fields.get("other_tags", "{}")), feature.geometry
         )
-        for feature in read_layer(file, layer, extent, TAGS_FORMAT="JSON")
+        for feature in features
+    ]
+
+
+def list_plazas(areas: list[Feature]) -> list[Plaza]:
+    return [
+        Plaza(polygon, outline)
+        for area in areas
+        if classify_road(area.fields)
+        for polygon in list_polygons([area.geometry])
+        for outline in list_ways([Feature(area.fields, polygon.exterior)])
     ]
 
 

@@ -20,10 +20,10 @@ GENERIC_WORD_PATTERN = re.compile(
     |covered|day|daycare|east|eatery|egg|electronic|elementary|farm|field|fire|food|football
     |furniture|garden|gas|gasoline|guard|gym|gymnasium|hall|hardware|health|high|hotel|house
     |internet|junk|junkshop|laundry|library|main|market|mini|monastery|motor|motorcycle|multi
-    |multipurpose|new|north|nothing|office|old|open|outpost|park|parking|part|pharmacy|playground
-    |plaza|police|pool|private|public|purpose|refilling|repair|resort|restaurant|rice|sari|school
-    |secondhand|seller|shop|south|station|store|subdivision|swimming|tennis|terminal|tricycle
-    |vulcanizing|warehouse|wash|water|west|wing|yard)s?""",
+    |multipurpose|my|new|north|nothing|office|old|open|outpost|park|parking|part|pharmacy
+    |playground|plaza|police|pool|private|public|purpose|refilling|repair|resort|restaurant|rice
+    |sari|school|secondhand|seller|shop|south|station|store|subdivision|swimming|tennis|terminal
+    |tricycle|vulcanizing|warehouse|wash|water|west|wing|yard)s?""",
     re.VERBOSE,
 )
 MIDDLE_INITIAL_PATTERN = re.compile(r"(?<=[a-z]) [A-Z]\. ")
@@ -40,12 +40,11 @@ def split_words(name: str) -> tuple[str, ...]:
 
 
 def is_distinctive_name(name: str) -> bool:
-    """Reject codes ("V3630"), mappers' lowercase notes and descriptions ("Junk Shop")."""
+    """Reject codes ("V3630") and descriptions ("Junk Shop")."""
     words = split_words(name)
     return (
         sum(map(str.isalpha, "".join(words))) >= MIN_NAME_LETTER_COUNT
         and len(name) <= MAX_NAME_LENGTH
-        and not name.islower()
         and not all(GENERIC_WORD_PATTERN.fullmatch(word) for word in words)
     )
 

@@ -1,6 +1,9 @@
 """Selects the places that add something to the dataset's landmarks."""
 
+import string
 import unicodedata
+from collections.abc import Iterable
+from dataclasses import replace
 
 import shapely
 
@@ -29,20 +32,43 @@ def build_places(extract: Extract, dataset: Dataset, coverage: Coverage) -> list
     region_names = {split_words(area.name) for area in dataset.areas}
     region_names |= {split_words(barangay.name) for barangay in extract.barangays}
     candidates = [
-        place
-        for place in extract.places
-        if is_distinctive_name(place.name) and split_words(place.name) not in region_names
+        candidate for place in extract.places if (candidate := select_names(place, region_names))
     ]
     places = [
         build_landmark(place, area, extract.barangays)
-        for place in drop_duplicates(candidates, dataset.landmarks)
+        for place in merge_duplicates(candidates, dataset.landmarks)
         if (area := coverage.find_area(place.point))
     ]
     return sorted(places, key=lambda place: (place.name, place.lat, place.lng))
 
 
-def drop_duplicates(candidates: list[Place], landmarks: list[Landmark]) -> list[Place]:
-    """Of several records of one place, a landmark wins, and otherwise the longest name."""
+def select_names(place: Place, region_names: set[tuple[str, ...]]) -> Place | None:
+    """Return `place` with only the names that identify it, or None if it has none."""
+    names = [
+        # NFKC spells out signs such as the one-character Roman numerals, which few fonts have.
+        unicodedata.normalize("NFKC", string.capwords(name) if name.islower() else name)
+        for name in (place.name, *place.aliases)
+        if is_distinctive_name(name) and split_words(name) not in region_names
+    ]
+    return add_aliases(replace(place, name=names[0], aliases=()), names) if names else None
+
+
+def add_aliases(place: Place, names: Iterable[str]) -> Place:
+    for name in names:
+        if not has_name(place, name):
+            place = replace(place, aliases=(*place.aliases, name))
+    return place
+
+
+def has_name(place: Place, name: str) -> bool:
+    return any(is_same_name(name, own_name) for own_name in (place.name, *place.aliases))
+
+
+def merge_duplicates(candidates: list[Place], landmarks: list[Landmark]) -> list[Place]:
+    """Of several records of one place, a landmark wins, and otherwise the longest name.
+
+    The other records' names become its aliases.
+    """
     points = shapely.points(
         project_points([(landmark.lat, landmark.lng) for landmark in landmarks])
     )
@@ -56,12 +82,25 @@ def drop_duplicates(candidates: list[Place], landmarks: list[Landmark]) -> list[
     )
     tree = shapely.STRtree([place.point for place in places])
     kept_indexes = set(range(len(known_places)))
+    merged_places: dict[int, Place] = {}
     for index, place in enumerate(places[len(known_places) :], start=len(known_places)):
         neighbor_indexes = tree.query(place.point, "dwithin", SITE_RADIUS_M).tolist()
-        kept_neighbors = (places[other] for other in neighbor_indexes if other in kept_indexes)
-        if not any(is_same_place(place, neighbor) for neighbor in kept_neighbors):
+        kept_neighbors = sorted(kept_indexes.intersection(neighbor_indexes))
+        winner = next((kept for kept in kept_neighbors if is_same_place(place, places[kept])), None)
+        if winner is None:
             kept_indexes.add(index)
-    return [places[index] for index in sorted(kept_indexes)[len(known_places) :]]
+            merged_places[index] = place
+        elif winner in merged_places:
+            merged_places[winner] = add_aliases(merged_places[winner], [place.name, *place.aliases])
+        elif names := [name for name in place.aliases if not is_known_as(places[winner], name)]:
+            # The pack cannot add an alias to a landmark, so the alias becomes a place.
+            merged_places[index] = replace(place, name=names[0], aliases=tuple(names[1:]))
+            places[winner] = add_aliases(places[winner], names)
+    return list(merged_places.values())
+
+
+def is_known_as(place: Place, name: str) -> bool:
+    return has_name(place, name) or has_name_variant(place, name)
 
 
 def is_same_place(place: Place, kept: Place) -> bool:
@@ -70,7 +109,7 @@ def is_same_place(place: Place, kept: Place) -> bool:
     are_storefronts = {place.category, kept.category} <= STOREFRONT_CATEGORIES
     if are_storefronts and distance_m > STOREFRONT_RADIUS_M:
         return False
-    if any(is_same_name(place.name, name) for name in (kept.name, *kept.aliases)):
+    if has_name(kept, place.name):
         return True
     is_same_kind = are_storefronts or place.category == kept.category
     if (is_same_kind or distance_m <= ADJACENT_RADIUS_M) and has_name_variant(kept, place.name):
@@ -91,9 +130,8 @@ def build_landmark(place: Place, area: AreaId, barangays: list[Boundary]) -> Lan
     [(lat, lng)] = unproject_points(shapely.get_coordinates(place.point))
     is_inside = shapely.covers([barangay.polygon for barangay in barangays], place.point)
     return Landmark(
-        # Spells out signs such as the one-character Roman numerals, which few fonts have.
-        name=unicodedata.normalize("NFKC", place.name),
-        aliases=[],
+        name=place.name,
+        aliases=list(place.aliases),
         category=place.category,
         lat=lat,
         lng=lng,

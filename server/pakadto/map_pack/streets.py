@@ -6,7 +6,8 @@ from collections.abc import Iterator
 from itertools import combinations
 from typing import NamedTuple
 
-from pakadto.map_pack.graph import Edge, Vertex
+from pakadto.map_pack.extract import Vertex
+from pakadto.map_pack.graph import Edge
 
 MAX_DEFLECTION_DEG = 40
 

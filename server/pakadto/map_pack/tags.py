@@ -12,7 +12,7 @@ HIGHWAY_VALUES = {
     RoadClass.SECONDARY: "secondary secondary_link tertiary tertiary_link",
     RoadClass.LOCAL: "residential unclassified living_street road",
     RoadClass.SERVICE: "service track",
-    RoadClass.FOOTPATH: "footway path steps pedestrian cycleway bridleway",
+    RoadClass.FOOTPATH: "footway path steps pedestrian cycleway bridleway corridor platform",
 }
 ROAD_CLASS_BY_HIGHWAY = {
     value: road_class for road_class, values in HIGHWAY_VALUES.items() for value in values.split()
@@ -27,7 +27,7 @@ PLACE_VALUES = {
     LandmarkCategory.HOSPITAL: (
         "hospital clinic doctors health_post community_health_worker birthing_centre"
     ),
-    LandmarkCategory.CHURCH: "place_of_worship monastery religious",
+    LandmarkCategory.CHURCH: "place_of_worship monastery religious church chapel cathedral mosque",
     LandmarkCategory.TERMINAL: "bus_station ferry_terminal taxi",
     LandmarkCategory.PARK: (
         "park garden playground recreation_ground pitch sports_hall sports_centre stadium "
@@ -51,6 +51,28 @@ PLACE_VALUES = {
 CATEGORY_BY_VALUE = {
     value: category for category, values in PLACE_VALUES.items() for value in values.split()
 }
+
+# Values of `place` for a purok, sitio or hacienda.
+LOCALITY_VALUES = frozenset(
+    {
+        "farm",
+        "hamlet",
+        "isolated_dwelling",
+        "locality",
+        "neighbourhood",
+        "quarter",
+        "suburb",
+        "village",
+    }
+)
+# Each key can also have a language suffix, as in `name:hil`.
+NAME_KEY_PATTERN = re.compile(
+    r"((short|alt|loc|official|old|int|nat|reg)_)?name(:(en|tl|fil|hil|ceb))?|nickname|brand"
+)
+CLOSED_ACCESS_VALUES = frozenset({"no", "private", "permit", "residents", "military"})
+# These stop only vehicles, whatever their `access`.
+VEHICLE_BARRIERS = frozenset({"block", "bollard", "cattle_grid", "height_restrictor", "kerb"})
+SOLID_BARRIERS = frozenset({"fence", "wall"})
 
 COMPOUND_CATEGORIES = frozenset(
     {
@@ -77,14 +99,56 @@ PARK_VALUES = frozenset(
 
 def classify_place(tags: Mapping[str, str]) -> LandmarkCategory | None:
     """Return None for a feature that is no destination, such as a cash machine or a field."""
+    if category := classify_use(tags):
+        return category
+    if tags.get("place") in LOCALITY_VALUES:
+        return LandmarkCategory.SUBDIVISION
+    if tags.get("place") == "square":
+        return LandmarkCategory.PARK
+    if tags.get("building", "no") == "no":
+        return None
+    if tags["building"] == "residential":
+        return LandmarkCategory.BUSINESS
+    return CATEGORY_BY_VALUE.get(tags["building"], LandmarkCategory.BUSINESS)
+
+
+def classify_use(tags: Mapping[str, str]) -> LandmarkCategory | None:
     for key in PLACE_KEYS:
         if category := CATEGORY_BY_VALUE.get(tags.get(key, "")):
             return category
     return LandmarkCategory.BUSINESS if any(key in tags for key in BUSINESS_KEYS) else None
 
 
+def list_names(tags: Mapping[str, str]) -> list[str]:
+    """Return `name`, followed by the alternative names."""
+    keys = sorted(filter(NAME_KEY_PATTERN.fullmatch, tags), key=lambda key: (key != "name", key))
+    names = (name.strip() for key in keys for name in tags[key].split(";"))
+    return list(dict.fromkeys(filter(None, names)))
+
+
 def is_compound(tags: Mapping[str, str]) -> bool:
-    return classify_place(tags) in COMPOUND_CATEGORIES
+    return classify_use(tags) in COMPOUND_CATEGORIES
+
+
+def classify_road(tags: Mapping[str, str]) -> RoadClass | None:
+    """Return None for a feature that is not walkable."""
+    road_class = ROAD_CLASS_BY_HIGHWAY.get(tags.get("highway", ""))
+    is_for_pedestrians = tags.get("access") in CLOSED_ACCESS_VALUES and not is_private(tags)
+    if tags.get("indoor") == "corridor" or (road_class and is_for_pedestrians):
+        return RoadClass.FOOTPATH
+    return road_class
+
+
+def is_private(tags: Mapping[str, str]) -> bool:
+    return (tags.get("foot") or tags.get("access")) in CLOSED_ACCESS_VALUES
+
+
+def is_closed_gate(tags: Mapping[str, str]) -> bool:
+    """A gate without an access tag is taken as open."""
+    if "barrier" not in tags or tags["barrier"] in VEHICLE_BARRIERS:
+        return False
+    is_shut = tags["barrier"] in SOLID_BARRIERS or tags.get("locked") == "yes"
+    return is_private(tags) or (is_shut and "foot" not in tags)
 
 
 def is_park(tags: Mapping[str, str]) -> bool:

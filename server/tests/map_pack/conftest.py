@@ -1,6 +1,7 @@
 import pytest
 
 from pakadto.map_pack.coverage import Coverage
+from pakadto.schemas.map_pack import MapPack
 from pakadto.source.compiler import compile_dataset
 from tests.map_pack.support import STREET_LINE, write_layer
 
@@ -33,3 +34,13 @@ def run_build(run_cli, source_template, output_file):
     return lambda source, output=output_file: run_cli(
         "build-map", source, "--output", output, "--data", source_template
     )
+
+
+@pytest.fixture
+def build_pack(run_build, output_file):
+    def build(source):
+        result = run_build(source)
+        assert result.exit_code == 0, result.output
+        return MapPack.model_validate_json(output_file.read_bytes())
+
+    return build

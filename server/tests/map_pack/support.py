@@ -22,9 +22,16 @@ def offset_vertices(*offsets_m):
     return [tuple(vertex) for vertex in (np.array(offsets_m) + ORIGIN_M).tolist()]
 
 
-def create_way(*offsets_m, name=None, road_class=RoadClass.LOCAL, is_bridge=False, is_track=False):
+def create_way(
+    *offsets_m,
+    name=None,
+    road_class=RoadClass.LOCAL,
+    is_bridge=False,
+    is_track=False,
+    is_private=False,
+):
     line = shapely.LineString(offset_vertices(*offsets_m))
-    return Way(name, road_class, is_bridge, is_track, line)
+    return Way(name, road_class, is_bridge, is_track, line, is_private)
 
 
 def create_place(name, north_m=0, category=LandmarkCategory.FOOD):

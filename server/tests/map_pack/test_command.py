@@ -1,20 +1,9 @@
 import pytest
 
-from pakadto.schemas.map_pack import MapPack
 from tests.map_pack.support import OSM_FILE, PBF_FILE, STREET_LINE, write_layer
 
 SQUARE_RING = [[122.95, 10.66], [122.951, 10.66], [122.951, 10.661], [122.95, 10.661]]
 SQUARE = {"type": "Polygon", "coordinates": [[*SQUARE_RING, SQUARE_RING[0]]]}
-
-
-@pytest.fixture
-def build_pack(run_build, output_file):
-    def build(source):
-        result = run_build(source)
-        assert result.exit_code == 0, result.output
-        return MapPack.model_validate_json(output_file.read_bytes())
-
-    return build
 
 
 def test_osm_file_gives_only_walkable_streets(build_pack):
@@ -90,3 +79,8 @@ def test_built_pack_can_be_published(run_build, run_cli, source, output_file):
     run_cli("publish", source)
     run_build(OSM_FILE)
     assert run_cli("publish-map", output_file).exit_code == 0
+
+
+def test_street_flags_are_omitted_while_false(run_build, output_file):
+    run_build(OSM_FILE)
+    assert "isPrivate" not in output_file.read_text()

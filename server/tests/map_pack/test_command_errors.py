@@ -1,3 +1,5 @@
+import json
+
 import pytest
 
 from pakadto.map_pack import builder
@@ -56,3 +58,10 @@ def test_failed_build_keeps_the_previous_output(run_build, tmp_path, output_file
     expected_body = output_file.read_bytes()
     assert run_build(tmp_path / "missing.osm").exit_code == 1
     assert output_file.read_bytes() == expected_body
+
+
+def test_projected_layer_is_refused_by_its_projection(run_build, map_directory):
+    crs = {"type": "name", "properties": {"name": "EPSG:32651"}}
+    layer = {"type": "FeatureCollection", "crs": crs, "features": []}
+    (map_directory / "places.geojson").write_text(json.dumps(layer))
+    assert "places.geojson uses the projection EPSG:32651" in run_build(map_directory).stderr

@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import pytest
 import shapely
 
@@ -95,3 +97,24 @@ def test_shop_named_after_a_landmark_is_kept(select_places):
 
 def test_one_character_numeral_is_spelled_out(select_places):
     assert list_names(select_places(create_place("Luna Hall \u2162"))) == ["Luna Hall III"]
+
+
+def test_lowercase_name_is_capitalized(select_places):
+    assert list_names(select_places(create_place("nena's car rental"))) == ["Nena's Car Rental"]
+
+
+def test_name_of_a_merged_record_becomes_an_alias(select_places):
+    [place] = select_places(
+        create_place("Luna Elementary School", 0, SCHOOL), create_place("Paaralang Luna", 5, SCHOOL)
+    )
+    assert place.aliases == ["Paaralang Luna"]
+
+
+def test_alternative_name_replaces_a_generic_name(select_places):
+    market = replace(create_place("Public Market"), aliases=("Tinda Luna",))
+    assert list_names(select_places(market)) == ["Tinda Luna"]
+
+
+def test_alternative_name_that_a_landmark_lacks_is_kept(select_places):
+    mall = Place("Test Mall", LandmarkCategory.MALL, BESIDE_TEST_MALL, ("The Mall", "Luna Arcade"))
+    assert list_names(select_places(mall)) == ["Luna Arcade"]
