@@ -4,6 +4,7 @@ import { guidanceMessages } from './messages/guidance';
 import { howToRideMessages } from './messages/howToRide';
 import { locationMessages } from './messages/location';
 import { mapMessages } from './messages/map';
+import { noticesMessages } from './messages/notices';
 import { placeSearchMessages } from './messages/placeSearch';
 import { planMessages } from './messages/plan';
 import { privacyMessages } from './messages/privacy';
@@ -22,6 +23,7 @@ export const catalog = {
   howToRide: howToRideMessages,
   location: locationMessages,
   map: mapMessages,
+  notices: noticesMessages,
   placeSearch: placeSearchMessages,
   plan: planMessages,
   privacy: privacyMessages,
