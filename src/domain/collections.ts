@@ -39,3 +39,19 @@ export function sumBy<Item>(items: Item[], getValue: (item: Item) => number): nu
 export function findMinBy<Item>(items: Item[], getValue: (item: Item) => number): Item {
   return items.reduce((best, item) => (getValue(item) < getValue(best) ? item : best));
 }
+
+/** Returns a function that calls `computeValue` once, when the value is first needed. */
+export function createLazyValue<Value extends object>(computeValue: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= computeValue());
+}
+
+/** Gives `object` a property that is computed when it is first read, which copying also does. */
+export function addLazyProperty<Target extends object, Key extends string, Value extends object>(
+  object: Target,
+  key: Key,
+  computeValue: () => Value,
+): Target & Record<Key, Value> {
+  const descriptor = { get: createLazyValue(computeValue), enumerable: true };
+  return Object.defineProperty(object, key, descriptor) as Target & Record<Key, Value>;
+}

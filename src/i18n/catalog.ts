@@ -1,8 +1,10 @@
 import { aboutMessages } from './messages/about';
 import { commonMessages } from './messages/common';
+import { feederMessages } from './messages/feeder';
 import { guidanceMessages } from './messages/guidance';
 import { howToRideMessages } from './messages/howToRide';
 import { locationMessages } from './messages/location';
+import { maneuversMessages } from './messages/maneuvers';
 import { mapMessages } from './messages/map';
 import { noticesMessages } from './messages/notices';
 import { placeSearchMessages } from './messages/placeSearch';
@@ -19,9 +21,11 @@ import { voiceMessages } from './messages/voice';
 export const catalog = {
   about: aboutMessages,
   common: commonMessages,
+  feeder: feederMessages,
   guidance: guidanceMessages,
   howToRide: howToRideMessages,
   location: locationMessages,
+  maneuvers: maneuversMessages,
   map: mapMessages,
   notices: noticesMessages,
   placeSearch: placeSearchMessages,

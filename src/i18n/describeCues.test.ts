@@ -16,6 +16,7 @@ test('a turn is spoken with the distance to it', () => {
     heading: 'north',
     streetName: 'Lacson Street',
     landmarkName: null,
+    reference: null,
     distanceM: 100,
   } as const;
   const leg = createWalkLeg([0, 0], [0, 100], [100, 100]);
@@ -27,7 +28,7 @@ test('a turn is spoken with the distance to it', () => {
 
 test('waiting names the signboard, the direction and the passenger’s fare', () => {
   expect(describeCues(en, ['step'], startWaiting(), 'discounted')).toBe(
-    'Wait for the Bata - Libertad jeep. Toward Bata, leaving north. Have 10.5 pesos ready.',
+    'Wait for the Bata - Libertad jeep. Toward Bata. Have 10.5 pesos ready.',
   );
 });
 

@@ -6,7 +6,8 @@ import type { Guidance } from '@/domain/guidance/types';
 import { getRideFare } from '@/domain/planner/tripOption';
 import type { RideLeg } from '@/domain/planner/types';
 
-import { describeLeg, describeManeuver, describeWaypointAddress } from './describeLeg';
+import { describeLeg, describeWalkTarget } from './describeLeg';
+import { describeManeuver } from './describeManeuver';
 import { describeDropOff, describeRideDirection } from './describeStep';
 import { toDisplayDistance } from './format';
 import type { Translate } from './translate';
@@ -30,7 +31,7 @@ function describeRemainingWalk(t: Translate, guidance: Guidance): string {
   const step = getCurrentStep(guidance);
   return t('steps.walkTo', {
     distance: formatSpokenDistance(t, getLegRemainingM(step, guidance.session)),
-    place: describeWaypointAddress(t, step.leg.to),
+    place: describeWalkTarget(t, step.leg.to),
   });
 }
 

@@ -1,8 +1,14 @@
+import { toManilaTime } from '@/domain/dataset/fareRules';
 import type { RouteLine } from '@/domain/dataset/types';
 import { roundDistanceM } from '@/domain/geo/distance';
 import type { Address } from '@/domain/places/types';
 
 import type { Translate } from './translate';
+
+const MS_PER_MINUTE = 60_000;
+
+/** Jeeps keep no timetable, so a finer arrival time would claim too much. */
+const ARRIVAL_STEP_MS = 5 * MS_PER_MINUTE;
 
 /** Formats pesos as "₱13" or "₱17.25". */
 export function formatFare(pesos: number): string {
@@ -35,6 +41,15 @@ export function formatDuration(t: Translate, durationMin: number): string {
   const minutes = Math.max(1, Math.round(durationMin));
   if (minutes < 60) return t('common.minutes', { minutes });
   return t('common.hoursAndMinutes', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
+}
+
+/** Formats the end of a trip that starts at `nowMs` as "3:45 PM", rounded up, in Asia/Manila. */
+export function formatArrivalTime(t: Translate, nowMs: number, durationMin: number): string {
+  const startMs = Math.floor(nowMs / MS_PER_MINUTE) * MS_PER_MINUTE;
+  const arrivalMs = startMs + Math.round(durationMin) * MS_PER_MINUTE;
+  const { hour, minute } = toManilaTime(Math.ceil(arrivalMs / ARRIVAL_STEP_MS) * ARRIVAL_STEP_MS);
+  const time = `${hour % 12 || 12}:${String(minute).padStart(2, '0')}`;
+  return t(hour < 12 ? 'trip.clockTime.am' : 'trip.clockTime.pm', { time });
 }
 
 /**

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { TripMap } from '@/components/map/TripMap';
 import { SavePlaceSheet } from '@/components/saved/SavePlaceSheet';
 import { useIsPlaceSaved } from '@/components/saved/useIsPlaceSaved';
+import { TripHero } from '@/components/trip/TripHero';
 import { TripTimeline } from '@/components/trip/TripTimeline';
 import { TripTitle } from '@/components/trip/TripTitle';
 import { useTripActions } from '@/components/trip/useTripActions';
 import { useChosenVehicles } from '@/components/trip/VehicleChoice';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { Hint } from '@/components/ui/Hint';
@@ -16,32 +16,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { MapSheetLayout } from '@/components/ui/MapSheetLayout';
 import type { TripOption } from '@/domain/planner/types';
 import { useAppStore } from '@/hooks/useAppContext';
-import { usePassengerType } from '@/hooks/usePassengerType';
 import { useTranslate } from '@/hooks/useTranslate';
-import { summarizeTrip } from '@/i18n/describeTrip';
 import { spacing } from '@/theme/metrics';
-
-function TripTotals({ option }: { option: TripOption }): ReactElement {
-  const t = useTranslate();
-  const passengerType = usePassengerType();
-  const { fare, duration, totals } = summarizeTrip(t, option, passengerType);
-  return (
-    <View accessible style={styles.totals}>
-      <View style={styles.hero}>
-        <AppText variant="hero" isTabular maxFontSizeMultiplier={1.4}>
-          {fare}
-        </AppText>
-        <AppText variant="header">{duration}</AppText>
-      </View>
-      <AppText variant="secondary" color="secondaryText">
-        {totals}
-      </AppText>
-      {passengerType === 'discounted' && (
-        <Hint icon="pricetag-outline" text={t('trip.discountedFare')} />
-      )}
-    </View>
-  );
-}
 
 function TripFooter({
   option,
@@ -110,7 +86,7 @@ function TripDetail({ openedOption }: { openedOption: TripOption }): ReactElemen
       footer={<TripFooter option={option} onStart={startTrip} />}
     >
       <View style={styles.content}>
-        <TripTotals option={option} />
+        <TripHero option={option} />
         <Divider />
         <TripTimeline option={option} onAvoidRoute={avoidRoute} />
         {option.rides > 0 && <Hint text={t('trip.estimateNote')} />}
@@ -126,8 +102,6 @@ export function TripDetailScreen(): ReactElement | null {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.gutter, paddingHorizontal: spacing.sheetGutter },
-  totals: { gap: spacing.xxs },
-  hero: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   footer: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   startButton: { flexGrow: 6 },
   saveButton: { flexGrow: 1 },

@@ -28,7 +28,7 @@ describe('while waiting', () => {
     const { moveTo } = await startGuidance();
     moveTo(0, 0);
     expect(screen.getByText('Bata – Downtown')).toBeOnTheScreen();
-    expect(screen.getByText('Toward Bata, leaving north')).toBeOnTheScreen();
+    expect(screen.getByText('Toward Bata')).toBeOnTheScreen();
     expect(screen.getByText('Have ₱13 ready')).toBeOnTheScreen();
   });
 

@@ -6,12 +6,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Hint } from '@/components/ui/Hint';
 import { Screen } from '@/components/ui/Screen';
-import { toLatLng } from '@/domain/geo/coordinates';
 import type { Waypoint } from '@/domain/planner/types';
-import { useAppStore } from '@/hooks/useAppContext';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { createStylesHook } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
+import { describeWaypoint } from '@/i18n/describeWaypoint';
 import { translators } from '@/i18n/translate';
 import { radii, spacing } from '@/theme/metrics';
 
@@ -22,25 +21,13 @@ interface DriverCardProps {
   onClose: () => void;
 }
 
-/** Returns the names that identify `dropOff` to a driver, the most specific first. */
-function useDropOffNames(dropOff: Waypoint): string[] {
-  const addressIndex = useAppStore('dataset', (state) => state.addressIndex);
-  const address = addressIndex?.findAddress(toLatLng(dropOff));
-  const names = [
-    dropOff.landmarkName ?? address?.landmarkName,
-    dropOff.streetName,
-    address?.barangay,
-  ];
-  return [...new Set(names.flatMap((name) => name ?? []))];
-}
-
 /** Fills the screen with a request in Hiligaynon, for the rider to hold up to the driver. */
 export function DriverCard({ dropOff, onClose }: DriverCardProps): ReactElement {
   const t = useTranslate();
   const styles = useStyles();
   const marginBottom = useSafeAreaInsets().bottom + spacing.md;
-  const [name = translateForDriver('steps.markedSpot'), ...otherNames] = useDropOffNames(dropOff);
-  const translation = `${t('guidance.driver.request')} ${name}. ${t('guidance.driver.thanks')}`;
+  const { title: name, detail } = describeWaypoint(translateForDriver, dropOff);
+  const translation = `${t('guidance.driver.request')} ${describeWaypoint(t, dropOff).title}. ${t('guidance.driver.thanks')}`;
   useHardwareBack(onClose);
 
   return (
@@ -62,14 +49,14 @@ export function DriverCard({ dropOff, onClose }: DriverCardProps): ReactElement 
                 >
                   {name}
                 </AppText>
-                {otherNames.length > 0 && (
+                {detail !== null && (
                   <AppText
                     variant="header"
                     color="onSignboard"
                     isCentered
                     maxFontSizeMultiplier={1.2}
                   >
-                    {otherNames.join(', ')}
+                    {detail}
                   </AppText>
                 )}
               </View>

@@ -10,8 +10,7 @@ import { getCurrentStep } from '@/domain/guidance/session';
 import type { Guidance, Step } from '@/domain/guidance/types';
 import type { Waypoint } from '@/domain/planner/types';
 import { useTranslate } from '@/hooks/useTranslate';
-import { describeWaypoint } from '@/i18n/describeLeg';
-import { capitalizeText } from '@/i18n/format';
+import { describeWaypoint } from '@/i18n/describeWaypoint';
 import { radii } from '@/theme/metrics';
 
 import { ACTION_ICON_SIZE, ActionHeader } from './ActionHeader';
@@ -34,7 +33,7 @@ function AlightingInstruction({ guidance }: StepCardProps): ReactElement | null 
       isUrgent
       icon={<Icon name="exit" size={ACTION_ICON_SIZE} color="accent" />}
       headline={t('guidance.getOff')}
-      action={capitalizeText(describeWaypoint(t, previousRide.leg.to))}
+      action={describeWaypoint(t, previousRide.leg.to).title}
     />
   );
 }

@@ -13,8 +13,7 @@ import { getInterchangeableRoutes, getRideFare } from '@/domain/planner/tripOpti
 import type { RideLeg } from '@/domain/planner/types';
 import { usePassengerType } from '@/hooks/usePassengerType';
 import { useTranslate } from '@/hooks/useTranslate';
-import { describeWaypointAddress } from '@/i18n/describeLeg';
-import { describeRideDirection } from '@/i18n/describeStep';
+import { describeBoarding, describeRideDirection } from '@/i18n/describeStep';
 import { formatFare } from '@/i18n/format';
 import { spacing } from '@/theme/metrics';
 
@@ -67,9 +66,7 @@ export function WaitInstruction({ ride }: { ride: RideLeg }): ReactElement {
       </View>
       <View style={layoutStyles.row}>
         <Icon name="hand-left-outline" color="accent" />
-        <AppText style={layoutStyles.fill}>
-          {t('trip.boardAt', { place: describeWaypointAddress(t, ride.from) })}
-        </AppText>
+        <AppText style={layoutStyles.fill}>{describeBoarding(t, ride)}</AppText>
       </View>
       {otherRoutes.length > 0 && (
         <>

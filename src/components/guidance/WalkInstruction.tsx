@@ -10,7 +10,9 @@ import { findNextManeuver } from '@/domain/guidance/tripProgress';
 import type { GuidanceSession, WalkStep } from '@/domain/guidance/types';
 import type { Waypoint } from '@/domain/planner/types';
 import { useTranslate } from '@/hooks/useTranslate';
-import { describeManeuver, describeWalk, describeWaypoint } from '@/i18n/describeLeg';
+import { describeWalk, describeWalkTarget } from '@/i18n/describeLeg';
+import { describeManeuver } from '@/i18n/describeManeuver';
+import { describeWaypoint } from '@/i18n/describeWaypoint';
 import { capitalizeText, formatDistance } from '@/i18n/format';
 import type { Translate } from '@/i18n/translate';
 
@@ -26,7 +28,7 @@ interface DirectWalkInstructionProps {
 function describeDirection(t: Translate, origin: LatLng, target: Waypoint): string {
   const direction = toCompassDirection(measureBearingDeg(origin, toLatLng(target)));
   const heading = t(`steps.heading.${direction}`);
-  return `${t('steps.turn.depart', { heading })} · ${t('trip.straightLine')}`;
+  return `${t('maneuvers.turn.depart', { heading })} · ${t('trip.straightLine')}`;
 }
 
 /** A walk with no turn ahead. */
@@ -36,13 +38,12 @@ export function DirectWalkInstruction({
   origin,
 }: DirectWalkInstructionProps): ReactElement {
   const t = useTranslate();
-  const { streetName, landmarkName: landmark } = target;
   return (
     <ActionHeader
       icon={<Icon name="walk" size={ACTION_ICON_SIZE} color="onAccent" />}
       headline={formatDistance(distanceM)}
-      action={t('guidance.walkTo', { place: streetName ?? describeWaypoint(t, target) })}
-      detail={streetName && landmark && capitalizeText(t('common.near', { landmark }))}
+      action={t('guidance.walkTo', { place: describeWalkTarget(t, target) })}
+      detail={target.roadside?.streetName && capitalizeText(describeWaypoint(t, target).location)}
     >
       {origin && <Hint icon="compass-outline" text={describeDirection(t, origin, target)} />}
     </ActionHeader>

@@ -3,14 +3,10 @@ import type { ReactElement } from 'react';
 import { Illustration } from '@/components/illustrations/Illustration';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import type { DistantEndpoint, Endpoint, NoTripCause } from '@/domain/planner/types';
-import { useAppStore } from '@/hooks/useAppContext';
+import type { Endpoint, NoTripCause } from '@/domain/planner/types';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTranslate } from '@/hooks/useTranslate';
-import { useTripSearch } from '@/hooks/useTripSearch';
-import { describeWaypointAddress } from '@/i18n/describeLeg';
 import { describeNoTrip } from '@/i18n/describeNoTrip';
-import { capitalizeText } from '@/i18n/format';
 
 interface NoTripStateProps {
   cause: NoTripCause;
@@ -31,42 +27,12 @@ function MovePinButtons({ endpoints }: { endpoints: Endpoint[] }): ReactElement[
   ));
 }
 
-/** Repeats the search with each distant endpoint moved to the nearest point on a route. */
-function NearestRouteButton({
-  distantEndpoints,
-}: {
-  distantEndpoints: DistantEndpoint[];
-}): ReactElement | null {
-  const t = useTranslate();
-  const searchTrips = useTripSearch();
-  const { from, to } = useAppStore('placeSelection', (state) => state);
-  if (!from || !to) return null;
-
-  const places = { from, to };
-  for (const { endpoint, nearestRoutePoint } of distantEndpoints) {
-    const { lat, lng } = nearestRoutePoint;
-    const label = capitalizeText(describeWaypointAddress(t, nearestRoutePoint));
-    places[endpoint] = { label, lat, lng, source: 'pin' };
-  }
-  return (
-    <Button
-      label={t('results.noTrip.useNearestRoute')}
-      onPress={() => searchTrips(places.from, places.to)}
-    />
-  );
-}
-
 function RecoveryActions({ cause, onOpenOptions, onAllowDetour }: NoTripStateProps): ReactElement {
   const t = useTranslate();
 
   switch (cause.kind) {
     case 'tooFarFromRoute':
-      return (
-        <>
-          <NearestRouteButton distantEndpoints={cause.distantEndpoints} />
-          <MovePinButtons endpoints={cause.distantEndpoints.map(({ endpoint }) => endpoint)} />
-        </>
-      );
+      return <MovePinButtons endpoints={cause.distantEndpoints.map(({ endpoint }) => endpoint)} />;
     case 'noConnection':
       return <MovePinButtons endpoints={['from', 'to']} />;
     case 'avoidedRoutes':

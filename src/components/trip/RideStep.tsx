@@ -1,44 +1,40 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { categoryIcons } from '@/components/places/categoryIcons';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Hint } from '@/components/ui/Hint';
+import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { Notice } from '@/components/ui/Notice';
 import type { RouteLine } from '@/domain/dataset/types';
-import { getInterchangeableRoutes, getRideFare } from '@/domain/planner/tripOption';
-import type { RideLeg, TripOption } from '@/domain/planner/types';
+import type { PassedLandmark } from '@/domain/planner/options/waypointTypes';
+import { getInterchangeableRoutes, getRideFare, getRouteRides } from '@/domain/planner/tripOption';
+import type { Leg, RideLeg, TripOption } from '@/domain/planner/types';
 import { usePassengerType } from '@/hooks/usePassengerType';
 import { useTranslate } from '@/hooks/useTranslate';
-import { describeLeg, describeWaypoint, describeWaypointAddress } from '@/i18n/describeLeg';
-import { formatDistance, formatDuration, formatFare, formatSignboard } from '@/i18n/format';
+import { describeLegLength } from '@/i18n/describeLeg';
+import { describeWhereToWait, formatRideDirection } from '@/i18n/describeStep';
+import { describeWaypoint } from '@/i18n/describeWaypoint';
+import { formatFare, formatKilometres } from '@/i18n/format';
 import { spacing } from '@/theme/metrics';
 
-import { RouteChip } from './RouteChip';
 import { RouteLabel } from './RouteLabel';
-import { RideRail, TimelineRow } from './TimelineRow';
+import { BarTick, Disclosure, EstimateBadges, VehicleRow } from './TimelineRow';
 import { VehicleChoice } from './VehicleChoice';
 
-function RideHeading({ ride }: { ride: RideLeg }): ReactElement {
-  const t = useTranslate();
-  const passengerType = usePassengerType();
-  const { code } = ride.route;
-  const terminal = ride.towardTerminalName;
-  const boardingText = t('trip.boardAt', { place: describeWaypointAddress(t, ride.from) });
-
+function LandmarkRow({ landmark }: { landmark: PassedLandmark }): ReactElement {
   return (
-    <View accessible accessibilityLabel={`${describeLeg(t, ride, passengerType)}. ${boardingText}`}>
-      <View style={styles.titleRow}>
-        <AppText variant="button" style={layoutStyles.fill}>
-          {terminal ? t('trip.rideToward', { code, terminal }) : t('trip.ride', { code })}
-        </AppText>
-        <AppText variant="button" isTabular>
-          {formatFare(getRideFare(ride, passengerType))}
-        </AppText>
-      </View>
-      <AppText variant="secondary" color="secondaryText">
-        {boardingText}
+    <View accessible style={layoutStyles.row}>
+      <BarTick />
+      <Icon name={categoryIcons[landmark.category]} size={16} color="secondaryText" />
+      <AppText variant={landmark.isMajor ? 'label' : 'secondary'} style={layoutStyles.fill}>
+        {landmark.name}
+      </AppText>
+      <AppText variant="secondary" color="secondaryText" isTabular>
+        {formatKilometres(landmark.offsetM / 1000)}
       </AppText>
     </View>
   );
@@ -52,11 +48,9 @@ function InterchangeableRoutes({ routes }: { routes: RouteLine[] }): ReactElemen
         {t('trip.alsoWorks')}
       </AppText>
       {routes.map((route) => (
-        <View key={route.id} accessible style={layoutStyles.tightRow}>
-          <RouteChip route={route} />
-          <AppText variant="secondary" style={layoutStyles.fill}>
-            {formatSignboard(route)}
-          </AppText>
+        <View key={route.id} accessible style={layoutStyles.wrappingRow}>
+          <RouteLabel route={route} showsAircon />
+          {route.isUnconfirmed && <Badge tone="warning" label={t('trip.unconfirmedRoute')} />}
         </View>
       ))}
     </View>
@@ -66,38 +60,55 @@ function InterchangeableRoutes({ routes }: { routes: RouteLine[] }): ReactElemen
 interface RideStepProps {
   option: TripOption;
   ride: RideLeg;
+  previousLeg: Leg | undefined;
   onAvoidRoute: (route: RouteLine) => void;
 }
 
-export function RideStep({ option, ride, onAvoidRoute }: RideStepProps): ReactElement {
+export function RideStep({ option, ride, previousLeg, onAvoidRoute }: RideStepProps): ReactElement {
   const t = useTranslate();
-  const { route, to } = ride;
+  const passengerType = usePassengerType();
+  const [{ route, viaTerminalNames }] = getRouteRides(ride);
+  const { passedLandmarks } = ride;
   const interchangeableRoutes = getInterchangeableRoutes(ride);
-  const isPathEstimated = route.pathQuality === 'estimated';
-  const duration = t('trip.aboutDuration', { duration: formatDuration(t, ride.durationMin) });
+  const { location, detail } = describeWaypoint(t, ride.from);
 
   return (
-    <TimelineRow rail={<RideRail color={route.color} />}>
-      <View style={styles.details}>
-        <RideHeading ride={ride} />
-        <RouteLabel route={route} />
-        <AppText variant="secondary" color="secondaryText">
-          {`${formatDistance(ride.distanceM)} · ${duration}`}
+    <VehicleRow
+      leg={ride}
+      color={ride.route.color}
+      title={t('steps.board', { location })}
+      detail={detail}
+    >
+      <Hint icon="hand-left-outline" text={describeWhereToWait(t, ride, previousLeg)} />
+      <View accessible style={styles.signboardRow}>
+        <RouteLabel route={route} showsAircon />
+        <AppText variant="fare" isTabular>
+          {formatFare(getRideFare(ride, passengerType))}
         </AppText>
-        {(isPathEstimated || ride.isFareEstimated) && (
-          <View style={layoutStyles.wrappingRow}>
-            {isPathEstimated && <Badge label={t('trip.estimatedPath')} />}
-            {ride.isFareEstimated && <Badge label={t('trip.estimatedFare')} />}
-          </View>
-        )}
-        <VehicleChoice option={option} ride={ride} />
-        {interchangeableRoutes.length > 0 && (
-          <InterchangeableRoutes routes={interchangeableRoutes} />
-        )}
-        {ride.viaTerminalNames.map((terminal) => (
-          <Hint key={terminal} text={t('trip.viaTerminal', { terminal })} />
-        ))}
       </View>
+      {route.isUnconfirmed && (
+        <Notice
+          icon="help-circle-outline"
+          tone="warning"
+          title={t('trip.unconfirmedRoute')}
+          message={t('trip.mayNotRun')}
+        />
+      )}
+      <Disclosure
+        title={t('trip.ride', { code: route.code, direction: formatRideDirection(t, ride) })}
+        detail={describeLegLength(t, ride)}
+        expandLabel={t('trip.showLandmarks', { count: passedLandmarks.length })}
+        collapseLabel={t('trip.hideLandmarks')}
+        rows={passedLandmarks.map((landmark) => (
+          <LandmarkRow key={landmark.name} landmark={landmark} />
+        ))}
+      />
+      <EstimateBadges leg={ride} />
+      {viaTerminalNames.map((terminal) => (
+        <Hint key={terminal} text={t('trip.viaTerminal', { terminal })} />
+      ))}
+      <VehicleChoice option={option} ride={ride} />
+      {interchangeableRoutes.length > 0 && <InterchangeableRoutes routes={interchangeableRoutes} />}
       <Button
         isCompact
         variant="plain"
@@ -107,14 +118,24 @@ export function RideStep({ option, ride, onAvoidRoute }: RideStepProps): ReactEl
         onPress={() => onAvoidRoute(route)}
         style={styles.avoidButton}
       />
-      <AppText variant="button">{t('trip.getOffAt', { place: describeWaypoint(t, to) })}</AppText>
-    </TimelineRow>
+    </VehicleRow>
   );
 }
 
 const styles = StyleSheet.create({
-  details: { gap: spacing.sm },
-  titleRow: { flexDirection: 'row', gap: spacing.sm, marginBottom: spacing.xxs },
+  signboardRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    marginTop: spacing.xxs,
+  },
   interchangeableRoutes: { gap: spacing.xs },
-  avoidButton: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: 0 },
+  // The button's touch target already has space above and below its label.
+  avoidButton: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    marginVertical: -spacing.xs,
+    paddingHorizontal: 0,
+  },
 });

@@ -2,24 +2,28 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Hint } from '@/components/ui/Hint';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import type { RouteLine } from '@/domain/dataset/types';
-import type { Endpoint, Leg, TripOption } from '@/domain/planner/types';
+import type { Endpoint, FeederLeg, Leg, TripOption } from '@/domain/planner/types';
+import { useColors } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
-import { describeLeg } from '@/i18n/describeLeg';
-import { spacing } from '@/theme/metrics';
+import { describeFeeder, describePickup, listFeederAdvice } from '@/i18n/describeFeeder';
+import { describeLegLength } from '@/i18n/describeLeg';
+import { iconSizes, radii, spacing } from '@/theme/metrics';
 
 import { EndpointMarker } from './EndpointMarker';
+import { FeederIcon } from './FeederIcon';
 import { RideStep } from './RideStep';
-import { TimelineRow, WalkRail } from './TimelineRow';
+import { DetailText, DottedRow, EstimateBadges, TimelineRow, VehicleRow } from './TimelineRow';
 import { WalkStep } from './WalkStep';
 
-function EndpointRow({
-  option,
-  endpoint,
-}: {
+interface EndpointRowProps {
   option: TripOption;
   endpoint: Endpoint;
-}): ReactElement {
+}
+
+function EndpointRow({ option, endpoint }: EndpointRowProps): ReactElement {
   return (
     <TimelineRow rail={<EndpointMarker endpoint={endpoint} />}>
       <AppText variant="button">{option[endpoint].label}</AppText>
@@ -27,13 +31,39 @@ function EndpointRow({
   );
 }
 
-/** Separates a ride from an adjacent row when no walk lies between them. */
+function FeederStep({ feeder }: { feeder: FeederLeg }): ReactElement {
+  const t = useTranslate();
+  const color = useColors().feeder;
+  return (
+    <VehicleRow leg={feeder} color={color} title={describePickup(t, feeder)}>
+      <View accessible style={layoutStyles.row}>
+        <View style={[styles.feederTile, { backgroundColor: color }]}>
+          <FeederIcon mode={feeder.mode} size={iconSizes.control} color="onFeeder" />
+        </View>
+        <View style={layoutStyles.fill}>
+          <AppText>{describeFeeder(t, feeder)}</AppText>
+          <DetailText text={describeLegLength(t, feeder)} />
+        </View>
+      </View>
+      <EstimateBadges leg={feeder} />
+      {listFeederAdvice(t, feeder).map((advice) => (
+        <Hint key={advice} text={advice} />
+      ))}
+    </VehicleRow>
+  );
+}
+
+/** Separates a vehicle from an adjacent row when no walk lies between them. */
 function ConnectorRow(): ReactElement {
   return (
-    <TimelineRow rail={<WalkRail />}>
+    <DottedRow>
       <View style={styles.connector} />
-    </TimelineRow>
+    </DottedRow>
   );
+}
+
+function isDotted(leg: Leg | undefined): boolean {
+  return leg !== undefined && { walk: true, ride: false, feeder: false }[leg.kind];
 }
 
 interface TripTimelineProps {
@@ -41,33 +71,35 @@ interface TripTimelineProps {
   onAvoidRoute: (route: RouteLine) => void;
 }
 
-function hasWalkRail(leg: Leg | undefined): boolean {
-  return leg !== undefined && { walk: true, ride: false, feeder: false }[leg.kind];
-}
-
 export function TripTimeline({ option, onAvoidRoute }: TripTimelineProps): ReactElement {
-  const t = useTranslate();
   const { legs } = option;
 
-  function renderStep(leg: Leg): ReactElement {
+  function renderStep(leg: Leg, previousLeg: Leg | undefined): ReactElement {
     switch (leg.kind) {
-      case 'feeder':
-        return <AppText>{describeLeg(t, leg, 'regular')}</AppText>;
       case 'walk':
         return <WalkStep walk={leg} />;
       case 'ride':
-        return <RideStep option={option} ride={leg} onAvoidRoute={onAvoidRoute} />;
+        return (
+          <RideStep
+            option={option}
+            ride={leg}
+            previousLeg={previousLeg}
+            onAvoidRoute={onAvoidRoute}
+          />
+        );
+      case 'feeder':
+        return <FeederStep feeder={leg} />;
     }
   }
 
   return (
     <View>
       <EndpointRow option={option} endpoint="from" />
-      {!hasWalkRail(legs[0]) && <ConnectorRow />}
+      {!isDotted(legs[0]) && <ConnectorRow />}
       {legs.map((leg, index) => (
         <View key={index}>
-          {renderStep(leg)}
-          {!hasWalkRail(leg) && !hasWalkRail(legs[index + 1]) && <ConnectorRow />}
+          {renderStep(leg, legs[index - 1])}
+          {!isDotted(leg) && !isDotted(legs[index + 1]) && <ConnectorRow />}
         </View>
       ))}
       <EndpointRow option={option} endpoint="to" />
@@ -75,4 +107,7 @@ export function TripTimeline({ option, onAvoidRoute }: TripTimelineProps): React
   );
 }
 
-const styles = StyleSheet.create({ connector: { height: spacing.section } });
+const styles = StyleSheet.create({
+  connector: { height: spacing.sheetGutter },
+  feederTile: { padding: 7, borderRadius: radii.tile },
+});

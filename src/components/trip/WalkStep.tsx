@@ -1,21 +1,28 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
+import { Hint } from '@/components/ui/Hint';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { Touchable } from '@/components/ui/Touchable';
+import { roundPartsM } from '@/domain/geo/distance';
 import type { WalkLeg } from '@/domain/planner/types';
 import type { WalkManeuver } from '@/domain/walking/types';
 import { useTranslate } from '@/hooks/useTranslate';
-import { describeManeuver, describeWalk } from '@/i18n/describeLeg';
-import { formatDistance, formatDuration } from '@/i18n/format';
-import { iconSizes, spacing } from '@/theme/metrics';
+import { describeWalk, listEstimateLabels } from '@/i18n/describeLeg';
+import { describeManeuver } from '@/i18n/describeManeuver';
+import { describeCrossing } from '@/i18n/describeStep';
+import { formatDuration, formatMetres } from '@/i18n/format';
+import { spacing } from '@/theme/metrics';
 
-import { TimelineRow, WalkRail } from './TimelineRow';
+import { Disclosure, DottedRow } from './TimelineRow';
 import { TurnIcon } from './TurnIcon';
 
-function ManeuverRow({ maneuver }: { maneuver: WalkManeuver }): ReactElement {
+interface ManeuverRowProps {
+  maneuver: WalkManeuver;
+  distanceM: number;
+}
+
+function ManeuverRow({ maneuver, distanceM }: ManeuverRowProps): ReactElement {
   const t = useTranslate();
   return (
     <View accessible style={layoutStyles.row}>
@@ -24,7 +31,7 @@ function ManeuverRow({ maneuver }: { maneuver: WalkManeuver }): ReactElement {
         {describeManeuver(t, maneuver)}
       </AppText>
       <AppText variant="secondary" color="secondaryText" isTabular>
-        {formatDistance(maneuver.distanceM)}
+        {formatMetres(distanceM)}
       </AppText>
     </View>
   );
@@ -33,55 +40,27 @@ function ManeuverRow({ maneuver }: { maneuver: WalkManeuver }): ReactElement {
 /** A walk in the timeline. One that follows streets expands to turn-by-turn directions. */
 export function WalkStep({ walk }: { walk: WalkLeg }): ReactElement {
   const t = useTranslate();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const instruction = describeWalk(t, walk);
-  const duration = formatDuration(t, walk.durationMin);
+  const { maneuvers } = walk;
+  const crossing = describeCrossing(t, walk);
+  const exactDistancesM = maneuvers.map(({ distanceM }) => distanceM);
+  const distancesM = roundPartsM(exactDistancesM, walk.distanceM);
 
-  if (walk.maneuvers.length === 0) {
-    return (
-      <TimelineRow rail={<WalkRail />}>
-        <View accessible style={styles.step}>
-          <AppText>{instruction}</AppText>
-          <AppText variant="secondary" color="secondaryText">
-            {walk.isStraightLine ? `${duration} · ${t('trip.straightLine')}` : duration}
-          </AppText>
-        </View>
-      </TimelineRow>
-    );
-  }
-
-  const toggleLabel = t(isExpanded ? 'trip.hideDirections' : 'trip.showDirections');
   return (
-    <TimelineRow rail={<WalkRail />}>
-      <Touchable
-        accessibilityLabel={`${instruction}, ${duration}, ${toggleLabel}`}
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-        style={styles.step}
-      >
-        <AppText>{instruction}</AppText>
-        <AppText variant="secondary" color="secondaryText">
-          {`${duration} · `}
-          <AppText variant="label" color="accent">{`${toggleLabel} `}</AppText>
-          <Icon
-            name={isExpanded ? 'chevron-up' : 'chevron-down'}
-            size={iconSizes.inline}
-            color="accent"
-          />
-        </AppText>
-      </Touchable>
-      {isExpanded && (
-        <View style={styles.maneuvers}>
-          {walk.maneuvers.map((maneuver, index) => (
-            <ManeuverRow key={index} maneuver={maneuver} />
+    <DottedRow>
+      <View style={styles.step}>
+        {crossing ? <Hint icon="swap-horizontal" text={crossing} /> : null}
+        <Disclosure
+          title={describeWalk(t, walk)}
+          detail={[formatDuration(t, walk.durationMin), ...listEstimateLabels(t, walk)].join(' · ')}
+          expandLabel={t('trip.showDirections')}
+          collapseLabel={t('trip.hideDirections')}
+          rows={maneuvers.map((maneuver, index) => (
+            <ManeuverRow key={index} maneuver={maneuver} distanceM={distancesM[index]} />
           ))}
-        </View>
-      )}
-    </TimelineRow>
+        />
+      </View>
+    </DottedRow>
   );
 }
 
-const styles = StyleSheet.create({
-  step: { paddingVertical: spacing.gutter },
-  maneuvers: { gap: spacing.sm, paddingBottom: spacing.sheetGutter },
-});
+const styles = StyleSheet.create({ step: { gap: spacing.xs, paddingVertical: spacing.gutter } });

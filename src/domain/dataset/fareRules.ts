@@ -8,6 +8,12 @@ export function toManilaDate(nowMs: number): string {
   return new Date(nowMs + MANILA_UTC_OFFSET_MS).toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
+/** Returns the time of day in Asia/Manila, on a 24-hour clock. */
+export function toManilaTime(nowMs: number): { hour: number; minute: number } {
+  const date = new Date(nowMs + MANILA_UTC_OFFSET_MS);
+  return { hour: date.getUTCHours(), minute: date.getUTCMinutes() };
+}
+
 export function findFareRule(
   rules: FareRule[],
   zoneId: string,

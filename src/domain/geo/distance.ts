@@ -24,3 +24,13 @@ export function measureBearingDeg(from: LatLng, to: LatLng): number {
 export function roundDistanceM(distanceM: number): number {
   return Math.round(distanceM / 10) * 10;
 }
+
+/** Rounds the consecutive parts of a distance so that they add up to the rounded `totalM`. */
+export function roundPartsM(partsM: number[], totalM: number): number[] {
+  let endM = 0;
+  return partsM.map((partM, index) => {
+    const startM = endM;
+    endM = index === partsM.length - 1 ? totalM : startM + partM;
+    return roundDistanceM(endM) - roundDistanceM(startM);
+  });
+}

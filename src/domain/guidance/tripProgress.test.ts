@@ -5,7 +5,14 @@ import { findNextManeuver, getLegRemainingM, getTripProgress } from './tripProgr
 
 describe('findNextManeuver', () => {
   function createManeuver(turn: TurnKind, distanceM: number): WalkManeuver {
-    return { turn, distanceM, heading: 'north', streetName: null, landmarkName: null };
+    return {
+      turn,
+      distanceM,
+      heading: 'north',
+      streetName: null,
+      landmarkName: null,
+      reference: null,
+    };
   }
 
   function startStreetWalk() {

@@ -16,7 +16,14 @@ const RIDE = createRideLeg([0, 0], [0, 3000]);
 const WALK = createWalkLeg([-200, -100], [-200, 0], [0, 0]);
 
 function createManeuver(streetName: string | null, distanceM: number): WalkManeuver {
-  return { turn: 'right', heading: 'east', landmarkName: null, streetName, distanceM };
+  return {
+    turn: 'right',
+    heading: 'east',
+    landmarkName: null,
+    reference: null,
+    streetName,
+    distanceM,
+  };
 }
 
 test("colours a ride with its route's colour and fades a finished walk", () => {

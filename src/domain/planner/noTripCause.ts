@@ -3,7 +3,6 @@ import { measurePlanarDistanceM } from '@/domain/geo/projection';
 
 import { MAX_ACCESS_WALK_M } from './limits';
 import { projectOntoTrack } from './network/trackGeometry';
-import { buildTrackWaypoint } from './options/waypoints';
 import type { Query } from './query';
 import { selectTrips } from './selection/findTrips';
 import type { DistantEndpoint, Endpoint, NoTripCause } from './types';
@@ -24,7 +23,6 @@ function describeDistantEndpoint(query: Query, endpoint: Endpoint): DistantEndpo
   return {
     endpoint,
     nearestRouteDistanceM: nearest.distanceM > MAX_ACCESS_WALK_M ? nearest.distanceM : null,
-    nearestRoutePoint: buildTrackWaypoint(index, nearest.track, nearest.point),
   };
 }
 

@@ -2,6 +2,7 @@ import type { Dataset } from '@/domain/dataset/types';
 import { createProjection, type Projection } from '@/domain/geo/projection';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 import { buildLandmarkIndex, type LandmarkIndex } from '@/domain/places/landmarkIndex';
+import { createVicinityIndex, type VicinityIndex } from '@/domain/places/vicinityIndex';
 import type { NearbyStops, WalkModel, WalkRouter } from '@/domain/walking/walkModel';
 
 import { MAX_TRANSFER_WALK_M, MIN_RIDE_M, RELAXED_WALK_TOLERANCE } from './limits';
@@ -21,6 +22,7 @@ export interface RouteIndex {
   transferPenalties: number[];
   walkRouter: WalkRouter;
   landmarkIndex: LandmarkIndex;
+  vicinityIndex: VicinityIndex;
 }
 
 function* buildPatterns(
@@ -71,5 +73,6 @@ export function* buildRouteIndex(
     transferPenalties,
     walkRouter,
     landmarkIndex,
+    vicinityIndex: createVicinityIndex(dataset, walkRouter.streets?.context.streetMap ?? null),
   };
 }

@@ -4,17 +4,21 @@ import type { LatLng } from '@/domain/geo/coordinates';
 import type { PlaceRef } from '@/domain/places/types';
 import type { WalkManeuver } from '@/domain/walking/types';
 
+import type { PassedLandmark, Roadside } from './options/waypointTypes';
+
 export type RidePreference = 'cheapest' | 'aircon';
 
 export type Endpoint = 'from' | 'to';
 
-/**
- * The end of a leg. At a boarding or alighting point, `label` is the landmark name, else the
- * street name, else empty.
- */
+/** The end of a leg. `describeWaypoint` words it. */
 export interface Waypoint extends PlaceRef {
-  streetName: string | null;
-  landmarkName: string | null;
+  /** Null at a place that has its own name, such as the trip's destination. */
+  roadside: Roadside | null;
+}
+
+/** A boarding or alighting point. Its `label` is one short name, for the map. */
+export interface RoadsideWaypoint extends Waypoint {
+  roadside: Roadside;
 }
 
 interface LegBase {
@@ -42,7 +46,7 @@ export interface RouteRide {
   /** Ends at this route's own drop-off. */
   geometry: LatLng[];
   faresByVehicle: Partial<Record<VehicleKind, FareQuote>>;
-  /** The terminal that the vehicle is heading for at the boarding point. */
+  /** The signboard's end that most of the ride heads for. */
   towardTerminalName: string | null;
   /** Terminals that the ride passes through, in order. */
   viaTerminalNames: string[];
@@ -50,6 +54,10 @@ export interface RouteRide {
 
 export interface RideLeg extends LegBase, RouteRide {
   kind: 'ride';
+  from: RoadsideWaypoint;
+  to: RoadsideWaypoint;
+  /** In order, without the landmarks that name the two ends. */
+  passedLandmarks: PassedLandmark[];
   /** Rides on other routes from the same spot. They may take other streets between the ends. */
   interchangeableRides: RouteRide[];
   /** Other routes that serve the same ride. */
@@ -134,8 +142,6 @@ export interface DistantEndpoint {
   endpoint: Endpoint;
   /** Distance to the nearest route; null when only the street walk exceeds the limit. */
   nearestRouteDistanceM: number | null;
-  /** On the nearest route that is not avoided, unless all are. */
-  nearestRoutePoint: Waypoint;
 }
 
 export type NoTripCause =

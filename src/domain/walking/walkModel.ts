@@ -11,8 +11,11 @@ export interface Walk {
   /** In walking order, from exactly the start point to exactly the end point. */
   geometry: LatLng[];
   isStraightLine: boolean;
-  /** Lazy, because the planner discards most of the walks that it measures. */
-  getManeuvers: () => WalkManeuver[];
+  /**
+   * Lazy, because the planner discards most of the walks that it measures. `vehicleBearingDeg` is the
+   * direction of the vehicle that the walker has just left.
+   */
+  getManeuvers: (vehicleBearingDeg?: number) => WalkManeuver[];
 }
 
 /** Parallel arrays in no particular order. Each stop appears once; distances are integers. */

@@ -4,8 +4,6 @@ export const guidanceMessages = defineMessages({
   en: {
     walkTo: 'Walk to %{place}',
     wait: 'Wait for this jeep',
-    direction: 'Leaving %{heading}',
-    directionToward: 'Toward %{terminal}, leaving %{heading}',
     fareReady: 'Have %{fare} ready',
     stopHint: "Say 'Lugar lang' to stop the jeep",
     getReady: "Get ready. Say 'Lugar lang'",
@@ -49,8 +47,6 @@ export const guidanceMessages = defineMessages({
   fil: {
     walkTo: 'Maglakad papunta sa %{place}',
     wait: 'Hintayin ang jeep na ito',
-    direction: 'Aalis pa-%{heading}',
-    directionToward: 'Papuntang %{terminal}, aalis pa-%{heading}',
     fareReady: 'Ihanda ang %{fare}',
     stopHint: "Sabihin ang 'Lugar lang' para huminto",
     getReady: "Maghanda. Sabihin ang 'Lugar lang'",
@@ -97,8 +93,6 @@ export const guidanceMessages = defineMessages({
   hil: {
     walkTo: 'Lakat pakadto sa %{place}',
     wait: 'Hulata ini nga jeep',
-    direction: 'Malarga pa-%{heading}',
-    directionToward: 'Pakadto sa %{terminal}, malarga pa-%{heading}',
     fareReady: 'Ihanda ang %{fare}',
     stopHint: "Hambal 'Lugar lang' para magpundo",
     getReady: "Preparar na. Hambal 'Lugar lang'",

@@ -69,8 +69,7 @@ describe('a boarding or alighting point', () => {
 
     expect(to).toMatchObject({
       label: 'Market',
-      landmarkName: 'Market',
-      streetName: 'Rizal Street',
+      roadside: { streetName: 'Rizal Street' },
     });
   });
 });

@@ -1,4 +1,4 @@
-import { sumBy } from '@/domain/collections';
+import { addLazyProperty, sumBy } from '@/domain/collections';
 import { computeFare, computeFareQuote } from '@/domain/fares/computeFare';
 import type { Walk } from '@/domain/walking/walkModel';
 
@@ -8,8 +8,9 @@ import type { Query } from '../query';
 import { getRouteSequenceId, isDetour, type Ride } from '../ride';
 import type { Trip } from '../selection/trip';
 import type { Leg, RideLeg, RouteRide, TripOption, WalkLeg } from '../types';
+import { findPassedLandmarks } from './rideLandmarks';
 import { findRideTerminals } from './terminals';
-import { buildEndpointWaypoint, buildTrackWaypoint } from './waypoints';
+import { buildBoardingWaypoint, buildDropOffWaypoint, buildEndpointWaypoint } from './waypoints';
 
 function buildRouteRide({ index, fareTable }: Query, ride: Ride): RouteRide {
   const { pattern, board, alight, distanceM } = ride;
@@ -28,15 +29,15 @@ function buildRouteRide({ index, fareTable }: Query, ride: Ride): RouteRide {
 }
 
 function buildRideLeg(query: Query, ride: Ride, substitutes: Ride[]): RideLeg {
-  const { pattern, board, alight, distanceM } = ride;
+  const { pattern, distanceM } = ride;
   const { fareRule, fareRules } = query.fareTable.getPricing(pattern.route);
   const routeRide = buildRouteRide(query, ride);
   const interchangeableRides = substitutes.map((substitute) => buildRouteRide(query, substitute));
-  return {
+  const leg: Omit<RideLeg, 'passedLandmarks'> = {
     ...routeRide,
     kind: 'ride',
-    from: buildTrackWaypoint(query.index, pattern.track, board),
-    to: buildTrackWaypoint(query.index, pattern.track, alight),
+    from: buildBoardingWaypoint(query.index, ride),
+    to: buildDropOffWaypoint(query.index, ride, routeRide.geometry, query.to.place),
     durationMin: estimateRideDurationMin(distanceM),
     interchangeableRides,
     interchangeableRoutes: interchangeableRides.map((other) => other.route),
@@ -50,6 +51,9 @@ function buildRideLeg(query: Query, ride: Ride, substitutes: Ride[]): RideLeg {
     ),
     isFareEstimated: fareRules.some((rule) => rule.isEstimated),
   };
+  return addLazyProperty(leg, 'passedLandmarks', () =>
+    findPassedLandmarks(query.index, leg.geometry, [leg.from.label, leg.to.label]),
+  );
 }
 
 function getWalkPurpose(
@@ -60,24 +64,22 @@ function getWalkPurpose(
   return after ? 'access' : 'direct';
 }
 
-function buildWalkLeg(
-  query: Query,
+export function buildWalkLeg(
   walk: Walk,
-  before: RideLeg | undefined,
-  after: RideLeg | undefined,
+  { from, to, purpose }: Pick<WalkLeg, 'from' | 'to' | 'purpose'>,
 ): WalkLeg {
   const distanceM = Math.round(walk.distanceM);
-  return {
+  const leg: Omit<WalkLeg, 'maneuvers'> = {
     kind: 'walk',
-    from: before?.to ?? buildEndpointWaypoint(query.from.place),
-    to: after?.from ?? buildEndpointWaypoint(query.to.place),
+    from,
+    to,
     distanceM,
     durationMin: estimateWalkDurationMin(distanceM),
     geometry: walk.geometry,
-    purpose: getWalkPurpose(before, after),
+    purpose,
     isStraightLine: walk.isStraightLine,
-    maneuvers: walk.getManeuvers(),
   };
+  return addLazyProperty(leg, 'maneuvers', () => walk.getManeuvers(from.roadside?.bearingDeg));
 }
 
 export function buildLegs(query: Query, trip: Trip): Leg[] {
@@ -86,8 +88,12 @@ export function buildLegs(query: Query, trip: Trip): Leg[] {
   );
   const legs: Leg[] = [];
   trip.walks.forEach((walk, index) => {
-    if (walk.distanceM > 0)
-      legs.push(buildWalkLeg(query, walk, rideLegs[index - 1], rideLegs[index]));
+    if (walk.distanceM > 0) {
+      const from = rideLegs[index - 1]?.to ?? buildEndpointWaypoint(query.from.place);
+      const to = rideLegs[index]?.from ?? buildEndpointWaypoint(query.to.place);
+      const purpose = getWalkPurpose(rideLegs[index - 1], rideLegs[index]);
+      legs.push(buildWalkLeg(walk, { from, to, purpose }));
+    }
     if (index < rideLegs.length) legs.push(rideLegs[index]);
   });
   return legs;

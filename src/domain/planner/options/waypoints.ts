@@ -1,34 +1,122 @@
-import type { LatLng } from '@/domain/geo/coordinates';
+import { createLazyValue } from '@/domain/collections';
+import type { GeoPoint, LatLng } from '@/domain/geo/coordinates';
+import { measureBearingDeg } from '@/domain/geo/distance';
 import type { PlaceRef } from '@/domain/places/types';
 
 import type { Track, TrackPoint } from '../network/types';
+import type { Ride } from '../ride';
 import type { RouteIndex } from '../routeIndex';
-import type { Waypoint } from '../types';
+import type { RoadsideWaypoint, Waypoint } from '../types';
+import { findDistantLandmark, findLastPassedLandmark, findNearbyLandmark } from './rideLandmarks';
+import { isBoardedAtStand } from './terminals';
+import type { Roadside } from './waypointTypes';
 
-const LANDMARK_RADIUS_M = 130;
+/**
+ * At a corner, a rider boards on the street that the jeep turns into, and alights on the one that
+ * it leaves. The street is therefore read this far into the ride.
+ */
+const CORNER_CLEARANCE_M = 15;
 
-/** A landmark a block away still locates a point better than the name of a long street. */
-const FALLBACK_LANDMARK_RADIUS_M = 220;
-
-function findLandmarkName({ landmarkIndex }: RouteIndex, point: LatLng): string | null {
-  const landmark =
-    landmarkIndex.findLandmark(point, LANDMARK_RADIUS_M) ??
-    landmarkIndex.findLandmark(point, FALLBACK_LANDMARK_RADIUS_M);
-  return landmark?.name ?? null;
+/** A point of a road, with the direction of travel. */
+interface RoadPoint {
+  point: LatLng;
+  bearingDeg: number;
+  streetName: string | null;
 }
 
-function findStreetName({ streets }: Track, { segmentIndex }: TrackPoint): string | null {
-  return streets.filter((street) => street.startIndex <= segmentIndex).pop()?.name ?? null;
+/** Reads the street and the direction `shiftM` further along the track than `trackPoint`. */
+function toRoadPoint(
+  { projection }: RouteIndex,
+  { path, vertices, streets, isLoop, lengthM }: Track,
+  trackPoint: TrackPoint,
+  shiftM: number,
+): RoadPoint {
+  const shiftedM = trackPoint.offsetM + shiftM;
+  const offsetM = isLoop ? (shiftedM + lengthM) % lengthM : shiftedM;
+  const endIndex = vertices.findIndex((vertex) => vertex.offsetM > offsetM);
+  return {
+    point: projection.unproject(trackPoint),
+    bearingDeg: measureBearingDeg(path[endIndex - 1], path[endIndex]),
+    streetName: streets.filter(({ startIndex }) => startIndex < endIndex).pop()?.name ?? null,
+  };
 }
 
-export function buildEndpointWaypoint({ label, lat, lng, source }: PlaceRef): Waypoint {
-  return { label, lat, lng, source, streetName: null, landmarkName: null };
+function findRoadside(
+  index: RouteIndex,
+  { point, bearingDeg, streetName }: RoadPoint,
+  destination: GeoPoint | null,
+): Roadside {
+  return {
+    ...index.vicinityIndex.findStreetNames(point, bearingDeg, streetName),
+    landmark:
+      findNearbyLandmark(index, point, bearingDeg, destination) ??
+      findDistantLandmark(index, point),
+    barangayName: index.vicinityIndex.findBarangayName(point),
+    bearingDeg,
+    isStand: false,
+  };
 }
 
-export function buildTrackWaypoint(index: RouteIndex, track: Track, point: TrackPoint): Waypoint {
-  const [lat, lng] = index.projection.unproject(point);
-  const streetName = findStreetName(track, point);
-  const landmarkName = findLandmarkName(index, [lat, lng]);
-  const label = landmarkName ?? streetName ?? '';
-  return { label, lat, lng, source: 'pin', streetName, landmarkName };
+/** Checks whether the point is "at" or "near" its landmark, and not at a distance from it. */
+export function hasNearbyLandmark({ landmark }: Roadside): boolean {
+  return landmark?.relation === 'at' || landmark?.relation === 'near';
+}
+
+/** Coordinates, the last resort, can at least be pasted into a map. */
+function getLabel(roadside: Roadside, point: LatLng): string {
+  const { landmark, streetName, crossStreetName, barangayName } = roadside;
+  if (landmark && hasNearbyLandmark(roadside)) return landmark.name;
+  const coordinates = point.map((degrees) => degrees.toFixed(5)).join(', ');
+  return crossStreetName ?? streetName ?? barangayName ?? coordinates;
+}
+
+/** Names are computed when they are first read, because most options are never opened. */
+function createLazyWaypoint(point: LatLng, computeRoadside: () => Roadside): RoadsideWaypoint {
+  const getRoadside = createLazyValue(computeRoadside);
+  return {
+    lat: point[0],
+    lng: point[1],
+    source: 'pin',
+    get label() {
+      return getLabel(getRoadside(), point);
+    },
+    get roadside() {
+      return getRoadside();
+    },
+  };
+}
+
+export function buildEndpointWaypoint(place: PlaceRef): Waypoint {
+  return { ...place, roadside: null };
+}
+
+/** Builds a point on a road that no jeep serves, such as where a tricycle stops. */
+export function buildRoadWaypoint(index: RouteIndex, point: LatLng, bearingDeg: number): Waypoint {
+  return createLazyWaypoint(point, () =>
+    findRoadside(index, { point, bearingDeg, streetName: null }, null),
+  );
+}
+
+export function buildBoardingWaypoint(index: RouteIndex, ride: Ride): RoadsideWaypoint {
+  return createLazyWaypoint(index.projection.unproject(ride.board), () => {
+    const roadPoint = toRoadPoint(index, ride.pattern.track, ride.board, CORNER_CLEARANCE_M);
+    return { ...findRoadside(index, roadPoint, null), isStand: isBoardedAtStand(ride) };
+  });
+}
+
+/** `geometry` is the ride's path, and `destination` the end of the whole trip. */
+export function buildDropOffWaypoint(
+  index: RouteIndex,
+  ride: Ride,
+  geometry: LatLng[],
+  destination: GeoPoint,
+): RoadsideWaypoint {
+  return createLazyWaypoint(index.projection.unproject(ride.alight), () => {
+    const roadPoint = toRoadPoint(index, ride.pattern.track, ride.alight, -CORNER_CLEARANCE_M);
+    const roadside = findRoadside(index, roadPoint, destination);
+    if (hasNearbyLandmark(roadside)) return roadside;
+    // From inside a jeep, a landmark that has just gone by is of more use than a compass point.
+    const passedLandmark = findLastPassedLandmark(index, geometry, ride.distanceM);
+    return { ...roadside, landmark: passedLandmark ?? roadside.landmark };
+  });
 }

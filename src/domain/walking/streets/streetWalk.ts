@@ -52,6 +52,6 @@ function createWalk(context: WalkContext, sections: WalkSection[], distanceM: nu
     distanceM,
     geometry: joinSections(sections),
     isStraightLine: false,
-    getManeuvers: () => buildManeuvers(context, sections),
+    getManeuvers: (vehicleBearingDeg) => buildManeuvers(context, sections, vehicleBearingDeg),
   };
 }
