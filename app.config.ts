@@ -73,6 +73,9 @@ const staticConfig: ExpoConfig = {
       monochromeImage: './assets/brand/monochrome-icon.png',
       backgroundColor: BRAND_COLOR,
     },
+    intentFilters: [
+      { action: 'VIEW', category: ['DEFAULT', 'BROWSABLE'], data: [{ scheme: 'geo' }] },
+    ],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',

@@ -8,5 +8,6 @@ export function createFakePlaceSearch(outcome: PlaceMatch[] | 'offline'): Create
       if (outcome === 'offline') throw new OfflineError();
       return outcome;
     },
+    suggest: () => [],
   });
 }

@@ -11,7 +11,7 @@ import { getDatasetBaseUrl } from './datasetBaseUrl';
 import { writeBlobMapSource } from './map/previewSources';
 import { previewConnectivity } from './previewConnectivity';
 import { previewFileStorage } from './previewFileStorage';
-import { selectPlaceSearch } from './previewPlaceSearch';
+import { selectPlaceSearch, subscribeToPreviewLink } from './previewPlaceSearch';
 import { previewSpeech } from './previewSpeech';
 import { previewLocation } from './scenario/previewLocation';
 import { ScenarioMapView } from './scenario/ScenarioMapView';
@@ -25,6 +25,7 @@ export function createPreviewServices(): AppServices {
     createPlaceSearch: selectPlaceSearch(),
     playHaptic: () => undefined,
     shareText: (text) => navigator.clipboard.writeText(text),
+    subscribeToLinks: subscribeToPreviewLink,
     keyValueStorage: AsyncStorage,
     fileStorage: previewFileStorage,
     connectivity: previewConnectivity,

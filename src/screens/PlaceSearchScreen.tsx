@@ -7,17 +7,18 @@ import { BackButton } from '@/components/ui/BackButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
+import { MAX_LOCATION_TEXT_LENGTH } from '@/domain/places/locationText';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { ScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme/metrics';
 
 export function PlaceSearchScreen({ route }: ScreenProps<'PlaceSearch'>): ReactElement {
-  const { target } = route.params;
+  const { target, query: initialText = '' } = route.params;
   const t = useTranslate();
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ScrollView>(null);
-  const [text, setText] = useState('');
-  const query = useDeferredValue(text.trim());
+  const [text, setText] = useState(initialText);
+  const query = useDeferredValue(text.length > MAX_LOCATION_TEXT_LENGTH ? text : text.trim());
 
   function changeText(nextText: string): void {
     setText(nextText);
@@ -31,6 +32,8 @@ export function PlaceSearchScreen({ route }: ScreenProps<'PlaceSearch'>): ReactE
         <SearchField
           autoFocus
           placeholder={t(`placeSearch.placeholder.${target}`)}
+          // One more than the limit, so that a longer paste is refused instead of cut.
+          maxLength={MAX_LOCATION_TEXT_LENGTH + 1}
           value={text}
           onChangeText={changeText}
           style={layoutStyles.fill}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Wordmark } from '@/components/illustrations/Wordmark';
 import { LocationProblem } from '@/components/location/LocationProblem';
 import { NetworkMap } from '@/components/map/NetworkMap';
+import { useGeoLinks } from '@/components/places/useGeoLinks';
 import { EndpointCard, EndpointErrorNotice, SearchButton } from '@/components/plan/TripForm';
 import { RecentTrips, ShortcutChips } from '@/components/plan/TripShortcuts';
 import { AppText } from '@/components/ui/AppText';
@@ -19,6 +20,7 @@ const WORDMARK_HEIGHT = 28;
 
 export function PlanScreen(): ReactElement {
   const t = useTranslate();
+  useGeoLinks();
   const from = useAppStore('placeSelection', (state) => state.from);
   const to = useAppStore('placeSelection', (state) => state.to);
 

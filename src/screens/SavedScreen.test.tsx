@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createFakeKeyValueStorage } from '@test/fakes/storage';
+import { createPoint } from '@test/fixtures/dataset';
 import { STORAGE_FORMAT_1 } from '@test/fixtures/storageFormat1';
 import { renderApp } from '@test/renderApp';
-import { openTab, pressButton } from '@test/userActions';
+import { openTab, pressButton, pressRadio } from '@test/userActions';
 
 /** Opens Saved with the places "Home" and "Lola’s 🏠", and two recent searches. */
 async function openSaved(extraItems: Record<string, string> = {}) {
@@ -14,7 +15,7 @@ async function openSaved(extraItems: Record<string, string> = {}) {
 }
 
 async function typeLabel(label: string) {
-  fireEvent.changeText(await screen.findByLabelText('Name'), label);
+  await fireEventAsync.changeText(await screen.findByLabelText('Name'), label);
 }
 
 async function renameHome(label: string) {
@@ -27,7 +28,7 @@ async function renameHome(label: string) {
 test('saves a place from place search, with its address', async () => {
   await openSaved();
   await pressButton('Add a place');
-  fireEvent.changeText(await screen.findByPlaceholderText(/.+/), 'Granada Market');
+  await fireEventAsync.changeText(await screen.findByPlaceholderText(/.+/), 'Granada Market');
   await pressButton(/^Granada Market/);
   await pressButton('Work');
   await pressButton('Save');
@@ -72,6 +73,57 @@ test.each([
   await pressButton('Undo');
 
   expect(await screen.findByText(rowTitle)).toBeOnTheScreen();
+});
+
+test('Undo restores everything that successive deletes removed', async () => {
+  const deleteLabels = [
+    'Delete Home',
+    'Delete Lola’s 🏠',
+    'Delete search from Home to Bata Church',
+  ];
+  await openSaved();
+  for (const label of deleteLabels) await pressButton(label);
+  expect(screen.getByText('3 items deleted')).toBeOnTheScreen();
+
+  await pressButton('Undo');
+
+  for (const name of deleteLabels) {
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  }
+});
+
+test('a recent search follows the rename of its saved place', async () => {
+  await renameHome('Old house');
+  expect(await screen.findByText('From Old house')).toBeOnTheScreen();
+});
+
+test('a tap on the From place reverses the trip', async () => {
+  await openSaved();
+  await pressButton(/^Bata Church/);
+  await openTab('Saved');
+
+  await pressButton(/^Home,/);
+
+  expect(await screen.findByRole('button', { name: 'To: Home' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'From: Bata Church' })).toBeOnTheScreen();
+});
+
+test('the address of a saved pin follows the language', async () => {
+  await openSaved();
+  await pressButton('Add a place');
+  await fireEventAsync.changeText(
+    await screen.findByPlaceholderText(/.+/),
+    createPoint(0, 0).join(),
+  );
+  await pressButton(/^Lacson Street/);
+  await pressButton('Work');
+  await pressButton('Save');
+
+  await openTab('Settings');
+  await pressRadio('Filipino');
+  await openTab('Naka-save');
+
+  expect(await screen.findByRole('button', { name: /^Work, .*malapit sa/ })).toBeOnTheScreen();
 });
 
 test('a confirmed Clear all deletes the recents and keeps the places', async () => {

@@ -16,7 +16,7 @@ import { toPlaceRef, type SavedPlace } from '@/domain/saved/savedPlace';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTranslate } from '@/hooks/useTranslate';
-import { getNextEndpoint } from '@/store/placeSelectionStore';
+import { formatSavedAddress } from '@/i18n/describePlace';
 import { spacing } from '@/theme/metrics';
 
 export function SavedScreen(): ReactElement {
@@ -26,7 +26,7 @@ export function SavedScreen(): ReactElement {
   const hasPlaces = useAppStore('saved', (state) => state.places.length > 0);
   const upsertPlace = useAppStore('saved', (state) => state.upsertPlace);
   const setPlace = useAppStore('placeSelection', (state) => state.setPlace);
-  const nextEndpoint = useAppStore('placeSelection', getNextEndpoint);
+  const fillNextEndpoint = useAppStore('placeSelection', (state) => state.fillNextEndpoint);
   const placeToSave = useAppStore('placeSelection', (state) => state.savedPlace);
   const [placeToRename, setPlaceToRename] = useState<SavedPlace | null>(null);
 
@@ -39,7 +39,7 @@ export function SavedScreen(): ReactElement {
   }
 
   function fillPlanWithPlace(place: SavedPlace): void {
-    setPlace(nextEndpoint, toPlaceRef(place));
+    fillNextEndpoint(toPlaceRef(place));
     openPlan();
   }
 
@@ -78,7 +78,7 @@ export function SavedScreen(): ReactElement {
       {placeToRename && (
         <LabelSheet
           title={t('saved.renameTitle')}
-          address={placeToRename.address}
+          address={formatSavedAddress(t, placeToRename)}
           initialLabel={placeToRename.label}
           onSubmit={(label) => upsertPlace({ ...placeToRename, label })}
           onClose={() => setPlaceToRename(null)}

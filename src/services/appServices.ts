@@ -3,6 +3,7 @@ import type { Language } from '@/i18n/language';
 
 import type { Connectivity } from './connectivity';
 import type { PlayHaptic } from './haptics';
+import type { SubscribeToLinks } from './links';
 import type { LocationService } from './location/types';
 import type { MapViewComponent, WriteMapSource } from './map/types';
 import type { CreatePlaceSearch } from './placeSearch';
@@ -22,6 +23,7 @@ export interface AppServices {
   createPlaceSearch: CreatePlaceSearch;
   playHaptic: PlayHaptic;
   shareText: ShareText;
+  subscribeToLinks: SubscribeToLinks;
   keyValueStorage: KeyValueStorage;
   fileStorage: FileStorage;
   connectivity: Connectivity;

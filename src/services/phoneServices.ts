@@ -7,6 +7,7 @@ import { bundledDataset } from './bundledDataset';
 import { createPhoneConnectivity } from './connectivity';
 import { getDeviceLanguage } from './deviceLanguage';
 import { playHaptic } from './haptics';
+import { subscribeToLinks } from './links';
 import { phoneLocation } from './location/phoneLocation';
 import { createMapboxMapView } from './map/mapbox/createMapboxMapView';
 import { createMapSourceWriter } from './map/mapbox/mapFiles';
@@ -26,6 +27,7 @@ export function createPhoneServices(): AppServices {
     createPlaceSearch,
     playHaptic,
     shareText,
+    subscribeToLinks,
     keyValueStorage: AsyncStorage,
     fileStorage: createPhoneFileStorage(),
     connectivity: createPhoneConnectivity(),

@@ -1,9 +1,7 @@
 import type { Gazetteer } from '@/domain/places/types';
 
-export interface PlaceSearch {
-  /** Throws `OfflineError` without a connection. */
-  search: Gazetteer['search'];
-}
+/** Without a connection, both functions throw `OfflineError` unless the query is a pasted location. */
+export type PlaceSearch = Pick<Gazetteer, 'search' | 'suggest'>;
 
 interface PlaceSearchContext {
   /** Null while the first index is being built. */
@@ -20,12 +18,15 @@ export class OfflineError extends Error {
 }
 
 export function createPlaceSearch({ gazetteer, isOnline }: PlaceSearchContext): PlaceSearch {
+  function getGazetteer(query: string): Gazetteer | null {
+    // A product rule, not a technical need: the gazetteer is local, and deleting this check
+    // enables search offline.
+    if (!isOnline && !gazetteer?.isPasted(query)) throw new OfflineError();
+    return gazetteer;
+  }
+
   return {
-    search(query, origin) {
-      // A product rule, not a technical need: the gazetteer is local, and deleting this check
-      // enables search offline.
-      if (!isOnline) throw new OfflineError();
-      return gazetteer?.search(query, origin) ?? [];
-    },
+    search: (query, origin) => getGazetteer(query)?.search(query, origin) ?? [],
+    suggest: (query, origin) => getGazetteer(query)?.suggest(query, origin) ?? [],
   };
 }

@@ -34,7 +34,7 @@ describe('after a restart', () => {
   test('a saved place is unchanged', async () => {
     const { launchApp } = createDevice();
     const { saved } = await launchApp();
-    saved.getState().addPlace('"Suki" %{count}', MARKET, 'Bacolod');
+    saved.getState().addPlace('"Suki" %{count}', MARKET, { address: 'Bacolod' });
 
     const { places } = (await launchApp()).saved.getState();
     expect(places).toEqual([{ ...saved.getState().places[0], label: '"Suki" %{count}' }]);
@@ -128,7 +128,7 @@ describe('a failed write', () => {
     const { launchApp, keyValueStorage } = createDevice();
     const setItem = jest.fn(keyValueStorage.setItem).mockImplementationOnce(rejectOperation);
     const app = await launchApp({ keyValueStorage: { ...keyValueStorage, setItem } });
-    app.saved.getState().addPlace('Home', MARKET, 'Bacolod');
+    app.saved.getState().addPlace('Home', MARKET, { address: 'Bacolod' });
     await waitForWrites();
     return { launchApp, toast: app.toast.getState().toast };
   }

@@ -3,39 +3,53 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { GeoPoint } from '@/domain/geo/coordinates';
 import type { PlaceRef } from '@/domain/places/types';
-import { normalizeLabel, validateLabel, type LabelError } from '@/domain/saved/placeLabel';
 import {
+  makeLabelUnique,
+  normalizeLabel,
+  validateLabel,
+  type LabelError,
+} from '@/domain/saved/placeLabel';
+import {
+  mergeRecents,
   prependRecent,
   recentSearchSchema,
   sortRecents,
   type RecentSearch,
 } from '@/domain/saved/recentSearch';
-import { savedPlaceSchema, sortSavedPlaces, type SavedPlace } from '@/domain/saved/savedPlace';
+import {
+  savedPlaceSchema,
+  sortSavedPlaces,
+  type SavedAddress,
+  type SavedPlace,
+} from '@/domain/saved/savedPlace';
 import type { RecordStorage } from '@/services/storage/recordStorage';
 import type { SaveRecord } from '@/services/storage/recordWriter';
 
-/** An action that returns a `LabelError` has changed nothing. */
-export interface SavedState {
+export interface SavedItems {
   /** Oldest first. */
   places: SavedPlace[];
   /** Newest first. */
   recents: RecentSearch[];
+}
+
+/** An action that returns a `LabelError` has changed nothing. */
+export interface SavedState extends SavedItems {
   hasUnreadableRecords: boolean;
-  addPlace: (label: string, point: GeoPoint, address: string) => LabelError | null;
-  /** Replaces the place with the same id, or restores a deleted one. */
+  addPlace: (label: string, point: GeoPoint, address: SavedAddress) => LabelError | null;
+  /** Adds `place`, or replaces the place with the same id. */
   upsertPlace: (place: SavedPlace) => LabelError | null;
-  deletePlace: (placeId: string) => void;
   addRecent: (from: PlaceRef, to: PlaceRef) => void;
-  restoreRecent: (recent: RecentSearch) => void;
-  deleteRecent: (recentId: string) => void;
+  deleteItems: (items: SavedItems) => void;
+  /** Reverts `deleteItems`. A place whose label was taken meanwhile gets a numbered one. */
+  restoreItems: (items: SavedItems) => void;
   clearRecents: () => void;
 }
 
 const PLACE_KEY_PREFIX = 'savedPlace/';
 const RECENT_KEY_PREFIX = 'recentSearch/';
 
-function omitById<Item extends { id: string }>(items: Item[], id: string): Item[] {
-  return items.filter((item) => item.id !== id);
+function omitItems<Item extends { id: string }>(items: Item[], omittedItems: Item[]): Item[] {
+  return items.filter((item) => !omittedItems.some(({ id }) => id === item.id));
 }
 
 function saveChanges(
@@ -63,23 +77,29 @@ export function createSavedStore(
     hasUnreadableRecords: records.hasUnreadableRecords,
     addPlace: (label, { lat, lng }, address) => {
       const createdAt = new Date().toISOString();
-      return get().upsertPlace({ id: randomUUID(), label, lat, lng, address, createdAt });
+      return get().upsertPlace({ id: randomUUID(), label, lat, lng, ...address, createdAt });
     },
     upsertPlace: (place) => {
-      const otherPlaces = omitById(get().places, place.id);
+      const otherPlaces = omitItems(get().places, [place]);
       const label = normalizeLabel(place.label);
       const error = validateLabel(label, otherPlaces);
       if (!error) set({ places: sortSavedPlaces([...otherPlaces, { ...place, label }]) });
       return error;
     },
-    deletePlace: (placeId) => set({ places: omitById(get().places, placeId) }),
     addRecent: (from, to) => {
       const search = { id: randomUUID(), from, to, searchedAt: new Date().toISOString() };
       // Parsing strips the extra fields of a search match.
       set({ recents: prependRecent(get().recents, recentSearchSchema.parse(search)) });
     },
-    restoreRecent: (recent) => set({ recents: sortRecents(prependRecent(get().recents, recent)) }),
-    deleteRecent: (recentId) => set({ recents: omitById(get().recents, recentId) }),
+    deleteItems: ({ places, recents }) =>
+      set({ places: omitItems(get().places, places), recents: omitItems(get().recents, recents) }),
+    restoreItems: (items) => {
+      const places = [...get().places];
+      for (const place of items.places) {
+        places.push({ ...place, label: makeLabelUnique(place.label, places) });
+      }
+      set({ places: sortSavedPlaces(places), recents: mergeRecents(get().recents, items.recents) });
+    },
     clearRecents: () => set({ recents: [] }),
   }));
 

@@ -17,6 +17,7 @@ export function createFakeServices(overrides: Partial<AppServices> = {}): AppSer
     createPlaceSearch,
     playHaptic: jest.fn(),
     shareText: jest.fn(() => Promise.resolve()),
+    subscribeToLinks: () => jest.fn(),
     keyValueStorage: createFakeKeyValueStorage(),
     fileStorage: createFakeFileStorage(),
     connectivity: createConnectivityStore(),

@@ -8,7 +8,7 @@ beforeEach(async () => {
   const { preferences, saved } = await device.installDataset(createRelease(2));
   preferences.getState().setRouteAvoided('12b', true);
   preferences.getState().setRouteAvoided('v2', true);
-  saved.getState().addPlace('Home', createPlace('Pin', 2000, 7000), 'Bacolod');
+  saved.getState().addPlace('Home', createPlace('Pin', 2000, 7000), { address: 'Bacolod' });
 });
 
 async function getStoredAvoidedIds() {

@@ -2,7 +2,7 @@ import { toGeoPoint, type LatLng } from '@/domain/geo/coordinates';
 import type { PlaceRef } from '@/domain/places/types';
 import { useAppStore, useStores } from '@/hooks/useAppContext';
 import { useTranslate } from '@/hooks/useTranslate';
-import { formatAddress } from '@/i18n/format';
+import { createAddressedPlace } from '@/i18n/describePlace';
 import type { FixHandler, LocationTarget } from '@/store/locationRequestStore';
 import type { PlaceTarget } from '@/store/placeSelectionStore';
 
@@ -40,8 +40,9 @@ export function useGpsPlace(): (point: LatLng) => PlaceRef {
   return (point) => {
     // Read on demand, because a fix can arrive after the calling screen has closed.
     const address = dataset.getState().addressIndex?.findAddress(point);
-    const label = address ? formatAddress(t, address) : t('location.currentLocation');
-    return { label, source: 'gps', ...toGeoPoint(point) };
+    return address
+      ? createAddressedPlace(t, point, 'gps', address)
+      : { label: t('location.currentLocation'), source: 'gps', ...toGeoPoint(point) };
   };
 }
 

@@ -1,25 +1,37 @@
 import { Children, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { SavedPlaceRow } from '@/components/saved/SavedRows';
+import { useRecents } from '@/components/saved/useRecents';
 import { AppText } from '@/components/ui/AppText';
 import { Divider, ROW_TITLE_INSET } from '@/components/ui/Divider';
+import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { toLatLng } from '@/domain/geo/coordinates';
+import { toLatLng, type GeoPoint } from '@/domain/geo/coordinates';
 import { measureDistanceM } from '@/domain/geo/distance';
-import type { PlaceMatch, PlaceRef } from '@/domain/places/types';
-import { toPlaceRef } from '@/domain/saved/savedPlace';
+import type { Address, PlaceCategory, PlaceMatch, PlaceRef } from '@/domain/places/types';
+import { toPlaceRef, type SavedPlace } from '@/domain/saved/savedPlace';
 import { listRecentPlaces } from '@/domain/saved/suggestions';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppContext';
+import { useScheme } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
+import { createAddressedPlace, formatMatchAddress } from '@/i18n/describePlace';
 import { formatAddress, formatDistance } from '@/i18n/format';
+import { mapColorsByScheme, placeColorNames } from '@/theme/mapColors';
+import { radii } from '@/theme/metrics';
 
 import { categoryIcons } from './categoryIcons';
 import type { PlacePicker } from './usePlacePicker';
 
+interface PickerProps {
+  picker: PlacePicker;
+}
+
 /** Separates its rows with hairlines. */
-export function RowList({ children }: PropsWithChildren): ReactNode {
+function RowList({ children }: PropsWithChildren): ReactNode {
   return Children.map(children, (row, index) => (
     <>
       {index > 0 && <Divider inset={ROW_TITLE_INSET} />}
@@ -28,7 +40,7 @@ export function RowList({ children }: PropsWithChildren): ReactNode {
   ));
 }
 
-export function PlaceShortcuts({ picker }: { picker: PlacePicker }): ReactElement {
+export function PlaceShortcuts({ picker }: PickerProps): ReactElement {
   const t = useTranslate();
   return (
     <RowList>
@@ -53,28 +65,40 @@ export function MapPickRow({ onPress }: { onPress: () => void }): ReactElement {
   );
 }
 
+export function SavedPlaceRows({
+  places,
+  picker,
+}: PickerProps & { places: SavedPlace[] }): ReactElement {
+  return (
+    <RowList>
+      {places.map((place) => (
+        <SavedPlaceRow
+          key={place.id}
+          place={place}
+          onPress={() => picker.selectPlace(toPlaceRef(place))}
+        />
+      ))}
+    </RowList>
+  );
+}
+
 /** The rider's saved places and the places of their recent searches. */
-export function PlaceHistory({ onSelect }: { onSelect: (place: PlaceRef) => void }): ReactElement {
+export function PlaceHistory({ picker }: PickerProps): ReactElement {
   const t = useTranslate();
   const savedPlaces = useAppStore('saved', (state) => state.places);
-  const recents = useAppStore('saved', (state) => state.recents);
-  const recentPlaces = listRecentPlaces(recents, savedPlaces);
+  const recentPlaces = listRecentPlaces(useRecents(), savedPlaces);
   return (
     <>
       {savedPlaces.length > 0 && <SectionHeader title={t('placeSearch.savedPlaces')} />}
-      <RowList>
-        {savedPlaces.map((place) => (
-          <SavedPlaceRow key={place.id} place={place} onPress={() => onSelect(toPlaceRef(place))} />
-        ))}
-      </RowList>
+      <SavedPlaceRows places={savedPlaces} picker={picker} />
       {recentPlaces.length > 0 && <SectionHeader title={t('placeSearch.recentPlaces')} />}
       <RowList>
-        {recentPlaces.map((place) => (
+        {recentPlaces.map((place, index) => (
           <ListRow
-            key={`${place.lat},${place.lng}`}
+            key={index}
             title={place.label}
             leading={<IconTile icon="time" shape="disc" />}
-            onPress={() => onSelect(place)}
+            onPress={() => picker.selectPlace(place)}
           />
         ))}
       </RowList>
@@ -82,33 +106,109 @@ export function PlaceHistory({ onSelect }: { onSelect: (place: PlaceRef) => void
   );
 }
 
-interface PlaceMatchRowProps {
-  match: PlaceMatch;
-  picker: PlacePicker;
+/** The disc that the map draws for `category`, at the size of a row's icon. */
+export function CategoryDisc({ category }: { category: PlaceCategory }): ReactElement {
+  const colorName = category === 'street' ? 'civicPlace' : placeColorNames[category];
+  return (
+    <View style={[styles.disc, { backgroundColor: mapColorsByScheme[useScheme()][colorName] }]}>
+      <Icon name={categoryIcons[category]} color="page" />
+    </View>
+  );
 }
 
-export function PlaceMatchRow({ match, picker }: PlaceMatchRowProps): ReactElement {
-  const t = useTranslate();
-  const { label, lat, lng, source, category } = match;
-  const { otherEndpoint, selectPlace } = picker;
-  const subtitle =
-    category === 'barangay'
-      ? t('placeSearch.barangay', { area: match.areaName })
-      : formatAddress(t, { ...match, streetName: null });
-
+export function MatchRows({
+  matches,
+  picker,
+}: PickerProps & { matches: PlaceMatch[] }): ReactElement {
   return (
-    <ListRow
-      title={label}
+    <RowList>
+      {matches.map((match, rank) => (
+        <MatchRow key={rank} match={match} picker={picker} />
+      ))}
+    </RowList>
+  );
+}
+
+interface MatchRowProps extends PickerProps {
+  match: PlaceMatch;
+}
+
+function useAddress(point: GeoPoint): Address | null {
+  const addressIndex = useAppStore('dataset', (state) => state.addressIndex);
+  return addressIndex?.findAddress(toLatLng(point)) ?? null;
+}
+
+function toPlainPlace({ label, lat, lng, source }: PlaceMatch): PlaceRef {
+  return { label, lat, lng, source };
+}
+
+function MatchRow({ match, picker }: MatchRowProps): ReactElement {
+  const t = useTranslate();
+  const subtitle = formatMatchAddress(t, match, useAddress(match)?.streetName ?? null);
+  return (
+    <PlaceRow
+      place={toPlainPlace(match)}
+      category={match.category}
       subtitle={subtitle}
-      leading={<IconTile icon={categoryIcons[category]} shape="disc" />}
-      trailing={
-        otherEndpoint && (
-          <AppText variant="secondary" color="secondaryText" isTabular maxFontSizeMultiplier={1.2}>
-            {formatDistance(measureDistanceM(toLatLng(otherEndpoint), toLatLng(match)))}
-          </AppText>
-        )
-      }
-      onPress={() => selectPlace({ label, lat, lng, source })}
+      picker={picker}
     />
   );
 }
+
+/** A point without a name is labelled like a pin, with its coordinates underneath. */
+export function PastedPlaceRow({ match, picker }: MatchRowProps): ReactElement {
+  const t = useTranslate();
+  const address = useAddress(match);
+  const pin =
+    match.source === 'pin' && address && createAddressedPlace(t, toLatLng(match), 'pin', address);
+  useAnnouncement(t('placeSearch.pastedLocation'));
+  return (
+    <PlaceRow
+      place={pin || toPlainPlace(match)}
+      category={null}
+      subtitle={pin ? match.label : formatAddress(t, address ?? match)}
+      picker={picker}
+    />
+  );
+}
+
+interface PlaceRowProps extends PickerProps {
+  place: PlaceRef;
+  category: PlaceCategory | null;
+  subtitle: string;
+}
+
+function PlaceRow({ place, category, subtitle, picker }: PlaceRowProps): ReactElement {
+  const { origin, selectPlace } = picker;
+  return (
+    <ListRow
+      title={place.label}
+      subtitle={subtitle}
+      leading={
+        category ? (
+          <CategoryDisc category={category} />
+        ) : (
+          <IconTile icon="location" tone="accent" shape="disc" />
+        )
+      }
+      trailing={
+        origin && (
+          <AppText variant="secondary" color="secondaryText" isTabular maxFontSizeMultiplier={1.2}>
+            {formatDistance(measureDistanceM(toLatLng(origin), toLatLng(place)))}
+          </AppText>
+        )
+      }
+      onPress={() => selectPlace(place)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+});

@@ -1,53 +1,35 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Illustration } from '@/components/illustrations/Illustration';
-import { SavedPlaceRow } from '@/components/saved/SavedRows';
 import { Button } from '@/components/ui/Button';
+import { Divider, ROW_TITLE_INSET } from '@/components/ui/Divider';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import type { PlaceMatch, PlaceRef } from '@/domain/places/types';
-import { toPlaceRef, type SavedPlace } from '@/domain/saved/savedPlace';
-import { filterSavedPlaces } from '@/domain/saved/suggestions';
+import type { PlaceMatch } from '@/domain/places/types';
+import type { SavedPlace } from '@/domain/saved/savedPlace';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useAppStore, useServices } from '@/hooks/useAppContext';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useColors } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
-import { OfflineError } from '@/services/placeSearch';
 import type { PlaceTarget } from '@/store/placeSelectionStore';
 import { spacing } from '@/theme/metrics';
 
-import { MajorPlaces } from './MajorPlaces';
-import { MapPickRow, PlaceHistory, PlaceMatchRow, PlaceShortcuts, RowList } from './PlaceRows';
+import { LandmarkBrowser } from './LandmarkBrowser';
+import {
+  MapPickRow,
+  MatchRows,
+  PastedPlaceRow,
+  PlaceHistory,
+  PlaceShortcuts,
+  SavedPlaceRows,
+} from './PlaceRows';
 import { usePlacePicker, type PlacePicker } from './usePlacePicker';
+import { usePlaceSearch, type PlaceSearchResult, type SearchFailure } from './usePlaceSearch';
 
-type PlaceSearchResult =
-  | { status: 'idle' | 'offline' | 'loading' | 'noMatch' }
-  | { status: 'matches'; savedPlaces: SavedPlace[]; matches: PlaceMatch[] };
-
-function usePlaceSearch(query: string, origin: PlaceRef | null): PlaceSearchResult {
-  const { createPlaceSearch } = useServices();
-  const gazetteer = useAppStore('dataset', (state) => state.gazetteer);
-  const allSavedPlaces = useAppStore('saved', (state) => state.places);
-  const isOnline = useIsOnline();
-
-  return useMemo(() => {
-    let matches: PlaceMatch[];
-    try {
-      // An empty query is searched too, so that the offline message precedes any typing.
-      matches = createPlaceSearch({ gazetteer, isOnline }).search(query, origin);
-    } catch (error) {
-      if (error instanceof OfflineError) return { status: 'offline' };
-      throw error;
-    }
-    if (query === '') return { status: 'idle' };
-    const savedPlaces = filterSavedPlaces(allSavedPlaces, query);
-    if (savedPlaces.length + matches.length > 0) return { status: 'matches', savedPlaces, matches };
-    return { status: gazetteer ? 'noMatch' : 'loading' };
-  }, [createPlaceSearch, gazetteer, isOnline, allSavedPlaces, query, origin]);
-}
+const MAX_QUOTED_QUERY_LENGTH = 28;
 
 interface PlaceSearchResultsProps {
   query: string;
@@ -60,30 +42,39 @@ export const PlaceSearchResults = memo(function PlaceSearchResults({
   target,
 }: PlaceSearchResultsProps): ReactElement {
   const t = useTranslate();
-  const colors = useColors();
   const picker = usePlacePicker(target);
-  const result = usePlaceSearch(query, picker.otherEndpoint);
+  const { isOffline, result } = usePlaceSearch(query, picker.origin);
+  return (
+    <>
+      {isOffline && (
+        <Notice
+          icon="cloud-offline"
+          tone="warning"
+          title={t('placeSearch.offline')}
+          style={styles.notice}
+        />
+      )}
+      <ResultContent query={query} result={result} picker={picker} />
+    </>
+  );
+});
 
+interface ResultContentProps {
+  query: string;
+  result: PlaceSearchResult;
+  picker: PlacePicker;
+}
+
+function ResultContent({ query, result, picker }: ResultContentProps): ReactElement {
+  const t = useTranslate();
+  const colors = useColors();
   switch (result.status) {
     case 'idle':
       return (
         <>
           <PlaceShortcuts picker={picker} />
-          <PlaceHistory onSelect={picker.selectPlace} />
-          <MajorPlaces picker={picker} />
-        </>
-      );
-    case 'offline':
-      return (
-        <>
-          <Notice
-            icon="cloud-offline"
-            tone="warning"
-            title={t('placeSearch.offline')}
-            style={styles.notice}
-          />
-          <PlaceShortcuts picker={picker} />
-          <PlaceHistory onSelect={picker.selectPlace} />
+          <PlaceHistory picker={picker} />
+          <LandmarkBrowser picker={picker} />
         </>
       );
     case 'loading':
@@ -94,14 +85,19 @@ export const PlaceSearchResults = memo(function PlaceSearchResults({
           style={styles.spinner}
         />
       );
-    case 'noMatch':
-      return <NoMatch query={query} onMapPick={picker.openMapPick} />;
     case 'matches':
+      return <MatchList {...result} picker={picker} />;
+    case 'pasted':
       return (
-        <MatchList savedPlaces={result.savedPlaces} matches={result.matches} picker={picker} />
+        <>
+          <SectionHeader title={t('placeSearch.pastedLocation')} />
+          <PastedPlaceRow match={result.match} picker={picker} />
+        </>
       );
+    case 'failed':
+      return <FailureState {...result} query={query} picker={picker} />;
   }
-});
+}
 
 interface MatchListProps {
   savedPlaces: SavedPlace[];
@@ -114,35 +110,54 @@ function MatchList({ savedPlaces, matches, picker }: MatchListProps): ReactEleme
   useAnnouncement(t('placeSearch.matchCount', { count: savedPlaces.length + matches.length }));
   return (
     <>
-      <RowList>
-        {savedPlaces.map((place) => (
-          <SavedPlaceRow
-            key={place.id}
-            place={place}
-            onPress={() => picker.selectPlace(toPlaceRef(place))}
-          />
-        ))}
-        {matches.map((match, rank) => (
-          <PlaceMatchRow key={rank} match={match} picker={picker} />
-        ))}
-      </RowList>
+      <SavedPlaceRows places={savedPlaces} picker={picker} />
+      {savedPlaces.length > 0 && matches.length > 0 && <Divider inset={ROW_TITLE_INSET} />}
+      <MatchRows matches={matches} picker={picker} />
       <SectionHeader title={t('placeSearch.notListed')} />
       <MapPickRow onPress={picker.openMapPick} />
     </>
   );
 }
 
-function NoMatch({ query, onMapPick }: { query: string; onMapPick: () => void }): ReactElement {
+interface FailureStateProps {
+  failure: SearchFailure;
+  suggestions: PlaceMatch[];
+  query: string;
+  picker: PlacePicker;
+}
+
+function truncateQuery(query: string): string {
+  const characters = [...query];
+  if (characters.length <= MAX_QUOTED_QUERY_LENGTH) return query;
+  return `${characters.slice(0, MAX_QUOTED_QUERY_LENGTH).join('').trimEnd()}…`;
+}
+
+function FailureState({ failure, suggestions, query, picker }: FailureStateProps): ReactElement {
   const t = useTranslate();
-  useAnnouncement(t('placeSearch.matchCount', { count: 0 }));
+  const areas = useAppStore('dataset', (state) => state.dataset.areas);
+  // The drawing would push the button and the suggestions behind the keyboard.
+  const hasIllustration = !useIsCompactLayout() && suggestions.length === 0;
+  const title = t(`placeSearch.${failure}`, { query: truncateQuery(query) });
+  useAnnouncement(failure === 'noMatch' ? t('placeSearch.matchCount', { count: 0 }) : title);
   return (
-    <EmptyState
-      illustration={<Illustration name="noMatch" width={160} />}
-      title={t('placeSearch.noMatch', { query })}
-      message={t('placeSearch.noMatchHint')}
-    >
-      <Button label={t('common.pickOnMap')} icon="map" variant="tinted" onPress={onMapPick} />
-    </EmptyState>
+    <>
+      <EmptyState
+        illustration={hasIllustration && <Illustration name="noMatch" width={160} />}
+        title={title}
+        message={t(`placeSearch.${failure}Hint`, {
+          areas: areas.map(({ name }) => name).join(', '),
+        })}
+      >
+        <Button
+          label={t('common.pickOnMap')}
+          icon="map"
+          variant="tinted"
+          onPress={picker.openMapPick}
+        />
+      </EmptyState>
+      {suggestions.length > 0 && <SectionHeader title={t('placeSearch.suggestions')} />}
+      <MatchRows matches={suggestions} picker={picker} />
+    </>
   );
 }
 

@@ -1,21 +1,22 @@
 import type { IconName } from '@/components/ui/Icon';
-import type { PlaceMatch } from '@/domain/places/types';
+import type { PlaceCategory } from '@/domain/places/types';
 
-export const categoryIcons: Record<PlaceMatch['category'], IconName> = {
-  attraction: 'camera',
-  barangay: 'flag',
-  business: 'briefcase',
-  church: 'flame',
-  food: 'restaurant',
-  government: 'business',
-  hospital: 'medkit',
-  hotel: 'bed',
-  junction: 'git-merge',
+/** In the order in which place search offers the categories. */
+export const categoryIcons: Record<PlaceCategory, IconName> = {
   mall: 'bag-handle',
   market: 'storefront',
-  park: 'leaf',
-  school: 'school',
-  street: 'trail-sign',
-  subdivision: 'home',
   terminal: 'bus',
+  school: 'school',
+  hospital: 'medkit',
+  government: 'business',
+  church: 'flame',
+  park: 'leaf',
+  attraction: 'camera',
+  barangay: 'flag',
+  subdivision: 'home',
+  junction: 'git-merge',
+  hotel: 'bed',
+  food: 'restaurant',
+  business: 'briefcase',
+  street: 'trail-sign',
 };

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { toLatLng } from '@/domain/geo/coordinates';
 import type { Address, PlaceRef } from '@/domain/places/types';
 import { suggestLabel, type LabelError } from '@/domain/saved/placeLabel';
+import type { SavedAddress } from '@/domain/saved/savedPlace';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatAddress } from '@/i18n/format';
@@ -16,10 +17,11 @@ interface SavePlaceSheetProps {
 }
 
 /** A search match keeps its name in the address, since the user may label it "Work". */
-function describeLocation(t: Translate, place: PlaceRef, address: Address): string {
-  if (place.source !== 'search') return formatAddress(t, address);
-  const parts = new Set([place.label, address.barangay, address.areaName]);
-  return [...parts].filter(Boolean).join(', ');
+function createSavedAddress(t: Translate, place: PlaceRef, parts?: Address): SavedAddress {
+  if (!parts) return { address: place.label };
+  if (place.source !== 'search') return { address: formatAddress(t, parts), addressParts: parts };
+  const names = new Set([place.label, parts.barangay, parts.areaName]);
+  return { address: [...names].filter(Boolean).join(', ') };
 }
 
 export function SavePlaceSheet({ place, onClose }: SavePlaceSheetProps): ReactElement {
@@ -27,11 +29,11 @@ export function SavePlaceSheet({ place, onClose }: SavePlaceSheetProps): ReactEl
   const addPlace = useAppStore('saved', (state) => state.addPlace);
   const showToast = useAppStore('toast', (state) => state.showToast);
   const addressIndex = useAppStore('dataset', (state) => state.addressIndex);
-  const address = addressIndex?.findAddress(toLatLng(place));
-  const addressText = address ? describeLocation(t, place, address) : place.label;
+  const addressParts = addressIndex?.findAddress(toLatLng(place)) ?? place.address;
+  const savedAddress = createSavedAddress(t, place, addressParts);
 
   function savePlace(label: string): LabelError | null {
-    const error = addPlace(label, place, addressText);
+    const error = addPlace(label, place, savedAddress);
     if (!error) showToast({ kind: 'success', message: t('saved.placeSaved', { label }) });
     return error;
   }
@@ -39,7 +41,7 @@ export function SavePlaceSheet({ place, onClose }: SavePlaceSheetProps): ReactEl
   return (
     <LabelSheet
       title={t('saved.saveTitle')}
-      address={addressText}
+      address={savedAddress.address}
       initialLabel={suggestLabel(place)}
       onSubmit={savePlace}
       onClose={onClose}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -6,41 +6,65 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { RecentSearch } from '@/domain/saved/recentSearch';
 import type { SavedPlace } from '@/domain/saved/savedPlace';
-import { useAppStore } from '@/hooks/useAppContext';
+import { useAppStore, useStores } from '@/hooks/useAppContext';
 import { useTranslate } from '@/hooks/useTranslate';
+import type { Translate } from '@/i18n/translate';
+import type { SavedItems } from '@/store/savedStore';
+import type { Toast } from '@/store/toastStore';
 import { iconSizes } from '@/theme/metrics';
 
 import { RecentSearchRow, SavedPlaceRow } from './SavedRows';
+
+function describeDeletion(t: Translate, { places, recents }: SavedItems): string {
+  const count = places.length + recents.length;
+  if (count > 1) return t('saved.itemsDeleted', { itemCount: count });
+  return places.length > 0
+    ? t('saved.placeDeleted', { label: places[0].label })
+    : t('saved.recentDeleted');
+}
+
+/** Returns a delete function. Deletes add up while their toast shows, and Undo reverts them all. */
+export function useUndoableDelete(): (items: Partial<SavedItems>) => void {
+  const t = useTranslate();
+  const stores = useStores();
+  const lastDeletion = useRef<SavedItems & { toast: Toast }>(null);
+
+  return ({ places = [], recents = [] }) => {
+    const { deleteItems, restoreItems } = stores.saved.getState();
+    const { toast: visibleToast, showToast } = stores.toast.getState();
+    const earlier = lastDeletion.current?.toast === visibleToast ? lastDeletion.current : null;
+    // A second tap can reach a row before it has left the screen.
+    const items = {
+      places: [...new Set(places.concat(earlier?.places ?? []))],
+      recents: [...new Set(recents.concat(earlier?.recents ?? []))],
+    };
+    const toast: Toast = {
+      kind: 'info',
+      message: describeDeletion(t, items),
+      action: { label: t('common.undo'), onPress: () => restoreItems(items) },
+    };
+    lastDeletion.current = { ...items, toast };
+    deleteItems(items);
+    showToast(toast);
+  };
+}
 
 interface SavedPlaceItemProps {
   place: SavedPlace;
   onPress: () => void;
   onRename: () => void;
+  onDelete: () => void;
 }
 
-/** A `SavedPlaceRow` with rename, and delete with undo. */
-export function SavedPlaceItem({ place, onPress, onRename }: SavedPlaceItemProps): ReactElement {
+/** A `SavedPlaceRow` with rename and delete. */
+export function SavedPlaceItem({
+  place,
+  onPress,
+  onRename,
+  onDelete,
+}: SavedPlaceItemProps): ReactElement {
   const t = useTranslate();
-  const deletePlace = useAppStore('saved', (state) => state.deletePlace);
-  const upsertPlace = useAppStore('saved', (state) => state.upsertPlace);
-  const showToast = useAppStore('toast', (state) => state.showToast);
   const { label } = place;
-
-  function restorePlace(): void {
-    // Another place can take the label while the undo toast is visible.
-    const error = upsertPlace(place);
-    if (error) showToast({ kind: 'error', message: t('saved.labelErrors.duplicate') });
-  }
-
-  function deleteWithUndo(): void {
-    deletePlace(place.id);
-    showToast({
-      kind: 'info',
-      message: t('saved.placeDeleted', { label }),
-      action: { label: t('common.undo'), onPress: restorePlace },
-    });
-  }
-
   return (
     <SavedPlaceRow
       place={place}
@@ -59,7 +83,7 @@ export function SavedPlaceItem({ place, onPress, onRename }: SavedPlaceItemProps
             iconSize={iconSizes.row}
             color="secondaryText"
             accessibilityLabel={t('saved.delete', { label })}
-            onPress={deleteWithUndo}
+            onPress={onDelete}
           />
         </>
       }
@@ -108,25 +132,17 @@ export function RecentsHeader(): ReactElement {
 interface RecentSearchItemProps {
   recent: RecentSearch;
   onPress: () => void;
+  onDelete: () => void;
 }
 
-/** A `RecentSearchRow` with delete and undo. */
-export function RecentSearchItem({ recent, onPress }: RecentSearchItemProps): ReactElement {
+/** A `RecentSearchRow` with delete. */
+export function RecentSearchItem({
+  recent,
+  onPress,
+  onDelete,
+}: RecentSearchItemProps): ReactElement {
   const t = useTranslate();
-  const deleteRecent = useAppStore('saved', (state) => state.deleteRecent);
-  const restoreRecent = useAppStore('saved', (state) => state.restoreRecent);
-  const showToast = useAppStore('toast', (state) => state.showToast);
   const deleteLabel = t('saved.deleteRecent', { from: recent.from.label, to: recent.to.label });
-
-  function deleteWithUndo(): void {
-    deleteRecent(recent.id);
-    showToast({
-      kind: 'info',
-      message: t('saved.recentDeleted'),
-      action: { label: t('common.undo'), onPress: () => restoreRecent(recent) },
-    });
-  }
-
   return (
     <RecentSearchRow
       recent={recent}
@@ -137,7 +153,7 @@ export function RecentSearchItem({ recent, onPress }: RecentSearchItemProps): Re
           iconSize={iconSizes.row}
           color="secondaryText"
           accessibilityLabel={deleteLabel}
-          onPress={deleteWithUndo}
+          onPress={onDelete}
         />
       }
     />

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { Illustration } from '@/components/illustrations/Illustration';
 import { Button } from '@/components/ui/Button';
 import { Divider, ROW_TITLE_INSET } from '@/components/ui/Divider';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { GuardedFlashList } from '@/components/ui/GuardedFlashList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { RecentSearch } from '@/domain/saved/recentSearch';
 import type { SavedPlace } from '@/domain/saved/savedPlace';
@@ -13,7 +13,8 @@ import { useAppStore } from '@/hooks/useAppContext';
 import { useTranslate } from '@/hooks/useTranslate';
 import { spacing } from '@/theme/metrics';
 
-import { RecentSearchItem, RecentsHeader, SavedPlaceItem } from './SavedItems';
+import { RecentSearchItem, RecentsHeader, SavedPlaceItem, useUndoableDelete } from './SavedItems';
+import { useRecents } from './useRecents';
 
 type Entry =
   | { type: 'place'; key: string; place: SavedPlace }
@@ -53,7 +54,8 @@ export function SavedList({
 }: SavedListProps): ReactElement {
   const t = useTranslate();
   const places = useAppStore('saved', (state) => state.places);
-  const recents = useAppStore('saved', (state) => state.recents);
+  const recents = useRecents();
+  const deleteItems = useUndoableDelete();
 
   function renderEntry({ item }: { item: Entry }): ReactElement {
     switch (item.type) {
@@ -63,12 +65,19 @@ export function SavedList({
             place={item.place}
             onPress={() => onPressPlace(item.place)}
             onRename={() => onRenamePlace(item.place)}
+            onDelete={() => deleteItems({ places: [item.place] })}
           />
         );
       case 'recentsHeader':
         return <RecentsHeader />;
       case 'recent':
-        return <RecentSearchItem recent={item.recent} onPress={() => onPressRecent(item.recent)} />;
+        return (
+          <RecentSearchItem
+            recent={item.recent}
+            onPress={() => onPressRecent(item.recent)}
+            onDelete={() => deleteItems({ recents: [item.recent] })}
+          />
+        );
     }
   }
 
@@ -78,7 +87,7 @@ export function SavedList({
   }
 
   return (
-    <FlashList
+    <GuardedFlashList
       data={listEntries(places, recents)}
       renderItem={renderEntry}
       keyExtractor={(entry) => entry.key}

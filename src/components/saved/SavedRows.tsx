@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import type { RecentSearch } from '@/domain/saved/recentSearch';
 import type { SavedPlace } from '@/domain/saved/savedPlace';
 import { useTranslate } from '@/hooks/useTranslate';
+import { formatSavedAddress } from '@/i18n/describePlace';
 import { translators } from '@/i18n/translate';
 
 /** The labels that the naming sheet offers, as keys of `saved.suggestions`. */
@@ -35,11 +36,12 @@ interface SavedPlaceRowProps {
 }
 
 export function SavedPlaceRow({ place, ...rowProps }: SavedPlaceRowProps): ReactElement {
+  const t = useTranslate();
   return (
     <ListRow
       leading={<IconTile icon={getSavedPlaceIcon(place.label)} tone="accent" />}
       title={place.label}
-      subtitle={place.address}
+      subtitle={formatSavedAddress(t, place)}
       {...rowProps}
     />
   );

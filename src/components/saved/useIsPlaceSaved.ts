@@ -1,7 +1,9 @@
-import type { GeoPoint } from '@/domain/geo/coordinates';
-import { isSameLocation } from '@/domain/saved/savedPlace';
+import type { PlaceRef } from '@/domain/places/types';
+import { isSavedAs } from '@/domain/saved/savedPlace';
 import { useAppStore } from '@/hooks/useAppContext';
 
-export function useIsPlaceSaved(point: GeoPoint): boolean {
-  return useAppStore('saved', ({ places }) => places.some((place) => isSameLocation(place, point)));
+export function useIsPlaceSaved(place: PlaceRef): boolean {
+  return useAppStore('saved', ({ places }) =>
+    places.some((savedPlace) => isSavedAs(place, savedPlace)),
+  );
 }

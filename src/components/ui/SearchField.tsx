@@ -11,7 +11,10 @@ import { IconButton } from './IconButton';
 
 const MAX_QUERY_LENGTH = 80;
 
-interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
+interface SearchFieldProps extends Pick<
+  TextInputProps,
+  'autoFocus' | 'maxLength' | 'onSubmitEditing'
+> {
   /** Also the field's accessibility label. */
   placeholder: string;
   value: string;

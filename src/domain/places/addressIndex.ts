@@ -1,14 +1,10 @@
-import { forEachInBatches } from '@/domain/collections';
 import type { Dataset } from '@/domain/dataset/types';
-import { computeBounds, type Bounds } from '@/domain/geo/bounds';
-import type { LatLng } from '@/domain/geo/coordinates';
-import { buildSpatialIndex } from '@/domain/geo/spatialIndex';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 import type { StreetMap } from '@/domain/mapPack/types';
 
 import { createRegionLookup, findArea } from './coverage';
 import { buildLandmarkIndex, MAX_LANDMARK_DISTANCE_M } from './landmarkIndex';
-import { listRouteSections, snapToSections } from './streetSections';
+import { createStreetLookup } from './streetSections';
 import type { AddressIndex } from './types';
 
 const MAX_STREET_DISTANCE_M = 50;
@@ -20,23 +16,12 @@ export function* buildAddressIndex(
   dataset: Dataset,
   streetMap: StreetMap | null,
 ): IncrementalTask<AddressIndex> {
-  const sections = dataset.routes.flatMap(listRouteSections);
-  const sectionBounds: Bounds[] = [];
-  yield* forEachInBatches(sections, ({ path }) => sectionBounds.push(computeBounds(path)));
-  const findNearbySections = buildSpatialIndex(sections, sectionBounds);
-  yield;
+  const findStreet = createStreetLookup(dataset.routes, streetMap);
   const landmarks = buildLandmarkIndex(dataset.landmarks);
   yield;
   const mapPackPlaces = buildLandmarkIndex(streetMap?.places ?? []);
   yield;
   const findBarangay = createRegionLookup(streetMap?.barangays ?? []);
-
-  function findStreetName(point: LatLng): string | null {
-    const street =
-      streetMap?.findNearestStreet(point, MAX_STREET_DISTANCE_M, ({ name }) => name !== null) ??
-      snapToSections(findNearbySections(point, MAX_STREET_DISTANCE_M), point);
-    return street && street.distanceM <= MAX_STREET_DISTANCE_M ? street.name : null;
-  }
 
   return {
     findAddress(point) {
@@ -46,7 +31,7 @@ export function* buildAddressIndex(
         landmarks.findLandmark(point, MAX_LANDMARK_DISTANCE_M) ??
         mapPackPlaces.findLandmark(point, MAX_MAP_PACK_PLACE_DISTANCE_M);
       return {
-        streetName: findStreetName(point),
+        streetName: findStreet(point, MAX_STREET_DISTANCE_M)?.name ?? null,
         landmarkName: landmark?.name ?? null,
         barangay: findBarangay(point)?.name ?? null,
         areaName: area.name,

@@ -50,6 +50,21 @@ describe('matching', () => {
     ['"St." as a street', 'street', 'Lacson St.'],
     ['a digit for a Roman numeral', '2', 'Zone II'],
     ['a Hiligaynon word', 'simbahan', 'Lupit Church'],
+    ['a local word with several meanings', 'botika', 'Mercury Drug'],
+    ['an ordinal word', 'sixth street', '6th Street'],
+    ['a compound ordinal', 'twenty-first st', '21st Street'],
+    ['a numeral for a word', '1st farmers', 'First Farmers'],
+    ['a brand in words', 'seven eleven', '7-Eleven'],
+    ['a brand in digits', '7/11', '7-Eleven'],
+    ['a leading zero', 'brgy 01', 'Barangay 1'],
+    ['a formal name', 'brgy hall felisa', 'Bahay Pamahalaan ng Barangay Felisa'],
+    ['a Hiligaynon question', 'diin ang sm', 'SM City'],
+    ['a Filipino question', 'paano pumunta sa ayala po', 'Ayala Malls'],
+    ['an English question', 'how do I get to the ruins please', 'The Ruins'],
+    ['a name made of filler', 'go hotel', 'Go Hotels'],
+    ['a full address', 'Calea, Lacson St, Bacolod, 6100 Negros Occidental, Philippines', 'Calea'],
+    ['an address without commas', 'Calea Bacolod City 6100 Neg. Occ.', 'Calea'],
+    ['a lot number', 'Blk 5 Lot 3, Villa Angela, Bacolod City', 'Villa Angela'],
     ['a missing space', 'lasalle', 'La Salle'],
     ['an extra space', 'save more', 'Savemore'],
     ['an extra space and a typo', 'magic land', 'Magikland'],
@@ -89,6 +104,52 @@ describe('matching', () => {
         expect(new Set(matches).size).toBe(matches.length);
       }),
     );
+  });
+});
+
+describe('weak matches', () => {
+  test.each([
+    ['concentrix', 'SMX Convention Center'],
+    ['flyover', 'Love Radio'],
+    ['ayala cebu', 'Ayala Malls'],
+    ['SM City, Iloilo City', 'SM City'],
+    ['Nena Store, Villa Angela, Bacolod', 'Villa Angela'],
+  ])('"%s" only suggests %s', (query, label) => {
+    const otherNames = Array.from({ length: 100 }, (_, index) => `Purok ${index}`);
+    const dataset = createDataset({
+      landmarks: [label, ...otherNames].map((name) => createNamed(name)),
+    });
+    const { search, suggest } = runToCompletion(buildGazetteer(dataset, null));
+
+    expect(search(query)).toEqual([]);
+    expect(suggest(query)).toMatchObject([{ label }]);
+  });
+});
+
+describe('branches', () => {
+  const branches = [
+    createLandmark('Jollibee', 900, 900, { category: 'food', isMajor: true }),
+    createLandmark('Jollibee', 30, 2500, { category: 'food', isMajor: false }),
+    createLandmark('Jollibee East', 2000, 3000, { category: 'food', isMajor: false }),
+  ];
+  const landmarks = [...branches, createLandmark('Lagoon', 2100, 3000)];
+  const { search } = runToCompletion(buildGazetteer(createDataset({ landmarks }), null));
+
+  test.each(['jollibee lacson', 'lacson jollibee', 'Jollibee, Lacson St, Bacolod'])(
+    '"%s" finds the branch on that street',
+    (query) => {
+      expect(search(query)[0]).toMatchObject({ lat: branches[1].lat, streetName: 'Lacson Street' });
+    },
+  );
+
+  test('finds a branch by the landmark beside it', () => {
+    expect(search('jollibee near lagoon')).toMatchObject([{ label: 'Jollibee East' }]);
+  });
+
+  test('lists the nearest branch first, whatever its suffix and prominence', () => {
+    const matches = search('jollibee', createPlace('Origin', 2000, 9000));
+
+    expect(matches.map(({ lat }) => lat)).toEqual([2, 1, 0].map((index) => branches[index].lat));
   });
 });
 

@@ -1,6 +1,6 @@
 import { forEachInBatches } from '@/domain/collections';
 import type { Dataset } from '@/domain/dataset/types';
-import { computeBounds, getBoundsCenter } from '@/domain/geo/bounds';
+import { computeBounds, getBoundsCenter, type Bounds } from '@/domain/geo/bounds';
 import { toGeoPoint, toLatLng } from '@/domain/geo/coordinates';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 import type { Barangay, StreetMap } from '@/domain/mapPack/types';
@@ -15,6 +15,8 @@ export interface GazetteerEntry {
   aliases: string[];
   /** Ranking bonus that orders places whose names match a query equally well. */
   prominence: number;
+  /** The extent of a street. Null for any other place. */
+  streetBounds: Bounds | null;
 }
 
 const PROMINENCE = { majorLandmark: 0.2, routeStreet: 0.13, landmark: 0.12, other: 0 };
@@ -28,10 +30,16 @@ export function* listGazetteerEntries(
   const { findLandmark } = buildLandmarkIndex(dataset.landmarks);
   const entries: GazetteerEntry[] = [];
 
-  function addEntry(place: NamedPlace, prominence: number, landmarkName?: string): void {
+  function addEntry(
+    place: NamedPlace,
+    prominence: number,
+    landmarkName?: string,
+    streetBounds: Bounds | null = null,
+  ): void {
     const match = toPlaceMatch(place, dataset.areas, landmarkName);
     const bonus = place.area === 'city' ? CITY_PROMINENCE_BONUS : 0;
-    if (match) entries.push({ match, aliases: place.aliases, prominence: prominence + bonus });
+    if (!match) return;
+    entries.push({ match, aliases: place.aliases, prominence: prominence + bonus, streetBounds });
   }
 
   function findLandmarkName(place: NamedPlace): string | undefined {
@@ -43,7 +51,7 @@ export function* listGazetteerEntries(
   );
   yield* forEachInBatches(yield* listStreetPlaces(dataset, streetMap), (street) => {
     const prominence = street.isOnRoute ? PROMINENCE.routeStreet : PROMINENCE.other;
-    addEntry(street, prominence, findLandmarkName(street));
+    addEntry(street, prominence, findLandmarkName(street), street.bounds);
   });
   yield* forEachInBatches(streetMap?.places ?? [], (place) =>
     addEntry(place, PROMINENCE.other, findLandmarkName(place)),

@@ -1,12 +1,12 @@
-import { splitWords } from './normalizeText';
-import type { PlaceMatch } from './types';
+import { normalizeText } from './normalizeText';
+import { listNumberSpellings, normalizeNumbers } from './numberWords';
+import type { PlaceCategory } from './types';
 
 export const MAX_QUERY_WORD_COUNT = 10;
 
-/** Abbreviations, and Filipino and Hiligaynon words, mapped to the word that the index holds. */
+/** Abbreviations and other spellings, mapped to the word that the index holds. */
 const CANONICAL_WORDS = new Map(
   Object.entries({
-    711: '7eleven',
     ave: 'avenue',
     bgy: 'barangay',
     bldg: 'building',
@@ -14,27 +14,24 @@ const CANONICAL_WORDS = new Map(
     brgy: 'barangay',
     centre: 'center',
     ctr: 'center',
-    eskwelahan: 'school',
     fr: 'father',
     govt: 'government',
+    hda: 'hacienda',
     hs: 'highschool',
+    hts: 'heights',
     hwy: 'highway',
-    katedral: 'cathedral',
-    merkado: 'market',
+    mcdo: 'mcdonalds',
     mkt: 'market',
     mt: 'mount',
     natl: 'national',
-    ospital: 'hospital',
-    paaralan: 'school',
-    palengke: 'market',
+    prk: 'purok',
     pta: 'punta',
     rd: 'road',
-    sementeryo: 'cemetery',
-    simbahan: 'church',
     st: 'saint',
     sta: 'santa',
     stn: 'station',
     sto: 'santo',
+    sts: 'street',
     subd: 'subdivision',
   }),
 );
@@ -53,58 +50,128 @@ const CANONICAL_SUFFIXES = new Map(
   }),
 );
 
-const STOP_WORDS = new Set([
-  'and',
-  'at',
-  'cor',
-  'corner',
-  'de',
-  'kanto',
-  'ng',
-  'ni',
-  'of',
-  'sa',
-  'sang',
-  'the',
-]);
+/** Filipino, Hiligaynon and informal words, with the words of a name that each may stand for. */
+const SYNONYMS = new Map(
+  Object.entries({
+    'bangga crossing junction': 'bangga crossing junction',
+    'bangko banko': 'bank bdo bpi landbank metrobank pnb rcbc',
+    'bombero bumbero': 'fire',
+    'botica botika drugstore parmasya pharmacy': 'botica botika drug drugstore pharmacy',
+    'buluthuan eskuwelahan eskwela eskwelahan iskul paaralan': 'school',
+    'calle dalan kalye': 'street',
+    elementarya: 'elementary',
+    'estasyon istasyon': 'station terminal',
+    gasolinahan: 'caltex gas gasoline petron seaoil shell',
+    hayskul: 'highschool',
+    jabee: 'jollibee',
+    'jeep jeepney paradahan sakayan': 'jeepney terminal',
+    kapehan: 'cafe coffee',
+    kapilya: 'chapel',
+    katedral: 'cathedral',
+    kolehiyo: 'college',
+    'mercado merkado palengke tiangge tienda tinda': 'market',
+    munisipyo: 'cityhall municipalhall',
+    ospital: 'hospital',
+    'erport hulugpaan paliparan': 'airport',
+    panaderya: 'bakery bakeshop',
+    'daungan pantalan': 'pier port wharf',
+    parke: 'park',
+    'patyo sementeryo': 'cemetery memorialpark',
+    plasa: 'plaza',
+    'presinto pulis pulisya': 'police',
+    simbahan: 'cathedral church',
+    unibersidad: 'university',
+  }).flatMap(([words, meanings]) =>
+    words.split(' ').map((word) => [word, meanings.split(' ')] as const),
+  ),
+);
+
+/** Particles, and the words of a question around a name, in the three languages. */
+const STOP_WORDS = new Set(
+  `along and at beside cor corner de directions do from hello here how im in is me meet near
+  nearby nearest of on please pls thanks the to where wheres
+  ako ang ba dito kanto malapit mag magkita mga nandito nasa nasaan ng ni paano pano papunta
+  papuntang po pumunta pupunta sa saan salamat sumakay tayo yung
+  ara ari bala dapit didto diin diri kadto kag karon kita ko lapit magkadto makadto nga pa pakadto
+  palihog sakay sang ta`.split(/\s+/),
+);
+
+/** Filler whose words also occur in names, or start them: "Go Hotels", "North Point". */
+const FILLER_PHRASES =
+  /\b(?:(?:can )?i )?(?:want to )?(?:get|go|going|ride|way) to\b|\b(?:see you|po)\b/g;
+
+/** The formal Filipino names of a barangay hall, and of the councils that sit in it. */
+const BARANGAY_HALL =
+  /\b(?:bahay pamahalaan|(?:bulwagang|sangguniang) (?:barangay|pambarangay|kabataan))(?: ng barangay)?\b/;
+
+/** A longer stop word is unlikely to be the start of a name. */
+const MAX_UNFINISHED_STOP_WORD_LENGTH = 3;
+
+/** Words that favour a name that has them, and do not count against one that lacks them. */
+const OPTIONAL_WORDS = new Set(
+  'area barangay bgy branch brgy city jeep jeepney paradahan sakayan'.split(' '),
+);
 
 /** Words that riders add to a name to say what kind of place it is. */
-export const CATEGORY_WORDS: Record<PlaceMatch['category'], string[]> = {
+export const CATEGORY_WORDS: Record<PlaceCategory, string[]> = {
   attraction: ['resort'],
   barangay: ['barangay'],
-  business: [],
+  business: ['building', 'office', 'shop', 'store'],
   church: ['church', 'parish', 'chapel'],
-  food: ['restaurant'],
+  food: ['restaurant', 'cafe'],
   government: ['office'],
   hospital: ['hospital', 'clinic'],
   hotel: ['hotel'],
-  junction: ['crossing', 'bangga'],
+  junction: ['crossing'],
   mall: ['mall', 'supermarket'],
   market: ['market', 'public'],
   park: ['park'],
-  school: ['school', 'college', 'university'],
+  school: ['school', 'college', 'university', 'campus'],
   street: ['street', 'avenue', 'road', 'drive', 'highway'],
   subdivision: ['subdivision', 'village'],
   terminal: ['terminal'],
 };
 
-/** Drops stop words, except at the end, where "sa" may be the start of "San". */
+function splitWords(text: string): string[] {
+  return normalizeNumbers(text).replace(BARANGAY_HALL, 'barangay hall').split(' ').filter(Boolean);
+}
+
+/** Drops filler. A short stop word stays at the end, where "sa" may be the start of "San". */
 export function tokenizeQuery(query: string): string[] {
-  const words = splitWords(query);
+  const words = splitWords(normalizeText(query).replace(FILLER_PHRASES, ' '));
   // An address ends in "Bacolod City", and the area is named "Bacolod".
   if (words.length > 2 && words.at(-1) === 'city') words.pop();
-  return words.filter((word, index) => index === words.length - 1 || !STOP_WORDS.has(word));
+  const keywords = words.filter(
+    (word, index) =>
+      !STOP_WORDS.has(word) ||
+      (index === words.length - 1 && word.length <= MAX_UNFINISHED_STOP_WORD_LENGTH),
+  );
+  return keywords.length > 0 ? keywords : words.slice(-1);
 }
 
 /** Returns the words of a place name, with abbreviations written out. */
 export function tokenizeName(name: string): string[] {
-  return splitWords(name).map((word, index, words) => {
+  return splitWords(normalizeText(name)).map((word, index, words) => {
     const suffix = index === words.length - 1 ? CANONICAL_SUFFIXES.get(word) : undefined;
     return suffix ?? CANONICAL_WORDS.get(word) ?? word;
   });
 }
 
-/** Returns every word that `queryWord` may stand for. */
+export function isStopWord(word: string): boolean {
+  return STOP_WORDS.has(word);
+}
+
+export function isOptionalWord(queryWord: string): boolean {
+  return OPTIONAL_WORDS.has(queryWord) || STOP_WORDS.has(queryWord);
+}
+
+/** Returns the other spellings of `queryWord`. */
 export function listExpansions(queryWord: string): string[] {
-  return [CANONICAL_WORDS, CANONICAL_SUFFIXES].flatMap((table) => table.get(queryWord) ?? []);
+  return [CANONICAL_WORDS, CANONICAL_SUFFIXES]
+    .flatMap((table) => table.get(queryWord) ?? [])
+    .concat(listNumberSpellings(queryWord));
+}
+
+export function listSynonyms(queryWord: string): string[] {
+  return SYNONYMS.get(queryWord) ?? [];
 }

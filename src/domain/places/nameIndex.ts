@@ -2,7 +2,7 @@ import { appendValue, forEachInBatches } from '@/domain/collections';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 
 import type { GazetteerEntry } from './gazetteerEntries';
-import { CATEGORY_WORDS, tokenizeName } from './lexicon';
+import { CATEGORY_WORDS, isStopWord, tokenizeName } from './lexicon';
 import { buildVocabulary, type Vocabulary } from './vocabulary';
 
 /** The label or one alias of an entry. */
@@ -10,6 +10,8 @@ export interface IndexedName {
   entry: GazetteerEntry;
   isAlias: boolean;
   words: string[];
+  /** How many of `words` a query needs to spell the name out: at least 1, and no stop word. */
+  keywordCount: number;
   /** Each pair of adjacent words without the space, as in "lasalle" and "sumag". */
   compounds: string[];
   /** Words for the entry's category, barangay and area. They qualify a match but never make one. */
@@ -24,13 +26,25 @@ export interface NameIndex {
 
 export function* buildNameIndex(entries: GazetteerEntry[]): IncrementalTask<NameIndex> {
   const namesByWord = new Map<string, IndexedName[]>();
+  const contextWordsByKey = new Map<string, string[]>();
   let nameCount = 0;
   yield* forEachInBatches(entries, (entry) => {
-    const contextWords = listContextWords(entry);
+    const { category, barangay, areaName } = entry.match;
+    const contextKey = `${category}/${barangay}/${areaName}`;
+    const contextWords = contextWordsByKey.get(contextKey) ?? listContextWords(entry);
+    contextWordsByKey.set(contextKey, contextWords);
     for (const text of listNames(entry)) {
       const words = tokenizeName(text);
       const isAlias = text !== entry.match.label;
-      const name = { entry, isAlias, words, compounds: listCompounds(words), contextWords };
+      const keywordCount = words.filter((word) => !isStopWord(word)).length || 1;
+      const name = {
+        entry,
+        isAlias,
+        words,
+        keywordCount,
+        compounds: listCompounds(words),
+        contextWords,
+      };
       for (const word of words.concat(name.compounds)) appendValue(namesByWord, word, name);
       nameCount += 1;
     }
@@ -52,7 +66,7 @@ function listContextWords({ match }: GazetteerEntry): string[] {
   // "Barangay" alone would make every place in a numbered barangay look like a barangay.
   const barangayWords = tokenizeName(match.barangay ?? '').filter((word) => word !== 'barangay');
   return [
-    ...CATEGORY_WORDS[match.category],
+    ...(match.category ? CATEGORY_WORDS[match.category] : []),
     ...barangayWords,
     ...listCompounds(barangayWords),
     ...tokenizeName(match.areaName),

@@ -1,4 +1,4 @@
-import { normalizeText, splitWords } from './normalizeText';
+import { normalizeText } from './normalizeText';
 
 test.each([
   ['case', 'LIBERTAD Market', 'libertad market'],
@@ -12,6 +12,6 @@ test.each([
   expect(normalizeText(text)).toBe(expected);
 });
 
-test('splitWords returns no word for punctuation alone', () => {
-  expect(splitWords(' - . ')).toEqual([]);
+test('normalizeText returns no word for punctuation alone', () => {
+  expect(normalizeText(' - . ')).toBe('');
 });

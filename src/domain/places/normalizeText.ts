@@ -15,7 +15,3 @@ export function normalizeText(text: string): string {
     .replace(SEPARATORS, ' ')
     .trim();
 }
-
-export function splitWords(text: string): string[] {
-  return normalizeText(text).split(' ').filter(Boolean);
-}

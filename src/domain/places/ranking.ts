@@ -2,54 +2,67 @@ import FlatQueue from 'flatqueue';
 
 import type { GeoPoint } from '@/domain/geo/coordinates';
 
-import { MAX_QUERY_WORD_COUNT, tokenizeQuery } from './lexicon';
+import type { GazetteerEntry } from './gazetteerEntries';
 import { listCompounds, type IndexedName, type NameIndex } from './nameIndex';
+import { createPhrase, matchPhrase, type Phrase } from './phraseMatching';
+import type { FindStreet } from './streetSections';
 import type { PlaceMatch } from './types';
-import { matchWord, type WordMatches } from './vocabulary';
 
 const MAX_MATCH_COUNT = 20;
-
 /** A match that scores this much below the best one is noise. */
 const MAX_SCORE_GAP = 0.4;
-const MIN_COMPLETE_MATCH_SCORE = 0.8;
+const MIN_SUGGESTION_RELEVANCE = 0.45;
+/** A query that spells out a whole name may add this share of unknown words, such as a title. */
+const MAX_EXTRA_FRACTION = 0.3;
 
-/** Priorities are negated scores. */
-type MatchQueue = FlatQueue<PlaceMatch>;
+/** Score added for a name that the query spells out. Before a comma, the name is finished. */
+const COVERAGE_BONUS = { unfinishedName: 0.2, finishedName: 0.6 };
+/** Score added for each later part of an address that fits the place. */
+const QUALIFIER_BONUS = 0.5;
+/** Score added for a place at the origin. It halves at `HALF_BONUS_DISTANCE_DEG`, about 1.7 km. */
+const PROXIMITY_BONUS = 0.15;
+const HALF_BONUS_DISTANCE_DEG = 0.015;
 
-/** Returns the best matches of `query`, one per place, in descending order of score. */
-export function rankMatches(
-  index: NameIndex,
-  query: string,
-  origin: GeoPoint | null,
-): PlaceMatch[] {
-  const queryWords = tokenizeQuery(query).slice(0, MAX_QUERY_WORD_COUNT);
-  const queue: MatchQueue = new FlatQueue();
-  enqueueMatches(queue, index, joinSplitWords(index, queryWords), origin);
-  // No name accounts for every word, so they may be one misspelt word: "magic land".
-  if (queryWords.length === 2 && getBestScore(queue) < MIN_COMPLETE_MATCH_SCORE) {
-    enqueueMatches(queue, index, listCompounds(queryWords), origin);
-  }
-  return takeBestMatches(queue);
+const CHAIN_CATEGORIES: PlaceMatch['category'][] = ['food', 'business', 'mall'];
+/** The most that a suffix and prominence separate branches: "Jollibee" and "Jollibee Silay". */
+const MAX_BRANCH_SCORE_GAP = 0.2;
+
+export interface SearchRequest {
+  index: NameIndex;
+  findStreet: FindStreet;
+  origin: GeoPoint | null;
+  /** Whether to accept a name that accounts for only part of the query, or only loosely. */
+  allowsWeakMatches: boolean;
 }
 
-function enqueueMatches(
-  queue: MatchQueue,
-  index: NameIndex,
-  queryWords: string[],
-  origin: GeoPoint | null,
-): void {
-  const candidates = new Set<IndexedName>();
-  const terms = [...new Set(queryWords)].map((word) => {
-    const matches = matchWord(index.vocabulary, word);
-    const names = findNames(index, matches);
-    names.forEach((name) => candidates.add(name));
-    return { matches, weight: computeTermWeight(index.nameCount, names.size) };
-  });
-  candidates.forEach((name) => {
-    const score = scoreName(name, terms);
-    const { match } = name.entry;
-    if (score !== null) queue.push(match, computeDistancePenalty(match, origin) - score);
-  });
+interface Candidate {
+  entry: GazetteerEntry;
+  relevance: number;
+  /** Without the proximity bonus. */
+  score: number;
+  proximityBonus: number;
+  streetName: string | null;
+}
+
+/** Returns the places that the first of `parts` names, best first. The other parts qualify it. */
+export function rankMatches(request: SearchRequest, parts: string[][]): PlaceMatch[] {
+  const { index, findStreet, origin } = request;
+  const [nameWords = [], ...qualifierParts] = parts;
+  const qualifiers = qualifierParts.map((words) => createPhrase(index, findStreet, words));
+  let candidates = listCandidates(request, joinSplitWords(index, nameWords), qualifiers);
+  // No name accounts for both words, so they may be one misspelt word: "magic land".
+  if (nameWords.length === 2 && candidates.length === 0) {
+    candidates = listCandidates(request, listCompounds(nameWords), qualifiers);
+  }
+
+  const bestCandidates = selectBestCandidates(candidates);
+  if (bestCandidates.length === 0) return [];
+  const branches = origin ? listBranches(candidates, bestCandidates[0]) : [];
+  const matchesByEntry = new Map<GazetteerEntry, PlaceMatch>();
+  for (const { entry, streetName } of [...branches, ...bestCandidates]) {
+    if (!matchesByEntry.has(entry)) matchesByEntry.set(entry, { ...entry.match, streetName });
+  }
+  return [...matchesByEntry.values()].slice(0, MAX_MATCH_COUNT);
 }
 
 /** Rewrites "city mall" as "citymall" where a name has the two as one word. */
@@ -63,78 +76,80 @@ function joinSplitWords(index: NameIndex, words: string[]): string[] {
     : [...words.slice(0, start), compounds[start], ...words.slice(start + 2)];
 }
 
-function findNames(index: NameIndex, matches: WordMatches): Set<IndexedName> {
+function listCandidates(
+  request: SearchRequest,
+  nameWords: string[],
+  qualifiers: Phrase[],
+): Candidate[] {
+  const phrase = createPhrase(request.index, request.findStreet, nameWords);
   const names = new Set<IndexedName>();
-  matches.forEach((_, word) => index.namesByWord.get(word)?.forEach((name) => names.add(name)));
-  return names;
+  for (const term of phrase.terms) term.names.forEach((name) => names.add(name));
+  const candidates: Candidate[] = [];
+  names.forEach((name) => {
+    const candidate = scoreName(request, name, phrase, qualifiers);
+    if (candidate) candidates.push(candidate);
+  });
+  return candidates;
 }
 
-function getBestScore(queue: MatchQueue): number {
-  return -(queue.peekValue() ?? 0);
-}
+/** Returns null when `name` accounts for too little of `phrase`. */
+function scoreName(
+  { origin, allowsWeakMatches }: SearchRequest,
+  name: IndexedName,
+  phrase: Phrase,
+  qualifiers: Phrase[],
+): Candidate | null {
+  const { entry, keywordCount } = name;
+  const nameMatch = matchPhrase(name, phrase, 'name');
+  const { relevance, missingFraction } = nameMatch;
+  let { nameWordCount, streetName } = nameMatch;
+  const isWeak = missingFraction > (nameWordCount >= keywordCount ? MAX_EXTRA_FRACTION : 0);
+  if (isWeak && !(allowsWeakMatches && relevance >= MIN_SUGGESTION_RELEVANCE)) return null;
 
-function takeBestMatches(queue: MatchQueue): PlaceMatch[] {
-  const minScore = getBestScore(queue) - MAX_SCORE_GAP;
-  const matches = new Set<PlaceMatch>();
-  while (matches.size < MAX_MATCH_COUNT && getBestScore(queue) >= minScore) {
-    const match = queue.pop();
-    if (!match) break;
-    matches.add(match);
+  let bonus = entry.prominence;
+  for (const qualifier of qualifiers) {
+    const qualifierMatch = matchPhrase(name, qualifier, 'qualifier');
+    if (qualifierMatch.missingFraction > 0) continue;
+    bonus += QUALIFIER_BONUS * qualifierMatch.relevance;
+    nameWordCount += qualifierMatch.nameWordCount;
+    streetName ??= qualifierMatch.streetName;
   }
-  return [...matches];
-}
-
-/** Value of a query word found in a place's category or address, relative to its name. */
-const CONTEXT_FACTOR = 0.8;
-/** Score added for a name that the query spells out in full. */
-const COVERAGE_BONUS = 0.2;
-const MIN_RELEVANCE = 0.45;
-/** About 0.001 per 10 km, which orders the branches of a chain and little else. */
-const PENALTY_PER_DEGREE = 0.01;
-
-interface QueryTerm {
-  matches: WordMatches;
-  /** Inverse document frequency: "libertad" says more than "street". */
-  weight: number;
-}
-
-/** Words in under 1% of the names weigh alike, so an unknown word cannot outweigh a rare one. */
-function computeTermWeight(nameCount: number, matchedNameCount: number): number {
-  return Math.log(1 + 1 / Math.max(matchedNameCount / nameCount, 0.01));
-}
-
-/** Returns null when `name` accounts for too little of the query. */
-function scoreName(name: IndexedName, terms: QueryTerm[]): number | null {
-  let totalWeight = 0;
-  let matchedWeight = 0;
-  let matchedWordCount = 0;
-  for (const { matches, weight } of terms) {
-    const wordSimilarity = findBestSimilarity(name.words, matches);
-    const compoundSimilarity = findBestSimilarity(name.compounds, matches);
-    const contextSimilarity = CONTEXT_FACTOR * findBestSimilarity(name.contextWords, matches);
-    totalWeight += weight;
-    matchedWeight += weight * Math.max(wordSimilarity, compoundSimilarity, contextSimilarity);
-    if (compoundSimilarity > wordSimilarity) matchedWordCount += 2;
-    else if (wordSimilarity > 0) matchedWordCount += 1;
-  }
-  const relevance = matchedWeight / totalWeight;
-  if (relevance < MIN_RELEVANCE) return null;
-  const coverage = Math.min(1, matchedWordCount / name.words.length);
+  const coverage = Math.min(1, nameWordCount / keywordCount);
   // Part of an alias is often only a qualifier: "araneta" means the avenue, not "Gaisano Araneta".
-  const coverageBonus = name.isAlias && coverage < 1 ? 0 : COVERAGE_BONUS * coverage;
-  return relevance * (1 + coverageBonus + name.entry.prominence);
-}
-
-function computeDistancePenalty(place: GeoPoint, origin: GeoPoint | null): number {
-  if (!origin) return 0;
-  return PENALTY_PER_DEGREE * Math.hypot(place.lat - origin.lat, place.lng - origin.lng);
-}
-
-function findBestSimilarity(words: string[], matches: WordMatches): number {
-  let bestSimilarity = 0;
-  for (const word of words) {
-    const similarity = matches.get(word) ?? 0;
-    if (similarity > bestSimilarity) bestSimilarity = similarity;
+  if (!name.isAlias || coverage === 1) {
+    bonus += coverage * COVERAGE_BONUS[qualifiers.length > 0 ? 'finishedName' : 'unfinishedName'];
   }
-  return bestSimilarity;
+  const proximityBonus = origin ? computeProximityBonus(entry.match, origin) : 0;
+  return { entry, relevance, score: relevance * (1 + bonus), proximityBonus, streetName };
+}
+
+function computeProximityBonus(place: GeoPoint, origin: GeoPoint): number {
+  const distanceDeg = Math.hypot(place.lat - origin.lat, place.lng - origin.lng);
+  return PROXIMITY_BONUS / (1 + distanceDeg / HALF_BONUS_DISTANCE_DEG);
+}
+
+/** Returns the best candidate of each of the best places, in descending order of score. */
+function selectBestCandidates(candidates: Candidate[]): Candidate[] {
+  const queue = new FlatQueue<Candidate>();
+  for (const candidate of candidates) {
+    queue.push(candidate, -(candidate.score + candidate.proximityBonus));
+  }
+  const minScore = (queue.peek()?.score ?? 0) - MAX_SCORE_GAP;
+  const candidatesByEntry = new Map<GazetteerEntry, Candidate>();
+  while (candidatesByEntry.size < MAX_MATCH_COUNT) {
+    const candidate = queue.pop();
+    if (!candidate || candidate.score < minScore) break;
+    if (!candidatesByEntry.has(candidate.entry)) candidatesByEntry.set(candidate.entry, candidate);
+  }
+  return [...candidatesByEntry.values()];
+}
+
+/** If `best` is a shop, returns the shops that match as well as it does, nearest first. */
+function listBranches(candidates: Candidate[], best: Candidate): Candidate[] {
+  const isBranch = ({ entry, relevance, score }: Candidate): boolean =>
+    relevance === best.relevance &&
+    best.score - score <= MAX_BRANCH_SCORE_GAP &&
+    CHAIN_CATEGORIES.includes(entry.match.category);
+  if (!isBranch(best)) return [];
+  return candidates.filter(isBranch).sort((a, b) => b.proximityBonus - a.proximityBonus);
 }

@@ -8,13 +8,15 @@ import type { StreetMap } from '@/domain/mapPack/types';
 import { createRegionLookup } from './coverage';
 import type { NamedPlace } from './placeMatch';
 import {
+  getVertexKey,
   listMapSections,
   listRouteSections,
   snapToSections,
   type NamedSection,
 } from './streetSections';
 
-type StreetPlace = NamedPlace & { isOnRoute: boolean };
+/** A corner has no `bounds`. */
+type StreetPlace = NamedPlace & { isOnRoute: boolean; bounds: Bounds | null };
 
 /** Lists each named street, and each corner along the routes' streets, as one place. */
 export function* listStreetPlaces(
@@ -30,10 +32,11 @@ export function* listStreetPlaces(
   );
   const streets = yield* listDistinctStreets([...routeSections, ...mapSections, ...corners]);
 
+  const cornerNames = new Set(corners.map(({ name }) => name));
   const findContainingArea = createRegionLookup(dataset.areas);
   const findBarangay = createRegionLookup(streetMap?.barangays ?? []);
   const places: StreetPlace[] = [];
-  yield* forEachInBatches(streets, ({ name, point, isOnRoute }) => {
+  yield* forEachInBatches(streets, ({ name, point, isOnRoute, bounds }) => {
     const area = findContainingArea(point)?.id;
     if (area === undefined) return;
     const barangay = findBarangay(point)?.name ?? null;
@@ -46,6 +49,7 @@ export function* listStreetPlaces(
       barangay,
       area,
       isOnRoute,
+      bounds: cornerNames.has(name) ? null : bounds,
     });
   });
   return places;
@@ -83,11 +87,6 @@ function* listStreetCorners(
   return corners;
 }
 
-/** Packs a vertex of five decimals into one integer, which is much cheaper than a string key. */
-function getVertexKey(vertex: LatLng): number {
-  return Math.round(vertex[0] * 1e5) * 1e8 + Math.round(vertex[1] * 1e5);
-}
-
 /** Burgos Street continues as Burgos Extension without a corner. */
 function isSameStreet(name: string, otherName: string): boolean {
   return name === otherName || dropLastWord(name) === dropLastWord(otherName);
@@ -105,6 +104,7 @@ interface DistinctStreet {
   /** A point on the street near its middle, on a stretch that a route follows if there is one. */
   point: LatLng;
   isOnRoute: boolean;
+  bounds: Bounds;
 }
 
 interface Cluster {
@@ -157,5 +157,5 @@ function toStreet(name: string, { bounds, sections }: Cluster): DistinctStreet {
   const isOnRoute = routeSections.length > 0;
   const center = getBoundsCenter(bounds);
   const snap = snapToSections(isOnRoute ? routeSections : sections, center);
-  return { name, point: snap?.point ?? center, isOnRoute };
+  return { name, point: snap?.point ?? center, isOnRoute, bounds };
 }

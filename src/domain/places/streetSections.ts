@@ -1,6 +1,8 @@
 import type { RouteLine } from '@/domain/dataset/types';
+import { computeBounds } from '@/domain/geo/bounds';
 import { fromLngLat, toLngLat, type LatLng } from '@/domain/geo/coordinates';
 import { createRuler } from '@/domain/geo/distance';
+import { buildSpatialIndex } from '@/domain/geo/spatialIndex';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 import type { StreetMap } from '@/domain/mapPack/types';
 
@@ -17,6 +19,57 @@ interface SectionSnap {
   name: string;
   point: LatLng;
   distanceM: number;
+}
+
+/** Returns the nearest named street within `maxDistanceM` whose name passes `isEligible`. */
+export type FindStreet = (
+  point: LatLng,
+  maxDistanceM: number,
+  isEligible?: (name: string) => boolean,
+) => { name: string | null; distanceM: number } | null;
+
+/** Without a map pack, only the routes' streets are known. They are indexed on first use. */
+export function createStreetLookup(routes: RouteLine[], streetMap: StreetMap | null): FindStreet {
+  let findNearbySegments: ReturnType<typeof indexRouteSegments> | undefined;
+  return (point, maxDistanceM, isEligible = () => true) => {
+    const mapStreet = streetMap?.findNearestStreet(
+      point,
+      maxDistanceM,
+      ({ name }) => name !== null && isEligible(name),
+    );
+    if (mapStreet) return mapStreet;
+    findNearbySegments ??= indexRouteSegments(routes);
+    const segments = findNearbySegments(point, maxDistanceM).filter(({ name }) => isEligible(name));
+    const snap = snapToSections(segments, point);
+    return snap && snap.distanceM <= maxDistanceM ? snap : null;
+  };
+}
+
+/** Indexes each segment once, although downtown a dozen routes share it. */
+function indexRouteSegments(
+  routes: RouteLine[],
+): (point: LatLng, radiusM: number) => NamedSection[] {
+  const segmentsByKey = new Map<number, NamedSection>();
+  for (const { name, path } of routes.flatMap(listRouteSections)) {
+    for (let index = 1; index < path.length; index++) {
+      const midpointKey = getVertexKey(path[index - 1]) + getVertexKey(path[index]);
+      segmentsByKey.set(midpointKey, {
+        name,
+        path: [path[index - 1], path[index]],
+        isOnRoute: true,
+      });
+    }
+  }
+  const segments = [...segmentsByKey.values()];
+  return buildSpatialIndex(
+    segments,
+    segments.map(({ path }) => computeBounds(path)),
+  );
+}
+
+/** Packs a vertex of five decimals into one integer, which is much cheaper than a string key. */
+export function getVertexKey(vertex: LatLng): number {
+  return Math.round(vertex[0] * 1e5) * 1e8 + Math.round(vertex[1] * 1e5);
 }
 
 export function* listMapSections(streetMap: StreetMap): IncrementalTask<NamedSection[]> {

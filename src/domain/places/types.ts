@@ -4,19 +4,31 @@ import type { GeoPoint, LatLng } from '@/domain/geo/coordinates';
 export interface PlaceRef extends GeoPoint {
   label: string;
   source: 'search' | 'gps' | 'pin' | 'saved';
+  /** The parts of the label of a pin or a fix, so that it can be worded in any language. */
+  address?: Address;
 }
 
-export interface PlaceMatch extends PlaceRef {
-  category: LandmarkCategory | 'street';
-  /** A landmark that locates a street's point or one branch of a chain. */
-  landmarkName: string | null;
-  barangay: string | null;
-  areaName: string;
+export type PlaceCategory = LandmarkCategory | 'street';
+
+/**
+ * `streetName` is the street that the query gave for the place. `landmarkName` locates a street's
+ * point or one branch of a chain.
+ */
+export interface PlaceMatch extends PlaceRef, Address {
+  /** Null for a pasted point. */
+  category: PlaceCategory | null;
 }
 
 export interface Gazetteer {
-  /** Returns the matches of `query`, best first. Of equal matches, the nearer to `origin` leads. */
+  /**
+   * Returns the places that `query` names, best first, or the point that it holds as coordinates,
+   * a plus code or a link. Of similar matches, the nearer to `origin` leads.
+   */
   search: (query: string, origin?: GeoPoint | null) => PlaceMatch[];
+  /** Whether `query` is a full address, a point or a link, as opposed to typed words. */
+  isPasted: (query: string) => boolean;
+  /** Returns a few places that resemble a `query` for which `search` finds nothing. */
+  suggest: (query: string, origin?: GeoPoint | null) => PlaceMatch[];
 }
 
 export interface Address {

@@ -9,8 +9,8 @@ const MARKET = createPlace('Market', 0, 0);
 const PLAZA = createPlace('Plaza', 0, 1000);
 const MALL = createPlace('Mall', 0, 2000);
 
-function createSavedPlace(label: string, { lat, lng }: PlaceRef): SavedPlace {
-  return { id: label, label, lat, lng, address: '', createdAt: TIMESTAMP };
+function createSavedPlace(label: string, { lat, lng, label: address }: PlaceRef): SavedPlace {
+  return { id: label, label, lat, lng, address, createdAt: TIMESTAMP };
 }
 
 function createRecent(from: PlaceRef, to: PlaceRef) {

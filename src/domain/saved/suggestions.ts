@@ -1,10 +1,8 @@
-import type { Dataset, LandmarkCategory } from '@/domain/dataset/types';
 import { normalizeText } from '@/domain/places/normalizeText';
-import { toPlaceMatch } from '@/domain/places/placeMatch';
-import type { PlaceMatch, PlaceRef } from '@/domain/places/types';
+import type { PlaceRef } from '@/domain/places/types';
 
-import type { RecentSearch } from './recentSearch';
-import { isSameLocation, type SavedPlace } from './savedPlace';
+import { isSamePlace, type RecentSearch } from './recentSearch';
+import { isSavedAs, type SavedPlace } from './savedPlace';
 
 const MAX_RECENT_PLACE_COUNT = 5;
 
@@ -12,7 +10,9 @@ const MAX_RECENT_PLACE_COUNT = 5;
 export function listRecentPlaces(recents: RecentSearch[], savedPlaces: SavedPlace[]): PlaceRef[] {
   const places: PlaceRef[] = [];
   for (const place of recents.flatMap(({ from, to }) => [to, from])) {
-    const isListed = [...savedPlaces, ...places].some((other) => isSameLocation(other, place));
+    const isListed =
+      savedPlaces.some((savedPlace) => isSavedAs(place, savedPlace)) ||
+      places.some((other) => isSamePlace(other, place));
     // A past location fix is where the rider was, not a place that they chose.
     if (!isListed && place.source !== 'gps') places.push(place);
   }
@@ -24,10 +24,4 @@ export function filterSavedPlaces(savedPlaces: SavedPlace[], query: string): Sav
   const prefix = normalizeText(query);
   if (prefix === '') return [];
   return savedPlaces.filter(({ label }) => ` ${normalizeText(label)}`.includes(` ${prefix}`));
-}
-
-export function listMajorPlaces(dataset: Dataset, category: LandmarkCategory): PlaceMatch[] {
-  return dataset.landmarks
-    .filter((landmark) => landmark.isMajor && landmark.category === category)
-    .flatMap((landmark) => toPlaceMatch(landmark, dataset.areas) ?? []);
 }

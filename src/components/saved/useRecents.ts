@@ -1,0 +1,44 @@
+import { useCallback, useMemo } from 'react';
+
+import { toLatLng } from '@/domain/geo/coordinates';
+import type { PlaceRef } from '@/domain/places/types';
+import type { RecentSearch } from '@/domain/saved/recentSearch';
+import { refreshSavedLabel } from '@/domain/saved/savedPlace';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useTranslate } from '@/hooks/useTranslate';
+import { createAddressedPlace } from '@/i18n/describePlace';
+
+/**
+ * Returns a function that brings the label of a place chosen earlier up to date: a saved place may
+ * have been renamed, and the address of a pin or a fix may be in another language.
+ */
+export function usePlaceResolver(): (place: PlaceRef) => PlaceRef {
+  const t = useTranslate();
+  const savedPlaces = useAppStore('saved', (state) => state.places);
+  const addressIndex = useAppStore('dataset', (state) => state.addressIndex);
+  return useCallback(
+    (storedPlace) => {
+      const place = refreshSavedLabel(storedPlace, savedPlaces);
+      if (place.source !== 'pin' && place.source !== 'gps') return place;
+      const point = toLatLng(place);
+      const address = place.address ?? addressIndex?.findAddress(point);
+      return address ? createAddressedPlace(t, point, place.source, address) : place;
+    },
+    [t, savedPlaces, addressIndex],
+  );
+}
+
+/** Returns the newest recent searches, with current labels. */
+export function useRecents(maxCount = Infinity): RecentSearch[] {
+  const recents = useAppStore('saved', (state) => state.recents);
+  const resolvePlace = usePlaceResolver();
+  return useMemo(
+    () =>
+      recents.slice(0, maxCount).map((recent) => ({
+        ...recent,
+        from: resolvePlace(recent.from),
+        to: resolvePlace(recent.to),
+      })),
+    [recents, maxCount, resolvePlace],
+  );
+}
