@@ -31,7 +31,8 @@ function describeAction(t: Translate, maneuver: WalkManeuver): string {
 
   switch (reference.kind) {
     case 'toward':
-      return t('maneuvers.depart.toward', { name: reference.name });
+    case 'awayFrom':
+      return t(`maneuvers.depart.${reference.kind}`, { name: reference.name });
     case 'facingRoad':
       return t('maneuvers.depart.facingRoad', { side: t(`maneuvers.side.${reference.side}`) });
     case 'towardRoad':
@@ -39,10 +40,13 @@ function describeAction(t: Translate, maneuver: WalkManeuver): string {
     case 'againstVehicle':
     case 'nearSideStreet':
     case 'farSideStreet':
+    case 'nearSide':
+    case 'farSide':
       return t(`maneuvers.depart.${reference.kind}`, { heading: describeHeading(t, maneuver) });
     case 'sideStreet': {
       const countedTurn = describeCountedTurn(t, maneuver, reference.ordinal);
-      if (streetName || reference.roadAhead === 'continues') return countedTurn;
+      const isFork = maneuver.turn === 'slightLeft' || maneuver.turn === 'slightRight';
+      if (streetName || isFork || reference.roadAhead === 'continues') return countedTurn;
       return t(`maneuvers.roadAhead.${reference.roadAhead}`, { turn: countedTurn });
     }
     case 'joinRoad':

@@ -9,6 +9,7 @@ import type { Leg, RideLeg, TripOption } from '@/domain/planner/types';
 
 import { describePickup, listFeederAdvice } from './describeFeeder';
 import { describeLeg, listEstimateLabels } from './describeLeg';
+import { formatPlaceLabel } from './describePlace';
 import { describeBoarding, describeCrossing, describeWhereToWait } from './describeStep';
 import {
   capitalizeText,
@@ -133,7 +134,7 @@ export function describeTripForSharing(
     ...listLegNotes(t, leg, legs[index - 1]).map((note) => `   ${note}.`),
   ]);
   return [
-    t('trip.endpoints', { from: from.label, to: to.label }),
+    t('trip.endpoints', { from: formatPlaceLabel(t, from), to: formatPlaceLabel(t, to) }),
     `${fare} · ${duration} · ${totals}`,
     ...(passengerType === 'discounted' && option.rides > 0 ? [t('trip.discountedFare')] : []),
     '',

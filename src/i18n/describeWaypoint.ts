@@ -2,6 +2,7 @@ import { hasNearbyLandmark } from '@/domain/planner/options/waypoints';
 import type { Roadside, RoadsideLandmark } from '@/domain/planner/options/waypointTypes';
 import type { Waypoint } from '@/domain/planner/types';
 
+import { formatPlaceLabel } from './describePlace';
 import { capitalizeText, formatDistance } from './format';
 import type { Translate } from './translate';
 
@@ -77,16 +78,14 @@ function listPhrases(t: Translate, roadside: Roadside): Phrase[] {
   if (street && !crossStreetName) {
     phrases.push({ noun: street, location: t('steps.place.on', { street }) });
   }
-  if (barangay && (!isByLandmark || phrases.length === 1)) {
-    phrases.push({ noun: barangay, location: t('steps.place.inArea', { barangay }) });
-  }
+  if (barangay) phrases.push({ noun: barangay, location: t('steps.place.inArea', { barangay }) });
   return phrases;
 }
 
 /** Words a leg's end for every screen, the voice and shared text. */
 export function describeWaypoint(t: Translate, waypoint: Waypoint): WaypointText {
   const phrases = waypoint.roadside ? listPhrases(t, waypoint.roadside) : [];
-  const { noun, location } = phrases.at(0) ?? createNamePhrase(t, waypoint.label);
+  const { noun, location } = phrases.at(0) ?? createNamePhrase(t, formatPlaceLabel(t, waypoint));
   const details = phrases.slice(1).map((phrase) => phrase.noun ?? phrase.location);
   return {
     title: capitalizeText(noun ?? location),

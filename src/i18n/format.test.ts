@@ -1,4 +1,11 @@
-import { formatAddress, formatDate, formatDistance, formatDuration, formatFare } from './format';
+import {
+  formatAddress,
+  formatArrivalTime,
+  formatDate,
+  formatDistance,
+  formatDuration,
+  formatFare,
+} from './format';
 import { translators } from './translate';
 
 test.each([
@@ -42,3 +49,17 @@ test.each([
 
   expect(formatAddress(translators.en, address)).toBe(expected);
 });
+
+test.each([
+  ['07:30', 26, '8:00 AM'],
+  ['07:30', 30.2, '8:00 AM'],
+  ['11:45', 17, '12:05 PM'],
+  ['23:50', 21, '12:15 AM'],
+])(
+  'leaving at %s in Manila, a trip of %d minutes arrives around %s',
+  (time, durationMin, expected) => {
+    const nowMs = Date.parse(`2027-01-09T${time}:20+08:00`);
+
+    expect(formatArrivalTime(translators.en, nowMs, durationMin)).toBe(expected);
+  },
+);

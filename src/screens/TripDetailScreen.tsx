@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TripMap } from '@/components/map/TripMap';
+import { LateNightNotice, ServiceNotices } from '@/components/notices/TravelNotices';
 import { SavePlaceSheet } from '@/components/saved/SavePlaceSheet';
 import { useIsPlaceSaved } from '@/components/saved/useIsPlaceSaved';
 import { TripHero } from '@/components/trip/TripHero';
@@ -14,6 +15,7 @@ import { Divider } from '@/components/ui/Divider';
 import { Hint } from '@/components/ui/Hint';
 import { IconButton } from '@/components/ui/IconButton';
 import { MapSheetLayout } from '@/components/ui/MapSheetLayout';
+import { getRideLegs, getRouteRides } from '@/domain/planner/tripOption';
 import type { TripOption } from '@/domain/planner/types';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -60,6 +62,9 @@ function TripDetail({ openedOption }: { openedOption: TripOption }): ReactElemen
   const { startTrip, shareTrip, avoidRoute } = useTripActions(option);
   const mapOptions = useMemo(() => [option], [option]);
   const { from, to } = option;
+  const routeIds = getRideLegs(option).flatMap((ride) =>
+    getRouteRides(ride).map(({ route }) => route.id),
+  );
 
   return (
     <MapSheetLayout
@@ -87,6 +92,8 @@ function TripDetail({ openedOption }: { openedOption: TripOption }): ReactElemen
     >
       <View style={styles.content}>
         <TripHero option={option} />
+        <LateNightNotice option={option} />
+        <ServiceNotices routeIds={routeIds} />
         <Divider />
         <TripTimeline option={option} onAvoidRoute={avoidRoute} />
         {option.rides > 0 && <Hint text={t('trip.estimateNote')} />}

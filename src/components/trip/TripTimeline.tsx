@@ -10,6 +10,7 @@ import { useColors } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { describeFeeder, describePickup, listFeederAdvice } from '@/i18n/describeFeeder';
 import { describeLegLength } from '@/i18n/describeLeg';
+import { formatPlaceLabel } from '@/i18n/describePlace';
 import { iconSizes, radii, spacing } from '@/theme/metrics';
 
 import { EndpointMarker } from './EndpointMarker';
@@ -24,9 +25,10 @@ interface EndpointRowProps {
 }
 
 function EndpointRow({ option, endpoint }: EndpointRowProps): ReactElement {
+  const t = useTranslate();
   return (
     <TimelineRow rail={<EndpointMarker endpoint={endpoint} />}>
-      <AppText variant="button">{option[endpoint].label}</AppText>
+      <AppText variant="button">{formatPlaceLabel(t, option[endpoint])}</AppText>
     </TimelineRow>
   );
 }

@@ -7,11 +7,12 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import type { PlaceRef } from '@/domain/places/types';
 import type { Endpoint } from '@/domain/planner/types';
 import { useTranslate } from '@/hooks/useTranslate';
+import { formatPlaceLabel } from '@/i18n/describePlace';
 import { MIN_TARGET_SIZE, radii, spacing } from '@/theme/metrics';
 
 import { EndpointMarker } from './EndpointMarker';
 
-function EndpointLine({ endpoint, place }: { endpoint: Endpoint; place: PlaceRef }): ReactElement {
+function EndpointLine({ endpoint, label }: { endpoint: Endpoint; label: string }): ReactElement {
   return (
     <View style={layoutStyles.tightRow}>
       <EndpointMarker endpoint={endpoint} size={8} />
@@ -21,7 +22,7 @@ function EndpointLine({ endpoint, place }: { endpoint: Endpoint; place: PlaceRef
         maxFontSizeMultiplier={1.15}
         style={layoutStyles.fill}
       >
-        {place.label}
+        {label}
       </AppText>
     </View>
   );
@@ -30,16 +31,17 @@ function EndpointLine({ endpoint, place }: { endpoint: Endpoint; place: PlaceRef
 /** Names the trip in the bar over the map. */
 export function TripTitle({ from, to }: { from: PlaceRef; to: PlaceRef }): ReactElement {
   const t = useTranslate();
+  const labels = { from: formatPlaceLabel(t, from), to: formatPlaceLabel(t, to) };
   return (
     <Card
       accessible
       role="heading"
-      accessibilityLabel={t('trip.endpoints', { from: from.label, to: to.label })}
+      accessibilityLabel={t('trip.endpoints', labels)}
       variant="floating"
       style={styles.pill}
     >
-      <EndpointLine endpoint="from" place={from} />
-      <EndpointLine endpoint="to" place={to} />
+      <EndpointLine endpoint="from" label={labels.from} />
+      <EndpointLine endpoint="to" label={labels.to} />
     </Card>
   );
 }

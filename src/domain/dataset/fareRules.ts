@@ -1,7 +1,7 @@
 import type { Dataset, FareRule, RouteLine, VehicleKind } from './types';
 
 /** Asia/Manila has no daylight saving time. */
-export const MANILA_UTC_OFFSET_MS = 8 * 60 * 60 * 1000;
+const MANILA_UTC_OFFSET_MS = 8 * 60 * 60 * 1000;
 
 /** Returns the ISO date in Asia/Manila, whatever the device's time zone. */
 export function toManilaDate(nowMs: number): string {

@@ -10,11 +10,13 @@ export const MAX_LANDMARK_DISTANCE_M = 300;
 
 /** A major landmark is preferred to a minor one that is up to this much nearer. */
 const MAJOR_LANDMARK_BONUS_M = 150;
+/** Every driver knows the large malls, and their centres lie far from the road. */
+const MAJOR_MALL_BONUS_M = 250;
 
 export interface LandmarkMatch {
   landmark: Landmark;
   distanceM: number;
-  /** The distance less the bonus for being well known. The lowest identifies a point best. */
+  /** The distance less the prominence. The lowest identifies a point best. */
   costM: number;
 }
 
@@ -28,6 +30,12 @@ export interface LandmarkIndex {
 /** Returns the name that a rider would say to a driver. */
 export function getShortName(landmark: Landmark): string {
   return landmark.shortName ?? landmark.name;
+}
+
+/** Returns how well known `landmark` is, as the extra distance at which it is still preferred. */
+export function getProminenceM({ isMajor, category }: Landmark): number {
+  if (!isMajor) return 0;
+  return category === 'mall' ? MAJOR_MALL_BONUS_M : MAJOR_LANDMARK_BONUS_M;
 }
 
 /** The spatial index is built by the first query, so that start-up does not wait for it. */
@@ -45,8 +53,7 @@ export function buildLandmarkIndex(landmarks: Landmark[]): LandmarkIndex {
     return findNearbyLandmarks(point, maxDistanceM)
       .map((landmark) => {
         const distanceM = ruler.distance(toLngLat(point), toLngLat(toLatLng(landmark)));
-        const costM = distanceM - (landmark.isMajor ? MAJOR_LANDMARK_BONUS_M : 0);
-        return { landmark, distanceM, costM };
+        return { landmark, distanceM, costM: distanceM - getProminenceM(landmark) };
       })
       .filter(({ distanceM }) => distanceM <= maxDistanceM)
       .sort((a, b) => a.costM - b.costM);

@@ -1,4 +1,4 @@
-import { MANILA_UTC_OFFSET_MS } from '@/domain/dataset/fareRules';
+import { toManilaTime } from '@/domain/dataset/fareRules';
 
 import { isRideLeg } from './tripOption';
 import type { TripOption } from './types';
@@ -11,7 +11,7 @@ const SERVICE_END_HOUR = 21;
 export function hasLateNightRide({ legs }: Pick<TripOption, 'legs'>, departureMs: number): boolean {
   let legStartMs = departureMs;
   for (const leg of legs) {
-    const hour = new Date(legStartMs + MANILA_UTC_OFFSET_MS).getUTCHours();
+    const { hour } = toManilaTime(legStartMs);
     if (isRideLeg(leg) && (hour < SERVICE_START_HOUR || hour >= SERVICE_END_HOUR)) return true;
     legStartMs += leg.durationMin * 60_000;
   }

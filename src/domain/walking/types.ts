@@ -5,9 +5,18 @@ export type TurnKind =
 
 /** Something in sight that gives a walk's first direction. */
 export type DepartureReference =
-  | { kind: 'toward'; name: string }
+  | { kind: 'toward' | 'awayFrom'; name: string }
   | { kind: 'facingRoad'; side: Side }
-  | { kind: 'towardRoad' | 'withVehicle' | 'againstVehicle' | 'nearSideStreet' | 'farSideStreet' };
+  | {
+      kind:
+        | 'towardRoad'
+        | 'withVehicle'
+        | 'againstVehicle'
+        | 'nearSideStreet'
+        | 'farSideStreet'
+        | 'nearSide'
+        | 'farSide';
+    };
 
 /** What becomes of the walker's road at a turn. */
 export type RoadAhead = 'continues' | 'ends' | 'bends';

@@ -26,6 +26,9 @@ export const maneuversMessages = defineMessages({
     ordinal: { first: 'first', second: 'second', third: 'third', fourth: 'fourth', fifth: 'fifth' },
     depart: {
       toward: 'Walk toward %{name}',
+      awayFrom: 'Walk away from %{name}',
+      nearSide: 'Leave the road on this side',
+      farSide: 'Leave the road on the far side',
       towardRoad: 'Walk out to the road, to the %{heading}',
       facingRoad: 'Facing the road, go %{side}',
       withVehicle: 'Keep going the way you were riding',
@@ -66,6 +69,9 @@ export const maneuversMessages = defineMessages({
     },
     depart: {
       toward: 'Maglakad patungo sa %{name}',
+      awayFrom: 'Maglakad palayo sa %{name}',
+      nearSide: 'Pumasok sa panig na ito ng kalsada',
+      farSide: 'Pumasok sa kabilang panig ng kalsada',
       towardRoad: 'Lumabas sa kalsada, sa gawing %{heading}',
       facingRoad: 'Pagharap sa kalsada, maglakad %{side}',
       withVehicle: 'Magpatuloy sa direksyon ng sinakyan mo',
@@ -106,6 +112,9 @@ export const maneuversMessages = defineMessages({
     },
     depart: {
       toward: 'Lakat padulong sa %{name}',
+      awayFrom: 'Lakat palayo sa %{name}',
+      nearSide: 'Sulod sa sini nga bahin sang dalan',
+      farSide: 'Sulod sa tabok sang dalan',
       towardRoad: 'Gwa pakadto sa dalan, ayon sa %{heading}',
       facingRoad: 'Pag-atubang sa dalan, lakat %{side}',
       withVehicle: 'Padayon sa direksyon sang imo ginsakyan',

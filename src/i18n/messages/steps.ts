@@ -25,6 +25,7 @@ export const stepsMessages = defineMessages({
     board: 'Board %{location}',
     getOff: 'Get off %{location}',
     approach: {
+      sameSpot: 'Stay where you get off',
       sameSide: 'No need to cross',
       acrossRoad: 'Cross the road',
       aroundCorner: 'Go round the corner',
@@ -70,6 +71,7 @@ export const stepsMessages = defineMessages({
     board: 'Sumakay %{location}',
     getOff: 'Bumaba %{location}',
     approach: {
+      sameSpot: 'Manatili sa binabaan mo',
       sameSide: 'Hindi na kailangang tumawid',
       acrossRoad: 'Tumawid sa kalsada',
       aroundCorner: 'Lumiko sa kanto',
@@ -115,6 +117,7 @@ export const stepsMessages = defineMessages({
     board: 'Sakay %{location}',
     getOff: 'Naog %{location}',
     approach: {
+      sameSpot: 'Pabilin sa imo ginnaugan',
       sameSide: 'Indi na kinahanglan magtabok',
       acrossRoad: 'Tabok sa dalan',
       aroundCorner: 'Liko sa bangga',

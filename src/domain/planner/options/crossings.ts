@@ -18,7 +18,7 @@ const MIN_CORNER_DEG = 45;
 const MAX_CORNER_DEG = 135;
 
 /** Where the next jeep stops, as the rider who comes up to its road sees it. */
-export type BoardingApproach = 'sameSide' | 'acrossRoad' | 'aroundCorner';
+type BoardingApproach = 'sameSpot' | 'sameSide' | 'acrossRoad' | 'aroundCorner';
 
 /** Returns the side to which `path`, which starts at `waypoint`, leaves the jeep's road. */
 function findExitSide(waypoint: Waypoint, path: LatLng[]): Side | null {
@@ -44,7 +44,8 @@ function classifyTransfer(from: Waypoint, to: Waypoint, walkM: number): Boarding
   const isParallelStreet =
     walkM > MAX_ROAD_WIDTH_M && findSideOfRoad(toLatLng(from), bearingDeg, toLatLng(to)) !== null;
   if (isParallelStreet) return null;
-  return turnDeg <= MIN_CORNER_DEG ? 'sameSide' : 'acrossRoad';
+  if (turnDeg >= MAX_CORNER_DEG) return 'acrossRoad';
+  return walkM === 0 ? 'sameSpot' : 'sameSide';
 }
 
 function classifyTransferWalk({ purpose, from, to, distanceM }: WalkLeg): BoardingApproach | null {
@@ -61,8 +62,11 @@ export function startsWithCrossing(walk: WalkLeg): boolean {
 }
 
 function findWalkApproach(walk: WalkLeg): BoardingApproach | null {
+  const transfer = classifyTransferWalk(walk);
+  // The walk's own instruction has already led round the corner.
+  if (transfer) return transfer === 'aroundCorner' ? null : transfer;
   const side = findExitSide(walk.to, [...walk.geometry].reverse());
-  return classifyTransferWalk(walk) ?? (side && (side === 'left' ? 'acrossRoad' : 'sameSide'));
+  return side && (side === 'left' ? 'acrossRoad' : 'sameSide');
 }
 
 /** Returns null where the side that the rider comes from is unknown. */

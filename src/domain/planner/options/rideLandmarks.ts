@@ -4,6 +4,7 @@ import { findSideOfRoad, toCompassDirection } from '@/domain/geo/compass';
 import { toLatLng, toLngLat, type GeoPoint, type LatLng } from '@/domain/geo/coordinates';
 import { createRuler, measureBearingDeg, measureDistanceM } from '@/domain/geo/distance';
 import {
+  getProminenceM,
   getShortName,
   MAX_LANDMARK_DISTANCE_M,
   type LandmarkMatch,
@@ -34,9 +35,22 @@ const RIDE_END_MARGIN_M = 100;
 /** These have no building that is on one side of the road. */
 const SIDELESS_CATEGORIES: LandmarkCategory[] = ['junction', 'subdivision'];
 
+function relateToLandmark(
+  point: LatLng,
+  bearingDeg: number,
+  { landmark, distanceM }: LandmarkMatch,
+): RoadsideLandmark {
+  const name = getShortName(landmark);
+  if (distanceM > MAX_AT_DISTANCE_M) return { relation: 'near', name };
+  const side = SIDELESS_CATEGORIES.includes(landmark.category)
+    ? null
+    : findSideOfRoad(point, bearingDeg, toLatLng(landmark));
+  return { relation: 'at', name, side };
+}
+
 /** Returns the landmark that a rider would name for a point of a road that runs on `bearingDeg`. */
 export function findNearbyLandmark(
-  { landmarkIndex, vicinityIndex }: RouteIndex,
+  { landmarkIndex }: RouteIndex,
   point: LatLng,
   bearingDeg: number,
   destination: GeoPoint | null,
@@ -48,20 +62,19 @@ export function findNearbyLandmark(
     return isDestination ? costM - DESTINATION_BONUS_M : costM;
   }
 
-  // Any landmark of the dataset that the point is "at" wins over these.
-  const mapPackMatches = vicinityIndex.mapPackPlaces
-    .findMatches(point, MAX_MAP_PACK_PLACE_DISTANCE_M)
-    .map((match) => ({ ...match, costM: match.distanceM + MAX_AT_DISTANCE_M }));
-  const matches = [...landmarkIndex.findMatches(point, MAX_LANDMARK_DISTANCE_M), ...mapPackMatches];
+  const matches = landmarkIndex.findMatches(point, MAX_LANDMARK_DISTANCE_M);
   if (matches.length === 0) return null;
+  return relateToLandmark(point, bearingDeg, findMinBy(matches, computeCostM));
+}
 
-  const { landmark, distanceM } = findMinBy(matches, computeCostM);
-  const name = getShortName(landmark);
-  if (distanceM > MAX_AT_DISTANCE_M) return { relation: 'near', name };
-  const side = SIDELESS_CATEGORIES.includes(landmark.category)
-    ? null
-    : findSideOfRoad(point, bearingDeg, toLatLng(landmark));
-  return { relation: 'at', name, side };
+/** Returns the map pack's shop or other place that a point of a road is in front of. */
+export function findAdjacentPlace(
+  { vicinityIndex }: RouteIndex,
+  point: LatLng,
+  bearingDeg: number,
+): RoadsideLandmark | null {
+  const match = vicinityIndex.mapPackPlaces.findMatches(point, MAX_MAP_PACK_PLACE_DISTANCE_M).at(0);
+  return match ? relateToLandmark(point, bearingDeg, match) : null;
 }
 
 /** Locates a point that has no landmark near it by the distance and direction from one. */
@@ -131,7 +144,7 @@ export function findPassedLandmarks(
   excludedNames: string[],
 ): PassedLandmark[] {
   const approaches = listApproaches(index, path).sort(
-    (a, b) => Number(b.landmark.isMajor) - Number(a.landmark.isMajor) || a.distanceM - b.distanceM,
+    (a, b) => getProminenceM(b.landmark) - getProminenceM(a.landmark) || a.distanceM - b.distanceM,
   );
   const passedLandmarks: PassedLandmark[] = [];
   for (const { landmark, offsetM } of approaches) {

@@ -19,7 +19,8 @@ type RideTerminals = Pick<RideLeg, 'towardTerminalName' | 'viaTerminalNames'>;
 
 interface NamedTerminal {
   name: string;
-  isOnSignboard: boolean;
+  /** The signboard's end that a jeep heading for this terminal is bound for. */
+  signboardName: string | null;
   offsetM: number;
 }
 
@@ -56,11 +57,11 @@ function getNamedTerminals(pattern: Pattern): NamedTerminal[] {
   const { route, track } = pattern;
   const terminals =
     terminalsByPattern.get(pattern) ??
-    track.terminals.map(({ name, pathIndex }) => {
-      const signboardName = findSignboardName(route, name);
-      const { offsetM } = track.vertices[pathIndex];
-      return { name: signboardName ?? name, isOnSignboard: signboardName !== null, offsetM };
-    });
+    track.terminals.map(({ name, pathIndex }) => ({
+      name: findMatchingEnd(listSignboardEnds(route), name) ?? name,
+      signboardName: findSignboardName(route, name),
+      offsetM: track.vertices[pathIndex].offsetM,
+    }));
   terminalsByPattern.set(pattern, terminals);
   return terminals;
 }
@@ -72,18 +73,18 @@ function getNamedTerminals(pattern: Pattern): NamedTerminal[] {
 export function findRideTerminals({ pattern, board, distanceM }: Ride): RideTerminals {
   const { isLoop, lengthM } = pattern.track;
   const terminalsAhead = getNamedTerminals(pattern)
-    .map(({ name, isOnSignboard, offsetM }) => {
+    .map(({ name, signboardName, offsetM }) => {
       const deltaM = offsetM - board.offsetM;
-      return { name, isOnSignboard, aheadM: isLoop ? (deltaM + lengthM) % lengthM : deltaM };
+      return { name, signboardName, aheadM: isLoop ? (deltaM + lengthM) % lengthM : deltaM };
     })
     .filter(({ aheadM }) => aheadM >= DEPARTURE_RADIUS_M)
     .sort((a, b) => a.aheadM - b.aheadM);
   if (terminalsAhead.length === 0) return { towardTerminalName: null, viaTerminalNames: [] };
 
-  const endsAhead = terminalsAhead.filter(({ isOnSignboard }) => isOnSignboard);
+  const endsAhead = terminalsAhead.filter(({ signboardName }) => signboardName !== null);
   const targets = endsAhead.length > 0 ? endsAhead : terminalsAhead;
-  const rideParts = targets.map(({ name, aheadM }, index) => ({
-    name,
+  const rideParts = targets.map(({ name, signboardName, aheadM }, index) => ({
+    name: signboardName ?? name,
     partM: Math.min(aheadM, distanceM) - (targets[index - 1]?.aheadM ?? 0),
   }));
   const passedTerminals = terminalsAhead.filter(

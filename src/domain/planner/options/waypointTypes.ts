@@ -13,6 +13,7 @@ export type RoadsideLandmark =
 /** Everything that identifies a point where a vehicle is boarded or left. */
 export interface Roadside extends StreetNames {
   landmark: RoadsideLandmark | null;
+  /** Null where a nearby landmark and a street already identify the point. */
   barangayName: string | null;
   /** The vehicle's direction of travel. It stops on the right-hand side of the road. */
   bearingDeg: number;

@@ -7,7 +7,12 @@ import type { Track, TrackPoint } from '../network/types';
 import type { Ride } from '../ride';
 import type { RouteIndex } from '../routeIndex';
 import type { RoadsideWaypoint, Waypoint } from '../types';
-import { findDistantLandmark, findLastPassedLandmark, findNearbyLandmark } from './rideLandmarks';
+import {
+  findAdjacentPlace,
+  findDistantLandmark,
+  findLastPassedLandmark,
+  findNearbyLandmark,
+} from './rideLandmarks';
 import { isBoardedAtStand } from './terminals';
 import type { Roadside } from './waypointTypes';
 
@@ -46,12 +51,16 @@ function findRoadside(
   { point, bearingDeg, streetName }: RoadPoint,
   destination: GeoPoint | null,
 ): Roadside {
+  const streetNames = index.vicinityIndex.findStreetNames(point, bearingDeg, streetName);
+  // A driver knows a corner better than the shop on it.
+  const nearbyLandmark =
+    findNearbyLandmark(index, point, bearingDeg, destination) ??
+    (streetNames.crossStreetName ? null : findAdjacentPlace(index, point, bearingDeg));
+  const isIdentified = nearbyLandmark && (streetNames.streetName ?? streetNames.crossStreetName);
   return {
-    ...index.vicinityIndex.findStreetNames(point, bearingDeg, streetName),
-    landmark:
-      findNearbyLandmark(index, point, bearingDeg, destination) ??
-      findDistantLandmark(index, point),
-    barangayName: index.vicinityIndex.findBarangayName(point),
+    ...streetNames,
+    landmark: nearbyLandmark ?? findDistantLandmark(index, point),
+    barangayName: isIdentified ? null : index.vicinityIndex.findBarangayName(point),
     bearingDeg,
     isStand: false,
   };

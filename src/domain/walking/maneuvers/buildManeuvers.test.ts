@@ -30,7 +30,11 @@ test.each<[Offset, string]>([
   [[-71, 271], 'slightLeft northwest'],
   [[20, 102], 'uTurn south'],
 ])('the turn toward %j is "%s"', (end, expectedTurn) => {
-  const streets = [LUNA_STREET, createStreet(`0,200 > ${end.join()}`)];
+  const streets = [
+    LUNA_STREET,
+    createStreet(`0,200 > ${end.join()}`),
+    createStreet('0,200 > 0,300'),
+  ];
   expect(describeWalk({ streets }, [0, 0], end)).toBe(
     `depart north on Luna 200, ${expectedTurn} 100`,
   );

@@ -1,5 +1,5 @@
 import { sumBy } from '@/domain/collections';
-import { toCompassDirection, type Side } from '@/domain/geo/compass';
+import { toCompassDirection } from '@/domain/geo/compass';
 import { toLatLng, type LatLng } from '@/domain/geo/coordinates';
 import { measureDistanceM } from '@/domain/geo/distance';
 import type { StreetMap } from '@/domain/mapPack/types';
@@ -18,6 +18,7 @@ import {
 } from './junctions';
 import {
   classifyTurn,
+  getTurnSide,
   measureInitialBearingDeg,
   selectSignificantSteps,
   splitIntoSteps,
@@ -27,13 +28,6 @@ import {
 const MAX_TURN_LANDMARK_DISTANCE_M = 50;
 /** A landmark this close to the start is the place being left, which does not locate a turn. */
 const MIN_LANDMARK_DISTANCE_FROM_START_M = 15;
-
-const SIDES_BY_TURN: Partial<Record<TurnKind, Side>> = {
-  slightLeft: 'left',
-  left: 'left',
-  slightRight: 'right',
-  right: 'right',
-};
 
 interface Turn {
   kind: TurnKind;
@@ -57,10 +51,13 @@ export function buildManeuvers(
   const turnOffsetsM = turns.map(({ kind, step }) => (kind === 'depart' ? 0 : step.startM));
   const boundariesM = [...turnOffsetsM, sumBy(steps, (step) => step.distanceM)].map(Math.round);
   const landmarkNames = turns.map((turn) => findLandmarkName(context, turn, sections[0].points[0]));
+  const [walkEnd] = steps[steps.length - 1].points.slice(-1);
   const departureReference = findDepartureReference(context, {
     firstStep: steps[0],
     step: turns[0].step,
-    nextStep: turns.at(1)?.step,
+    end: context.streetMap.network.projection.unproject(turns.at(1)?.step.points[0] ?? walkEnd),
+    endM: boundariesM[1],
+    reachesRoad: sections.some(({ streetIndex }) => streetIndex !== null),
     junctions,
     vehicleBearingDeg,
   });
@@ -117,7 +114,7 @@ function findTurnReference(
 ): TurnReference | null {
   if (streetIndex === null) return { kind: 'leaveRoad' };
   if (previous.streetIndex === null) return { kind: 'joinRoad' };
-  const side = SIDES_BY_TURN[kind];
+  const side = getTurnSide(kind);
   if (!side) return null;
 
   const { roadClass } = streetMap.getStreetLabel(streetIndex);

@@ -1,12 +1,13 @@
 import { measureTurnDeg } from '@/domain/geo/compass';
-import { toLatLng } from '@/domain/geo/coordinates';
+import { toLatLng, type LatLng } from '@/domain/geo/coordinates';
 import { measureBearingDeg } from '@/domain/geo/distance';
+import { findStreetSegments } from '@/domain/mapPack/streetSegments';
 import { getShortName } from '@/domain/places/landmarkIndex';
 
 import type { WalkContext } from '../streets/walkContext';
 import type { DepartureReference } from '../types';
 import { sliceJunctions, type Junction } from './junctions';
-import { classifyTurn, measureInitialBearingDeg, type ManeuverStep } from './steps';
+import { classifyTurn, getTurnSide, measureInitialBearingDeg, type ManeuverStep } from './steps';
 
 /** Anything nearer is beside the walker, and gives no direction. */
 const MIN_TARGET_DISTANCE_M = 25;
@@ -14,7 +15,10 @@ const SIGHT_DISTANCES_M = { major: 300, minor: 150 };
 const MAX_TARGET_ANGLE_DEG = 30;
 
 /** A start nearer to the centre line than this may be on either side of the road. */
-const MIN_SETBACK_M = 8;
+const MIN_SETBACK_M = 6;
+
+/** A street this close to the first turn meets the walk there. */
+const END_RADIUS_M = 10;
 
 const MAX_PARALLEL_DEG = 40;
 
@@ -24,50 +28,65 @@ export interface Departure {
   firstStep: ManeuverStep;
   /** The step that the instruction describes. */
   step: ManeuverStep;
-  /** The step after the first turn, if there is one. */
-  nextStep: ManeuverStep | undefined;
+  /** The first turn, or the end of a walk without one, and its distance from the start. */
+  end: LatLng;
+  endM: number;
+  /** False for a walk that stays within one compound. */
+  reachesRoad: boolean;
   junctions: Junction[];
   /** The direction of the vehicle that the walker has just left, if any. */
   vehicleBearingDeg: number | null;
 }
 
-function findLandmarkAhead(context: WalkContext, { step }: Departure): DepartureReference | null {
+function findLandmarkInLine(
+  context: WalkContext,
+  { step }: Departure,
+  kind: 'toward' | 'awayFrom',
+): DepartureReference | null {
   const start = context.streetMap.network.projection.unproject(step.points[0]);
-  const bearingDeg = measureInitialBearingDeg(step.points);
+  const bearingDeg = measureInitialBearingDeg(step.points) + (kind === 'toward' ? 0 : 180);
   const match = context.landmarkIndex
     .findMatches(start, SIGHT_DISTANCES_M.major)
     .find(({ landmark, distanceM }) => {
       const turnDeg = measureTurnDeg(bearingDeg, measureBearingDeg(start, toLatLng(landmark)));
       const isInSight = landmark.isMajor || distanceM <= SIGHT_DISTANCES_M.minor;
-      const isAhead = Math.abs(turnDeg) <= MAX_TARGET_ANGLE_DEG;
-      return isInSight && isAhead && distanceM >= MIN_TARGET_DISTANCE_M;
+      const isInLine = Math.abs(turnDeg) <= MAX_TARGET_ANGLE_DEG;
+      return isInSight && isInLine && distanceM >= MIN_TARGET_DISTANCE_M;
     });
-  return match ? { kind: 'toward', name: getShortName(match.landmark) } : null;
+  return match ? { kind, name: getShortName(match.landmark) } : null;
 }
 
-function findStreetAhead({ step, nextStep, junctions }: Departure): DepartureReference | null {
+function findStreetAhead(
+  { streetMap }: WalkContext,
+  departure: Departure,
+): DepartureReference | null {
+  const { step, junctions, end, endM } = departure;
   const sightLimitM = step.startM + SIGHT_DISTANCES_M.major;
-  const endM = Math.min(nextStep?.startM ?? Infinity, sightLimitM);
-  const name = sliceJunctions(junctions, step.startM + MIN_TARGET_DISTANCE_M, endM)
-    .flatMap(({ unusedBranches }) => unusedBranches.map((branch) => branch.name))
-    .concat(nextStep && nextStep.startM <= sightLimitM ? nextStep.streetName : null)
+  const startM = step.startM + MIN_TARGET_DISTANCE_M;
+  const crossedStreets = sliceJunctions(junctions, startM, Math.min(endM, sightLimitM)).flatMap(
+    ({ unusedBranches }) => unusedBranches,
+  );
+  const endStreets = endM <= sightLimitM ? findStreetSegments(streetMap, end, END_RADIUS_M) : [];
+  const name = [...crossedStreets, ...endStreets]
+    .map((street) => street.name)
     .find((streetName) => streetName !== null && streetName !== step.streetName);
   return name ? { kind: 'toward', name } : null;
 }
 
 function relateToVehicle({ step, vehicleBearingDeg }: Departure): DepartureReference | null {
-  if (vehicleBearingDeg === null || step.streetIndex === null) return null;
+  if (vehicleBearingDeg === null) return null;
   const turnDeg = measureTurnDeg(vehicleBearingDeg, measureInitialBearingDeg(step.points));
   if (Math.abs(turnDeg) <= MAX_PARALLEL_DEG) return { kind: 'withVehicle' };
   if (Math.abs(turnDeg) >= 180 - MAX_PARALLEL_DEG) return { kind: 'againstVehicle' };
+  if (step.streetIndex === null) return { kind: turnDeg > 0 ? 'nearSide' : 'farSide' };
   return { kind: turnDeg > 0 ? 'nearSideStreet' : 'farSideStreet' };
 }
 
-function relateToRoad({ firstStep, step, nextStep }: Departure): DepartureReference | null {
-  if (step.streetIndex === null) return nextStep ? { kind: 'towardRoad' } : null;
-  if (firstStep.streetIndex !== null || firstStep.distanceM < MIN_SETBACK_M) return null;
-  const turn = classifyTurn(firstStep.points, step.points);
-  return turn === 'left' || turn === 'right' ? { kind: 'facingRoad', side: turn } : null;
+function relateToRoad({ firstStep, step, reachesRoad }: Departure): DepartureReference | null {
+  const isSetBack = firstStep.streetIndex === null && firstStep.distanceM >= MIN_SETBACK_M;
+  if (!isSetBack || !reachesRoad) return null;
+  const side = step === firstStep ? null : getTurnSide(classifyTurn(firstStep.points, step.points));
+  return side ? { kind: 'facingRoad', side } : { kind: 'towardRoad' };
 }
 
 /** Returns the most recognisable thing that gives the first direction, or null if there is none. */
@@ -76,9 +95,10 @@ export function findDepartureReference(
   departure: Departure,
 ): DepartureReference | null {
   return (
-    findLandmarkAhead(context, departure) ??
+    findLandmarkInLine(context, departure, 'toward') ??
     relateToVehicle(departure) ??
-    findStreetAhead(departure) ??
-    relateToRoad(departure)
+    findStreetAhead(context, departure) ??
+    relateToRoad(departure) ??
+    findLandmarkInLine(context, departure, 'awayFrom')
   );
 }

@@ -1,3 +1,4 @@
+import type { Side } from '@/domain/geo/compass';
 import { isCorner, measurePlanarDistanceM, type PlanarPoint } from '@/domain/geo/projection';
 import type { StreetMap } from '@/domain/mapPack/types';
 
@@ -107,4 +108,9 @@ export function classifyTurn(before: PlanarPoint[], after: PlanarPoint[]): TurnK
   if (magnitudeDeg <= MAX_SLIGHT_TURN_DEG) return clockwiseDeg > 0 ? 'slightRight' : 'slightLeft';
   if (magnitudeDeg <= MAX_TURN_DEG) return clockwiseDeg > 0 ? 'right' : 'left';
   return 'uTurn';
+}
+
+export function getTurnSide(turn: TurnKind): Side | null {
+  if (turn === 'left' || turn === 'slightLeft') return 'left';
+  return turn === 'right' || turn === 'slightRight' ? 'right' : null;
 }
