@@ -6,6 +6,7 @@ import { translators } from '@/i18n/translate';
 
 interface LegJson extends Pick<Leg, 'kind' | 'distanceM' | 'geometry'> {
   routeId?: string;
+  interchangeableRouteIds?: string[];
   vehicleKind?: VehicleKind;
   fare?: number;
   mode?: FeederLeg['mode'];
@@ -29,7 +30,12 @@ function serializeVehicle(leg: Leg): Partial<LegJson> {
     case 'walk':
       return {};
     case 'ride':
-      return { routeId: leg.route.id, vehicleKind: leg.vehicleKind, fare: leg.fare };
+      return {
+        routeId: leg.route.id,
+        interchangeableRouteIds: leg.interchangeableRides.map((ride) => ride.route.id),
+        vehicleKind: leg.vehicleKind,
+        fare: leg.fare,
+      };
   }
 }
 

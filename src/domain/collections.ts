@@ -18,6 +18,20 @@ export function appendValue<Key, Value>(multimap: Map<Key, Value[]>, key: Key, v
   else multimap.set(key, [value]);
 }
 
+/** Returns a function that calls `computeValue` once for each key. */
+export function memoize<Key, Value extends object | null>(
+  computeValue: (key: Key) => Value,
+): (key: Key) => Value {
+  const valuesByKey = new Map<Key, Value>();
+  return (key) => {
+    const cachedValue = valuesByKey.get(key);
+    if (cachedValue !== undefined) return cachedValue;
+    const value = computeValue(key);
+    valuesByKey.set(key, value);
+    return value;
+  };
+}
+
 /** Yields after each item. */
 export function* mapIncrementally<Item, Result>(
   items: Item[],

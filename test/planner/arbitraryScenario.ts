@@ -33,6 +33,8 @@ const routeShape = fc.record({
     { vehicleKinds: ['modern'] },
     { fareZoneId: 'silay' },
     { active: false },
+    { isUnconfirmed: true },
+    { terminals: [{ name: 'Stand', pathIndex: 0, isStand: true }] },
   ),
 });
 

@@ -5,7 +5,8 @@ import { createProjection } from '@/domain/geo/projection';
 import { runToCompletion } from '@/domain/incrementalTask';
 import { planTrips } from '@/domain/planner/planTrips';
 import { buildRouteIndex } from '@/domain/planner/routeIndex';
-import type { Leg, PlanRequest, Waypoint } from '@/domain/planner/types';
+import { getRideLegs } from '@/domain/planner/tripOption';
+import type { Leg, PlanRequest, RideLeg, Waypoint } from '@/domain/planner/types';
 import { straightLineWalkModel } from '@/domain/walking/straightLineWalkModel';
 import type { WalkModel } from '@/domain/walking/walkModel';
 import {
@@ -20,6 +21,7 @@ import type { Offset } from '@test/fixtures/mapPack';
 export interface Scenario extends Partial<Omit<PlanRequest, 'from' | 'to'>> {
   routes: RouteLine[];
   landmarks?: Dataset['landmarks'];
+  upcomingFareRules?: Dataset['upcomingFareRules'];
   walkModel?: WalkModel;
   from: Offset;
   to: Offset;
@@ -46,12 +48,15 @@ export function addAircon(route: RouteLine): RouteLine {
 export function planScenario({
   routes,
   landmarks = [],
+  upcomingFareRules,
   walkModel = straightLineWalkModel,
   from,
   to,
   ...preferences
 }: Scenario) {
-  const index = runToCompletion(buildRouteIndex(createDataset({ routes, landmarks }), walkModel));
+  const index = runToCompletion(
+    buildRouteIndex(createDataset({ routes, landmarks, upcomingFareRules }), walkModel),
+  );
   return planTrips(index, {
     from: createPlace('Origin', ...from),
     to: createPlace('Destination', ...to),
@@ -72,6 +77,10 @@ function formatWaypoint(waypoint: Waypoint) {
   return `(${roundToFiveMetres(x)},${roundToFiveMetres(y)})`;
 }
 
+function formatCodes(leg: RideLeg) {
+  return [leg, ...leg.interchangeableRides].map(({ route }) => route.code).join('/');
+}
+
 function formatLeg(leg: Leg) {
   const distance = `${roundToFiveMetres(leg.distanceM)} m`;
   if (leg.kind === 'walk') return `walk ${distance}`;
@@ -79,12 +88,18 @@ function formatLeg(leg: Leg) {
     return `${leg.mode} ${formatWaypoint(leg.from)}→${formatWaypoint(leg.to)} ${distance}`;
   }
 
-  const codes = [leg.route, ...leg.interchangeableRoutes].map((route) => route.code).join('/');
   const vehicle = leg.vehicleKind === 'modern' ? ' aircon' : '';
-  return `${codes}${vehicle} ${formatWaypoint(leg.from)}→${formatWaypoint(leg.to)} ${distance} ₱${leg.fare}`;
+  return `${formatCodes(leg)}${vehicle} ${formatWaypoint(leg.from)}→${formatWaypoint(leg.to)} ${distance} ₱${leg.fare}`;
 }
 
 /** Returns lines such as "walk 100 m ~ A (0,0)→(2000,0) 2000 m ₱13", recommended first. */
 export function listTrips(scenario: Scenario) {
   return planScenario(scenario).options.map((option) => option.legs.map(formatLeg).join(' ~ '));
+}
+
+/** Returns lines such as "leastWalking: A ~ B/C", recommended first. */
+export function listReasons(scenario: Scenario) {
+  return planScenario(scenario).options.map(
+    (option) => `${option.reason}: ${getRideLegs(option).map(formatCodes).join(' ~ ') || 'walk'}`,
+  );
 }

@@ -31,9 +31,15 @@ export function findRouteFareRules(rules: FareRule[], route: RouteLine): FareRul
  * Returns the rule in effect on `isoDate` for each zone and vehicle kind. A date before all of
  * them, as from a reset clock, gets the oldest, because the dataset holds no earlier price.
  */
-export function resolveFareRules(dataset: Pick<Dataset, 'fareRules'>, isoDate: string): FareRule[] {
+export function resolveFareRules(
+  dataset: Pick<Dataset, 'fareRules' | 'upcomingFareRules'>,
+  isoDate: string,
+): FareRule[] {
   const rulesByKey = new Map<string, FareRule>();
-  for (const rule of dataset.fareRules) {
+  const rulesByDate = dataset.fareRules
+    .concat(dataset.upcomingFareRules ?? [])
+    .sort((a, b) => Date.parse(a.effectiveDate) - Date.parse(b.effectiveDate));
+  for (const rule of rulesByDate) {
     const key = `${rule.zoneId} ${rule.vehicleKind}`;
     if (!rulesByKey.has(key) || rule.effectiveDate <= isoDate) rulesByKey.set(key, rule);
   }

@@ -1,6 +1,6 @@
 import { addAircon, createOneWay, planScenario } from '@test/planner/tinyNetwork';
 
-import { compareOptions } from './compareOptions';
+import { compareOptions, getHeadline } from './compareOptions';
 import { selectVehicle } from './tripOption';
 
 const [recommended, alternative] = planScenario({
@@ -18,7 +18,7 @@ test('each difference is the alternative minus the recommended option', () => {
     walkM: -700,
     rides: 1,
     durationMin: -1,
-    aircon: null,
+    aircon: 'someRides',
   });
 });
 
@@ -26,11 +26,26 @@ test('the fare difference follows the passenger type', () => {
   expect(compareOptions(alternative, recommended, 'discounted').fare).toBe(10.5);
 });
 
-test('the differences follow the selected vehicles', () => {
+test('selecting aircon changes the fare difference, but not the aircon that each card offers', () => {
   const airconRecommended = selectVehicle(recommended, 0, 'modern');
 
   expect(compareOptions(alternative, airconRecommended, 'regular')).toMatchObject({
     fare: 11,
-    aircon: null,
+    aircon: 'someRides',
   });
+});
+
+test('a card is no longer the cheapest once aircon makes it dearer', () => {
+  const { options } = planScenario({
+    routes: [
+      { ...createOneWay('A', [0, 0], [9000, 0]), fareZoneId: 'silay' },
+      addAircon(createOneWay('B', [0, 350], [9000, 0])),
+    ],
+    from: [0, 0],
+    to: [9000, 0],
+  });
+  const toggled = selectVehicle(options[1], 1, 'modern');
+
+  expect(getHeadline(options[1], options, 'regular')).toBe('cheapest');
+  expect(getHeadline(toggled, [options[0], toggled], 'regular')).toBe('anotherJeep');
 });

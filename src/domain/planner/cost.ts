@@ -4,6 +4,7 @@
  *
  * A `cost` is an integer count of 1/100,000 points, which makes every per-metre rate an integer.
  */
+import { memoize } from '@/domain/collections';
 import { findRouteFareRules, resolveFareRules } from '@/domain/dataset/fareRules';
 import type { Dataset, FareRule, RouteLine } from '@/domain/dataset/types';
 
@@ -21,6 +22,9 @@ const AIRCON_BONUS_POINTS = 8;
 
 /** Breaks a near tie in favour of a route on which the rider can choose the vehicle. */
 const SINGLE_VEHICLE_PENALTY = 0.3 * COST_PER_POINT;
+
+/** A route that may not run loses to a confirmed one that scores up to this much more. */
+export const UNCONFIRMED_ROUTE_POINTS = 2;
 
 /** The search cost of a ride as a function of its length. */
 export interface CostCurve {
@@ -43,20 +47,35 @@ export interface Pricing extends CostCurve {
   penalty: number;
 }
 
-/** `fareRules` holds one rule for each vehicle kind of a route, and is not empty. */
-function buildPricing(fareRules: FareRule[], preference: RidePreference): Pricing {
-  const preferredKind = preference === 'aircon' ? 'modern' : 'traditional';
-  const fareRule = fareRules.find((rule) => rule.vehicleKind === preferredKind) ?? fareRules[0];
-  const { baseFare, baseKm, perKm, minFare, vehicleKind } = fareRule;
+function computeRidePoints({ vehicleKind }: FareRule, preference: RidePreference): number {
   const hasBonus = preference === 'aircon' && vehicleKind === 'modern';
-  const ridePoints = POINTS_PER_RIDE - (hasBonus ? AIRCON_BONUS_POINTS : 0);
-  const penalty = fareRules.length === 1 ? SINGLE_VEHICLE_PENALTY : 0;
+  return POINTS_PER_RIDE - (hasBonus ? AIRCON_BONUS_POINTS : 0);
+}
+
+function buildCostCurve(rule: FareRule, preference: RidePreference): CostCurve {
+  const { baseFare, baseKm, perKm, minFare } = rule;
   const lowestFare = Math.max(minFare, baseFare);
   const lowestFareKm = baseKm + (perKm > 0 ? (lowestFare - baseFare) / perKm : 0);
   return {
-    baseCost: Math.round((ridePoints + lowestFare) * COST_PER_POINT) + penalty,
+    baseCost: Math.round((computeRidePoints(rule, preference) + lowestFare) * COST_PER_POINT),
     baseDistanceM: Math.round(lowestFareKm * 1000),
     fareCostPerM: Math.round((perKm * COST_PER_POINT) / 1000),
+  };
+}
+
+function buildPricing(route: RouteLine, rules: FareRule[], preference: RidePreference): Pricing {
+  const fareRules = findRouteFareRules(rules, route);
+  const preferredKind = preference === 'aircon' ? 'modern' : 'traditional';
+  const fareRule = fareRules.find((rule) => rule.vehicleKind === preferredKind) ?? fareRules[0];
+  const { baseCost, baseDistanceM, fareCostPerM } = buildCostCurve(fareRule, preference);
+  const penalty =
+    (fareRules.length === 1 ? SINGLE_VEHICLE_PENALTY : 0) +
+    (route.isUnconfirmed ? UNCONFIRMED_ROUTE_POINTS * COST_PER_POINT : 0);
+  const ridePoints = computeRidePoints(fareRule, preference);
+  return {
+    baseCost: baseCost + penalty,
+    baseDistanceM,
+    fareCostPerM,
     fareRules,
     fareRule,
     ridePoints,
@@ -67,6 +86,8 @@ function buildPricing(fareRules: FareRule[], preference: RidePreference): Pricin
 /** The prices of one query. */
 export interface FareTable {
   getPricing: (route: RouteLine) => Pricing;
+  /** No ride costs less than this curve. */
+  lowestCurve: CostCurve;
 }
 
 export function resolveFareTable(
@@ -75,13 +96,13 @@ export function resolveFareTable(
   preference: RidePreference,
 ): FareTable {
   const rules = resolveFareRules(dataset, travelDate);
-  const pricingsByRoute = new Map<RouteLine, Pricing>();
+  const curves = rules.map((rule) => buildCostCurve(rule, preference));
   return {
-    getPricing(route) {
-      const pricing =
-        pricingsByRoute.get(route) ?? buildPricing(findRouteFareRules(rules, route), preference);
-      pricingsByRoute.set(route, pricing);
-      return pricing;
+    getPricing: memoize((route) => buildPricing(route, rules, preference)),
+    lowestCurve: {
+      baseCost: Math.min(...curves.map((curve) => curve.baseCost)),
+      baseDistanceM: Math.max(...curves.map((curve) => curve.baseDistanceM)),
+      fareCostPerM: Math.min(...curves.map((curve) => curve.fareCostPerM)),
     },
   };
 }

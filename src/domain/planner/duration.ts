@@ -1,5 +1,5 @@
 const RIDE_SPEED_M_PER_MIN = 15_000 / 60;
-const WALK_SPEED_M_PER_MIN = 4800 / 60;
+export const WALK_SPEED_M_PER_MIN = 4800 / 60;
 const WAIT_PER_RIDE_MIN = 5;
 
 /** Returns whole minutes, including the wait for the vehicle. */

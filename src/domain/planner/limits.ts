@@ -1,12 +1,20 @@
 /** The longest walk to the first ride, from the last ride, or for a whole trip on foot. */
 export const MAX_ACCESS_WALK_M = 800;
 
+/** The longest whole trip on foot that is offered where a ride would gain little over it. */
+export const MAX_LONG_WALK_M = 1500;
+
 export const MAX_TRANSFER_WALK_M = 400;
 
 /** A shorter gap is within the accuracy of a route path, so it is not reported as a walk. */
 export const MIN_WALK_M = 15;
 
 export const MIN_RIDE_M = 300;
+
+export const MAX_RIDE_COUNT = 3;
+
+/** A jeep leaves its stand full, so within this distance of one a rider boards at the stand. */
+export const STAND_RADIUS_M = 400;
 
 /** The loop guard: the highest ratio of distance ridden to straight-line distance covered. */
 export const MAX_DETOUR_RATIO = 2.5;

@@ -1,3 +1,4 @@
+import type { RouteLine } from '@/domain/dataset/types';
 import { createLandmark } from '@test/fixtures/dataset';
 import { createOneWay, planScenario } from '@test/planner/tinyNetwork';
 
@@ -35,7 +36,7 @@ test('avoided routes are counted when they are the cause', () => {
     avoidedRouteIds: ['A'],
   });
 
-  expect(noTripCause).toEqual({ kind: 'avoidedRoutes', avoidedRouteCount: 1 });
+  expect(noTripCause).toEqual({ kind: 'avoidedRoutes', avoidedRouteCount: 1, hasDetour: false });
 });
 
 test('avoided routes are not blamed when they would give no trip either', () => {
@@ -54,6 +55,33 @@ test('the long way round is offered when it is the only trip', () => {
 
   expect(planScenario({ routes: outAndBack, from: [0, 0], to: [0, 1500] }).noTripCause).toEqual({
     kind: 'detourOnly',
+  });
+});
+
+describe('beside a long way round', () => {
+  const outAndBack = [...routes, createOneWay('B', [3000, 0], [0, 1600])];
+
+  function findCauseAvoiding(route: RouteLine) {
+    return planScenario({
+      routes: [...outAndBack, route],
+      from: [0, 0],
+      to: [0, 1600],
+      avoidedRouteIds: [route.id],
+    }).noTripCause;
+  }
+
+  test('an avoided route that goes direct is named first', () => {
+    expect(findCauseAvoiding(createOneWay('Direct', [0, 0], [0, 1600]))).toEqual({
+      kind: 'avoidedRoutes',
+      avoidedRouteCount: 1,
+      hasDetour: true,
+    });
+  });
+
+  test('an avoided route that also goes the long way is not blamed', () => {
+    expect(findCauseAvoiding(createOneWay('A2', [0, 0], [3000, 0]))).toEqual({
+      kind: 'detourOnly',
+    });
   });
 });
 

@@ -1,41 +1,57 @@
-import { findMinBy } from '@/domain/collections';
 import { measurePlanarDistanceM } from '@/domain/geo/projection';
 
 import { MAX_ACCESS_WALK_M } from './limits';
+import { SAMPLE_SPACING_M } from './network/buildTracks';
 import { projectOntoTrack } from './network/trackGeometry';
+import type { Pattern, PatternStop } from './network/types';
 import type { Query } from './query';
-import { selectTrips } from './selection/findTrips';
+import { findAllDrafts, resolveDraft } from './selection/findTrips';
 import type { DistantEndpoint, Endpoint, NoTripCause } from './types';
 
 const ENDPOINTS: Endpoint[] = ['from', 'to'];
 
+/** Measures to the nearest route that is not avoided, unless all are. */
 function describeDistantEndpoint(query: Query, endpoint: Endpoint): DistantEndpoint {
-  const { index, avoidedRouteIds } = query;
+  const { patterns, stops } = query.index;
   const { position } = query[endpoint];
-  const allowedPatterns = index.patterns.filter(({ route }) => !avoidedRouteIds.includes(route.id));
-  const candidates = (allowedPatterns.length > 0 ? allowedPatterns : index.patterns).map(
-    ({ track }) => {
-      const point = projectOntoTrack(track, position, track.vertices[0], track.lengthM);
-      return { track, point, distanceM: Math.round(measurePlanarDistanceM(position, point)) };
-    },
-  );
-  const nearest = findMinBy(candidates, (candidate) => candidate.distanceM);
-  return {
-    endpoint,
-    nearestRouteDistanceM: nearest.distanceM > MAX_ACCESS_WALK_M ? nearest.distanceM : null,
-  };
+  const isAvoided = ({ route }: Pattern): boolean => query.avoidedRouteIds.includes(route.id);
+  const areAllAvoided = patterns.every(isAvoided);
+  const isUsable = ({ patternIndex }: PatternStop): boolean =>
+    areAllAvoided || !isAvoided(patterns[patternIndex]);
+
+  let nearestSample = patterns[0].stops[0];
+  let nearestStopM = Infinity;
+  stops.forEach((stop) => {
+    const stopM = measurePlanarDistanceM(position, stop);
+    const sample = stopM < nearestStopM && stop.patternStops.find(isUsable);
+    if (!sample) return;
+    nearestSample = sample;
+    nearestStopM = stopM;
+  });
+  const { track } = patterns[nearestSample.patternIndex];
+  const point = projectOntoTrack(track, position, nearestSample, SAMPLE_SPACING_M);
+  const distanceM = Math.round(measurePlanarDistanceM(position, point));
+  return { endpoint, nearestRouteDistanceM: distanceM > MAX_ACCESS_WALK_M ? distanceM : null };
+}
+
+function hasTrip(query: Query): boolean {
+  return findAllDrafts(query, 0).some((draft) => resolveDraft(query, draft));
 }
 
 /** Explains why `query` has no trip, by lifting one constraint at a time. */
 export function findNoTripCause(query: Query): NoTripCause {
   if (query.index.patterns.length === 0) return { kind: 'noConnection' };
 
-  const hasTrip = (avoidedRouteIds: string[]): boolean =>
-    selectTrips({ ...query, allowsDetour: true, avoidedRouteIds }).length > 0;
-  if (!query.allowsDetour && hasTrip(query.avoidedRouteIds)) return { kind: 'detourOnly' };
-
+  const hasDetour = !query.allowsDetour && hasTrip({ ...query, allowsDetour: true });
   const avoidedRouteCount = query.avoidedRouteIds.length;
-  if (avoidedRouteCount > 0 && hasTrip([])) return { kind: 'avoidedRoutes', avoidedRouteCount };
+  // Beside a long way round, the avoided routes are the cause only if they give a direct trip.
+  if (
+    avoidedRouteCount > 0 &&
+    hasTrip({ ...query, avoidedRouteIds: [], allowsDetour: !hasDetour })
+  ) {
+    return { kind: 'avoidedRoutes', avoidedRouteCount, hasDetour };
+  }
+  if (hasDetour) return { kind: 'detourOnly' };
 
   const distantEndpoints = ENDPOINTS.filter(
     (endpoint) => query[endpoint].shortestWalkM > MAX_ACCESS_WALK_M,

@@ -1,19 +1,24 @@
 import * as fc from 'fast-check';
 
 import { sumBy } from '@/domain/collections';
+import type { VehicleKind } from '@/domain/dataset/types';
+import type { PassengerType } from '@/domain/fares/types';
 import { toLatLng, type LatLng } from '@/domain/geo/coordinates';
 import { measureDistanceM, measurePathLengthM } from '@/domain/geo/distance';
 import { arbitraryScenario } from '@test/planner/arbitraryScenario';
 import { computeExactFare } from '@test/planner/bruteForce';
 import { planScenario, type Scenario } from '@test/planner/tinyNetwork';
 
-import { getRideLegs } from './tripOption';
-import type { RideLeg, TripOption } from './types';
+import { compareOptions, getHeadline } from './compareOptions';
+import { getRideLegs, selectVehicle } from './tripOption';
+import type { OptionReason, RideLeg, TripOption } from './types';
 
 const PARAMETERS = { seed: 2027, numRuns: 400 };
 
 /** The planner's projection and the test's ruler differ by a few metres over a long ride. */
 const TOLERANCE_M = 3;
+
+const MAX_WALKS_M = { access: 800, transfer: 400, egress: 800, direct: 1500 };
 
 /** Every property sees the same seeded scenarios, so each is planned once. */
 const optionsByScenario = new Map<string, TripOption[]>();
@@ -41,6 +46,10 @@ function checkEveryRide(check: (ride: RideLeg, scenario: Scenario) => void) {
   );
 }
 
+function listRoutes(ride: RideLeg) {
+  return [ride, ...ride.interchangeableRides].map(({ route }) => route);
+}
+
 function expectWithinLoopGuard(rides: RideLeg[]) {
   const straightLineM = measureDistanceM(
     toLatLng(rides[0].from),
@@ -63,10 +72,10 @@ test('the generated scenarios cover trips of zero to three rides', () => {
   expect(new Set(options.map((option) => option.rides))).toEqual(new Set([0, 1, 2, 3]));
 });
 
-test('a transfer walk is at most 400 m and any other walk at most 800 m', () => {
+test('a walk is at most 400 m at a transfer, 800 m at an end and 1,500 m for the whole way', () => {
   checkEveryOption(({ legs }) => {
     for (const leg of legs.filter((candidate) => candidate.kind === 'walk')) {
-      expect(leg.distanceM).toBeLessThanOrEqual(leg.purpose === 'transfer' ? 400 : 800);
+      expect(leg.distanceM).toBeLessThanOrEqual(MAX_WALKS_M[leg.purpose]);
     }
   });
 });
@@ -105,15 +114,29 @@ test('the whole option passes the loop guard unless the long way round is allowe
   });
 });
 
-test('no route is used twice', () => {
+test('an interchangeable ride starts within 30 m, ends within 100 m and costs within ₱1', () => {
+  checkEveryRide(({ from, to, faresByVehicle, route, interchangeableRides }) => {
+    for (const other of interchangeableRides) {
+      expect(measureDistanceM(toLatLng(from), other.geometry[0])).toBeLessThan(30.1);
+      expect(measureDistanceM(toLatLng(to), other.geometry.at(-1)!)).toBeLessThan(100.1);
+      for (const kind of route.vehicleKinds.filter((offered) => other.faresByVehicle[offered])) {
+        const difference = other.faresByVehicle[kind]!.regular - faresByVehicle[kind]!.regular;
+        expect(Math.abs(difference)).toBeLessThanOrEqual(1);
+      }
+    }
+  });
+});
+
+test('no route is used or listed twice', () => {
   checkEveryOption((option) => {
-    expect(new Set(getRideLegs(option).map((ride) => ride.route.id)).size).toBe(option.rides);
+    const routes = getRideLegs(option).flatMap(listRoutes);
+    expect(new Set(routes).size).toBe(routes.length);
   });
 });
 
 test('no avoided or inactive route is ridden or listed as interchangeable', () => {
   checkEveryRide((ride, { avoidedRouteIds }) => {
-    for (const route of [ride.route, ...ride.interchangeableRoutes]) {
+    for (const route of listRoutes(ride)) {
       expect(route.active).toBe(true);
       expect(avoidedRouteIds).not.toContain(route.id);
     }
@@ -168,4 +191,99 @@ test('under the cheapest preference the options are in score order', () => {
 
 test('the same input gives the same output', () => {
   checkEveryResult((options, scenario) => expect(planScenario(scenario).options).toEqual(options));
+});
+
+describe('with any vehicles selected and any passenger type', () => {
+  const arbitraryChoices = fc.record({
+    vehicleKinds: fc.infiniteStream(fc.constantFrom<VehicleKind>('traditional', 'modern')),
+    passengerType: fc.constantFrom<PassengerType>('regular', 'discounted'),
+  });
+
+  /** Returns the figures that a rider reads on a card and its steps. */
+  function readCard(option: TripOption, passengerType: PassengerType) {
+    const rides = getRideLegs(option);
+    const walks = option.legs.filter((leg) => leg.kind === 'walk');
+    const airconRides = rides.filter((ride) =>
+      listRoutes(ride).some((route) => route.vehicleKinds.includes('modern')),
+    );
+    return {
+      fare: sumBy(rides, (ride) => ride.faresByVehicle[ride.vehicleKind]![passengerType]),
+      walkM: sumBy(walks, (walk) => Math.round(walk.distanceM / 10) * 10),
+      rides: rides.length,
+      durationMin: sumBy(option.legs, (leg) => leg.durationMin),
+      airconShare: airconRides.length / rides.length,
+      isConfirmed: !rides.some((ride) => ride.route.isUnconfirmed),
+    };
+  }
+
+  function listAlternatives(options: TripOption[], passengerType: PassengerType) {
+    const cards = options.map((option) => readCard(option, passengerType));
+    return options.slice(1).map((option, index) => ({
+      headline: getHeadline(option, options, passengerType)!,
+      difference: compareOptions(option, options[0], passengerType),
+      card: cards[index + 1],
+      recommended: cards[0],
+      cards,
+    }));
+  }
+
+  function checkEveryAlternative(
+    check: (alternative: ReturnType<typeof listAlternatives>[number]) => void,
+  ) {
+    const choices = fc.sample(arbitraryChoices, PARAMETERS);
+    fc.sample(arbitraryScenario, PARAMETERS).forEach((scenario, index) => {
+      const { vehicleKinds, passengerType } = choices[index];
+      const options = getOptions(scenario);
+      const toggledOptions = options.map((option) =>
+        option.legs.reduce(
+          (toggled, _, legIndex) =>
+            selectVehicle(toggled, legIndex, vehicleKinds.next().value as VehicleKind),
+          option,
+        ),
+      );
+      listAlternatives(options, 'regular').forEach(check);
+      listAlternatives(toggledOptions, passengerType).forEach(check);
+    });
+  }
+
+  test('every headline agrees with the figures on the cards', () => {
+    const headlines = new Set<OptionReason>();
+    checkEveryAlternative(({ headline, card, recommended, cards }) => {
+      const isLowest = (name: 'walkM' | 'durationMin' | 'fare') =>
+        card[name] < recommended[name] && cards.every((other) => card[name] <= other[name]);
+      const truthByHeadline: Record<OptionReason, boolean> = {
+        recommended: false,
+        leastWalking: isLowest('walkM'),
+        fastest: isLowest('durationMin'),
+        cheapest: isLowest('fare'),
+        fewerRides: card.rides < recommended.rides,
+        aircon: card.airconShare > recommended.airconShare,
+        confirmedRoute: card.isConfirmed && !recommended.isConfirmed,
+        anotherJeep: card.rides > 0,
+      };
+      expect(truthByHeadline).toMatchObject({ [headline]: true });
+      headlines.add(headline);
+    });
+    expect(headlines.size).toBeGreaterThanOrEqual(6);
+  });
+
+  test('every difference is that of the figures on the two cards', () => {
+    checkEveryAlternative(({ difference, card, recommended }) => {
+      for (const name of ['fare', 'walkM', 'rides', 'durationMin'] as const) {
+        expect(difference[name]).toBe(card[name] - recommended[name]);
+      }
+    });
+  });
+
+  test('every aircon claim agrees with the jeeps on the two cards', () => {
+    checkEveryAlternative(({ difference: { aircon }, card, recommended }) => {
+      const truthByClaim = {
+        none: card.airconShare === 0 && recommended.airconShare > 0,
+        available: card.airconShare > 0 && recommended.airconShare === 0,
+        someRides: card.airconShare > 0 && card.airconShare < 1 && recommended.airconShare === 1,
+        everyRide: card.airconShare === 1 && recommended.airconShare < 1,
+      };
+      expect(truthByClaim).toMatchObject(aircon ? { [aircon]: true } : {});
+    });
+  });
 });

@@ -1,4 +1,5 @@
-import { createLandmark } from '@test/fixtures/dataset';
+import { findFareRule } from '@/domain/dataset/fareRules';
+import { createDataset, createLandmark } from '@test/fixtures/dataset';
 import { createOneWay, listTrips, type Scenario } from '@test/planner/tinyNetwork';
 
 test('a transfer is at the exact crossing of two routes', () => {
@@ -107,4 +108,22 @@ test('each ride is priced by its own zone', () => {
   expect(listTrips({ routes, from: [0, 0], to: [10_000, 0] })).toEqual([
     'A (0,0)→(5000,0) 5000 m ₱15 ~ SIL (5000,0)→(10000,0) 5000 m ₱16',
   ]);
+});
+
+test.each([
+  ['2027-02-28', 'A/SIL (0,0)→(3000,0) 3000 m ₱13'],
+  ['2027-03-01', 'SIL (0,0)→(3000,0) 3000 m ₱14'],
+])('a city fare that rises on 2027-03-01 decides the trip on %s', (travelDate, expectedTrip) => {
+  const cityRule = findFareRule(createDataset().fareRules, 'city', 'traditional')!;
+  const upcomingFareRules = [
+    { ...cityRule, baseFare: 16, minFare: 16, effectiveDate: '2027-03-01' },
+  ];
+  const routes = [
+    createOneWay('A', [0, 0], [3000, 0]),
+    { ...createOneWay('SIL', [0, 0], [3000, 0]), fareZoneId: 'silay' },
+  ];
+
+  expect(listTrips({ routes, upcomingFareRules, travelDate, from: [0, 0], to: [3000, 0] })).toEqual(
+    [expectedTrip],
+  );
 });

@@ -2,7 +2,7 @@ import { findNoTripCause } from './noTripCause';
 import { buildOption } from './options/buildOption';
 import { createQuery } from './query';
 import type { RouteIndex } from './routeIndex';
-import { rankTrips, selectTrips } from './selection/findTrips';
+import { selectTrips } from './selection/selectTrips';
 import type { PlanRequest, PlanResult } from './types';
 
 /** Plans a trip. docs/planning.md describes the rules and the algorithm. */
@@ -12,9 +12,6 @@ export function planTrips(index: RouteIndex, request: PlanRequest): PlanResult {
   if (trips.length === 0)
     return { options: [], feederOptions: [], noTripCause: findNoTripCause(query) };
 
-  const rankedTrips = rankTrips(trips, request.ridePreference);
-  const options = rankedTrips.map((trip, rank) =>
-    buildOption(query, trip, rank === 0 ? 'recommended' : 'anotherJeep'),
-  );
+  const options = trips.map(({ trip, reason }) => buildOption(query, trip, reason));
   return { options, feederOptions: [], noTripCause: null };
 }

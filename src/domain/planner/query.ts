@@ -3,7 +3,7 @@ import type { PlanarPoint } from '@/domain/geo/projection';
 import type { PlaceRef } from '@/domain/places/types';
 import type { WalkTree } from '@/domain/walking/walkModel';
 
-import { resolveFareTable, type FareTable } from './cost';
+import { resolveFareTable, WALK_COST_PER_M, type FareTable } from './cost';
 import { MAX_ACCESS_WALK_M, RELAXED_WALK_TOLERANCE, type WalkTolerance } from './limits';
 import type { RouteIndex } from './routeIndex';
 import type { PlanRequest } from './types';
@@ -25,6 +25,9 @@ export interface Query extends Omit<PlanRequest, 'from' | 'to'> {
   from: QueryEndpoint;
   to: QueryEndpoint;
   walkTolerance: WalkTolerance;
+  walkCostPerM: number;
+  /** The search may skip trips whose walks add up to more. */
+  maxTotalWalkM: number;
 }
 
 export function createQueryEndpoint(
@@ -60,5 +63,7 @@ export function createQuery(index: RouteIndex, request: PlanRequest): Query {
     from: resolveEndpoint(index, request.from, MAX_ACCESS_WALK_M),
     to: resolveEndpoint(index, request.to, MAX_ACCESS_WALK_M),
     walkTolerance: RELAXED_WALK_TOLERANCE,
+    walkCostPerM: WALK_COST_PER_M,
+    maxTotalWalkM: Infinity,
   };
 }

@@ -1,8 +1,8 @@
 import { sumBy } from '@/domain/collections';
-import type { PlanarPoint } from '@/domain/geo/projection';
+import { measurePlanarDistanceM, type PlanarPoint } from '@/domain/geo/projection';
 
-import { MAX_DETOUR_RATIO, MIN_RIDE_M } from './limits';
-import type { Pattern, TrackPoint } from './network/types';
+import { MAX_DETOUR_RATIO, MIN_RIDE_M, STAND_RADIUS_M } from './limits';
+import type { Pattern, Track, TrackPoint } from './network/types';
 
 export interface Ride<Point extends TrackPoint = TrackPoint> {
   pattern: Pattern;
@@ -36,9 +36,24 @@ export function isRideAllowed(board: PlanarPoint, alight: PlanarPoint, distanceM
   return distanceM * distanceM <= SQUARED_DETOUR_RATIO * (deltaX * deltaX + deltaY * deltaY);
 }
 
-/** Applies the loop guard to a whole trip, from its first boarding to its last alighting. */
+/** Checks that `point` is not on the way into or out of a nearby stand. */
+export function canBoardAt({ stands, isLoop, lengthM }: Track, point: TrackPoint): boolean {
+  if (stands.some((stand) => stand.offsetM === point.offsetM)) return true;
+  return stands.every((stand) => {
+    const deltaM = Math.abs(point.offsetM - stand.offsetM);
+    const trackDistanceM = isLoop ? Math.min(deltaM, lengthM - deltaM) : deltaM;
+    const isAnotherPass = trackDistanceM > STAND_RADIUS_M * MAX_DETOUR_RATIO;
+    return isAnotherPass || measurePlanarDistanceM(stand, point) > STAND_RADIUS_M;
+  });
+}
+
+/** Returns the distance ridden over the straight line from first boarding to last alighting. */
+export function measureDetourRatio(rides: Ride[]): number {
+  const straightLineM = measurePlanarDistanceM(rides[0].board, rides[rides.length - 1].alight);
+  return sumBy(rides, (ride) => ride.distanceM) / straightLineM;
+}
+
+/** Applies the loop guard to a whole trip. */
 export function isDetour(rides: Ride[]): boolean {
-  if (rides.length < 2) return false;
-  const totalDistanceM = sumBy(rides, (ride) => ride.distanceM);
-  return !isRideAllowed(rides[0].board, rides[rides.length - 1].alight, totalDistanceM);
+  return rides.length > 1 && measureDetourRatio(rides) > MAX_DETOUR_RATIO;
 }

@@ -3,12 +3,17 @@ import { createProjection, type Projection } from '@/domain/geo/projection';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 import { buildLandmarkIndex, type LandmarkIndex } from '@/domain/places/landmarkIndex';
 import { createVicinityIndex, type VicinityIndex } from '@/domain/places/vicinityIndex';
-import type { NearbyStops, WalkModel, WalkRouter } from '@/domain/walking/walkModel';
+import type { WalkModel, WalkRouter } from '@/domain/walking/walkModel';
 
-import { MAX_TRANSFER_WALK_M, MIN_RIDE_M, RELAXED_WALK_TOLERANCE } from './limits';
+import { UNREACHABLE_COST, WALK_COST_PER_M } from './cost';
+import { MIN_RIDE_M, STAND_RADIUS_M } from './limits';
 import { buildTracks, sampleTrack } from './network/buildTracks';
 import { computeTransferPenalties, createStopRegistry, type StopRegistry } from './network/stops';
-import type { Pattern, Stop } from './network/types';
+import type { Cell, Pattern, PatternStop, Stop, Track, TrackPoint } from './network/types';
+import { canBoardAt } from './ride';
+
+/** Without it, a rider near a stand would be sent just outside its radius to hail a full jeep. */
+const STAND_BONUS = STAND_RADIUS_M * WALK_COST_PER_M;
 
 /** The geometry that `planTrips` precomputes. It depends on no preference, date or price. */
 export interface RouteIndex {
@@ -16,13 +21,35 @@ export interface RouteIndex {
   projection: Projection;
   patterns: Pattern[];
   stops: Stop[];
-  /** For each stop, the stops within a transfer walk. */
-  transfers: NearbyStops[];
+  cells: Cell[];
+  findStopIndexes: StopRegistry['findStopIndexes'];
   /** For each stop, the tie-breaking cost of a transfer there. */
   transferPenalties: number[];
   walkRouter: WalkRouter;
   landmarkIndex: LandmarkIndex;
   vicinityIndex: VicinityIndex;
+}
+
+function computeBoardingCost(track: Track, point: TrackPoint): number {
+  if (track.stands.length === 0) return 0;
+  if (track.stands.includes(point)) return -STAND_BONUS;
+  return canBoardAt(track, point) ? 0 : UNREACHABLE_COST;
+}
+
+function buildPatternStops(
+  track: Track,
+  patternIndex: number,
+  registry: StopRegistry,
+): PatternStop[] {
+  return sampleTrack(track).map((sample) => {
+    const { x, y, offsetM, segmentIndex } = sample;
+    const stopIndex = registry.registerSample(sample);
+    const { cellIndex, patternStops } = registry.stops[stopIndex];
+    const boardingCost = computeBoardingCost(track, sample);
+    const stop = { x, y, offsetM, segmentIndex, stopIndex, patternIndex, cellIndex, boardingCost };
+    patternStops.push(stop);
+    return stop;
+  });
 }
 
 function* buildPatterns(
@@ -35,8 +62,10 @@ function* buildPatterns(
     if (!route.active) continue;
     for (const track of buildTracks(route, projection)) {
       if (track.lengthM < MIN_RIDE_M) continue;
-      const stops = sampleTrack(track).map((sample) => registry.addSample(sample, patterns.length));
-      patterns.push({ route, track, stops });
+      const patternIndex = patterns.length;
+      const stops = buildPatternStops(track, patternIndex, registry);
+      const cellIndexes = Array.from(new Set(stops.map((stop) => stop.cellIndex)));
+      patterns.push({ patternIndex, route, track, stops, cellIndexes });
       yield;
     }
   }
@@ -55,21 +84,15 @@ export function* buildRouteIndex(
   yield;
   const transferPenalties = yield* computeTransferPenalties(dataset, projection, registry);
 
-  const { stops } = registry;
+  const { stops, findStopIndexes } = registry;
   const walkRouter = yield* walkModel.buildRouter(stops.map(projection.unproject));
-  const transfers: NearbyStops[] = [];
-  for (let stopIndex = 0; stopIndex < stops.length; stopIndex++) {
-    transfers.push(
-      walkRouter.findNearbyStops(stopIndex, MAX_TRANSFER_WALK_M + RELAXED_WALK_TOLERANCE.transferM),
-    );
-    yield;
-  }
   return {
     dataset,
     projection,
     patterns,
     stops,
-    transfers,
+    cells: registry.listCells(),
+    findStopIndexes,
     transferPenalties,
     walkRouter,
     landmarkIndex,

@@ -1,9 +1,11 @@
 import { addAircon, createOneWay, planScenario } from '@test/planner/tinyNetwork';
 
 import {
+  getDisplayedWalkM,
   getInterchangeableRoutes,
   getRideFare,
   getRideLegs,
+  getRouteRides,
   getTripFare,
   selectVehicle,
 } from './tripOption';
@@ -24,6 +26,36 @@ test('a ride knows the fare of the vehicle that is not selected', () => {
 
 test('the discounted trip fare is the sum of each ride, discounted and rounded', () => {
   expect(getTripFare(option, 'discounted')).toBe(13.75 + 10.5);
+});
+
+test('the displayed walk is the sum of the rounded walks', () => {
+  const routes = [createOneWay('A', [0, 0], [3000, 0])];
+  const { options } = planScenario({ routes, from: [0, 104], to: [3000, 204] });
+
+  expect(getDisplayedWalkM(options[0])).toBe(100 + 200);
+});
+
+describe('aircon that only an interchangeable route has', () => {
+  const [sharedOption] = planScenario({
+    routes: [
+      createOneWay('3B', [0, 0], [3000, 0]),
+      addAircon(createOneWay('3', [0, 0], [3000, 80])),
+    ],
+    from: [0, 0],
+    to: [3000, 0],
+  }).options;
+
+  test('is offered on the card', () => {
+    expect(getRideLegs(sharedOption)).toMatchObject([
+      { route: { code: '3B' }, faresByVehicle: { modern: { regular: 15 } } },
+    ]);
+  });
+
+  test('makes that route the one to hail once it is selected', () => {
+    const [leg] = getRideLegs(selectVehicle(sharedOption, 0, 'modern'));
+
+    expect(getRouteRides(leg).map(({ route }) => route.code)).toEqual(['3']);
+  });
 });
 
 describe('selectVehicle', () => {

@@ -90,10 +90,7 @@ export function getInterchangeableRoutes(leg: RideLeg): RouteLine[] {
 }
 
 export function hasUnconfirmedRoute(option: TripOption): boolean {
-  return getRideLegs(option).some((leg) => {
-    const { route } = getRouteRides(leg)[0];
-    return 'isUnconfirmed' in route && route.isUnconfirmed === true;
-  });
+  return getRideLegs(option).some((leg) => getRouteRides(leg)[0].route.isUnconfirmed);
 }
 
 /**

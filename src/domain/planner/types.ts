@@ -146,7 +146,7 @@ export interface DistantEndpoint {
 
 export type NoTripCause =
   | { kind: 'tooFarFromRoute'; distantEndpoints: DistantEndpoint[] }
-  | { kind: 'avoidedRoutes'; avoidedRouteCount: number }
+  | { kind: 'avoidedRoutes'; avoidedRouteCount: number; hasDetour: boolean }
   | { kind: 'detourOnly' }
   | { kind: 'noConnection' };
 

@@ -1,7 +1,11 @@
 import type { LatLng } from '@/domain/geo/coordinates';
 import { measureDistanceM } from '@/domain/geo/distance';
 import { createPointGrid } from '@/domain/geo/pointGrid';
-import { createProjection } from '@/domain/geo/projection';
+import {
+  createProjection,
+  measurePlanarDistanceM,
+  type PlanarPoint,
+} from '@/domain/geo/projection';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 
 import type { NearbyStops, Walk, WalkModel, WalkRouter } from './walkModel';
@@ -18,8 +22,10 @@ export function findStraightLineWalk(from: LatLng, to: LatLng, maxDistanceM: num
 function* buildRouter(stops: LatLng[]): IncrementalTask<WalkRouter> {
   const { project } = createProjection(stops[0] ?? [0, 0]);
   const grid = createPointGrid(GRID_CELL_SIZE_M);
-  for (const stop of stops) {
-    const stopIndex = grid.addPoint(project(stop));
+  const positions: PlanarPoint[] = [];
+  for (let stopIndex = 0; stopIndex < stops.length; stopIndex++) {
+    positions.push(project(stops[stopIndex]));
+    grid.addPoint(positions[stopIndex]);
     if (stopIndex % STOPS_PER_SLICE === 0) yield;
   }
 
@@ -29,7 +35,12 @@ function* buildRouter(stops: LatLng[]): IncrementalTask<WalkRouter> {
   }
 
   return {
-    findNearbyStops: (stopIndex, maxDistanceM) => findStopsAround(stops[stopIndex], maxDistanceM),
+    measureStopWalkM(fromIndex, toIndex, maxDistanceM) {
+      const distanceM = Math.round(
+        measurePlanarDistanceM(positions[fromIndex], positions[toIndex]),
+      );
+      return distanceM <= maxDistanceM ? distanceM : Infinity;
+    },
     buildWalkTree: (root, maxDistanceM) => ({
       nearbyStops: findStopsAround(root, maxDistanceM),
       findWalkTo: (point) => findStraightLineWalk(root, point, maxDistanceM),

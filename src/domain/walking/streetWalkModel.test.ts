@@ -51,7 +51,7 @@ test.each([
 
 test('a stop off the centre line is at distance 0 from itself', () => {
   const router = createWalkRouter(CRESCENT, [[12, 50]]);
-  expect(router.findNearbyStops(0, 400)).toEqual({ stopIndexes: [0], distancesM: [0] });
+  expect(router.measureStopWalkM(0, 0, 400)).toBe(0);
 });
 
 describe('from any pin', () => {

@@ -1,3 +1,4 @@
+import { memoize } from '@/domain/collections';
 import type { Landmark } from '@/domain/dataset/types';
 import type { LatLng } from '@/domain/geo/coordinates';
 import { measurePlanarDistanceM } from '@/domain/geo/projection';
@@ -42,10 +43,18 @@ export function* buildStreetWalkModel(
 
 function* buildRouter(context: WalkContext, stops: LatLng[]): IncrementalTask<WalkRouter> {
   const stopTable = yield* buildStopTable(context, stops);
-  return {
-    findNearbyStops(stopIndex, maxDistanceM) {
+  const getNearbyStops = memoize((maxDistanceM: number) =>
+    memoize((stopIndex: number) => {
       const tree = buildShortestPathTree(context.graph, stopTable.stops[stopIndex], maxDistanceM);
       return collectNearbyStops(context, stopTable, tree);
+    }),
+  );
+  return {
+    measureStopWalkM(fromIndex, toIndex, maxDistanceM) {
+      if (fromIndex === toIndex) return 0;
+      const { stopIndexes, distancesM } = getNearbyStops(maxDistanceM)(fromIndex);
+      const nearbyIndex = stopIndexes.indexOf(toIndex);
+      return nearbyIndex < 0 ? Infinity : distancesM[nearbyIndex];
     },
     buildWalkTree(root, maxDistanceM) {
       const tree = buildShortestPathTree(context.graph, snapPin(context, root), maxDistanceM);

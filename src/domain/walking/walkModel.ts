@@ -35,8 +35,8 @@ export interface WalkTree {
 
 /** Walking queries over a fixed list of stops. A walk is equally long in both directions. */
 export interface WalkRouter {
-  /** Returns the stops within `maxDistanceM` of a stop, including that stop at distance 0. */
-  findNearbyStops: (stopIndex: number, maxDistanceM: number) => NearbyStops;
+  /** Returns the whole metres between two stops, or infinity if that exceeds `maxDistanceM`. */
+  measureStopWalkM: (fromIndex: number, toIndex: number, maxDistanceM: number) => number;
   /** The tree stays valid across later calls: a search holds one for each endpoint. */
   buildWalkTree: (root: LatLng, maxDistanceM: number) => WalkTree;
   /** Returns the shortest walk between two route points, or null if it exceeds `maxDistanceM`. */

@@ -14,14 +14,20 @@ function buildTrack(route: RouteLine, projection: Projection): Track {
     vertices.push({ x: point.x, y: point.y, offsetM: Math.round(offsetM), segmentIndex: index });
   }
   const lengthM = Math.round(offsetM);
-  return { path, vertices, lengthM, isLoop: direction === 'loop', terminals, streets };
+  const isLoop = direction === 'loop';
+  const lastIndex = path.length - 1;
+  // A loop's last vertex is its first, and no jeep leaves from the last vertex of another track.
+  const stands = terminals
+    .filter(({ isStand, pathIndex }) => isStand && (isLoop || pathIndex < lastIndex))
+    .map(({ pathIndex }) => vertices[pathIndex % lastIndex]);
+  return { path, vertices, lengthM, isLoop, terminals, streets, stands };
 }
 
 function reverseRoute(route: RouteLine): RouteLine {
   const lastIndex = route.path.length - 1;
-  const terminals = route.terminals.map(({ name, pathIndex }) => ({
-    name,
-    pathIndex: lastIndex - pathIndex,
+  const terminals = route.terminals.map((terminal) => ({
+    ...terminal,
+    pathIndex: lastIndex - terminal.pathIndex,
   }));
   const streets = route.streets.map(({ name }, index) => ({
     name,
@@ -61,10 +67,10 @@ function appendGridCrossings(samples: TrackPoint[], start: TrackPoint, end: Trac
 }
 
 /**
- * Returns the ends and corners of `track` and its crossings with a fixed grid, in driving order.
+ * Returns the ends, corners and stands of `track` and its crossings with a fixed grid, in order.
  * The grid is the same for all tracks, so routes on one street are sampled at the same points.
  */
-export function sampleTrack({ vertices, isLoop }: Track): TrackPoint[] {
+export function sampleTrack({ vertices, isLoop, stands }: Track): TrackPoint[] {
   const samples = [vertices[0]];
   for (let index = 1; index < vertices.length; index++) {
     const start = vertices[index - 1];
@@ -75,6 +81,7 @@ export function sampleTrack({ vertices, isLoop }: Track): TrackPoint[] {
     const exceedsMaxGap = gapM > SAMPLE_SPACING_M * Math.SQRT2;
     if (
       exceedsMaxGap ||
+      stands.includes(start) ||
       (gapM >= MIN_SAMPLE_GAP_M && isCorner(previous, start, end, MIN_CORNER_ANGLE_DEG))
     ) {
       samples.push(start);

@@ -5,38 +5,67 @@ import type { PlanarPoint, Projection } from '@/domain/geo/projection';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 
 import { WALK_COST_PER_M } from '../cost';
-import type { PatternStop, Stop, TrackPoint } from './types';
+import { MAX_TRANSFER_WALK_M, RELAXED_WALK_TOLERANCE } from '../limits';
+import type { Cell, Stop } from './types';
 
 /** Wide enough for both carriageways of a divided road to share a stop. */
 export const STOP_RADIUS_M = 25;
 
-const GRID_CELL_SIZE_M = 170;
+const POINT_GRID_SIZE_M = 100;
+
+const CELL_SIZE_M = MAX_TRANSFER_WALK_M + RELAXED_WALK_TOLERANCE.transferM;
+
+/** No stop is further than this from the centre of its cell. */
+export const CELL_RADIUS_M = Math.ceil(CELL_SIZE_M * Math.SQRT1_2);
 
 export interface StopRegistry {
   stops: Stop[];
-  /** Assigns `sample` to the stop at its position, which is created if there is none. */
-  addSample: (sample: TrackPoint, patternIndex: number) => PatternStop;
+  /** Returns the index of the stop at `sample`, which is created if there is none. */
+  registerSample: (sample: PlanarPoint) => number;
   findStopIndexes: (center: PlanarPoint, radiusM: number) => number[];
+  listCells: () => Cell[];
 }
 
 export function createStopRegistry(): StopRegistry {
   const stops: Stop[] = [];
-  const grid = createPointGrid(GRID_CELL_SIZE_M);
+  const stopGrid = createPointGrid(POINT_GRID_SIZE_M);
+  const cellCenters: PlanarPoint[] = [];
+  const cellGrid = createPointGrid(CELL_SIZE_M);
 
-  function addSample(sample: TrackPoint, patternIndex: number): PatternStop {
-    const { x, y, offsetM, segmentIndex } = sample;
+  function registerCell({ x, y }: PlanarPoint): number {
+    const center = {
+      x: Math.round(x / CELL_SIZE_M) * CELL_SIZE_M,
+      y: Math.round(y / CELL_SIZE_M) * CELL_SIZE_M,
+    };
+    const cellIndex = cellGrid.findPointsWithin(center, 0).indexes[0] ?? cellGrid.addPoint(center);
+    cellCenters[cellIndex] = center;
+    return cellIndex;
+  }
+
+  function registerSample(sample: PlanarPoint): number {
     const stopIndex =
-      grid.findPointsWithin(sample, STOP_RADIUS_M).indexes[0] ?? grid.addPoint(sample);
-    const patternStop = { x, y, offsetM, segmentIndex, stopIndex, patternIndex };
-    stops[stopIndex] ??= { x, y, patternStops: [] };
-    stops[stopIndex].patternStops.push(patternStop);
-    return patternStop;
+      stopGrid.findPointsWithin(sample, STOP_RADIUS_M).indexes[0] ?? stopGrid.addPoint(sample);
+    // Whole metres keep the search's distance arithmetic in integers.
+    stops[stopIndex] ??= {
+      x: Math.round(sample.x) | 0,
+      y: Math.round(sample.y) | 0,
+      cellIndex: registerCell(sample),
+      patternStops: [],
+    };
+    return stopIndex;
+  }
+
+  function buildCell(center: PlanarPoint, cellIndex: number): Cell {
+    const { indexes } = cellGrid.findPointsWithin(center, 2 * CELL_RADIUS_M);
+    const neighborIndexes = [cellIndex].concat(indexes.filter((index) => index !== cellIndex));
+    return { x: center.x, y: center.y, neighborIndexes };
   }
 
   return {
     stops,
-    addSample,
-    findStopIndexes: (center, radiusM) => grid.findPointsWithin(center, radiusM).indexes,
+    registerSample,
+    findStopIndexes: (center, radiusM) => stopGrid.findPointsWithin(center, radiusM).indexes,
+    listCells: () => cellCenters.map(buildCell),
   };
 }
 

@@ -1,108 +1,185 @@
-import { sumBy } from '@/domain/collections';
+import type { RouteLine } from '@/domain/dataset/types';
 
-import { UNREACHABLE_COST, WALK_COST_PER_M } from '../cost';
-import type { Pattern } from '../network/types';
-import type { Query, QueryEndpoint } from '../query';
+import { UNREACHABLE_COST } from '../cost';
+import { MAX_TRANSFER_WALK_M } from '../limits';
+import type { PatternStop } from '../network/types';
+import type { Query } from '../query';
 import type { RouteIndex } from '../routeIndex';
-import { createLabelTable, labelArrivals, labelTransfers, type LabelTable } from './labels';
-import { scanPattern } from './scanPattern';
-import type { Boarding, PatternScan, SearchDirection, SearchRide } from './types';
+import { enforceLoopGuard, findMinCellCost } from './scanPattern';
+import type { Boarding, Frontier, SearchDirection, SearchRide } from './types';
 
-/** The stops at which the search from one endpoint can start its next ride. */
-export interface Frontier {
-  query: Query;
-  endpoint: QueryEndpoint;
-  direction: SearchDirection;
-  labels: LabelTable;
+/** A ride that ends at a stop, from which a transfer walk can start. */
+interface Arrival {
+  ride: SearchRide;
+  /** Includes the stop's transfer penalty. */
+  cost: number;
+  x: number;
+  y: number;
 }
 
-/** The rides that leave a frontier. */
-export interface RideSet {
-  frontier: Frontier;
-  ridesByPattern: SearchRide[][];
-  /** For each stop, a lower bound on the cost of finishing the trip from it. */
-  remainingCosts: number[];
+function createCosts(length: number): number[] {
+  return new Array<number>(length).fill(UNREACHABLE_COST);
 }
 
-/** Labels the stops that are at most `walkSlackM` further from an endpoint than its nearest. */
-export function createFrontier(
+/** Returns the stops that are at most `walkSlackM` further from an endpoint than its nearest. */
+export function createAccessFrontier(
   query: Query,
   direction: SearchDirection,
   walkSlackM: number,
 ): Frontier {
+  const { stops, cells, patterns } = query.index;
+  const { walkCostPerM, walkTolerance } = query;
   const endpoint = direction > 0 ? query.from : query.to;
   const maxWalkM = Math.min(
     endpoint.shortestWalkM + walkSlackM,
-    endpoint.maxWalkM + query.walkTolerance.accessM,
+    endpoint.maxWalkM + walkTolerance.accessM,
   );
+  const stopCosts = createCosts(stops.length);
+  const cellCosts = createCosts(cells.length);
+  const patternCosts = createCosts(patterns.length);
   const { stopIndexes, distancesM } = endpoint.walkTree.nearbyStops;
-  const labels = createLabelTable(query.index.stops.length);
-  stopIndexes.forEach((stopIndex, index) => {
-    if (distancesM[index] > maxWalkM) return;
-    labels.stopIndexes.push(stopIndex);
-    labels.bestCosts[stopIndex] = distancesM[index] * WALK_COST_PER_M;
-  });
-  return { query, endpoint, direction, labels };
-}
-
-export function countBoardings({ query, labels }: Frontier): number {
-  return sumBy(labels.stopIndexes, (stopIndex) => query.index.stops[stopIndex].patternStops.length);
-}
-
-export function scanFrontier(
-  frontier: Frontier,
-  remainingCosts: number[],
-  costLimit: number,
-): RideSet {
-  const scans = prepareScans(frontier.query, frontier.labels, frontier.direction);
-  const ridesByPattern = scans.map((scan) => scanPattern(scan, remainingCosts, costLimit));
-  return { frontier, ridesByPattern, remainingCosts };
-}
-
-/** Returns the frontier after one of the rides and a transfer walk. */
-export function advanceFrontier(
-  { frontier, ridesByPattern, remainingCosts }: RideSet,
-  costLimit: number,
-): Frontier {
-  const arrivals = labelArrivals(ridesByPattern, remainingCosts, costLimit);
-  return { ...frontier, labels: labelTransfers(frontier.query, arrivals) };
-}
-
-function findLabelledPatterns({ patterns, stops }: RouteIndex, labels: LabelTable): Pattern[] {
-  const isLabelled = new Array<boolean>(patterns.length).fill(false);
-  labels.stopIndexes.forEach((stopIndex) => {
-    const { patternStops } = stops[stopIndex];
+  stopIndexes.forEach((stopIndex, nearbyIndex) => {
+    if (distancesM[nearbyIndex] > maxWalkM) return;
+    const cost = distancesM[nearbyIndex] * walkCostPerM;
+    const { cellIndex, patternStops } = stops[stopIndex];
+    stopCosts[stopIndex] = cost;
+    if (cost < cellCosts[cellIndex]) cellCosts[cellIndex] = cost;
     for (let index = 0; index < patternStops.length; index++) {
-      isLabelled[patternStops[index].patternIndex] = true;
+      const { patternIndex } = patternStops[index];
+      if (cost < patternCosts[patternIndex]) patternCosts[patternIndex] = cost;
     }
   });
-  return patterns.filter((_, patternIndex) => isLabelled[patternIndex]);
+
+  function findBoarding(stop: PatternStop, maxCost: number): Boarding | null {
+    const cost = stopCosts[stop.stopIndex];
+    return cost < maxCost ? { stop, cost, walkM: cost / walkCostPerM, previous: undefined } : null;
+  }
+
+  const costs = { stopCosts, cellCosts, patternCosts };
+  return { endpoint, direction, rideCount: 0, ridesByPattern: [], ...costs, findBoarding };
 }
 
-/** Returns the labelled stops of a pattern, without labels that arrive on its own route. */
-function collectBoardings({ stops, route }: Pattern, labels: LabelTable): Boarding[] {
-  const { bestCosts, bestRides, runnerUpCosts, runnerUpRides } = labels;
-  const boardings: Boarding[] = [];
-  for (let index = 0; index < stops.length; index++) {
-    const stop = stops[index];
-    const { stopIndex } = stop;
-    if (bestCosts[stopIndex] === UNREACHABLE_COST) continue;
-    if (bestRides[stopIndex]?.route !== route) {
-      boardings.push({ stop, cost: bestCosts[stopIndex], previous: bestRides[stopIndex] });
-    } else if (runnerUpRides[stopIndex]) {
-      boardings.push({ stop, cost: runnerUpCosts[stopIndex], previous: runnerUpRides[stopIndex] });
+/**
+ * Returns the two cheapest rides to each stop whose routes differ. A trip never uses a route twice,
+ * so the runner-up connects to the route of the best.
+ */
+function selectBestRides(ridesByPattern: SearchRide[][], stopCount: number): SearchRide[] {
+  const stopIndexes: number[] = [];
+  const bestRides = new Array<SearchRide | undefined>(stopCount);
+  const runnerUpRides = new Array<SearchRide | undefined>(stopCount);
+  const runnerUpCosts = createCosts(stopCount);
+
+  function insertRide(unguardedRide: SearchRide): void {
+    const { stopIndex } = unguardedRide.end;
+    const best = bestRides[stopIndex];
+    const maxCost = best?.route === unguardedRide.route ? best.cost : runnerUpCosts[stopIndex];
+    const ride = unguardedRide.cost < maxCost && enforceLoopGuard(unguardedRide, maxCost);
+    if (!ride) return;
+    if (!best || ride.cost < best.cost) bestRides[stopIndex] = ride;
+    if (!best) {
+      stopIndexes.push(stopIndex);
+    } else if (best.route !== ride.route) {
+      const runnerUp = ride.cost < best.cost ? best : ride;
+      runnerUpRides[stopIndex] = runnerUp;
+      runnerUpCosts[stopIndex] = runnerUp.cost;
     }
   }
-  return boardings;
+
+  // Allowed rides are inserted first, so that most deferred rides skip `enforceLoopGuard`.
+  const deferredRides: SearchRide[] = [];
+  for (const rides of ridesByPattern) {
+    for (let index = 0; index < rides.length; index++) {
+      const ride = rides[index];
+      if (ride.cost >= runnerUpCosts[ride.end.stopIndex]) continue;
+      if (ride.isAllowed) insertRide(ride);
+      else deferredRides.push(ride);
+    }
+  }
+  deferredRides.forEach(insertRide);
+  return stopIndexes
+    .map((stopIndex) => bestRides[stopIndex])
+    .concat(stopIndexes.map((stopIndex) => runnerUpRides[stopIndex]))
+    .filter((ride) => ride !== undefined);
 }
 
-/** Returns a scan for each pattern that passes a labelled stop and is not avoided. */
-function prepareScans(query: Query, labels: LabelTable, direction: SearchDirection): PatternScan[] {
-  return findLabelledPatterns(query.index, labels)
-    .filter((pattern) => !query.avoidedRouteIds.includes(pattern.route.id))
-    .map((pattern) => {
-      const boardings = collectBoardings(pattern, labels);
-      if (direction < 0) boardings.reverse();
-      return { pattern, curve: query.fareTable.getPricing(pattern.route), direction, boardings };
+/** Returns the arrivals in each cell, cheapest first, and the frontier's cost tables. */
+function indexArrivals(
+  { stops, cells, patterns, transferPenalties }: RouteIndex,
+  rides: SearchRide[],
+): { arrivalsByCell: (Arrival[] | undefined)[] } & Pick<
+  Frontier,
+  'stopCosts' | 'cellCosts' | 'patternCosts'
+> {
+  const arrivalsByCell = new Array<Arrival[]>(cells.length);
+  const stopCosts = createCosts(stops.length);
+  rides.forEach((ride) => {
+    const { stopIndex } = ride.end;
+    const { x, y, cellIndex } = stops[stopIndex];
+    const cost = ride.cost + transferPenalties[stopIndex];
+    if (cost < stopCosts[stopIndex]) stopCosts[stopIndex] = cost;
+    (arrivalsByCell[cellIndex] ??= []).push({ ride, cost, x, y });
+  });
+
+  const cellCosts = createCosts(cells.length);
+  arrivalsByCell.forEach((arrivals, cellIndex) => {
+    const { cost } = arrivals.sort((a, b) => a.cost - b.cost)[0];
+    cells[cellIndex].neighborIndexes.forEach((neighborIndex) => {
+      if (cost < cellCosts[neighborIndex]) cellCosts[neighborIndex] = cost;
     });
+  });
+
+  const patternCosts = patterns.map((pattern) => findMinCellCost(pattern, cellCosts));
+  return { arrivalsByCell, stopCosts, cellCosts, patternCosts };
+}
+
+/**
+ * Returns the frontier after one of `ridesByPattern` and a transfer walk. A walk is measured only
+ * when its straight line could win, so the index needs no table of transfers.
+ */
+export function createTransferFrontier(
+  { index, walkCostPerM, walkTolerance }: Query,
+  { endpoint, direction, rideCount }: Frontier,
+  ridesByPattern: SearchRide[][],
+): Frontier {
+  const { stops, cells, walkRouter } = index;
+  const maxWalkM = MAX_TRANSFER_WALK_M + walkTolerance.transferM;
+  const bestRides = selectBestRides(ridesByPattern, stops.length);
+  const { arrivalsByCell, ...costs } = indexArrivals(index, bestRides);
+
+  function findBoarding(
+    stop: PatternStop,
+    maxCost: number,
+    route: RouteLine,
+    otherRoute?: RouteLine,
+  ): Boarding | null {
+    const { x, y } = stops[stop.stopIndex];
+    const { neighborIndexes } = cells[stop.cellIndex];
+    let best: Boarding | null = null;
+    let bestCost = maxCost;
+    for (let neighbor = 0; neighbor < neighborIndexes.length; neighbor++) {
+      const arrivals = arrivalsByCell[neighborIndexes[neighbor]];
+      if (!arrivals) continue;
+      for (let arrivalIndex = 0; arrivalIndex < arrivals.length; arrivalIndex++) {
+        const arrival = arrivals[arrivalIndex];
+        if (arrival.cost >= bestCost) break;
+        const deltaX = arrival.x - x;
+        const deltaY = arrival.y - y;
+        const squaredDistance = deltaX * deltaX + deltaY * deltaY;
+        if (squaredDistance > maxWalkM * maxWalkM) continue;
+        const breakEvenM = (bestCost - arrival.cost) / walkCostPerM;
+        if (squaredDistance >= breakEvenM * breakEvenM) continue;
+
+        const { ride } = arrival;
+        if (ride.route === route || ride.route === otherRoute) continue;
+        if (ride.start.previous?.route === route) continue;
+        const walkM = walkRouter.measureStopWalkM(ride.end.stopIndex, stop.stopIndex, maxWalkM);
+        if (walkM >= breakEvenM) continue;
+        bestCost = arrival.cost + walkM * walkCostPerM;
+        best = { stop, cost: bestCost, walkM, previous: ride };
+      }
+    }
+    return best;
+  }
+
+  return { endpoint, direction, rideCount: rideCount + 1, ridesByPattern, ...costs, findBoarding };
 }

@@ -1,12 +1,29 @@
-import { computeRideCost, RIDE_COST_PER_M, type CostCurve } from '../cost';
+import { computeRideCost, RIDE_COST_PER_M, UNREACHABLE_COST, type CostCurve } from '../cost';
 import { MIN_RIDE_M } from '../limits';
+import type { Pattern } from '../network/types';
+import type { Query } from '../query';
 import { isRideAllowed } from '../ride';
-import type { Boarding, PatternScan, SearchRide } from './types';
+import type { Boarding, Frontier, PatternScan, SearchRide } from './types';
+
+interface ScanBounds {
+  /** For each cell, a lower bound on the cost of finishing the trip from it. */
+  remainingCosts: number[];
+  costLimit: number;
+}
 
 interface QueueEntry {
   boarding: Boarding;
   /** The boarding's position on an axis that grows in search order. */
   progressM: number;
+}
+
+export function findMinCellCost({ cellIndexes }: Pattern, cellCosts: number[]): number {
+  let minCost = UNREACHABLE_COST;
+  for (let index = 0; index < cellIndexes.length; index++) {
+    const cost = cellCosts[cellIndexes[index]];
+    if (cost < minCost) minCost = cost;
+  }
+  return minCost;
 }
 
 /** Keeps in `queue` only the boardings that are the cheapest for some ride length. */
@@ -52,26 +69,51 @@ function createQueue({ pattern, curve, direction, boardings }: PatternScan): Que
   return queue;
 }
 
+function collectBoardings(
+  frontier: Frontier,
+  { stops, route }: Pattern,
+  maxCost: number,
+): Boarding[] {
+  const { cellCosts, direction, findBoarding } = frontier;
+  const boardings: Boarding[] = [];
+  for (let index = 0; index < stops.length; index++) {
+    const stop = stops[index];
+    if (cellCosts[stop.cellIndex] >= maxCost) continue;
+    const boarding = findBoarding(stop, maxCost, route);
+    if (!boarding) continue;
+    if (direction > 0) boarding.cost += stop.boardingCost;
+    if (boarding.cost < maxCost) boardings.push(boarding);
+  }
+  return direction > 0 ? boardings : boardings.reverse();
+}
+
 /**
- * Returns the cheapest ride to each stop of a pattern in one pass, except where its cost plus the
- * stop's entry in `remainingCosts` reaches `costLimit`. Rides that break the loop guard come last.
+ * Returns the cheapest ride from `frontier` to each stop of `pattern`, in one pass, except where its
+ * cost plus the remaining cost reaches the limit. Rides that break the loop guard come last.
  */
 export function scanPattern(
-  scan: PatternScan,
-  remainingCosts: number[],
-  costLimit: number,
+  { fareTable }: Query,
+  frontier: Frontier,
+  pattern: Pattern,
+  { remainingCosts, costLimit }: ScanBounds,
 ): SearchRide[] {
-  const { pattern, curve, direction, boardings } = scan;
-  const { route } = pattern;
+  const { route, patternIndex } = pattern;
+  const { direction } = frontier;
+  const curve = fareTable.getPricing(route);
+  const maxBoardingCost = costLimit - curve.baseCost - findMinCellCost(pattern, remainingCosts);
+  const maxRemainingCost = costLimit - curve.baseCost - frontier.patternCosts[patternIndex];
+  if (frontier.patternCosts[patternIndex] >= maxBoardingCost) return [];
+
+  const boardings = collectBoardings(frontier, pattern, maxBoardingCost);
+  const scan = { pattern, curve, direction, boardings };
   const stops = direction > 0 ? pattern.stops : pattern.stops.slice().reverse();
   const allowedRides: SearchRide[] = [];
-  const otherRides: SearchRide[] = [];
+  const detourRides: SearchRide[] = [];
   const queue = createQueue(scan);
-  const maxRemainingCost = costLimit - curve.baseCost;
   let nextBoardingIndex = 0;
   for (let index = 0; index < stops.length; index++) {
     const end = stops[index];
-    const remainingCost = remainingCosts[end.stopIndex];
+    const remainingCost = remainingCosts[end.cellIndex];
     if (remainingCost >= maxRemainingCost) continue;
 
     const progressM = end.offsetM * direction;
@@ -83,13 +125,13 @@ export function scanPattern(
     }
     if (queue.length === 0) continue;
 
-    const cost = advanceQueue(queue, progressM, curve);
+    const cost = advanceQueue(queue, progressM, curve) + (direction < 0 ? end.boardingCost : 0);
     if (cost + remainingCost >= costLimit) continue;
     const start = queue[0].boarding;
     const isAllowed = isRideAllowed(start.stop, end, progressM - queue[0].progressM);
-    (isAllowed ? allowedRides : otherRides).push({ scan, route, start, end, cost, isAllowed });
+    (isAllowed ? allowedRides : detourRides).push({ scan, route, start, end, cost, isAllowed });
   }
-  return allowedRides.concat(otherRides);
+  return allowedRides.concat(detourRides);
 }
 
 /**
@@ -102,14 +144,16 @@ export function enforceLoopGuard(ride: SearchRide, maxCost: number): SearchRide 
   const { scan, route, end } = ride;
   const { pattern, curve, direction, boardings } = scan;
   const lapM = pattern.track.isLoop ? pattern.track.lengthM : 0;
+  const endCost = direction < 0 ? end.boardingCost : 0;
   let best: SearchRide | null = null;
   let bestCost = maxCost;
   for (let index = 0; index < boardings.length; index++) {
     const start = boardings[index];
+    if (start.cost + curve.baseCost + endCost >= bestCost) continue;
     let distanceM = (end.offsetM - start.stop.offsetM) * direction;
     if (distanceM < 0) distanceM += lapM;
     if (!isRideAllowed(start.stop, end, distanceM)) continue;
-    const cost = start.cost + computeRideCost(curve, distanceM);
+    const cost = start.cost + computeRideCost(curve, distanceM) + endCost;
     if (cost >= bestCost) continue;
     best = { scan, route, start, end, cost, isAllowed: true };
     bestCost = cost;

@@ -1,5 +1,8 @@
+import type { RouteLine } from '@/domain/dataset/types';
+
 import type { CostCurve } from '../cost';
 import type { Pattern, PatternStop } from '../network/types';
+import type { QueryEndpoint } from '../query';
 import type { Ride } from '../ride';
 
 /** 1 searches from the origin in driving order; -1 searches from the destination against it. */
@@ -8,7 +11,10 @@ export type SearchDirection = 1 | -1;
 /** A stop of a pattern that the search has reached, where a ride can start. */
 export interface Boarding {
   stop: PatternStop;
+  /** The total from the search's endpoint. */
   cost: number;
+  /** The walk from `previous`, or from the endpoint. */
+  walkM: number;
   previous: SearchRide | undefined;
 }
 
@@ -24,7 +30,7 @@ export interface PatternScan {
 /** A ride in search order: in a backward search, the rider boards at `end`. */
 export interface SearchRide {
   scan: PatternScan;
-  route: Pattern['route'];
+  route: RouteLine;
   start: Boarding;
   end: PatternStop;
   /** The total from the search's endpoint to `end`. */
@@ -33,8 +39,32 @@ export interface SearchRide {
   isAllowed: boolean;
 }
 
+/** The stops at which the search from one endpoint can start its next ride. */
+export interface Frontier {
+  endpoint: QueryEndpoint;
+  direction: SearchDirection;
+  /** The number of rides between the endpoint and the frontier. */
+  rideCount: number;
+  /** The last of those rides, grouped by pattern. */
+  ridesByPattern: SearchRide[][];
+  /** For each stop, the cost of reaching it with no transfer walk. */
+  stopCosts: number[];
+  /** For each cell, a lower bound on the cost of a boarding in it. */
+  cellCosts: number[];
+  /** For each pattern, a lower bound on the cost of boarding it. */
+  patternCosts: number[];
+  /** Returns the cheapest boarding under `maxCost` that has used neither route. */
+  findBoarding: (
+    stop: PatternStop,
+    maxCost: number,
+    route: RouteLine,
+    otherRoute?: RouteLine,
+  ) => Boarding | null;
+}
+
 /** A trip between stops, before refinement. */
 export interface Candidate {
   rides: Ride<PatternStop>[];
+  walkM: number;
   cost: number;
 }

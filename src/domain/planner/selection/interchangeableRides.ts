@@ -1,72 +1,126 @@
+import { appendValue, findMinBy } from '@/domain/collections';
 import { computeFare } from '@/domain/fares/computeFare';
 import { measurePlanarDistanceM, type PlanarPoint } from '@/domain/geo/projection';
 
 import { SAMPLE_SPACING_M } from '../network/buildTracks';
-import type { Pattern, PatternStop, Stop } from '../network/types';
+import { projectOntoTrack } from '../network/trackGeometry';
+import type { PatternStop } from '../network/types';
 import type { Query } from '../query';
-import { createRide, isRideAllowed, type Ride } from '../ride';
+import { canBoardAt, createRide, isRideAllowed, type Ride } from '../ride';
 
-const MAX_END_DISTANCE_M = 110;
-const LENGTH_TOLERANCE_M = 300;
-const LENGTH_TOLERANCE_RATIO = 0.1;
+const MAX_BOARDING_GAP_M = 30;
+const MAX_ALIGHTING_GAP_M = 100;
+const MAX_FARE_DIFFERENCE = 1;
+const MAX_LENGTH_DIFFERENCE_M = 1000;
 
-/** Returns the stops around `point`, which lies near `anchor`, that are also a short walk away. */
-function findStopsAround({ index }: Query, point: PlanarPoint, anchor: PatternStop): Stop[] {
-  const { stopIndexes, distancesM } = index.transfers[anchor.stopIndex];
-  return stopIndexes
-    .filter(
-      (_, neighborIndex) => distancesM[neighborIndex] <= MAX_END_DISTANCE_M + SAMPLE_SPACING_M / 2,
-    )
-    .map((stopIndex) => index.stops[stopIndex])
-    .filter((stop) => measurePlanarDistanceM(stop, point) <= MAX_END_DISTANCE_M);
+/** A track has a sample this near any point that it passes within `MAX_BOARDING_GAP_M`. */
+const SAMPLE_RADIUS_M = 130;
+
+const HEADING_BASELINE_M = 20;
+const MIN_HEADING_COSINE = Math.cos(Math.PI / 4);
+
+function groupSamplesByPattern({ index }: Query, center: PlanarPoint): Map<number, PatternStop[]> {
+  const samplesByPattern = new Map<number, PatternStop[]>();
+  index.findStopIndexes(center, SAMPLE_RADIUS_M).forEach((stopIndex) => {
+    index.stops[stopIndex].patternStops.forEach((sample) =>
+      appendValue(samplesByPattern, sample.patternIndex, sample),
+    );
+  });
+  return samplesByPattern;
 }
 
-function hasSameFare({ fareTable }: Query, ride: Ride, other: Pattern): boolean {
-  const computePatternFare = ({ route }: Pattern): number =>
-    computeFare(fareTable.getPricing(route).fareRule, ride.distanceM, 'regular');
-  return (
-    other.route.fareZoneId === ride.pattern.route.fareZoneId ||
-    computePatternFare(other) === computePatternFare(ride.pattern)
-  );
+/** Returns the ride between samples that is most like `ride`, on each pattern near both its ends. */
+function findSimilarRides(query: Query, ride: Ride): Ride<PatternStop>[] {
+  const measureMismatchM = (other: Ride): number =>
+    measurePlanarDistanceM(other.board, ride.board) +
+    measurePlanarDistanceM(other.alight, ride.alight) +
+    Math.abs(other.distanceM - ride.distanceM) / 2;
+
+  const alightingsByPattern = groupSamplesByPattern(query, ride.alight);
+  const similarRides: Ride<PatternStop>[] = [];
+  groupSamplesByPattern(query, ride.board).forEach((boardings, patternIndex) => {
+    const pattern = query.index.patterns[patternIndex];
+    const alightings = alightingsByPattern.get(patternIndex);
+    if (!alightings || pattern.route === ride.pattern.route) return;
+    const rides = boardings.flatMap((board) =>
+      alightings.map((alight) => createRide(pattern, board, alight)),
+    );
+    similarRides.push(findMinBy(rides, measureMismatchM));
+  });
+  return similarRides
+    .filter((other) => Math.abs(other.distanceM - ride.distanceM) <= MAX_LENGTH_DIFFERENCE_M)
+    .sort((a, b) => a.pattern.patternIndex - b.pattern.patternIndex);
 }
 
-function isInterchangeable(query: Query, ride: Ride, other: Ride): boolean {
-  const toleranceM = Math.max(LENGTH_TOLERANCE_M, ride.distanceM * LENGTH_TOLERANCE_RATIO);
-  return (
-    Math.abs(other.distanceM - ride.distanceM) <= toleranceM &&
-    other.pattern.route !== ride.pattern.route &&
-    !query.avoidedRouteIds.includes(other.pattern.route.id) &&
-    isRideAllowed(other.board, other.alight, other.distanceM) &&
-    hasSameFare(query, ride, other.pattern)
-  );
+/** Returns the direction in which a vehicle leaves the boarding point, in radians. */
+function measureHeading({ pattern: { track }, board }: Ride): number {
+  const { vertices } = track;
+  let index = board.segmentIndex + 1;
+  while (measurePlanarDistanceM(board, vertices[index % vertices.length]) < HEADING_BASELINE_M) {
+    index++;
+  }
+  const ahead = vertices[index % vertices.length];
+  return Math.atan2(ahead.y - board.y, ahead.x - board.x);
+}
+
+/** Compares the fares of each vehicle kind that both routes offer. There must be one. */
+function hasSimilarFare({ fareTable }: Query, ride: Ride, other: Ride): boolean {
+  const otherRules = fareTable.getPricing(other.pattern.route).fareRules;
+  const differences = fareTable.getPricing(ride.pattern.route).fareRules.flatMap((rule) => {
+    const otherRule = otherRules.find(({ vehicleKind }) => vehicleKind === rule.vehicleKind);
+    if (!otherRule) return [];
+    const otherFare = computeFare(otherRule, other.distanceM, 'regular');
+    return Math.abs(otherFare - computeFare(rule, ride.distanceM, 'regular'));
+  });
+  return differences.length > 0 && Math.max(...differences) <= MAX_FARE_DIFFERENCE;
+}
+
+/** Moves the ends of `similarRide` to the points of its track nearest to the ends of `ride`. */
+function alignRide({ pattern, board, alight }: Ride, ride: Ride): Ride | null {
+  const projectEnd = (sample: Ride['board'], end: PlanarPoint): Ride['board'] =>
+    projectOntoTrack(pattern.track, end, sample, measurePlanarDistanceM(sample, end));
+  const nearestBoard = projectEnd(board, ride.board);
+  const alignedBoard = [nearestBoard, board].find((point) => canBoardAt(pattern.track, point));
+  return alignedBoard && measurePlanarDistanceM(alignedBoard, ride.board) <= MAX_BOARDING_GAP_M
+    ? createRide(pattern, alignedBoard, projectEnd(alight, ride.alight))
+    : null;
+}
+
+function findSubstitutes(query: Query, ride: Ride, { alight }: Ride<PatternStop>): Ride[] {
+  const { walkRouter } = query.index;
+  const maxStopWalkM = MAX_ALIGHTING_GAP_M + 2 * SAMPLE_SPACING_M;
+  return findSimilarRides(query, ride).flatMap((similarRide) => {
+    const other = alignRide(similarRide, ride);
+    if (!other) return [];
+    const gapM = measurePlanarDistanceM(other.alight, ride.alight);
+    const isInterchangeable =
+      gapM <= MAX_ALIGHTING_GAP_M &&
+      isRideAllowed(other.board, other.alight, other.distanceM) &&
+      Math.cos(measureHeading(other) - measureHeading(ride)) >= MIN_HEADING_COSINE &&
+      hasSimilarFare(query, ride, other) &&
+      // A drop-off on another street may be across a river.
+      (gapM <= MAX_BOARDING_GAP_M ||
+        walkRouter.measureStopWalkM(alight.stopIndex, similarRide.alight.stopIndex, maxStopWalkM) <
+          Infinity);
+    return isInterchangeable ? other : [];
+  });
 }
 
 /**
- * Returns one ride on each other route that can replace `ride`, in route order.
- * `stopRide` is `ride` before its refinement.
+ * For each of `rides`, returns the rides on other routes that can replace it, in route order. No
+ * route is listed twice. `stopRides` are `rides` before their refinement.
  */
 export function findInterchangeableRides(
   query: Query,
-  ride: Ride,
-  stopRide: Ride<PatternStop>,
-): Ride[] {
-  const alightingsByPattern: (PatternStop[] | undefined)[] = [];
-  for (const stop of findStopsAround(query, ride.alight, stopRide.alight)) {
-    stop.patternStops.forEach((alight) =>
-      (alightingsByPattern[alight.patternIndex] ??= []).push(alight),
-    );
-  }
-
-  const ridesByPattern: Ride[] = [];
-  for (const stop of findStopsAround(query, ride.board, stopRide.board)) {
-    stop.patternStops.forEach((board) => {
-      const { patternIndex } = board;
-      if (ridesByPattern[patternIndex]) return;
-      const other = alightingsByPattern[patternIndex]
-        ?.map((alight) => createRide(query.index.patterns[patternIndex], board, alight))
-        .find((candidate) => isInterchangeable(query, ride, candidate));
-      if (other) ridesByPattern[patternIndex] = other;
-    });
-  }
-  return Object.values(ridesByPattern);
+  rides: Ride[],
+  stopRides: Ride<PatternStop>[],
+): Ride[][] {
+  const excludedIds = query.avoidedRouteIds.concat(rides.map((ride) => ride.pattern.route.id));
+  return rides.map((ride, index) =>
+    findSubstitutes(query, ride, stopRides[index]).filter(({ pattern: { route } }) => {
+      if (excludedIds.includes(route.id)) return false;
+      excludedIds.push(route.id);
+      return true;
+    }),
+  );
 }

@@ -2,13 +2,13 @@ import type { LatLng } from '@/domain/geo/coordinates';
 import { measurePlanarDistanceM, type PlanarPoint, type Projection } from '@/domain/geo/projection';
 import type { Walk } from '@/domain/walking/walkModel';
 
-import { computeRideCost, WALK_COST_PER_M } from '../cost';
+import { computeRideCost } from '../cost';
 import { MAX_TRANSFER_WALK_M, MIN_WALK_M } from '../limits';
 import { SAMPLE_SPACING_M } from '../network/buildTracks';
 import { projectOntoTrack } from '../network/trackGeometry';
 import type { TrackPoint } from '../network/types';
 import type { Query } from '../query';
-import { createRide, isRideAllowed, type Ride } from '../ride';
+import { canBoardAt, createRide, isRideAllowed, type Ride } from '../ride';
 
 /** A street vertex this close to a route's path is on the route's street. */
 const ROADSIDE_DISTANCE_M = 25;
@@ -28,8 +28,15 @@ function moveAlighting(ride: Ride, target: PlanarPoint): Ride {
   return createRide(ride.pattern, ride.board, projectNear(ride, ride.alight, target));
 }
 
+/** Keeps the boarding as it is if `board` is too near a stand. */
+function setBoarding(ride: Ride, board: TrackPoint): Ride {
+  return canBoardAt(ride.pattern.track, board)
+    ? createRide(ride.pattern, board, ride.alight)
+    : ride;
+}
+
 function moveBoarding(ride: Ride, target: PlanarPoint): Ride {
-  return createRide(ride.pattern, projectNear(ride, ride.board, target), ride.alight);
+  return setBoarding(ride, projectNear(ride, ride.board, target));
 }
 
 /** Slides the alighting and the boarding along their tracks to the points nearest `target`. */
@@ -86,11 +93,7 @@ function trimRoadsideWalk(
       ),
     after:
       after &&
-      createRide(
-        after.pattern,
-        findDivergencePoint(after, after.board, reversedPath, projection),
-        after.alight,
-      ),
+      setBoarding(after, findDivergencePoint(after, after.board, reversedPath, projection)),
   };
 }
 
@@ -138,7 +141,8 @@ function measureRidePair(query: Query, pair: RidePair): MeasuredRidePair {
   const walk = rideCost < Infinity ? findWalkBetween(query, pair) : null;
   const endpoint = before ? query.to : query.from;
   const maxWalkM = before && after ? MAX_TRANSFER_WALK_M : endpoint.maxWalkM;
-  const walkCost = walk && walk.distanceM <= maxWalkM ? walk.distanceM * WALK_COST_PER_M : Infinity;
+  const walkCost =
+    walk && walk.distanceM <= maxWalkM ? walk.distanceM * query.walkCostPerM : Infinity;
   return { before, after, walk, cost: rideCost + walkCost };
 }
 

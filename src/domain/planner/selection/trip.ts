@@ -1,77 +1,124 @@
-import { sumBy } from '@/domain/collections';
+import { memoize, sumBy } from '@/domain/collections';
 import { computeFare } from '@/domain/fares/computeFare';
 import { toLatLng } from '@/domain/geo/coordinates';
+import { roundDistanceM } from '@/domain/geo/distance';
+import { measurePlanarDistanceM } from '@/domain/geo/projection';
 
-import { COST_PER_POINT, RIDE_COST_PER_M, WALK_COST_PER_M, type FareTable } from '../cost';
+import { COST_PER_POINT, RIDE_COST_PER_M, WALK_COST_PER_M } from '../cost';
 import { estimateRideDurationMin, estimateWalkDurationMin } from '../duration';
-import { MAX_ACCESS_WALK_M } from '../limits';
 import type { Query } from '../query';
-import { refineTrip, type RefinedTrip } from './refineTrip';
 import type { Ride } from '../ride';
 import { findInterchangeableRides } from './interchangeableRides';
+import { refineTrip, type RefinedTrip } from './refineTrip';
 import type { Candidate } from '../search/types';
+
+/** Refinement typically shortens a walk by up to this much. */
+const REFINEMENT_GAIN_M = 25;
 
 /** The totals by which trips are compared, with each ride's default vehicle kind. */
 export interface TripMetrics {
   rideCount: number;
   rideM: number;
-  /** The part of `rideM` in modern vehicles. */
-  modernRideM: number;
   walkM: number;
+  /** The sum of the rounded walks, which the card shows. */
+  displayedWalkM: number;
   fare: number;
   durationMin: number;
+  /** The number of rides on which a route of the card offers a modern vehicle. */
+  airconRideCount: number;
+  hasModernRide: boolean;
+  hasUnconfirmedRoute: boolean;
   score: number;
   /** The search cost, with rounded fares. */
   cost: number;
 }
 
-export function measureTrip(rides: Ride[], walkM: number, fareTable: FareTable): TripMetrics {
-  let rideM = 0;
-  let modernRideM = 0;
-  let fare = 0;
-  let ridePoints = 0;
-  let penalty = 0;
-  let durationMin = estimateWalkDurationMin(walkM);
-  for (const { pattern, distanceM } of rides) {
-    const pricing = fareTable.getPricing(pattern.route);
-    rideM += distanceM;
-    if (pricing.fareRule.vehicleKind === 'modern') modernRideM += distanceM;
-    fare += computeFare(pricing.fareRule, distanceM, 'regular');
-    ridePoints += pricing.ridePoints;
-    penalty += pricing.penalty;
-    durationMin += estimateRideDurationMin(distanceM);
-  }
-  const scoreCost = (ridePoints + fare) * COST_PER_POINT + walkM * WALK_COST_PER_M;
-  const score = scoreCost / COST_PER_POINT;
-  const cost = scoreCost + rideM * RIDE_COST_PER_M + penalty;
-  return { rideCount: rides.length, rideM, modernRideM, walkM, fare, durationMin, score, cost };
-}
-
-export interface Trip extends RefinedTrip {
-  metrics: TripMetrics;
+/** What a card says about a trip. */
+export interface TripSummary {
+  rides: Ride[];
   /** For each ride, the rides on other routes that can replace it. */
   interchangeableRides: Ride[][];
+  metrics: TripMetrics;
 }
 
-export function buildWalkOnlyTrip({ from, to, fareTable }: Query): Trip | null {
-  const walk = from.walkTree.findDirectWalk(toLatLng(to.place));
-  if (!walk || walk.distanceM > MAX_ACCESS_WALK_M) return null;
-  const metrics = measureTrip([], Math.round(walk.distanceM), fareTable);
-  return { rides: [], walks: [walk], metrics, interchangeableRides: [] };
+export type Trip = RefinedTrip & TripSummary;
+
+/** A candidate with estimated metrics. Most drafts are rejected on those, and never refined. */
+export interface TripDraft extends TripSummary {
+  /** Returns null if a walk, measured exactly, exceeds its limit. The result is cached. */
+  refine: () => Trip | null;
 }
 
-/** Returns null if a walk of `candidate`, measured exactly, exceeds its limit. */
-export function buildRideTrip(query: Query, candidate: Candidate): Trip | null {
+function offersAircon({ pattern }: Ride): boolean {
+  return pattern.route.vehicleKinds.includes('modern');
+}
+
+function summarizeTrip(
+  { fareTable }: Query,
+  rides: Ride[],
+  interchangeableRides: Ride[][],
+  walksM: number[],
+): TripSummary {
+  const pricings = rides.map((ride) => fareTable.getPricing(ride.pattern.route));
+  const rideM = sumBy(rides, (ride) => ride.distanceM);
+  const walkM = walksM.reduce((sum, distanceM) => sum + distanceM);
+  const fare = rides.reduce(
+    (sum, ride, index) => sum + computeFare(pricings[index].fareRule, ride.distanceM, 'regular'),
+    0,
+  );
+  const ridePoints = sumBy(pricings, (pricing) => pricing.ridePoints);
+  const scoreCost = (ridePoints + fare) * COST_PER_POINT + walkM * WALK_COST_PER_M;
+  const metrics = {
+    rideCount: rides.length,
+    rideM,
+    walkM,
+    displayedWalkM: sumBy(walksM, roundDistanceM),
+    fare,
+    durationMin:
+      sumBy(walksM, estimateWalkDurationMin) +
+      sumBy(rides, (ride) => estimateRideDurationMin(ride.distanceM)),
+    airconRideCount: rides.filter(
+      (ride, index) => offersAircon(ride) || interchangeableRides[index].some(offersAircon),
+    ).length,
+    hasModernRide: pricings.some(({ fareRule }) => fareRule.vehicleKind === 'modern'),
+    hasUnconfirmedRoute: rides.some((ride) => ride.pattern.route.isUnconfirmed),
+    score: scoreCost / COST_PER_POINT,
+    cost: scoreCost + rideM * RIDE_COST_PER_M + sumBy(pricings, (pricing) => pricing.penalty),
+  };
+  return { rides, interchangeableRides, metrics };
+}
+
+export function buildWalkOnlyTrip(query: Query, maxWalkM: number): Trip | null {
+  const { index, from, to } = query;
+  if (measurePlanarDistanceM(from.position, to.position) > maxWalkM) return null;
+  const walkTree =
+    maxWalkM <= from.maxWalkM
+      ? from.walkTree
+      : index.walkRouter.buildWalkTree(toLatLng(from.place), maxWalkM);
+  const walk = walkTree.findDirectWalk(toLatLng(to.place));
+  if (!walk || walk.distanceM > maxWalkM) return null;
+  return { ...summarizeTrip(query, [], [], [Math.round(walk.distanceM)]), walks: [walk] };
+}
+
+function buildRideTrip(query: Query, candidate: Candidate): Trip | null {
   const refinedTrip = refineTrip(query, candidate.rides);
   if (!refinedTrip) return null;
   const { rides, walks } = refinedTrip;
-  const walkM = sumBy(walks, (walk) => Math.round(walk.distanceM));
+  const interchangeableRides = findInterchangeableRides(query, rides, candidate.rides);
+  const walksM = walks.map((walk) => Math.round(walk.distanceM));
+  return { ...summarizeTrip(query, rides, interchangeableRides, walksM), walks };
+}
+
+export function createTripDraft(query: Query, candidate: Candidate): TripDraft {
+  const { rides } = candidate;
+  const walkM = Math.max(0, candidate.walkM - (rides.length + 1) * REFINEMENT_GAIN_M);
   return {
-    rides,
-    walks,
-    metrics: measureTrip(rides, walkM, query.fareTable),
-    interchangeableRides: rides.map((ride, index) =>
-      findInterchangeableRides(query, ride, candidate.rides[index]),
+    ...summarizeTrip(
+      query,
+      rides,
+      rides.map(() => []),
+      [walkM],
     ),
+    refine: memoize<void, Trip | null>(() => buildRideTrip(query, candidate)),
   };
 }
