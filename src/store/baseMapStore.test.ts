@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 
 import type { StreetMap } from '@/domain/mapPack/types';
+import type { Gazetteer } from '@/domain/places/types';
 import { writeFakeMapSource } from '@test/fakes/map';
 import { createDataset, createLandmark } from '@test/fixtures/dataset';
 import { createStreetMap } from '@test/fixtures/mapPack';
@@ -10,11 +11,13 @@ import { createBaseMapStore } from './baseMapStore';
 jest.useFakeTimers();
 
 const BAKERY = createLandmark('Corner Bakery', 10, 10);
+const GAZETTEER = {} as Gazetteer;
 
 async function createStores(writeMapSource = jest.fn(writeFakeMapSource)) {
   const datasetStore = createStore(() => ({
     dataset: createDataset(),
     streetMap: null as StreetMap | null,
+    gazetteer: GAZETTEER as Gazetteer | null,
   }));
   const store = createBaseMapStore(datasetStore, writeMapSource);
   await jest.runAllTimersAsync();
@@ -40,6 +43,18 @@ test.each([
   datasetStore.setState(change);
   await jest.runAllTimersAsync();
 
+  expect(getBaseMap()?.places).toContain('Corner Bakery');
+});
+
+test('the streets wait until the indexes are built', async () => {
+  const { datasetStore, getBaseMap } = await createStores();
+
+  datasetStore.setState({ streetMap: createStreetMap({ places: [BAKERY] }), gazetteer: null });
+  await jest.runAllTimersAsync();
+  expect(getBaseMap()?.places).not.toContain('Corner Bakery');
+
+  datasetStore.setState({ gazetteer: GAZETTEER });
+  await jest.runAllTimersAsync();
   expect(getBaseMap()?.places).toContain('Corner Bakery');
 });
 

@@ -10,7 +10,7 @@ export interface BaseMapState {
   baseMap: BaseMap | null;
 }
 
-type BaseMapInput = Pick<ActiveData, 'dataset' | 'streetMap'>;
+type BaseMapInput = Pick<ActiveData, 'dataset' | 'streetMap' | 'gazetteer'>;
 
 /**
  * Holds the base map that every screen shares, and rebuilds it after a dataset or map pack change.
@@ -36,12 +36,14 @@ export function createBaseMapStore(
     );
   }
 
-  datasetStore.subscribe((state, previousState) => {
-    if (state.dataset !== previousState.dataset || state.streetMap !== previousState.streetMap) {
-      rebuildBaseMap(state);
-    }
+  let input = datasetStore.getState();
+  rebuildBaseMap(input);
+  datasetStore.subscribe((state) => {
+    // At launch the streets wait for the gazetteer, the last index, so that no search waits for them.
+    if (!state.gazetteer) return;
+    if (state.dataset === input.dataset && state.streetMap === input.streetMap) return;
+    input = state;
+    rebuildBaseMap(input);
   });
-
-  rebuildBaseMap(datasetStore.getState());
   return store;
 }

@@ -56,6 +56,7 @@ export async function loadMapPackAndIndexes(releases: Releases): Promise<void> {
   // The indexes wait for the pack, so an early search gives the same trips as a later one.
   const streetData = await loadStreetData(releases);
   const sources = { ...activeData.getState(), ...streetData };
-  activeData.setState(await runInSlices(buildPlaceIndexes(sources)));
+  // A recent trip is one tap away, while a place search needs the keyboard and some typing.
   activeData.setState({ ...streetData, ...(await runInSlices(buildPlannerIndexes(sources))) });
+  activeData.setState(await runInSlices(buildPlaceIndexes(sources)));
 }
