@@ -1,3 +1,4 @@
+import { planFeederTrips } from './feeder/planFeederTrips';
 import { findNoTripCause } from './noTripCause';
 import { buildOption } from './options/buildOption';
 import { createQuery } from './query';
@@ -9,8 +10,13 @@ import type { PlanRequest, PlanResult } from './types';
 export function planTrips(index: RouteIndex, request: PlanRequest): PlanResult {
   const query = createQuery(index, request);
   const trips = selectTrips(query);
-  if (trips.length === 0)
-    return { options: [], feederOptions: [], noTripCause: findNoTripCause(query) };
+  if (trips.length === 0) {
+    return {
+      options: [],
+      feederOptions: planFeederTrips(query),
+      noTripCause: findNoTripCause(query),
+    };
+  }
 
   const options = trips.map(({ trip, reason }) => buildOption(query, trip, reason));
   return { options, feederOptions: [], noTripCause: null };

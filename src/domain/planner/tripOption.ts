@@ -3,7 +3,7 @@ import type { RouteLine, VehicleKind } from '@/domain/dataset/types';
 import type { PassengerType } from '@/domain/fares/types';
 import { roundDistanceM } from '@/domain/geo/distance';
 
-import type { FeederLeg, Leg, RideLeg, RouteRide, TripOption } from './types';
+import type { FeederLeg, Leg, RideLeg, RouteRide, TripOption, WalkLeg } from './types';
 
 export function isRideLeg(leg: Leg): leg is RideLeg {
   switch (leg.kind) {
@@ -17,6 +17,16 @@ export function isRideLeg(leg: Leg): leg is RideLeg {
 
 export function getRideLegs(option: TripOption): RideLeg[] {
   return option.legs.filter(isRideLeg);
+}
+
+export function isWalkLeg(leg: Leg): leg is WalkLeg {
+  switch (leg.kind) {
+    case 'walk':
+      return true;
+    case 'ride':
+    case 'feeder':
+      return false;
+  }
 }
 
 export function isFeederLeg(leg: Leg): leg is FeederLeg {

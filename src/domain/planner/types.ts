@@ -1,4 +1,4 @@
-import type { RouteLine, VehicleKind } from '@/domain/dataset/types';
+import type { Connection, ConnectionMode, RouteLine, VehicleKind } from '@/domain/dataset/types';
 import type { FareQuote } from '@/domain/fares/types';
 import type { LatLng } from '@/domain/geo/coordinates';
 import type { PlaceRef } from '@/domain/places/types';
@@ -83,12 +83,12 @@ export type PickupHint =
 /** A tricycle or shuttle beyond the jeep routes. Its fare is unknown. */
 export interface FeederLeg extends LegBase {
   kind: 'feeder';
-  mode: 'tricycle' | 'shuttle';
+  mode: ConnectionMode;
   purpose: 'access' | 'egress' | 'direct';
   /** True if no mapped road is known, so that `distanceM` is estimated from the straight line. */
   isStraightLine: boolean;
   /** The listed account that the leg follows. */
-  connection: { year: number; source: string } | null;
+  connection: Connection | null;
   pickupHint: PickupHint;
   /** True if a tricycle leaves the rider so far out that none may be found for the way back. */
   needsReturnArrangement: boolean;

@@ -1,0 +1,183 @@
+import { sumBy } from '@/domain/collections';
+import type { Connection } from '@/domain/dataset/types';
+import { toLatLng } from '@/domain/geo/coordinates';
+import { measureDistanceM } from '@/domain/geo/distance';
+import { measurePlanarDistanceM } from '@/domain/geo/projection';
+
+import { COST_PER_POINT, WALK_COST_PER_M } from '../cost';
+import { MAX_ACCESS_WALK_M, MAX_DETOUR_RATIO } from '../limits';
+import { buildEndpointWaypoint } from '../options/waypoints';
+import { resolveEndpoint, type Query, type QueryEndpoint } from '../query';
+import { isFeederLeg, isRideLeg, isWalkLeg } from '../tripOption';
+import type { Endpoint, Leg, TripOption, Waypoint } from '../types';
+import { findDrive } from './drives';
+import { buildApproachLegs, buildDriveLegs } from './feederLegs';
+import { findFeederTrips, MAX_SHORT_TRICYCLE_M, type FeederTrip } from './feederSearch';
+
+const MAX_FEEDER_OPTION_COUNT = 3;
+
+/** An endpoint this near a connection's place is on its grounds. */
+const CONNECTION_RADIUS_M = 600;
+
+/**
+ * A shuttle's fare is shared among more riders. Neither mode has a boarding cost, so that a
+ * connection that people are known to use beats a slightly shorter tricycle ride.
+ */
+const CONNECTION_COST_PER_M: Record<Connection['mode'], number> = {
+  tricycle: WALK_COST_PER_M,
+  shuttle: 0.6 * WALK_COST_PER_M,
+};
+
+/** Smaller differences than these are not a reason to choose a trip. */
+const MIN_WALK_GAIN_M = 500;
+const MIN_TRICYCLE_GAIN_M = 1500;
+
+/** The legs of a connection, if one is used, and the point from which the rest is planned. */
+interface TripEnd extends FeederTrip {
+  endpoint: QueryEndpoint;
+}
+
+function toWaypoint({ name, lat, lng }: Connection['place']): Waypoint {
+  return buildEndpointWaypoint({ label: name, lat, lng, source: 'search' });
+}
+
+function buildConnectionEnd(query: Query, side: Endpoint, connection: Connection): TripEnd[] {
+  const { index } = query;
+  const { mode } = connection;
+  const pin = buildEndpointWaypoint(query[side].place);
+  const pickup = toWaypoint(connection.pickup);
+  // A tricycle goes to the rider's own pin.
+  const terminus = { tricycle: pin, shuttle: toWaypoint(connection.place) }[mode];
+  const [from, to] = side === 'from' ? [terminus, pickup] : [pickup, terminus];
+  const drive = findDrive(index, mode, [from, to].map(toLatLng));
+  if (!drive) return [];
+
+  const purpose = side === 'from' ? 'access' : 'egress';
+  const driveLegs = buildDriveLegs(index, drive, { from, to, purpose, connection });
+  const legs =
+    side === 'from'
+      ? [...buildApproachLegs(index, pin, terminus, purpose), ...driveLegs]
+      : [...driveLegs, ...buildApproachLegs(index, terminus, pin, purpose)];
+  const cost = sumDistancesM(legs) * CONNECTION_COST_PER_M[mode];
+  return [{ legs, cost, endpoint: resolveEndpoint(index, pickup, MAX_ACCESS_WALK_M) }];
+}
+
+function listTripEnds(query: Query, side: Endpoint): TripEnd[] {
+  const endpoint = query[side];
+  const connectionEnds = (query.index.dataset.connections ?? [])
+    .filter(
+      ({ place }) =>
+        measureDistanceM(toLatLng(place), toLatLng(endpoint.place)) <= CONNECTION_RADIUS_M,
+    )
+    .flatMap((connection) => buildConnectionEnd(query, side, connection));
+  return [{ legs: [], cost: 0, endpoint }, ...connectionEnds];
+}
+
+function joinTripEnds(query: Query, start: TripEnd, end: TripEnd): FeederTrip[] {
+  if (start.legs.length + end.legs.length === 0) return findFeederTrips(query, 'direct');
+
+  // A connection does not apply where it leads away from the other endpoint.
+  const maxRemainingM =
+    MAX_DETOUR_RATIO * measurePlanarDistanceM(query.from.position, query.to.position) -
+    sumDistancesM([...start.legs, ...end.legs]);
+  const [from, to] = [start.endpoint, end.endpoint];
+  if (measurePlanarDistanceM(from.position, to.position) > maxRemainingM) return [];
+
+  return findFeederTrips({ ...query, from, to }, end.legs.length > 0 ? 'access' : 'egress')
+    .filter(({ legs }) => sumDistancesM(legs) <= maxRemainingM)
+    .map(({ legs, cost }) => ({
+      legs: [...start.legs, ...legs, ...end.legs],
+      cost: start.cost + cost + end.cost,
+    }));
+}
+
+function sumDistancesM(legs: Leg[]): number {
+  return sumBy(legs, (leg) => leg.distanceM);
+}
+
+function listConnections({ legs }: FeederTrip): Connection[] {
+  return legs.filter(isFeederLeg).flatMap((leg) => leg.connection ?? []);
+}
+
+function measureWalkM({ legs }: FeederTrip): number {
+  return sumDistancesM(legs.filter(isWalkLeg));
+}
+
+function measureTricycleM({ legs }: FeederTrip): number {
+  return sumDistancesM(legs.filter(isFeederLeg).filter(({ mode }) => mode === 'tricycle'));
+}
+
+function countVehicles({ legs }: FeederTrip): number {
+  return legs.filter((leg) => !isWalkLeg(leg)).length;
+}
+
+function hasShuttle(trip: FeederTrip): boolean {
+  return listConnections(trip).some(({ mode }) => mode === 'shuttle');
+}
+
+/** Checks whether a rider could prefer `trip` to `other`. A shorter tricycle ride is cheaper. */
+function hasGain(trip: FeederTrip, other: FeederTrip): boolean {
+  const extraTricycleM = measureTricycleM(trip) - measureTricycleM(other);
+  const extraVehicleCount = countVehicles(trip) - countVehicles(other);
+  if (-extraTricycleM >= MIN_TRICYCLE_GAIN_M * Math.max(1, extraVehicleCount)) return true;
+  const walksLess = measureWalkM(other) - measureWalkM(trip) >= MIN_WALK_GAIN_M;
+  return (walksLess || extraVehicleCount < 0) && extraTricycleM <= MAX_SHORT_TRICYCLE_M;
+}
+
+/** Returns the trips that are worth comparing. `trips` and the result are ordered by cost. */
+function selectFeederTrips(trips: FeederTrip[]): FeederTrip[] {
+  const cheapestByConnection = trips
+    .flatMap(listConnections)
+    .map((connection) => trips.find((trip) => listConnections(trip).includes(connection)));
+  // The account of a shuttle may be out of date.
+  const cheapestWithoutShuttle = trips.find((trip) => !hasShuttle(trip));
+  const selectedTrips = [
+    ...new Set([trips.at(0), ...cheapestByConnection, cheapestWithoutShuttle]),
+  ].filter((trip) => trip !== undefined);
+
+  for (const trip of trips) {
+    if (selectedTrips.every((other) => hasGain(trip, other))) selectedTrips.push(trip);
+  }
+  return selectedTrips.slice(0, MAX_FEEDER_OPTION_COUNT).sort((a, b) => a.cost - b.cost);
+}
+
+function getLegId(leg: Leg): string {
+  switch (leg.kind) {
+    case 'walk':
+      return 'walk';
+    case 'ride':
+      return leg.route.id;
+    case 'feeder':
+      return leg.connection?.id ?? leg.mode;
+  }
+}
+
+function buildFeederOption(query: Query, trip: FeederTrip, rank: number): TripOption {
+  const { legs, cost } = trip;
+  const rides = legs.filter(isRideLeg);
+  return {
+    id: `feeder-${rank}:${legs.map(getLegId).join('>')}`,
+    from: query.from.place,
+    to: query.to.place,
+    legs,
+    rides: rides.length,
+    totalKm: sumDistancesM(legs) / 1000,
+    walkM: measureWalkM(trip),
+    fare: sumBy(rides, (ride) => ride.fare),
+    durationMin: sumBy(legs, (leg) => leg.durationMin),
+    score: Math.round(cost) / COST_PER_POINT,
+    isRecommended: rank === 0,
+    reason: null,
+    isDetour: false,
+  };
+}
+
+/** Plans up to three trips that exceed the ordinary limits at their ends, cheapest first. */
+export function planFeederTrips(request: Query): TripOption[] {
+  const query = { ...request, allowsDetour: false };
+  const ends = listTripEnds(query, 'to');
+  const trips = listTripEnds(query, 'from')
+    .flatMap((start) => ends.flatMap((end) => joinTripEnds(query, start, end)))
+    .sort((a, b) => a.cost - b.cost);
+  return selectFeederTrips(trips).map((trip, rank) => buildFeederOption(query, trip, rank));
+}
