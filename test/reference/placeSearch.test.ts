@@ -1,9 +1,15 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { toLatLng, type GeoPoint } from '@/domain/geo/coordinates';
+import { measureDistanceM } from '@/domain/geo/distance';
 import { runToCompletion } from '@/domain/incrementalTask';
 import { decodeMapPack } from '@/domain/mapPack/decodeMapPack';
 import type { StreetMap } from '@/domain/mapPack/types';
 import { buildGazetteer } from '@/domain/places/gazetteer';
 import type { Gazetteer } from '@/domain/places/types';
 import { bundledDataset } from '@/services/bundledDataset';
+import { createPlaceSearch } from '@/services/placeSearch';
 import {
   measureTopMatchRate,
   TUNING_QUERIES,
@@ -12,9 +18,17 @@ import {
 import { describeWithSharedData } from '@test/sharedData';
 
 import { loadMapPack } from '../../scripts/support/mapPack';
+import { SHARED_DIRECTORY } from '../../scripts/support/paths';
 
 const MAP_PACK_BUILD_TIMEOUT_MS = 300_000;
 
+interface QueryCase {
+  query: string;
+  radiusM: number;
+  expectedPoints: GeoPoint[];
+}
+
+/** Returns a function that gives further tests the gazetteer. */
 function defineSearchTests(loadStreetMap: () => Promise<StreetMap | null>) {
   let gazetteer: Gazetteer;
 
@@ -42,11 +56,22 @@ function defineSearchTests(loadStreetMap: () => Promise<StreetMap | null>) {
   test.each([
     ['Libertad Market', 'Libertad Market'],
     ['Silay cathedral', 'San Diego Pro-Cathedral'],
+    ['Libertad Market, Bacolod, 6100 Negros Occidental, Philippines', 'Libertad Market'],
+    ['paliparan', 'Bacolod-Silay Airport'],
+    ['diin ang sm', 'SM City Bacolod'],
+    ['sakayan pa silay', 'Northbound Jeepney Stand'],
+    ['cyber center', 'Negros First Cyber Center'],
     ['dona juliana', 'Doña Juliana'],
     ['Don\u0303a', 'Doña Juliana'],
   ])('"%s" finds %s', (query, expectedLabel) => {
     expect(gazetteer.search(query)[0].label).toBe(expectedLabel);
   });
+
+  test.each(['concentrix', 'flyover'])('"%s" finds nothing', (query) => {
+    expect(gazetteer.search(query)).toEqual([]);
+  });
+
+  return () => gazetteer;
 }
 
 describe('place search on the bundled dataset', () => {
@@ -54,8 +79,26 @@ describe('place search on the bundled dataset', () => {
 });
 
 describeWithSharedData('place search with the map pack', () => {
-  defineSearchTests(async () => {
+  const getGazetteer = defineSearchTests(async () => {
     const pack = await loadMapPack();
     return runToCompletion(decodeMapPack(pack));
+  });
+
+  test('the first match is at the expected point for 95% of the reference queries', () => {
+    const casesPath = path.join(SHARED_DIRECTORY, 'cases/place_queries.json');
+    const cases = JSON.parse(readFileSync(casesPath, 'utf8')) as QueryCase[];
+    const { search } = createPlaceSearch({ gazetteer: getGazetteer(), isOnline: true });
+
+    const hits = cases.filter(({ query, radiusM, expectedPoints }) => {
+      const [match] = search(query);
+      return (
+        match &&
+        expectedPoints.some(
+          (point) => measureDistanceM(toLatLng(point), toLatLng(match)) <= radiusM,
+        )
+      );
+    });
+
+    expect(hits.length / cases.length).toBeGreaterThanOrEqual(0.95);
   });
 });

@@ -32,7 +32,7 @@ export function* buildAddressIndex(
         mapPackPlaces.findLandmark(point, MAX_MAP_PACK_PLACE_DISTANCE_M);
       return {
         streetName: findStreet(point, MAX_STREET_DISTANCE_M)?.name ?? null,
-        landmarkName: landmark?.name ?? null,
+        landmarkName: landmark?.shortName ?? landmark?.name ?? null,
         barangay: findBarangay(point)?.name ?? null,
         areaName: area.name,
       };

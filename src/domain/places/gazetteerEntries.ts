@@ -39,11 +39,14 @@ export function* listGazetteerEntries(
     const match = toPlaceMatch(place, dataset.areas, landmarkName);
     const bonus = place.area === 'city' ? CITY_PROMINENCE_BONUS : 0;
     if (!match) return;
-    entries.push({ match, aliases: place.aliases, prominence: prominence + bonus, streetBounds });
+    const { shortName } = place;
+    const aliases = shortName ? [...new Set([...place.aliases, shortName])] : place.aliases;
+    entries.push({ match, aliases, prominence: prominence + bonus, streetBounds });
   }
 
   function findLandmarkName(place: NamedPlace): string | undefined {
-    return findLandmark(toLatLng(place), MAX_LANDMARK_DISTANCE_M)?.name;
+    const landmark = findLandmark(toLatLng(place), MAX_LANDMARK_DISTANCE_M);
+    return landmark?.shortName ?? landmark?.name;
   }
 
   yield* forEachInBatches(dataset.landmarks, (landmark) =>

@@ -109,8 +109,17 @@ const MAX_UNFINISHED_STOP_WORD_LENGTH = 3;
 
 /** Words that favour a name that has them, and do not count against one that lacks them. */
 const OPTIONAL_WORDS = new Set(
-  'area barangay bgy branch brgy city jeep jeepney paradahan sakayan'.split(' '),
+  'area bangga barangay bgy branch brgy city crossing jeep jeepney lokal paradahan sakayan'.split(
+    ' ',
+  ),
 );
+
+/** Riders' names for streets that the map calls otherwise. */
+const STREET_ALIASES = new Map([
+  ['Benigno S. Aquino Jr. Drive', 'North Drive'],
+  ['Carlos Hilado Highway', 'Circumferential Road'],
+  ['P. Hernaez Street', 'Libertad Street'],
+]);
 
 /** Words that riders add to a name to say what kind of place it is. */
 export const CATEGORY_WORDS: Record<PlaceCategory, string[]> = {
@@ -170,6 +179,13 @@ export function listExpansions(queryWord: string): string[] {
   return [CANONICAL_WORDS, CANONICAL_SUFFIXES]
     .flatMap((table) => table.get(queryWord) ?? [])
     .concat(listNumberSpellings(queryWord));
+}
+
+/** A street named for a person also goes by their initials: "F. Y. Manalo" for "Felix Y. Manalo". */
+export function listStreetAliases(streetName: string): string[] {
+  const abbreviatedName = streetName.replace(/\b([A-Z])[a-z]+ (?=[A-Z]\. )/, '$1. ');
+  const aliases = [abbreviatedName, STREET_ALIASES.get(streetName) ?? streetName];
+  return aliases.filter((alias) => alias !== streetName);
 }
 
 export function listSynonyms(queryWord: string): string[] {

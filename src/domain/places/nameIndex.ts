@@ -54,8 +54,9 @@ export function* buildNameIndex(entries: GazetteerEntry[]): IncrementalTask<Name
 }
 
 function listNames({ match, aliases }: GazetteerEntry): string[] {
-  const titledNames = match.category === 'barangay' ? [`Barangay ${match.label}`] : [];
-  return [match.label, ...aliases, ...titledNames];
+  const names = [match.label, ...aliases];
+  if (match.category !== 'barangay' || match.label.startsWith('Barangay')) return names;
+  return names.concat(names.map((name) => `Barangay ${name}`));
 }
 
 export function listCompounds(words: string[]): string[] {

@@ -8,7 +8,7 @@ const ORDINALS = `first second third fourth fifth sixth seventh eighth ninth ten
 const SPANISH_CARDINALS = `uno dos tres kwatro singko sais syete otso nwebe dyis onse dose trese
   katorse kinse`.split(/\s+/);
 
-const LEADING_ZEROS = /\b0+(?=\d)/g;
+const NUMERAL_PREFIX = /\b(?:no |0+)(?=\d)/g;
 const COMPOUND_NUMBER = new RegExp(
   `\\b(twenty|thirty|forty) ?(${[...ORDINALS.slice(0, 9), ...CARDINALS.slice(0, 9)].join('|')})\\b`,
   'g',
@@ -33,10 +33,10 @@ const NUMERALS_BY_WORD = new Map([
 ]);
 const WORDS_BY_NUMERAL = new Map(ENGLISH_NUMERALS.map(([word, numeral]) => [numeral, word]));
 
-/** Rewrites "01" as "1", "twenty first" as "21st" and "7 11" as "7 eleven" in normalized text. */
+/** Rewrites "no 01" as "1", "twenty first" as "21st" and "7 11" as "7 eleven" in normalized text. */
 export function normalizeNumbers(text: string): string {
   return text
-    .replace(LEADING_ZEROS, '')
+    .replace(NUMERAL_PREFIX, '')
     .replace(SEVEN_ELEVEN, '7 eleven')
     .replace(
       COMPOUND_NUMBER,

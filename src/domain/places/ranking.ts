@@ -103,8 +103,13 @@ function scoreName(
   const nameMatch = matchPhrase(name, phrase, 'name');
   const { relevance, missingFraction } = nameMatch;
   let { nameWordCount, streetName } = nameMatch;
-  const isWeak = missingFraction > (nameWordCount >= keywordCount ? MAX_EXTRA_FRACTION : 0);
-  if (isWeak && !(allowsWeakMatches && relevance >= MIN_SUGGESTION_RELEVANCE)) return null;
+  const isSpeltOut = nameWordCount >= keywordCount;
+  const isWeak = missingFraction > (isSpeltOut ? MAX_EXTRA_FRACTION : 0);
+  // Maps lengthen names: "Calea Pastries and Coffee" is Calea, if the address has its street.
+  const mayBeLongerName = isSpeltOut && !name.isAlias && name.words[0] === phrase.terms[0].word;
+  const isSuggested =
+    allowsWeakMatches && (mayBeLongerName || relevance >= MIN_SUGGESTION_RELEVANCE);
+  if (isWeak && !isSuggested && !mayBeLongerName) return null;
 
   let bonus = entry.prominence;
   for (const qualifier of qualifiers) {
@@ -114,6 +119,8 @@ function scoreName(
     nameWordCount += qualifierMatch.nameWordCount;
     streetName ??= qualifierMatch.streetName;
   }
+  if (isWeak && !isSuggested && streetName === null) return null;
+
   const coverage = Math.min(1, nameWordCount / keywordCount);
   // Part of an alias is often only a qualifier: "araneta" means the avenue, not "Gaisano Araneta".
   if (!name.isAlias || coverage === 1) {

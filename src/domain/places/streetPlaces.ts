@@ -6,6 +6,7 @@ import type { IncrementalTask } from '@/domain/incrementalTask';
 import type { StreetMap } from '@/domain/mapPack/types';
 
 import { createRegionLookup } from './coverage';
+import { listStreetAliases } from './lexicon';
 import type { NamedPlace } from './placeMatch';
 import {
   getVertexKey,
@@ -40,7 +41,7 @@ export function* listStreetPlaces(
     const area = findContainingArea(point)?.id;
     if (area === undefined) return;
     const barangay = findBarangay(point)?.name ?? null;
-    const aliases = listAliases(name);
+    const aliases = listStreetAliases(name);
     places.push({
       name,
       aliases,
@@ -53,12 +54,6 @@ export function* listStreetPlaces(
     });
   });
   return places;
-}
-
-/** A street named for a person goes by their initials: "Felix Y. Manalo" is "F. Y. Manalo". */
-function listAliases(name: string): string[] {
-  const alias = name.replace(/\b([A-Z])[a-z]+ (?=[A-Z]\. )/, '$1. ');
-  return alias === name ? [] : [alias];
 }
 
 /**
