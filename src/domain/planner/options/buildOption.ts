@@ -99,11 +99,17 @@ export function buildLegs(query: Query, trip: Trip): Leg[] {
   return legs;
 }
 
+/** The trip that walks least may ride further on the same routes as another option. */
+function buildOptionId({ rides }: Trip, reason: TripOption['reason']): string {
+  if (rides.length === 0) return 'walk';
+  return `${reason === 'leastWalking' ? reason : 'ride'}:${getRouteSequenceId(rides)}`;
+}
+
 export function buildOption(query: Query, trip: Trip, reason: TripOption['reason']): TripOption {
   const legs = buildLegs(query, trip);
   const { rideCount, rideM, walkM, fare, score } = trip.metrics;
   return {
-    id: rideCount === 0 ? 'walk' : `ride:${getRouteSequenceId(trip.rides)}`,
+    id: buildOptionId(trip, reason),
     from: query.from.place,
     to: query.to.place,
     legs,
