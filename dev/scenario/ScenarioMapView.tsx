@@ -9,7 +9,7 @@ import { MapLibreMapView } from '../map/MapLibreMapView';
 
 function loadStartedTrip({ guidance }: GuidanceState, previous: GuidanceState): void {
   if (guidance && guidance.itinerary !== previous.guidance?.itinerary) {
-    scenarioStore.getState().loadTrip(guidance.itinerary.option);
+    scenarioStore.getState().loadTrip(guidance.itinerary.option, guidance.session.isLocating);
   }
 }
 

@@ -13,7 +13,7 @@ import { spacing } from '@/theme/metrics';
 
 import { previewConnectivity } from '../previewConnectivity';
 import { ChoiceField, SwitchField } from './ScenarioFields';
-import { scenarioStore } from './scenarioStore';
+import { scenarioStore, type ScenarioSettings } from './scenarioStore';
 
 const PLAYBACK_RATES = [1, 5, 10, 30].map((value) => ({ value, label: `${value}×` }));
 
@@ -24,8 +24,16 @@ const ACCESS_CHOICES: { value: LocationAccess; label: string }[] = [
   { value: 'approximate', label: 'Approximate' },
 ];
 
+const RECEPTION_CHOICES: { value: ScenarioSettings['reception']; label: string }[] = [
+  { value: 'exact', label: 'Exact' },
+  { value: 'jumping', label: 'Jumping' },
+  { value: 'weak', label: 'Weak' },
+  { value: 'unusable', label: 'Unusable' },
+];
+
 function RiderControls(): ReactElement {
-  const { option, isPlaying, playbackRate, isOffRoute, playOverrun } = useStore(scenarioStore);
+  const { option, isPlaying, playbackRate, reception, isOffRoute, playOverrun } =
+    useStore(scenarioStore);
   if (!option) return <Hint text="Start guidance in the app to play a trip." />;
   return (
     <>
@@ -40,6 +48,12 @@ function RiderControls(): ReactElement {
         choices={PLAYBACK_RATES}
         value={playbackRate}
         onChange={(value) => scenarioStore.setState({ playbackRate: value })}
+      />
+      <ChoiceField
+        label="GPS fixes"
+        choices={RECEPTION_CHOICES}
+        value={reception}
+        onChange={(value) => scenarioStore.setState({ reception: value })}
       />
       <SwitchField
         label="Go off route"

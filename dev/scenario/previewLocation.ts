@@ -4,8 +4,10 @@ import type { LocationFix } from '@/domain/geo/locationFix';
 import type { TripOption } from '@/domain/planner/types';
 import type { LocationService } from '@/services/location/types';
 import { createFakeLocation, createFix } from '@test/fakes/location';
+import { createRandom } from '@test/simulation/random';
+import { createReceiver, RECEPTIONS } from '@test/simulation/simulateReception';
 
-import { scenarioStore, type ScenarioState } from './scenarioStore';
+import { scenarioStore, SIMULATION_SEED, type ScenarioState } from './scenarioStore';
 
 const PUBLIC_PLAZA: LatLng = [10.6696, 122.9463];
 const OFF_ROUTE_OFFSET_M = 220;
@@ -15,7 +17,17 @@ const BEARINGS_DEG = [0, 45, 90, 135, 180, 225, 270, 315];
 const IDLE_FIX_INTERVAL_MS = 20_000;
 const MIN_FIX_INTERVAL_MS = 200;
 
+/** Guidance believes a sudden change of position only when several fixes agree. */
+const REPEATED_FIX_COUNT = 5;
+
 const device = createFakeLocation();
+const random = createRandom(SIMULATION_SEED);
+const receivers = {
+  exact: (truth: LocationFix) => truth,
+  jumping: createReceiver(RECEPTIONS.jumping, random),
+  weak: createReceiver(RECEPTIONS.weak, random),
+  unusable: createReceiver(RECEPTIONS.unusable, random),
+};
 
 /** Displaces `point` in the direction that leads furthest from the trip. */
 function moveOffRoute(point: LatLng, option: TripOption): LatLng {
@@ -29,12 +41,16 @@ function moveOffRoute(point: LatLng, option: TripOption): LatLng {
   return fromLngLat(furthestPoint);
 }
 
-function getRiderFix({ option, samples, sampleIndex, isOffRoute }: ScenarioState): LocationFix {
+function receiveFix(state: ScenarioState, sampleIndex: number): LocationFix {
+  const { option, samples, reception, isOffRoute } = state;
   if (!option) return createFix(PUBLIC_PLAZA);
-  const { point, speedMps, headingDeg } = samples[sampleIndex];
-  return isOffRoute
-    ? createFix(moveOffRoute(point, option))
-    : createFix(point, { speedMps, headingDeg });
+
+  const sample = samples[sampleIndex];
+  const truth = isOffRoute
+    ? { ...sample, point: moveOffRoute(sample.point, option), speedMps: 0, headingDeg: null }
+    : sample;
+  const { point, accuracyM, speedMps, headingDeg } = receivers[reception](truth, 1);
+  return createFix(point, { accuracyM, speedMps, headingDeg });
 }
 
 function advancePlayback(elapsedMs: number): void {
@@ -47,17 +63,30 @@ function advancePlayback(elapsedMs: number): void {
   scenarioStore.setState({ sampleIndex: nextIndex, isPlaying: nextIndex < lastIndex });
 }
 
+/** Lists one sample for each second that was played, or repeats the current one after a change. */
+function listSampleIndexes(
+  { samples, sampleIndex }: ScenarioState,
+  previous: ScenarioState,
+): number[] {
+  const playedCount = samples === previous.samples ? sampleIndex - previous.sampleIndex : 0;
+  return playedCount > 0
+    ? Array.from({ length: playedCount }, (_, index) => previous.sampleIndex + index + 1)
+    : Array.from({ length: REPEATED_FIX_COUNT }, () => sampleIndex);
+}
+
 function emitCurrentFix(): void {
   if (device.currentFix) device.emitFix(device.currentFix);
 }
 
 let timer: ReturnType<typeof setInterval> | undefined;
 
-/** Emits the fix for `state`, and schedules the next one. */
-function publishScenario(state: ScenarioState): void {
+/** Emits the fixes from `previous` to `state`, and schedules the next ones. */
+function publishScenario(state: ScenarioState, previous = state): void {
   device.access = state.access;
-  device.currentFix = state.hasSignal ? getRiderFix(state) : null;
-  emitCurrentFix();
+  for (const sampleIndex of listSampleIndexes(state, previous)) {
+    device.currentFix = state.hasSignal ? receiveFix(state, sampleIndex) : null;
+    emitCurrentFix();
+  }
 
   const playbackIntervalMs = Math.max(MIN_FIX_INTERVAL_MS, 1000 / state.playbackRate);
   clearInterval(timer);
@@ -73,7 +102,8 @@ publishScenario(scenarioStore.getState());
 export const previewLocation: LocationService = {
   ...device,
   watchFixes(onFix) {
-    if (device.currentFix) onFix(device.currentFix);
-    return device.watchFixes(onFix);
+    const stopWatch = device.watchFixes(onFix);
+    publishScenario(scenarioStore.getState());
+    return stopWatch;
   },
 };

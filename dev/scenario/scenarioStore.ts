@@ -7,11 +7,14 @@ import { createRandom } from '@test/simulation/random';
 import { simulateOverrun } from '@test/simulation/simulateOverrun';
 import { simulateTrip, type TripSample } from '@test/simulation/simulateTrip';
 
-const SIMULATION_SEED = 1;
+export const SIMULATION_SEED = 1;
+
+const SAMPLE_INDEX_KEY = 'scenario.sampleIndex';
 
 export interface ScenarioSettings {
   access: LocationAccess;
   hasSignal: boolean;
+  reception: 'exact' | 'jumping' | 'weak' | 'unusable';
   isOffRoute: boolean;
   isPlaying: boolean;
   /** Simulated seconds per real second. */
@@ -23,7 +26,8 @@ export interface ScenarioState extends ScenarioSettings {
   /** One sample for each second of `option`. */
   samples: TripSample[];
   sampleIndex: number;
-  loadTrip: (option: TripOption) => void;
+  /** A resumed trip continues from where the rider was when the page was reloaded. */
+  loadTrip: (option: TripOption, isResumed: boolean) => void;
   /** Plays every sample up to `targetIndex` at once. */
   skipToSample: (targetIndex: number) => void;
   /** Plays at once until the rider is within `remainingM` of the end of a leg. */
@@ -32,18 +36,11 @@ export interface ScenarioState extends ScenarioSettings {
   playOverrun: (end: Endpoint) => void;
 }
 
-/** Returns the index of the first sample within `remainingM` of the end of a leg. */
-function findSampleIndex(samples: TripSample[], legIndex: number, remainingM: number): number {
-  const index = samples.findIndex(
-    (sample) => sample.legIndex === legIndex && sample.remainingM <= remainingM,
-  );
-  return index === -1 ? samples.length - 1 : index;
-}
-
 /** The simulated rider and phone. The scenario panel and the browser tests both drive it. */
 export const scenarioStore = createStore<ScenarioState>((set, get) => ({
   access: 'granted',
   hasSignal: true,
+  reception: 'exact',
   isOffRoute: false,
   isPlaying: false,
   playbackRate: 10,
@@ -51,17 +48,23 @@ export const scenarioStore = createStore<ScenarioState>((set, get) => ({
   samples: [],
   sampleIndex: 0,
 
-  loadTrip(option) {
+  loadTrip(option, isResumed) {
     const samples = simulateTrip(option, createRandom(SIMULATION_SEED));
-    set({ option, samples, sampleIndex: 0, isPlaying: false, isOffRoute: false });
+    const storedIndex = isResumed ? Number(sessionStorage.getItem(SAMPLE_INDEX_KEY)) : 0;
+    const sampleIndex = Math.min(storedIndex, samples.length - 1);
+    set({ option, samples, sampleIndex, isPlaying: false, isOffRoute: false });
   },
 
   skipToSample(targetIndex) {
-    while (get().sampleIndex < targetIndex) set({ sampleIndex: get().sampleIndex + 1 });
+    set({ sampleIndex: Math.max(get().sampleIndex, targetIndex) });
   },
 
   skipToPosition(legIndex, remainingM) {
-    get().skipToSample(findSampleIndex(get().samples, legIndex, remainingM));
+    const { samples, skipToSample } = get();
+    const index = samples.findIndex(
+      (sample) => sample.legIndex === legIndex && sample.remainingM <= remainingM,
+    );
+    skipToSample(index === -1 ? samples.length - 1 : index);
   },
 
   playOverrun(end) {
@@ -72,14 +75,13 @@ export const scenarioStore = createStore<ScenarioState>((set, get) => ({
     );
     if (!ride) return;
 
-    const legIndex = option.legs.indexOf(ride);
-    const endIndex = findSampleIndex(samples, legIndex, end === 'from' ? Infinity : 0);
-    const branchIndex = Math.max(sampleIndex, endIndex);
-    const overrun = simulateOverrun(ride, end).map((motion) => ({
-      ...samples[endIndex],
-      ...motion,
-    }));
-    set({ samples: [...samples.slice(0, branchIndex + 1), ...overrun], isPlaying: true });
+    // The same seed repeats the trip up to the overrun.
+    const overrun = simulateOverrun(option, ride, end, createRandom(SIMULATION_SEED));
+    set({
+      samples: overrun.samples,
+      sampleIndex: Math.min(sampleIndex, overrun.startIndex),
+      isPlaying: true,
+    });
   },
 }));
 
@@ -90,3 +92,6 @@ declare global {
 }
 
 window.scenarioStore = scenarioStore;
+window.addEventListener('pagehide', () =>
+  sessionStorage.setItem(SAMPLE_INDEX_KEY, String(scenarioStore.getState().sampleIndex)),
+);

@@ -1,14 +1,21 @@
 import type { PassengerType } from '@/domain/fares/types';
 import type { Cue } from '@/domain/guidance/cues';
 import { getCurrentStep } from '@/domain/guidance/session';
-import { findNextManeuver, getLegRemainingM } from '@/domain/guidance/tripProgress';
-import type { Guidance } from '@/domain/guidance/types';
-import { getRideFare } from '@/domain/planner/tripOption';
-import type { RideLeg } from '@/domain/planner/types';
+import { getActivity, getReturnTarget, measureDistanceFromStartM } from '@/domain/guidance/steps';
+import { findNextManeuver, getLegRemainingM, hasDeparted } from '@/domain/guidance/tripProgress';
+import type { FeederStep, Guidance, RideStep } from '@/domain/guidance/types';
+import { getRideFare, getRouteRides } from '@/domain/planner/tripOption';
 
-import { describeLeg, describeWalkTarget } from './describeLeg';
+import { describeFeeder, describePickup } from './describeFeeder';
+import { describeWalkTarget } from './describeLeg';
 import { describeManeuver } from './describeManeuver';
-import { describeDropOff, describeRideDirection } from './describeStep';
+import { formatPlaceLabel } from './describePlace';
+import {
+  describeCrossing,
+  describeDropOff,
+  describeRideDirection,
+  describeWhereToWait,
+} from './describeStep';
 import { toDisplayDistance } from './format';
 import type { Translate } from './translate';
 
@@ -18,20 +25,50 @@ function formatSpokenDistance(t: Translate, distanceM: number): string {
   return t(unit === 'km' ? 'voice.kilometres' : 'voice.metres', { value });
 }
 
-function describeWait(t: Translate, ride: RideLeg, passengerType: PassengerType): string[] {
-  const fare = t('voice.pesos', { value: getRideFare(ride, passengerType) });
+function describeWait(
+  t: Translate,
+  { leg, legIndex }: RideStep,
+  { itinerary }: Guidance,
+  passengerType: PassengerType,
+): string[] {
+  const fare = t('voice.pesos', { value: getRideFare(leg, passengerType) });
   return [
-    t('voice.waitFor', { signboard: ride.route.signboard }),
-    describeRideDirection(t, ride),
+    t('voice.waitFor', { signboard: getRouteRides(leg)[0].route.signboard }),
+    describeRideDirection(t, leg),
+    describeWhereToWait(t, leg, itinerary.option.legs[legIndex - 1]),
     t('guidance.fareReady', { fare }),
   ];
 }
 
+/** Leaves the distance to the pickup and the age of an account to the screen. */
+function describeFeederStep(t: Translate, step: FeederStep, { session }: Guidance): string[] {
+  const { leg } = step;
+  if (hasDeparted(step, session)) {
+    const distance = formatSpokenDistance(t, getLegRemainingM(step, session));
+    return [t('voice.inDistance', { distance, action: describeDropOff(t, leg) })];
+  }
+  const { pickupHint } = leg;
+  return [
+    describeFeeder(t, leg),
+    'name' in pickupHint
+      ? t(`feeder.pickup.${pickupHint.kind}`, { name: pickupHint.name })
+      : describePickup(t, leg),
+    t(`feeder.fareAdvice.${leg.mode}`),
+    ...(leg.needsReturnArrangement ? [t('feeder.arrangeReturn')] : []),
+  ];
+}
+
+/** Describes the rest of a walk, or the way back to a step that the rider has left. */
 function describeRemainingWalk(t: Translate, guidance: Guidance): string {
   const step = getCurrentStep(guidance);
+  const { session } = guidance;
+  const distanceM =
+    session.fix && getActivity(step) === 'waiting'
+      ? measureDistanceFromStartM(step, session.fix)
+      : getLegRemainingM(step, session);
   return t('steps.walkTo', {
-    distance: formatSpokenDistance(t, getLegRemainingM(step, guidance.session)),
-    place: describeWalkTarget(t, step.leg.to),
+    distance: formatSpokenDistance(t, distanceM),
+    place: describeWalkTarget(t, getReturnTarget(step)),
   });
 }
 
@@ -49,17 +86,21 @@ function describeStep(t: Translate, guidance: Guidance, passengerType: Passenger
   const step = getCurrentStep(guidance);
   switch (step.kind) {
     case 'feeder':
-      return [describeLeg(t, step.leg, passengerType)];
+      return describeFeederStep(t, step, guidance);
     case 'walk':
-      return [describeRemainingWalk(t, guidance)].concat(describeNextManeuver(t, guidance) ?? []);
+      return [
+        hasDeparted(step, guidance.session) ? null : describeCrossing(t, step.leg),
+        describeRemainingWalk(t, guidance),
+        describeNextManeuver(t, guidance),
+      ].filter((sentence) => sentence !== null);
     case 'wait':
-      return describeWait(t, step.leg, passengerType);
+      return describeWait(t, step, guidance, passengerType);
     case 'ride': {
       const distance = formatSpokenDistance(t, getLegRemainingM(step, guidance.session));
       return [t('voice.inDistance', { distance, action: describeDropOff(t, step.leg) })];
     }
     case 'arrival':
-      return [t('guidance.arrived'), guidance.itinerary.option.to.label];
+      return [t('guidance.arrived'), formatPlaceLabel(t, guidance.itinerary.option.to)];
   }
 }
 
@@ -77,8 +118,11 @@ function describeCue(
     case 'getReady':
       return [t('guidance.getReady'), describeDropOff(t, getCurrentStep(guidance).leg)];
     case 'getOff':
-    case 'signalLost':
-      return [t(`guidance.${cue}`)];
+      return [t('guidance.getOff')];
+    case 'signalLost': {
+      const isWeak = guidance.session.signalProblem === 'weak';
+      return [t(isWeak ? 'guidance.weakSignal' : 'guidance.signalLost'), t('voice.noAlerts')];
+    }
     case 'offLeg':
     case 'wrongWay':
     case 'pastDropOff':

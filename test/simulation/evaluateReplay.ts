@@ -1,58 +1,61 @@
-import { buildItinerary } from '@/domain/guidance/itinerary';
-import { getActivity } from '@/domain/guidance/steps';
+import { measureDistanceM } from '@/domain/geo/distance';
 import { getRideLegs } from '@/domain/planner/tripOption';
-import type { TripOption } from '@/domain/planner/types';
+import type { RideLeg, TripOption } from '@/domain/planner/types';
 
-import { replayFixes, type ReplayFrame } from './replayFixes';
+import type { ReplayFrame } from './replayFixes';
+import type { ReceivedFix } from './simulateReception';
 import type { TripSample } from './simulateTrip';
 
-/** The alert distance, less four standard deviations of the position noise. */
-const ALERT_RANGE_M = 240;
+const GET_READY_RANGE_M = { min: 50, max: 600 };
 
-type Frame = ReplayFrame<TripSample>;
+/** "Get off here" is false further than this from the drop-off. */
+const GET_OFF_RANGE_M = 150;
 
-export interface ReplayOutcome {
-  /** The trip ended, and each ride's wait and drop-off were announced once and in order. */
-  isComplete: boolean;
-  hasFalseWarning: boolean;
-  /** A ride had a fix in alert range, but no alert before its drop-off. */
-  hasLateAlert: boolean;
+export type Frame = ReplayFrame<ReceivedFix>;
+
+export type Fault =
+  'falseWarning' | 'falseGetReady' | 'falseGetOff' | 'lateGetReady' | 'missingGetOff' | 'noArrival';
+
+function findRideFaults(frames: Frame[], { geometry }: RideLeg, legIndex: number): Fault[] {
+  const getReadyFixes = frames
+    .filter(({ cues, step }) => cues.includes('getReady') && step.legIndex === legIndex)
+    .map(({ fix }) => fix.truth);
+  const getOffFixes = frames
+    .filter(({ cues, step }) => cues.includes('getOff') && step.previousRide?.legIndex === legIndex)
+    .map(({ fix }) => fix.truth);
+
+  const isOnBoard = (fix: TripSample): boolean =>
+    fix.legIndex === legIndex && fix.activity === 'riding';
+  const measureToDropOffM = (fix: TripSample): number =>
+    isOnBoard(fix) ? fix.remainingM : measureDistanceM(fix.point, geometry[geometry.length - 1]);
+  const isFalse = (fixes: TripSample[], rangeM: number): boolean =>
+    fixes.length > 1 || fixes.some((fix) => measureToDropOffM(fix) > rangeM);
+
+  const faults: Fault[] = [];
+  const firstFix = frames[0].fix.truth;
+  const wasOverAtStart =
+    firstFix.legIndex > legIndex || (firstFix.legIndex === legIndex && firstFix.remainingM === 0);
+  if (isFalse(getReadyFixes, wasOverAtStart ? -1 : GET_READY_RANGE_M.max))
+    faults.push('falseGetReady');
+  if (isFalse(getOffFixes, wasOverAtStart ? -1 : GET_OFF_RANGE_M)) faults.push('falseGetOff');
+
+  // A replay that starts at the end of the ride has no time for its alerts.
+  if (!frames.some(({ fix }) => isOnBoard(fix.truth) && fix.truth.remainingM > GET_OFF_RANGE_M))
+    return faults;
+  if (!getReadyFixes.some((fix) => isOnBoard(fix) && fix.remainingM >= GET_READY_RANGE_M.min)) {
+    faults.push('lateGetReady');
+  }
+  if (getOffFixes.length === 0) faults.push('missingGetOff');
+  return faults;
 }
 
-function listAnnouncements(frames: Frame[]): string[] {
-  return frames.flatMap(({ step, cues }, frameIndex) => {
-    const isNewStep = frameIndex === 0 || cues.includes('step');
-    return [
-      ...(cues.includes('getOff') ? [`alight ${step.previousRide?.legIndex}`] : []),
-      ...(isNewStep && getActivity(step) === 'waiting' ? [`board ${step.legIndex}`] : []),
-    ];
-  });
-}
-
-function isAlertLate(frames: Frame[], legIndex: number): boolean {
-  const rideFrames = frames.filter(({ fix }) => fix.legIndex === legIndex && fix.remainingM > 0);
-  const hasFixInRange = rideFrames.some(({ fix }) => fix.remainingM <= ALERT_RANGE_M);
-  const hasAlert = rideFrames.some(
-    ({ step, cues }) =>
-      (cues.includes('getReady') && step.legIndex === legIndex) ||
-      (cues.includes('getOff') && step.previousRide?.legIndex === legIndex),
+/** Compares the replayed guidance of a rider who travelled `option` with the truth. */
+export function findFaults(option: TripOption, frames: Frame[]): Fault[] {
+  const faults = getRideLegs(option).flatMap((ride) =>
+    findRideFaults(frames, ride, option.legs.indexOf(ride)),
   );
-  return hasFixInRange && !hasAlert;
-}
-
-/** Replays the `fixes` of a rider who follows `option`, and compares guidance with the truth. */
-export function evaluateReplay(option: TripOption, fixes: TripSample[]): ReplayOutcome {
-  const frames = replayFixes(buildItinerary(option), fixes);
-  const rideIndexes = getRideLegs(option).map((ride) => option.legs.indexOf(ride));
-  const expectedAnnouncements = rideIndexes.flatMap((index) => [
-    `board ${index}`,
-    `alight ${index}`,
-  ]);
-  return {
-    isComplete:
-      frames[frames.length - 1].session.state === 'ended' &&
-      listAnnouncements(frames).join() === expectedAnnouncements.join(),
-    hasFalseWarning: frames.some(({ session }) => session.deviation !== null),
-    hasLateAlert: rideIndexes.some((legIndex) => isAlertLate(frames, legIndex)),
-  };
+  const hasWarning = frames.some(({ session }) => session.deviation && session.fix?.isConfirmed);
+  if (hasWarning) faults.push('falseWarning');
+  if (frames[frames.length - 1].session.state !== 'ended') faults.push('noArrival');
+  return faults;
 }

@@ -3,17 +3,59 @@ import { createRuler } from '@/domain/geo/distance';
 import type { LocationFix } from '@/domain/geo/locationFix';
 import type { Random } from '@test/simulation/random';
 
-/** Standard deviations. The position's applies to each axis. */
-const NOISE = { positionM: 15, speedMps: 0.4, headingDeg: 15 };
+import type { Range, TripSample } from './simulateTrip';
 
-/** Phones report the radius that holds 68% of fixes, which is 1.5 standard deviations. */
-const ACCURACY_M = 1.5 * NOISE.positionM;
+/** Standard deviations. */
+const VELOCITY_NOISE = { speedMps: 0.4, headingDeg: 15 };
 
-const FIX_INTERVAL_S = { min: 1, max: 10 };
-const DROPOUT_S = { min: 15, max: 60 };
+const JUMP_DISTANCE_M: Range = [240, 360];
+const JUMP_FIX_COUNTS = [1, 2];
+const DROPOUT_S: Range = [15, 60];
 
-/** Per fix: one dropout in about five minutes. */
-const DROPOUT_PROBABILITY = 0.02;
+/** Probabilities are per fix. */
+export interface Reception {
+  /** The standard deviation of the position's error on each axis. */
+  driftM: number;
+  /** The error's correlation time; 0 makes each fix's error independent. */
+  driftTimeS: number;
+  accuracyM: number;
+  hasVelocity: boolean;
+  intervalS: Range;
+  jumpProbability: number;
+  dropoutProbability: number;
+}
+
+const DRIFTING: Reception = {
+  driftM: 15,
+  driftTimeS: 30,
+  accuracyM: 12,
+  hasVelocity: true,
+  intervalS: [1, 1],
+  jumpProbability: 0,
+  dropoutProbability: 0,
+};
+
+export const RECEPTIONS = {
+  drifting: DRIFTING,
+  /** Reflections between buildings, which the stated accuracy does not reveal. */
+  jumping: { ...DRIFTING, jumpProbability: 0.01 },
+  /** A cheap phone under a steel roof. */
+  weak: { ...DRIFTING, driftM: 35, accuracyM: 85, hasVelocity: false },
+  /** Positions from cell towers. */
+  unusable: { ...DRIFTING, driftM: 200, accuracyM: 500, hasVelocity: false },
+  /** One dropout in about five minutes. */
+  sparse: {
+    ...DRIFTING,
+    driftTimeS: 0,
+    accuracyM: 22,
+    intervalS: [1, 10],
+    dropoutProbability: 0.02,
+  },
+} satisfies Record<string, Reception>;
+
+export interface ReceivedFix extends LocationFix {
+  truth: TripSample;
+}
 
 /** Samples a normal distribution by the Box-Muller transform. */
 function pickGaussian(random: Random, standardDeviation: number): number {
@@ -21,29 +63,71 @@ function pickGaussian(random: Random, standardDeviation: number): number {
   return standardDeviation * radius * Math.cos(random.pickNumber(0, 2 * Math.PI));
 }
 
-function addNoise<Fix extends LocationFix>(fix: Fix, random: Random): Fix {
-  const { point, speedMps, headingDeg } = fix;
-  const eastM = pickGaussian(random, NOISE.positionM);
-  const northM = pickGaussian(random, NOISE.positionM);
-  const speedErrorMps = pickGaussian(random, NOISE.speedMps);
-  const headingErrorDeg = pickGaussian(random, NOISE.headingDeg);
-  return {
-    ...fix,
-    point: fromLngLat(createRuler(point).offset(toLngLat(point), eastM, northM)),
-    accuracyM: ACCURACY_M,
-    speedMps: speedMps === null ? null : Math.abs(speedMps + speedErrorMps),
-    headingDeg: headingDeg === null ? null : (headingDeg + headingErrorDeg + 360) % 360,
+/** Returns a Gauss-Markov process, which gives the error on one axis after `elapsedS` more. */
+function createDrift(
+  { driftM, driftTimeS }: Reception,
+  random: Random,
+): (elapsedS: number) => number {
+  let errorM = 0;
+  return (elapsedS) => {
+    const correlation = Math.exp(-elapsedS / driftTimeS);
+    errorM = correlation * errorM + pickGaussian(random, driftM * Math.sqrt(1 - correlation ** 2));
+    return errorM;
   };
 }
 
-/** Returns what a phone receives of the one-a-second `fixes`: noisy, sparse and with dropouts. */
-export function simulateReception<Fix extends LocationFix>(fixes: Fix[], random: Random): Fix[] {
-  const receivedFixes: Fix[] = [];
-  let second = 0;
-  while (second < fixes.length) {
-    receivedFixes.push(addNoise(fixes[second], random));
-    const { min, max } = random.pickNumber(0, 1) < DROPOUT_PROBABILITY ? DROPOUT_S : FIX_INTERVAL_S;
-    second += Math.floor(random.pickNumber(min, max + 1));
+/** Returns a function that adds the errors of `reception` to a sample, `elapsedS` after the last one. */
+export function createReceiver(
+  reception: Reception,
+  random: Random,
+): (truth: TripSample, elapsedS: number) => ReceivedFix {
+  const [driftEastM, driftNorthM] = [
+    createDrift(reception, random),
+    createDrift(reception, random),
+  ];
+  let jump = { fixCount: 0, distanceM: 0, bearingDeg: 0 };
+
+  return (truth, elapsedS) => {
+    const { point, speedMps, headingDeg, timestampMs } = truth;
+    if (jump.fixCount <= 0 && random.pickNumber(0, 1) < reception.jumpProbability) {
+      jump = {
+        fixCount: random.pickItem(JUMP_FIX_COUNTS),
+        distanceM: random.pickNumber(...JUMP_DISTANCE_M),
+        bearingDeg: random.pickNumber(0, 360),
+      };
+    }
+    const ruler = createRuler(point);
+    const driftedPoint = ruler.offset(toLngLat(point), driftEastM(elapsedS), driftNorthM(elapsedS));
+    const jumpM = jump.fixCount-- > 0 ? jump.distanceM : 0;
+    const speedErrorMps = pickGaussian(random, VELOCITY_NOISE.speedMps);
+    const headingErrorDeg = pickGaussian(random, VELOCITY_NOISE.headingDeg);
+    const { accuracyM, hasVelocity } = reception;
+    return {
+      point: fromLngLat(ruler.destination(driftedPoint, jumpM, jump.bearingDeg)),
+      accuracyM,
+      speedMps: hasVelocity && speedMps !== null ? Math.abs(speedMps + speedErrorMps) : null,
+      headingDeg:
+        hasVelocity && headingDeg !== null ? (headingDeg + headingErrorDeg + 360) % 360 : null,
+      timestampMs,
+      truth,
+    };
+  };
+}
+
+/** Returns what a phone with `reception` receives of the one-a-second `samples`. */
+export function simulateReception(
+  samples: TripSample[],
+  random: Random,
+  reception: Reception = RECEPTIONS.sparse,
+): ReceivedFix[] {
+  const receiveFix = createReceiver(reception, random);
+  const receivedFixes: ReceivedFix[] = [];
+  let intervalS = Infinity;
+  for (let second = 0; second < samples.length; second += intervalS) {
+    receivedFixes.push(receiveFix(samples[second], intervalS));
+    const isDropout = random.pickNumber(0, 1) < reception.dropoutProbability;
+    const [minS, maxS] = isDropout ? DROPOUT_S : reception.intervalS;
+    intervalS = Math.floor(random.pickNumber(minS, maxS + 1));
   }
   return receivedFixes;
 }

@@ -4,16 +4,32 @@ import type { LocationFix } from '@/domain/geo/locationFix';
 import type { Leg, TripOption } from '@/domain/planner/types';
 import type { Random } from '@test/simulation/random';
 
-const WALK_SPEED_MPS = 1.35;
-const RIDE_SPEED_MPS = { min: 2, max: 10 };
-const SPEED_PHASE_S = { min: 5, max: 30 };
-const TRAFFIC_STOP_PROBABILITY = 0.25;
-const WAIT_S = { min: 15, max: 120 };
 const ALIGHTING_S = 5;
 const DESTINATION_DWELL_S = 120;
 
+export type Range = [min: number, max: number];
+
+/** Vehicles move in phases, each of which is a stop or has a constant speed. */
+export interface Traffic {
+  walkSpeedMps: number;
+  rideSpeedMps: Range;
+  phaseS: Range;
+  stopProbability: number;
+  waitS: Range;
+}
+
+/** Averages 16 km/h and peaks at 36 km/h. */
+export const CITY_TRAFFIC: Traffic = {
+  walkSpeedMps: 1.35,
+  rideSpeedMps: [2, 10],
+  phaseS: [5, 30],
+  stopProbability: 0.25,
+  waitS: [15, 120],
+};
+
 /** The rider's true state during one second. */
 export interface Motion extends Omit<LocationFix, 'accuracyM' | 'timestampMs'> {
+  activity: 'walking' | 'waiting' | 'riding' | 'standing';
   /** The distance to the end of the path. */
   remainingM: number;
 }
@@ -22,69 +38,123 @@ export interface TripSample extends Motion, LocationFix {
   legIndex: number;
 }
 
-function simulateStop(point: LatLng, remainingM: number, durationS: number): Motion[] {
-  const motion = { point, remainingM, speedMps: 0, headingDeg: null };
+function simulateStop(
+  activity: Motion['activity'],
+  point: LatLng,
+  remainingM: number,
+  durationS: number,
+): Motion[] {
+  const motion = { activity, point, remainingM, speedMps: 0, headingDeg: null };
   return Array.from({ length: durationS }, () => motion);
 }
 
 /** Moves along `path`, one sample a second, at the speed that `getSpeedMps` gives each second. */
-export function simulateMotion(path: LatLng[], getSpeedMps: () => number): Motion[] {
+function simulateMotion(
+  activity: Motion['activity'],
+  path: LatLng[],
+  getSpeedMps: () => number,
+): Motion[] {
   const ruler = createRuler(path[0]);
   const line = path.map(toLngLat);
-  const lengthM = ruler.lineDistance(line);
   const motions: Motion[] = [];
-  let offsetM = 0;
-  while (offsetM < lengthM) {
-    const speedMps = getSpeedMps();
-    const point = ruler.along(line, offsetM);
-    const bearingDeg = ruler.bearing(point, ruler.along(line, offsetM + 1));
-    const headingDeg = speedMps > 0 ? (bearingDeg + 360) % 360 : null;
-    motions.push({ point: fromLngLat(point), remainingM: lengthM - offsetM, speedMps, headingDeg });
-    offsetM += speedMps;
+  let remainingM = ruler.lineDistance(line);
+  let segmentOffsetM = 0;
+  for (const [index, start] of line.slice(0, -1).entries()) {
+    const lengthM = ruler.distance(start, line[index + 1]);
+    const bearingDeg = (ruler.bearing(start, line[index + 1]) + 360) % 360;
+    while (segmentOffsetM < lengthM) {
+      const speedMps = getSpeedMps();
+      const point = fromLngLat(ruler.destination(start, segmentOffsetM, bearingDeg));
+      const headingDeg = speedMps > 0 ? bearingDeg : null;
+      motions.push({ activity, point, remainingM, speedMps, headingDeg });
+      segmentOffsetM += speedMps;
+      remainingM -= speedMps;
+    }
+    segmentOffsetM -= lengthM;
   }
   return motions;
 }
 
-/** Returns the speed of stop-and-go traffic, which averages 16 km/h and peaks at 36 km/h. */
-function createTrafficSpeed(random: Random): () => number {
-  let speedMps = 0;
-  let phaseRemainingS = 0;
-  return () => {
-    if (--phaseRemainingS <= 0) {
-      const isStopped = random.pickNumber(0, 1) < TRAFFIC_STOP_PROBABILITY;
-      speedMps = isStopped ? 0 : random.pickNumber(RIDE_SPEED_MPS.min, RIDE_SPEED_MPS.max);
-      phaseRemainingS = random.pickNumber(SPEED_PHASE_S.min, SPEED_PHASE_S.max);
-    }
-    return speedMps;
-  };
+export function simulateWalk(path: LatLng[], traffic = CITY_TRAFFIC): Motion[] {
+  return simulateMotion('walking', path, () => traffic.walkSpeedMps);
 }
 
-function simulateLeg(leg: Leg, random: Random): Motion[] {
+/** Starts part-way through a moving phase. */
+export function simulateDrive(path: LatLng[], random: Random, traffic = CITY_TRAFFIC): Motion[] {
+  let speedMps = random.pickNumber(...traffic.rideSpeedMps);
+  let phaseRemainingS = random.pickNumber(...traffic.phaseS) * random.pickNumber(0, 1);
+  return simulateMotion('riding', path, () => {
+    if (--phaseRemainingS <= 0) {
+      const isStopped = random.pickNumber(0, 1) < traffic.stopProbability;
+      speedMps = isStopped ? 0 : random.pickNumber(...traffic.rideSpeedMps);
+      phaseRemainingS = random.pickNumber(...traffic.phaseS);
+    }
+    return speedMps;
+  });
+}
+
+function simulateLeg(leg: Leg, random: Random, traffic: Traffic): Motion[] {
+  const { geometry } = leg;
+  const [start, end] = [geometry[0], geometry[geometry.length - 1]];
   switch (leg.kind) {
-    case 'feeder':
-      return simulateMotion(leg.geometry, createTrafficSpeed(random));
     case 'walk':
-      return simulateMotion(leg.geometry, () => WALK_SPEED_MPS);
+      return simulateWalk(geometry, traffic);
     case 'ride':
+    case 'feeder':
       return [
-        ...simulateStop(
-          toLatLng(leg.from),
-          leg.distanceM,
-          random.pickNumber(WAIT_S.min, WAIT_S.max),
-        ),
-        ...simulateMotion(leg.geometry, createTrafficSpeed(random)),
-        ...simulateStop(toLatLng(leg.to), 0, ALIGHTING_S),
+        ...simulateStop('waiting', start, leg.distanceM, random.pickNumber(...traffic.waitS)),
+        ...simulateDrive(geometry, random, traffic),
+        ...simulateStop('standing', end, 0, ALIGHTING_S),
+        // The geometry of `replaceGeometry` may end short of the leg's end.
+        ...simulateWalk([end, toLatLng(leg.to)], traffic).slice(1),
       ];
   }
 }
 
-/** Returns one exact fix for each second of a rider who follows `option`, from time zero. */
-export function simulateTrip(option: TripOption, random: Random): TripSample[] {
-  const motionsByLeg = option.legs.map((leg) => simulateLeg(leg, random));
-  motionsByLeg[motionsByLeg.length - 1].push(
-    ...simulateStop(toLatLng(option.to), 0, DESTINATION_DWELL_S),
+/** Returns the trip of a rider whose vehicle takes `geometry` on the leg at `legIndex`. */
+export function replaceGeometry(
+  option: TripOption,
+  legIndex: number,
+  geometry: LatLng[],
+): TripOption {
+  const legs = option.legs.map((leg, index) => (index === legIndex ? { ...leg, geometry } : leg));
+  return { ...option, legs };
+}
+
+/** Returns `samples` followed by one exact fix for each of `motions`. */
+export function appendMotions(
+  samples: TripSample[],
+  motions: Motion[],
+  legIndex: number,
+): TripSample[] {
+  return samples.concat(
+    motions.map(({ activity, point, remainingM, speedMps, headingDeg }, index) => {
+      const timestampMs = (samples.length + index) * 1000;
+      return {
+        activity,
+        point,
+        remainingM,
+        speedMps,
+        headingDeg,
+        legIndex,
+        accuracyM: 5,
+        timestampMs,
+      };
+    }),
   );
-  return motionsByLeg
-    .flatMap((motions, legIndex) => motions.map((motion) => ({ ...motion, legIndex })))
-    .map((motion, second) => ({ ...motion, accuracyM: 5, timestampMs: second * 1000 }));
+}
+
+/** Returns one exact fix for each second of a rider who follows `option`, from time zero. */
+export function simulateTrip(
+  { legs, to }: TripOption,
+  random: Random,
+  traffic = CITY_TRAFFIC,
+): TripSample[] {
+  const samples = legs.reduce<TripSample[]>(
+    (previous, leg, legIndex) =>
+      appendMotions(previous, simulateLeg(leg, random, traffic), legIndex),
+    [],
+  );
+  const dwell = simulateStop('standing', toLatLng(to), 0, DESTINATION_DWELL_S);
+  return appendMotions(samples, dwell, legs.length - 1);
 }

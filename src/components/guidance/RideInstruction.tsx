@@ -6,8 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Hint } from '@/components/ui/Hint';
 import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { isDropOffNear } from '@/domain/guidance/legProgress';
-import { getLegRemainingM } from '@/domain/guidance/tripProgress';
+import { getLegRemainingM, isDropOffNear } from '@/domain/guidance/tripProgress';
 import type { GuidanceSession, RideStep } from '@/domain/guidance/types';
 import { getRideFare } from '@/domain/planner/tripOption';
 import { usePassengerType } from '@/hooks/usePassengerType';
@@ -28,7 +27,7 @@ export function RideInstruction({ step, session }: RideInstructionProps): ReactE
   const ride = step.leg;
   const distanceM = getLegRemainingM(step, session);
 
-  if (isDropOffNear(step, session.progress) && !session.deviation) {
+  if (isDropOffNear(step, session) && !session.deviation) {
     return (
       <ActionHeader
         isUrgent

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { MAX_TRACKING_ACCURACY_M } from '@/domain/guidance/thresholds';
+import { WEAK_ACCURACY_M } from '@/domain/guidance/thresholds';
 import { getTripProgress } from '@/domain/guidance/tripProgress';
 import type { Guidance } from '@/domain/guidance/types';
 import { useAppStore } from '@/hooks/useAppContext';
@@ -34,7 +34,7 @@ export function TripControls({ guidance, onEnd }: TripControlsProps): ReactEleme
   const distance = formatDistance(remainingM);
   const place = itinerary.option.to.label;
   const remainingText = isCompact ? distance : t('guidance.remaining', { distance, place });
-  const isSignalWeak = session.fix !== null && session.fix.accuracyM > MAX_TRACKING_ACCURACY_M;
+  const isSignalWeak = session.fix !== null && session.fix.accuracyM > WEAK_ACCURACY_M;
 
   return (
     <>

@@ -1,88 +1,158 @@
-import { toLatLng } from '@/domain/geo/coordinates';
-import { measureDistanceM } from '@/domain/geo/distance';
-import type { LocationFix } from '@/domain/geo/locationFix';
+import { toLatLng, type LatLng } from '@/domain/geo/coordinates';
+import { measureBearingDeg, measureDistanceM } from '@/domain/geo/distance';
 
-import { isDropOffNear } from './legProgress';
-import { isInVehicle, isOnPath, matchFix, type PathMatch } from './matchFix';
-import { measureDistanceToEndM } from './stepAdvance';
-import { getActivity, isRideStep } from './steps';
-import { MAX_REGRESSION_M, MAX_WARNING_ACCURACY_M } from './thresholds';
-import type { Deviation, GuidanceSession, LegProgress, RideStep, Step } from './types';
-
-/** A vehicle that follows its route this far beyond either end of a ride is not on the ride. */
-const OVERRUN_DISTANCE_M = 100;
+import { findNearestDropOff, mayHaveAlighted } from './dropOff';
+import { isBacktracking, isNearPath, isOnPath } from './matchPath';
+import { compareHeading, MIN_VEHICLE_SPEED_MPS, type Position } from './position';
+import { getReturnTarget } from './steps';
+import { LONG_STOP_S, OFF_PATH_DISTANCE_M, OFF_ROUTE_DISTANCE_M } from './thresholds';
+import type { Deviation, GuidanceSession, Step } from './types';
 
 /** Below the off-route distance, so that noise around that threshold does not toggle the warning. */
 const REJOIN_DISTANCE_M = 100;
 
-/** For this long after a drop-off, a moving rider is assumed to be in the same vehicle. */
-const SAME_VEHICLE_TIMEOUT_MS = 120_000;
+/** A rider has left the wrong jeep once they walk or, without a speed, have come some way back. */
+const RETURN = { walkingS: 20, distanceM: 40 };
 
-function isBeyondDropOff(step: RideStep, fix: LocationFix): boolean {
-  const boardingPoint = toLatLng(step.leg.from);
-  const spanM = measureDistanceM(boardingPoint, toLatLng(step.leg.to));
-  const distanceFromStartM = measureDistanceM(boardingPoint, fix.point);
-  return distanceFromStartM > Math.max(spanM, measureDistanceToEndM(step, fix));
+/** A shorter stop at the drop-off is more often traffic than a wait for the next jeep. */
+const TYPICAL_TRANSFER_S = 25;
+
+/** A jeep that carries the rider away from the trip. */
+interface Overrun {
+  deviation: Exclude<Deviation, 'offLeg'>;
+  /** The drop-off or the boarding point that the jeep leaves behind. */
+  origin: LatLng;
 }
 
-function isStillOnPreviousRide(step: Step, session: GuidanceSession, fix: LocationFix): boolean {
-  const { alightedAt, lastFixAt } = session;
-  const isRecent = alightedAt !== null && lastFixAt - alightedAt <= SAME_VEHICLE_TIMEOUT_MS;
-  if (!step.previousRide || !(isRecent || getActivity(step) === 'walking')) return false;
-  return isOnPath(matchFix(step.previousRide.routePaths, fix));
+export function isOverrun(deviation: Deviation | null): boolean {
+  return deviation === 'wrongWay' || deviation === 'pastDropOff';
 }
 
-/** Classifies the fix of a vehicle that has left the current leg. */
-function findOverrun(step: Step, session: GuidanceSession, fix: LocationFix): Deviation | null {
-  // The rider pressed Next before the end of the ride.
-  if (step.previousRide && isOnPath(matchFix(step.previousRide.path, fix))) return null;
-  if (isStillOnPreviousRide(step, session, fix)) return 'pastDropOff';
-
-  if (!isRideStep(step)) return null;
-  if (!isOnPath(matchFix(step.routePaths, fix))) return null;
-  if (isDropOffNear(step, session.progress) || isBeyondDropOff(step, fix)) return 'pastDropOff';
-  const travelledM = step.path.lengthM - session.progress.minRemainingM;
-  return getActivity(step) === 'waiting' || travelledM < OVERRUN_DISTANCE_M ? 'wrongWay' : null;
+export function isOffLeg(step: Step, session: GuidanceSession, position: Position): boolean {
+  switch (step.kind) {
+    case 'feeder':
+    case 'arrival':
+      return false;
+    case 'walk':
+    case 'wait':
+    case 'ride': {
+      const { progress, deviation, dropOff } = session;
+      const radiusM = deviation === 'offLeg' ? REJOIN_DISTANCE_M : OFF_ROUTE_DISTANCE_M;
+      if (progress.matches.some((match) => isOnPath(match, position, radiusM))) return false;
+      if (!dropOff) return true;
+      const distanceM = measureDistanceM(
+        findNearestDropOff(dropOff.ride, position),
+        position.point,
+      );
+      return distanceM > radiusM + position.toleranceM;
+    }
+  }
 }
 
-function isReturningAlongRide(step: Step, progress: LegProgress, match: PathMatch | null): boolean {
-  if (!isRideStep(step) || !match?.isReversed) return false;
-  return match.remainingM - progress.minRemainingM >= MAX_REGRESSION_M;
+/** Checks whether the rider may still be on the jeep that they should have left. */
+function mayBeOnPreviousJeep(step: Step, { dropOff }: GuidanceSession): boolean {
+  switch (step.kind) {
+    case 'walk':
+    case 'wait':
+    case 'arrival':
+      return true;
+    case 'feeder':
+      // A tricycle may follow the jeep's road, whichever road was planned.
+      return !mayHaveAlighted(dropOff);
+    case 'ride':
+      return false;
+  }
 }
 
-function detectDeviation(
-  step: Step,
-  session: GuidanceSession,
-  fix: LocationFix,
-  match: PathMatch | null,
-): Deviation | null {
-  if (fix.accuracyM > MAX_WARNING_ACCURACY_M) return null;
-  if (isReturningAlongRide(step, session.progress, match)) return 'wrongWay';
-
-  const hasVehicleLeftLeg = isInVehicle(fix) && !isOnPath(match, OVERRUN_DISTANCE_M);
-  const overrun = hasVehicleLeftLeg ? findOverrun(step, session, fix) : null;
-  return overrun ?? (match === null && getActivity(step) !== 'arrived' ? 'offLeg' : null);
+/** Checks whether the rider may be on the step's own jeep, bound the other way. */
+function mayBeOnOppositeJeep(step: Step, session: GuidanceSession, position: Position): boolean {
+  const [match] = session.progress.matches;
+  switch (step.kind) {
+    case 'wait': {
+      const radiusM = session.deviation === 'wrongWay' ? OFF_PATH_DISTANCE_M : undefined;
+      return isNearPath(step.routePaths, position, radiusM);
+    }
+    case 'ride':
+      return match !== undefined && isBacktracking(match, position);
+    case 'walk':
+    case 'feeder':
+    case 'arrival':
+      return false;
+  }
 }
 
-function hasRecovered({ deviation, progress }: GuidanceSession, match: PathMatch | null): boolean {
-  if (deviation === 'offLeg') return isOnPath(match, REJOIN_DISTANCE_M);
-  if (!match || !isOnPath(match)) return false;
-  const regressionM = match.remainingM - progress.minRemainingM;
-  return deviation === 'pastDropOff' || regressionM < MAX_REGRESSION_M / 2;
+/** Decides between the two jeeps on a street that both serve. */
+function isPreviousJeepLikelier(
+  { deviation, dropOff }: GuidanceSession,
+  position: Position,
+): boolean {
+  if (isOverrun(deviation) || !dropOff) return deviation === 'pastDropOff';
+  if (!mayHaveAlighted(dropOff)) return true;
+  return dropOff.stopDurationS < TYPICAL_TRANSFER_S && !isNearPath(dropOff.ride.path, position);
 }
 
-/**
- * Returns the deviation after `fix`. `match` is the position of `fix` on the current leg, and
- * `session.progress` is the progress before `fix`.
- */
+/** Returns the overrun that would explain a vehicle at `position`. */
+function findOverrun(step: Step, session: GuidanceSession, position: Position): Overrun | null {
+  const { dropOff } = session;
+  const isWrongWay = mayBeOnOppositeJeep(step, session, position);
+  const isPastDropOff =
+    dropOff &&
+    mayBeOnPreviousJeep(step, session) &&
+    (!isWrongWay || isPreviousJeepLikelier(session, position));
+  if (isPastDropOff) {
+    return { deviation: 'pastDropOff', origin: findNearestDropOff(dropOff.ride, position) };
+  }
+  return isWrongWay ? { deviation: 'wrongWay', origin: toLatLng(getReturnTarget(step)) } : null;
+}
+
+/** Without a speed, a rider who goes off route along a jeep's road is taken to be on the jeep. */
+function isInVehicle(overrun: Overrun, session: GuidanceSession, position: Position): boolean {
+  if (position.motion !== 'unknown') return position.motion === 'vehicle';
+  const { progress, deviation, dropOff } = session;
+  if (progress.matches.length > 0 || deviation === 'offLeg') return false;
+  if (overrun.deviation === 'wrongWay' || !dropOff) return true;
+  const distanceM = measureDistanceM(overrun.origin, position.point);
+  return distanceM / (position.timeS - dropOff.timeS) >= MIN_VEHICLE_SPEED_MPS;
+}
+
+function hasOverrunBegun(overrun: Overrun, session: GuidanceSession, position: Position): boolean {
+  const [match] = session.progress.matches;
+  const isFollowingLeg =
+    isOnPath(match, position) && match.direction !== 'against' && mayHaveAlighted(session.dropOff);
+  return (
+    !isFollowingLeg &&
+    isInVehicle(overrun, session, position) &&
+    measureDistanceM(overrun.origin, position.point) > OFF_PATH_DISTANCE_M + position.toleranceM &&
+    compareHeading(position, measureBearingDeg(position.point, overrun.origin)) !== 'along'
+  );
+}
+
+/** Checks whether the rider walks back, or has got off somewhere on the leg. */
+function hasOverrunEnded(overrun: Overrun, session: GuidanceSession, position: Position): boolean {
+  const { motion, slowDurationS, toleranceM } = position;
+  if (slowDurationS >= LONG_STOP_S && isOnPath(session.progress.matches[0], position)) return true;
+  if (motion !== 'unknown') return motion === 'walking' && slowDurationS >= RETURN.walkingS;
+  const returnedM = session.overrunM - measureDistanceM(overrun.origin, position.point);
+  return returnedM > RETURN.distanceM + toleranceM;
+}
+
+/** Returns the deviation at `position`. The rest of `session` already describes that position. */
 export function updateDeviation(
   step: Step,
   session: GuidanceSession,
-  fix: LocationFix,
-  match: PathMatch | null,
-): Deviation | null {
-  const ongoing = hasRecovered(session, match) ? null : session.deviation;
-  // Only `offLeg` can turn into a more specific deviation.
-  if (ongoing && ongoing !== 'offLeg') return ongoing;
-  return detectDeviation(step, session, fix, match) ?? ongoing;
+  position: Position,
+): Pick<GuidanceSession, 'deviation' | 'overrunM'> {
+  const overrun = findOverrun(step, session, position);
+  const isOngoing =
+    overrun &&
+    (isOverrun(session.deviation)
+      ? !hasOverrunEnded(overrun, session, position)
+      : hasOverrunBegun(overrun, session, position));
+  if (!isOngoing) {
+    return { deviation: isOffLeg(step, session, position) ? 'offLeg' : null, overrunM: 0 };
+  }
+  const distanceM = measureDistanceM(overrun.origin, position.point);
+  const overrunM =
+    position.motion === 'vehicle' ? distanceM : Math.max(session.overrunM, distanceM);
+  return { deviation: overrun.deviation, overrunM };
 }

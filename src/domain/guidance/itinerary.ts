@@ -1,50 +1,21 @@
-import { toLatLng } from '@/domain/geo/coordinates';
-import type { Leg, RideLeg, TripOption } from '@/domain/planner/types';
+import type { Leg, TripOption } from '@/domain/planner/types';
 
 import { buildPathIndex } from './pathIndex';
 import { isRideStep } from './steps';
-import type { Itinerary, RideStep, Step } from './types';
+import type { Itinerary, RideStep, Step, StepBase } from './types';
 
-function buildRideStep(leg: RideLeg, legIndex: number, tripOffsetM: number): RideStep {
-  // Every path ends at the planned drop-off, so that their remaining distances are comparable.
-  const alternativePaths = leg.interchangeableGeometries.map((path) => [...path, toLatLng(leg.to)]);
-  const otherRoutePaths = leg.interchangeableRoutes.map((route) => route.path);
-  return {
-    kind: 'ride',
-    leg,
-    legIndex,
-    tripOffsetM,
-    path: buildPathIndex(leg.geometry, alternativePaths),
-    routePaths: buildPathIndex(leg.route.path, otherRoutePaths),
-    previousRide: null,
-  };
-}
-
-function buildLegSteps(
-  leg: Leg,
-  legIndex: number,
-  tripOffsetM: number,
-  previousRide: RideStep | null,
-): Step[] {
+function buildLegSteps(leg: Leg, fields: Omit<StepBase, 'path'>): Step[] {
   switch (leg.kind) {
+    case 'walk':
+      return [{ ...fields, kind: 'walk', leg, path: buildPathIndex([leg.geometry]) }];
     case 'feeder':
-      return [
-        {
-          kind: 'feeder',
-          leg,
-          legIndex,
-          tripOffsetM,
-          path: buildPathIndex(leg.geometry),
-          previousRide,
-        },
-      ];
-    case 'walk': {
-      const path = buildPathIndex(leg.geometry);
-      return [{ kind: 'walk', leg, legIndex, tripOffsetM, path, previousRide }];
-    }
+      return [{ ...fields, kind: 'feeder', leg, path: buildPathIndex([leg.geometry]) }];
     case 'ride': {
-      const ride = buildRideStep(leg, legIndex, tripOffsetM);
-      return [{ ...ride, kind: 'wait', previousRide }, ride];
+      const rides = [leg, ...leg.interchangeableRides];
+      const path = buildPathIndex(rides.map((ride) => ride.geometry));
+      const routePaths = buildPathIndex(rides.map((ride) => ride.route.path));
+      const wait: RideStep = { ...fields, kind: 'wait', leg, path, routePaths };
+      return [wait, { ...wait, kind: 'ride', index: wait.index + 1 }];
     }
   }
 }
@@ -55,12 +26,12 @@ export function buildItinerary(option: TripOption): Itinerary {
   let tripOffsetM = 0;
 
   for (const [legIndex, leg] of option.legs.entries()) {
-    steps.push(...buildLegSteps(leg, legIndex, tripOffsetM, previousRide));
+    steps.push(...buildLegSteps(leg, { index: steps.length, legIndex, tripOffsetM, previousRide }));
     const lastStep = steps[steps.length - 1];
     if (isRideStep(lastStep)) previousRide = lastStep;
-    tripOffsetM += lastStep.path.lengthM;
+    tripOffsetM += leg.distanceM;
   }
 
-  steps.push({ ...steps[steps.length - 1], kind: 'arrival', previousRide });
+  steps.push({ ...steps[steps.length - 1], kind: 'arrival', index: steps.length, previousRide });
   return { option, steps, lengthM: tripOffsetM };
 }

@@ -1,7 +1,8 @@
-import type { PathMatch } from './matchFix';
-import { getActivity, getManeuvers } from './steps';
-import { GET_READY_DISTANCE_M, MAX_REGRESSION_M } from './thresholds';
-import type { LegProgress, Step } from './types';
+import { isOnPath, matchPath, type PathMatch } from './matchPath';
+import type { Position } from './position';
+import { getManeuvers, isRidingStep, measureDistanceToEndM } from './steps';
+import { GET_READY_DISTANCE_M } from './thresholds';
+import type { FeederStep, LegProgress, Step } from './types';
 
 /** A maneuver stays current until the rider is this far past it. */
 const MANEUVER_EXIT_M = 15;
@@ -9,9 +10,13 @@ const MANEUVER_EXIT_M = 15;
 /** A passed maneuver becomes current again once the rider is this far before it. */
 const MANEUVER_REENTRY_M = 50;
 
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
+/** A get-ready alert was premature if the drop-off is this far again, and it will be repeated. */
+const GET_READY_RESET_M = 600;
+
+/** The typical ratio of a distance by road to the direct distance. */
+const ROAD_DISTANCE_RATIO = 1.3;
+
+type LegPosition = Pick<LegProgress, 'offsetM' | 'remainingM'>;
 
 /** Returns the distance along the leg of each of its maneuvers. */
 export function getManeuverOffsetsM(step: Step): number[] {
@@ -22,35 +27,88 @@ export function getManeuverOffsetsM(step: Step): number[] {
   });
 }
 
-function countManeuversBefore(step: Step, offsetM: number): number {
-  return getManeuverOffsetsM(step).filter((maneuverOffsetM) => maneuverOffsetM < offsetM).length;
+function findManeuverIndex(
+  step: Step,
+  currentIndex: number,
+  offsetM: number,
+  { toleranceM }: Position,
+): number {
+  const maneuverOffsetsM = getManeuverOffsetsM(step);
+  const countBefore = (limitM: number): number =>
+    maneuverOffsetsM.filter((maneuverOffsetM) => maneuverOffsetM < limitM).length;
+  const minIndex = countBefore(offsetM - MANEUVER_EXIT_M);
+  const maxIndex = countBefore(offsetM + MANEUVER_REENTRY_M + toleranceM);
+  return Math.min(Math.max(currentIndex, minIndex), maxIndex);
 }
 
-export function updateProgress(step: Step, progress: LegProgress, match: PathMatch): LegProgress {
-  const { remainingM, offsetM } = match;
+/** A driver may take any road, so away from the planned one the distance is an estimate. */
+function estimateFeederPosition(
+  step: FeederStep,
+  match: PathMatch | undefined,
+  position: Position,
+): LegPosition {
+  if (match && isOnPath(match, position) && !step.leg.isStraightLine) return match;
+  const remainingM = measureDistanceToEndM(step, position) * ROAD_DISTANCE_RATIO;
+  return { remainingM, offsetM: Math.max(0, step.leg.distanceM - remainingM) };
+}
+
+function findLegPosition(
+  step: Step,
+  match: PathMatch | undefined,
+  position: Position,
+): LegPosition | undefined {
+  switch (step.kind) {
+    case 'feeder':
+      return estimateFeederPosition(step, match, position);
+    case 'walk':
+    case 'wait':
+    case 'ride':
+    case 'arrival':
+      return match;
+  }
+}
+
+/** Returns the progress of a rider who has not been seen on `step`. */
+export function createProgress({ leg }: Step): LegProgress {
   return {
-    remainingM,
-    minRemainingM: clamp(progress.minRemainingM, remainingM - MAX_REGRESSION_M, remainingM),
-    initialOffsetM: progress.initialOffsetM,
-    maneuverIndex: clamp(
-      progress.maneuverIndex,
-      countManeuversBefore(step, offsetM - MANEUVER_EXIT_M),
-      countManeuversBefore(step, offsetM + MANEUVER_REENTRY_M),
-    ),
-  };
-}
-
-/** Returns the progress on entering `step` at `match`, or at its start if `match` is null. */
-export function createProgress(step: Step, match: PathMatch | null): LegProgress {
-  const progress = {
-    remainingM: step.path.lengthM,
-    minRemainingM: step.path.lengthM,
-    initialOffsetM: match?.offsetM ?? 0,
+    matches: [],
+    offsetM: 0,
+    remainingM: leg.distanceM,
+    minOffsetM: Infinity,
+    minRemainingM: leg.distanceM,
     maneuverIndex: 0,
+    isDropOffNear: false,
   };
-  return match ? updateProgress(step, progress, match) : progress;
 }
 
-export function isDropOffNear(step: Step, progress: LegProgress): boolean {
-  return getActivity(step) === 'riding' && progress.minRemainingM <= GET_READY_DISTANCE_M;
+/** Returns the progress at `matches`, the matches of `position` on the path of `step`. */
+export function applyMatches(
+  step: Step,
+  progress: LegProgress,
+  position: Position,
+  matches: PathMatch[],
+): LegProgress {
+  const legPosition = findLegPosition(step, matches[0], position);
+  if (!legPosition) return { ...progress, matches };
+
+  const { offsetM, remainingM } = legPosition;
+  const nearDistanceM = progress.isDropOffNear ? GET_READY_RESET_M : GET_READY_DISTANCE_M;
+  return {
+    matches,
+    offsetM,
+    remainingM,
+    minOffsetM: Math.min(progress.minOffsetM, offsetM),
+    minRemainingM: Math.min(progress.minRemainingM, remainingM),
+    maneuverIndex: findManeuverIndex(step, progress.maneuverIndex, offsetM, position),
+    isDropOffNear: isRidingStep(step) && remainingM <= nearDistanceM,
+  };
+}
+
+export function updateProgress(step: Step, progress: LegProgress, position: Position): LegProgress {
+  return applyMatches(step, progress, position, matchPath(step.path, position, progress.matches));
+}
+
+/** Returns how far along the leg the rider has moved since the step began. */
+export function measureTravelledM({ offsetM, minOffsetM }: LegProgress): number {
+  return Math.max(0, offsetM - minOffsetM);
 }

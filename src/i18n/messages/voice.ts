@@ -8,6 +8,7 @@ export const voiceMessages = defineMessages({
     pesos: '%{value} pesos',
     inDistance: 'In %{distance}: %{action}',
     waitFor: 'Wait for the %{signboard} jeep',
+    noAlerts: 'Watch for your stop: there are no alerts until the signal is back',
   },
   fil: {
     metres: '%{value} metro',
@@ -15,6 +16,7 @@ export const voiceMessages = defineMessages({
     pesos: '%{value} piso',
     inDistance: 'Pagkalipas ng %{distance}: %{action}',
     waitFor: 'Hintayin ang jeep na %{signboard}',
+    noAlerts: 'Bantayan ang babaan mo: walang paalala hanggang bumalik ang signal',
   },
   hil: {
     metres: '%{value} ka metro',
@@ -22,5 +24,6 @@ export const voiceMessages = defineMessages({
     pesos: '%{value} pesos',
     inDistance: 'Pagligad sang %{distance}: %{action}',
     waitFor: 'Hulata ang jeep nga %{signboard}',
+    noAlerts: 'Bantayi ang imo naugan: wala sing pahanumdom tubtob magbalik ang signal',
   },
 });
