@@ -1,4 +1,7 @@
-/** Writes the files generated from the server. With --check, fails if one of them is stale. */
+/**
+ * Writes the files generated from the server. With --check, fails if one of them is stale.
+ * --yes confirms suspicious changes to the bundled dataset.
+ */
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -36,10 +39,10 @@ async function generateApiFiles(openApiDocument: string): Promise<Record<string,
 }
 
 /** Returns the expected content of each generated file, by its path in the project. */
-async function generateFiles(): Promise<Record<string, string>> {
+async function generateFiles(isConfirmed = false): Promise<Record<string, string>> {
   const [openApiDocument, bundledDataset] = await Promise.all([
     runServerCommand(['openapi']),
-    runServerCommand(['bundle', 'data']),
+    runServerCommand(['bundle', 'data', ...(isConfirmed ? ['--yes'] : [])]),
   ]);
   return {
     'server/openapi.json': openApiDocument,
@@ -49,8 +52,10 @@ async function generateFiles(): Promise<Record<string, string>> {
 }
 
 async function main(): Promise<void> {
-  const { values: options } = parseArgs({ options: { check: { type: 'boolean' } } });
-  for (const [relativePath, content] of Object.entries(await generateFiles())) {
+  const { values: options } = parseArgs({
+    options: { check: { type: 'boolean' }, yes: { type: 'boolean' } },
+  });
+  for (const [relativePath, content] of Object.entries(await generateFiles(options.yes))) {
     const filePath = path.join(PROJECT_DIRECTORY, relativePath);
     if (existsSync(filePath) && readFileSync(filePath, 'utf8') === content) {
       console.log(`${relativePath} is up to date.`);

@@ -31,7 +31,7 @@ export async function withDatasetServer(
 
   const server = await startServer(options);
   try {
-    await runCommand('publish', 'data');
+    await runCommand('publish', 'data', '--yes');
     await callback({ ...server, runCommand, publishMapPack });
   } finally {
     await server.stop();

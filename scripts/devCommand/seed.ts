@@ -7,7 +7,7 @@ import { runServerCommand } from '../support/serverCli';
 
 /** Migrates the database and publishes server/data, unless it is the current release. */
 export async function seedDataset(): Promise<void> {
-  process.stdout.write(await runServerCommand(['publish', 'data']));
+  process.stdout.write(await runServerCommand(['publish', 'data', '--yes']));
 }
 
 function findMapDirectory(): string | undefined {
@@ -27,7 +27,7 @@ export async function seedMapPack(signal: AbortSignal): Promise<void> {
   }
   try {
     const packPath = await ensureMapPack(mapDirectory, signal);
-    process.stdout.write(await runServerCommand(['publish-map', packPath], { signal }));
+    process.stdout.write(await runServerCommand(['publish-map', packPath, '--yes'], { signal }));
   } catch (error) {
     if (!signal.aborted) console.error(`No map pack from ${mapDirectory}. ${String(error)}`);
   }

@@ -18,6 +18,11 @@ def replace_text(file, old, new):
     file.write_text(text.replace(old, new, 1), encoding="utf-8")
 
 
+def append_rows(file, *rows):
+    with file.open("a", encoding="utf-8") as stream:
+        stream.writelines(f"{row}\n" for row in rows)
+
+
 def compile_content(source):
     return dump_content(compile_dataset(source))
 
@@ -28,3 +33,13 @@ def list_problems(source):
     except InvalidSourceError as error:
         return [str(problem) for problem in error.problems]
     return []
+
+
+def damage_release(engine, version):
+    """Change one byte of the stored body, as a failing disk would."""
+    with engine.begin() as connection:
+        connection.exec_driver_sql("DROP TRIGGER reject_release_update")
+        connection.exec_driver_sql(
+            "UPDATE release SET body = CAST(replace(body, ':13.0', ':93.0') AS BLOB) WHERE version = ?",
+            (version,),
+        )

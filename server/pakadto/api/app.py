@@ -11,6 +11,7 @@ from sqlalchemy import Engine
 from sqlalchemy.exc import DBAPIError
 
 from pakadto.api.routes import router
+from pakadto.releases.models import DamagedReleaseError
 
 logger = logging.getLogger(__name__)
 
@@ -21,7 +22,10 @@ def create_app(engine: Engine) -> FastAPI:
         summary="Read-only releases of the route dataset and the map pack.",
         version="1.0.0",
         generate_unique_id_function=lambda route: route.name,
-        exception_handlers={DBAPIError: handle_database_error},
+        exception_handlers={
+            DBAPIError: handle_database_error,
+            DamagedReleaseError: handle_damaged_release,
+        },
         # Both documentation pages load scripts from a third-party host.
         docs_url=None,
         redoc_url=None,
@@ -37,7 +41,14 @@ def create_app(engine: Engine) -> FastAPI:
 
 
 async def handle_database_error(_request: Request, error: DBAPIError) -> JSONResponse:
-    detail = f"the database is not readable: {error.orig}"
+    return report_unavailability(f"the database is not readable: {error.orig}")
+
+
+async def handle_damaged_release(_request: Request, error: DamagedReleaseError) -> JSONResponse:
+    return report_unavailability(str(error))
+
+
+def report_unavailability(detail: str) -> JSONResponse:
     logger.error(detail)
     return JSONResponse(
         {"detail": detail}, status.HTTP_503_SERVICE_UNAVAILABLE, {"Cache-Control": "no-store"}

@@ -9,7 +9,7 @@ from sqlmodel import Session
 
 from pakadto.releases.artifacts import ArtifactKind
 from pakadto.releases.manifest import NO_RELEASE_MESSAGE, build_manifest_body
-from pakadto.releases.queries import find_release, list_releases
+from pakadto.releases.queries import find_latest_release, find_release, list_releases
 from pakadto.schemas.dataset import Dataset
 from pakadto.schemas.manifest import Manifest
 from pakadto.schemas.map_pack import MapPack
@@ -62,8 +62,10 @@ def get_map_pack(version: int, request: Request, session: SessionDep) -> Respons
 @router.head("/health", include_in_schema=False)
 @router.get("/health")
 def get_health(session: SessionDep) -> Health:
-    """Succeed while the database is readable, even before the first release."""
-    list_releases(session)
+    """Succeed while the database is readable and its current releases, if any, are intact."""
+    for kind in ArtifactKind:
+        if release := find_latest_release(session, kind):
+            release.read_body()
     return Health(status="ok")
 
 
@@ -71,7 +73,7 @@ def read_release_body(session: Session, kind: ArtifactKind, version: int) -> byt
     release = find_release(session, kind, version) if version in STORABLE_VERSIONS else None
     if release is None:
         raise create_not_found_error(f"{kind} version {version} does not exist")
-    return release.body
+    return release.read_body()
 
 
 def create_file_response(request: Request, body: bytes, cache_control: str) -> Response:

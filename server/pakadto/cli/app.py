@@ -25,6 +25,8 @@ COMMAND_GROUPS: dict[str, dict[str, Callable[..., None]]] = {
         "export": serving.export_static_files,
     },
     "Generate": {
+        "compile": generation.print_compiled_dataset,
+        "show": generation.print_current_dataset,
         "bundle": generation.print_bundle,
         "sync-bundle": generation.sync_bundle,
         "openapi": generation.print_openapi,

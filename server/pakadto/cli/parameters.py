@@ -8,3 +8,4 @@ import typer
 SourceDirectory = Annotated[
     Path, typer.Argument(metavar="DIR", help="Source directory, such as data.")
 ]
+Confirmed = Annotated[bool, typer.Option("--yes", "-y", help="Confirm suspicious changes.")]

@@ -7,6 +7,7 @@ import typer
 from sqlmodel import Session
 
 from pakadto.api.app import create_app, run_server
+from pakadto.cli.confirmation import print_warnings
 from pakadto.releases.database import open_database
 from pakadto.releases.export import export_releases
 from pakadto.settings import Settings
@@ -26,5 +27,8 @@ def export_static_files(
 ) -> None:
     """Write the manifest and every release as static files for any web host."""
     with open_database(Settings().database_url) as engine, Session(engine) as session:
-        release_count = export_releases(session, output_directory)
-    typer.echo(f"Exported manifest.json and {release_count} release file(s) to {output_directory}.")
+        result = export_releases(session, output_directory)
+    print_warnings(result.warnings)
+    typer.echo(
+        f"Exported manifest.json and {result.release_count} release file(s) to {output_directory}."
+    )

@@ -7,10 +7,12 @@ from pydantic import ConfigDict
 
 from pakadto.errors import PakadtoError
 from pakadto.releases.artifacts import ArtifactKind
-from pakadto.releases.content import Content, create_release, dump_content, read_document
+from pakadto.releases.content import create_release, dump_content, load_content, read_document
 from pakadto.releases.models import Release
 from pakadto.releases.versioning import resolve_release
 from pakadto.schemas.base import WireModel
+from pakadto.source.compiler import build_dataset
+from pakadto.source.directory import Source
 
 
 class VersionedDocument(WireModel):
@@ -34,7 +36,12 @@ def read_bundled_release(file: Path) -> Release:
     )
 
 
-def resolve_bundled_release(file: Path, content: Content, today: date) -> Release:
-    """Return the release that `file` must hold for `content`. No database is involved."""
-    known_releases = [read_bundled_release(file)] if file.exists() else []
-    return resolve_release(ArtifactKind.DATASET, content, known_releases, today)
+def resolve_bundled_release(bundled: Release | None, source: Source, today: date) -> Release:
+    """Return the release that replaces `bundled` for `source`. No database is involved."""
+    # Compiled for the bundle's own date, so that a fare taking effect does not make it stale.
+    if bundled and load_content(bundled) == dump_content(
+        build_dataset(source, bundled.published_at)
+    ):
+        return bundled
+    content = dump_content(build_dataset(source, today))
+    return resolve_release(ArtifactKind.DATASET, content, [bundled] if bundled else [], today)

@@ -23,6 +23,11 @@ class Collection:
 DATASET_COLLECTIONS = {
     "routes": Collection("route", "{id}", "{code} {name}"),
     "fareRules": Collection("fare rule", "{id}", "{id}"),
+    "upcomingFareRules": Collection(
+        "upcoming fare rule", "{id}", "{id} ({baseFare:g} + {perKm:g}/km)"
+    ),
+    "notices": Collection("notice", "{id}", "{id} ({startDate} to {endDate})"),
+    "connections": Collection("connection", "{id}", "{id}"),
     "landmarks": Collection("landmark", "{area} {name}", "{name} ({area})"),
     "areas": Collection("area", "{id}", "{name}"),
 }

@@ -35,7 +35,7 @@ def dump_content(document: WireModel) -> Content:
 
 
 def load_content(release: Release) -> Content:
-    content: Content = from_json(release.body)
+    content: Content = from_json(release.read_body())
     del content["version"], content["publishedAt"]
     return content
 

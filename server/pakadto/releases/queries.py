@@ -18,6 +18,11 @@ def find_latest_release(session: Session, kind: ArtifactKind) -> Release | None:
     return session.exec(statement.limit(1)).first()
 
 
+def find_latest_intact_release(session: Session, kind: ArtifactKind) -> Release | None:
+    releases = (release for release in reversed(list_releases(session)) if release.kind == kind)
+    return next((release for release in releases if release.is_intact()), None)
+
+
 def list_releases(session: Session) -> Sequence[Release]:
     """Return every release, by kind and then oldest first. Bodies load on first access."""
     statement = select(Release).order_by(col(Release.kind), col(Release.version))

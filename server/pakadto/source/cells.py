@@ -24,6 +24,12 @@ YEAR = re.compile(r"([12])[,. ]?(\d{3})(?:[.,]0+)?")
 PESO_UNIT = re.compile(r"^(₱|php|p)\s*|\s*(₱|php|pesos?)$", re.IGNORECASE)
 KILOMETRE_UNIT = re.compile(r"\s*km$", re.IGNORECASE)
 FORMULA_ERROR = re.compile(r"#(N/A|NAME\?|(DIV/0|NULL|NUM|REF|VALUE|ERROR)!)")
+# The encodings in which spreadsheets and consoles open a UTF-8 file by mistake.
+LEGACY_ENCODINGS = ("cp1252", "latin-1", "mac-roman", "cp437")
+# U+FFFD, or the question mark that replaces ñ in "Do?a". A URL's query is excluded by its "=".
+LOST_CHARACTER = re.compile(r"\ufffd|[aeiou]\?[aeiou](?!\S*=)", re.IGNORECASE)
+NON_ASCII_RUN = re.compile(r"[^\x00-\x7f]+")
+LATIN_LETTERS_AND_PUNCTUATION = re.compile(r"[\u00a0-\u017f\u0192\u2000-\u2122]+")
 TRUE_WORDS = frozenset({"yes", "y", "true", "1"})
 FALSE_WORDS = frozenset({"no", "n", "false", "0"})
 # A date that lacks its day, month or year parses differently under these two defaults.
@@ -35,6 +41,20 @@ def normalize_cell(cell: str) -> str:
     return " ".join(unicodedata.normalize("NFC", cell).split())
 
 
+def check_encoding(text: str) -> None:
+    """Raises ValueError if `text` was decoded with a wrong encoding before it was saved."""
+    if LOST_CHARACTER.search(text):
+        raise ValueError("has lost a character to a wrong encoding; retype it")
+    for run in NON_ASCII_RUN.findall(text):
+        for encoding in LEGACY_ENCODINGS:
+            original = run.encode(encoding, errors="replace").decode(errors="replace")
+            if LATIN_LETTERS_AND_PUNCTUATION.fullmatch(original):
+                raise ValueError(
+                    f"has {run!r} in place of {original!r}, from a wrong encoding; "
+                    "open the file as UTF-8"
+                )
+
+
 def parse_text(cell: str) -> str:
     if not cell:
         raise ValueError("must not be empty")
@@ -42,6 +62,7 @@ def parse_text(cell: str) -> str:
         raise ValueError("is a spreadsheet's formula error")
     if len(cell) > MAX_TEXT_LENGTH:
         raise ValueError(f"is longer than {MAX_TEXT_LENGTH} characters")
+    check_encoding(cell)
     return cell
 
 

@@ -31,7 +31,7 @@ from pakadto.source.rows import (
     TerminalRow,
 )
 from pakadto.source.terminals import PathPosition, locate_terminals
-from pakadto.validation.coordinates import build_service_area, check_areas
+from pakadto.validation.coordinates import build_service_area, check_areas, check_landmark_areas
 from pakadto.validation.paths import check_paths, check_terminals
 from pakadto.validation.tables import (
     check_connections,
@@ -67,6 +67,7 @@ def find_problems(source: Source, today: date) -> list[Problem]:
         *check_terminals(source, service_area),
         *check_fares(source.fares, today),
         *check_landmarks(source.landmarks, service_area),
+        *check_landmark_areas(source, service_area),
         *check_notices(source),
         *check_connections(source.connections, service_area, today),
     ]
@@ -150,7 +151,7 @@ def partition_fare_rules(
     upcoming_rules = []
     for row in sorted(rows, key=lambda row: (row.zone, row.vehicle_kind, row.effective_date)):
         rule_id = f"{row.zone}-{row.vehicle_kind}"
-        if row.effective_date <= published_at:
+        if row.effective_date <= published_at or rule_id not in current_rules:
             current_rules[rule_id] = build_fare_rule(rule_id, row)
         else:
             upcoming_rules.append(build_fare_rule(f"{rule_id}-{row.effective_date}", row))

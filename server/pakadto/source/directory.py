@@ -1,12 +1,13 @@
 """Reads every file of a source directory."""
 
 from collections import defaultdict
+from collections.abc import Iterator
 from dataclasses import dataclass
 from pathlib import Path
 
 from pakadto.errors import PakadtoError
 from pakadto.schemas.dataset import AreaId
-from pakadto.source.cells import normalize_cell
+from pakadto.source.cells import check_encoding, normalize_cell
 from pakadto.source.problems import Problem
 from pakadto.source.records import MAX_FILE_BYTES, UnreadableFileError, read_text_file
 from pakadto.source.rows import (
@@ -25,6 +26,7 @@ from pakadto.source.table import Table, read_optional_table, read_table
 
 MAX_ROUTE_COUNT = 1_000
 ATTRIBUTION_FILE_NAME = "attribution.txt"
+WORKBOOK_SUFFIXES = {".xlsx", ".xlsm", ".xlsb", ".xls", ".ods", ".numbers"}
 
 
 @dataclass(frozen=True)
@@ -93,6 +95,21 @@ def list_path_files(directory: Path) -> list[Path]:
 
 def read_attribution(directory: Path) -> tuple[str, list[Problem]]:
     try:
-        return normalize_cell(read_text_file(directory / ATTRIBUTION_FILE_NAME)), []
-    except UnreadableFileError as error:
+        attribution = normalize_cell(read_text_file(directory / ATTRIBUTION_FILE_NAME))
+        check_encoding(attribution)
+    except (UnreadableFileError, ValueError) as error:
         return "", [Problem(ATTRIBUTION_FILE_NAME, None, str(error))]
+    return attribution, []
+
+
+def describe_workbooks(directory: Path) -> Iterator[str]:
+    """Yield a warning for each workbook, whose edits reach no release until it is saved as CSV."""
+    for file in sorted([*directory.glob("[!.~]*"), *directory.glob("*/[!.~]*")]):
+        if file.suffix.lower() in WORKBOOK_SUFFIXES:
+            table_file = file.with_suffix("").with_suffix(".csv")
+            is_newer = table_file.exists() and file.stat().st_mtime > table_file.stat().st_mtime
+            yield (
+                f"workbook {file.relative_to(directory)} is not read"
+                f"{', and is newer than its table' if is_newer else ''}; "
+                f'save it as {table_file.name}, in the format "CSV UTF-8"'
+            )

@@ -14,6 +14,7 @@ from pakadto.source.table import Table
 
 # Outlines are coarse, and a route may cross a neighbouring town's corner.
 SERVICE_AREA_MARGIN_M = 1_000
+LANDMARK_AREA_MARGIN_M = 100
 
 
 class Region:
@@ -83,12 +84,35 @@ def check_outline(outline: Table[PointRow]) -> Iterator[Problem]:
         yield outline.create_problem(None, f"invalid outline: {shapely.is_valid_reason(polygon)}")
 
 
+def build_polygon(outline: Table[PointRow]) -> shapely.Polygon | None:
+    """Return `outline` in projected metres, or None if it is invalid."""
+    if outline.problems or any(check_outline(outline)):
+        return None
+    return shapely.Polygon(project_points([row.point for row in outline.rows]))
+
+
 def build_service_area(source: Source) -> Region:
     """Return the areas with a margin, or the whole region while an outline is invalid."""
-    outlines = source.outlines.values()
-    if any(outline.problems or any(check_outline(outline)) for outline in outlines):
+    polygons = [build_polygon(outline) for outline in source.outlines.values()]
+    if None in polygons:
         return NEGROS_REGION
-    polygons = [
-        shapely.Polygon(project_points([row.point for row in outline.rows])) for outline in outlines
-    ]
     return Region("the service area", shapely.union_all(polygons).buffer(SERVICE_AREA_MARGIN_M))
+
+
+def check_landmark_areas(source: Source, service_area: Region) -> Iterator[Problem]:
+    for area, outline in source.outlines.items():
+        if (polygon := build_polygon(outline)) is None:
+            continue
+        region = Region(f"its area '{area}'", polygon.buffer(LANDMARK_AREA_MARGIN_M))
+        rows = [
+            row
+            for row in source.landmarks.select_rows("name", "lat", "lng", "area")
+            if row.area is area
+        ]
+        for row, is_inside in zip(
+            rows, region.contains_each([row.point for row in rows]), strict=True
+        ):
+            # A point outside the service area is already reported, with a more specific cause.
+            if not is_inside and service_area.contains_all([row.point]):
+                message = f"landmark {row.name!r} at {row.point} is outside {region.name}"
+                yield source.landmarks.create_problem(row, message)

@@ -3,26 +3,35 @@
 from collections.abc import Iterator
 from itertools import compress, pairwise
 
-from pakadto.geometry import measure_distance_m
+import shapely
+
+from pakadto.geometry import measure_distance_m, project_points
 from pakadto.schemas.dataset import LatLng, RouteDirection
 from pakadto.source.directory import Source
 from pakadto.source.problems import Problem
 from pakadto.source.rows import PathRow, TerminalRow
 from pakadto.source.table import Table
 from pakadto.source.terminals import match_segments, project_onto_segments
-from pakadto.validation.coordinates import Region, check_coordinates
+from pakadto.validation.coordinates import NEGROS_REGION, Region, build_polygon, check_coordinates
 
 MAX_SEGMENT_LENGTH_M = 2_000
 MAX_TERMINAL_DISTANCE_M = 200
 MAX_TERMINALS_PER_ROUTE = 50
+# The coast is simplified, so a bridge or a seafront road may cut across it.
+COAST_MARGIN_M = 50
 
 
 def check_paths(source: Source, service_area: Region) -> Iterator[Problem]:
     routes = source.routes.select_rows("id", "direction")
     loop_ids = {route.id for route in routes if route.direction is RouteDirection.LOOP}
+    sea = (build_polygon(source.sea_outline) or shapely.Polygon()).buffer(-COAST_MARGIN_M)
+    shapely.prepare(sea)
     for route_id, path in source.paths.items():
         yield from check_coordinates(path, service_area)
         yield from check_jumps(path, service_area)
+        # A segment to a zero or swapped coordinate would cross the sea too.
+        if not any(check_coordinates(path, NEGROS_REGION)):
+            yield from check_on_land(path, sea)
         if path.is_complete("lat", "lng") and len({row.point for row in path.rows}) < 2:
             yield path.create_problem(None, "a path needs at least 2 distinct points")
         elif route_id in loop_ids and path.rows:
@@ -41,6 +50,18 @@ def check_jumps(path: Table[PathRow], service_area: Region) -> Iterator[Problem]
                 f"point {end.point} is a jump of {length_m:,.0f} m from the previous point "
                 f"(limit {MAX_SEGMENT_LENGTH_M:,} m); correct it or add a point between them",
             )
+
+
+def check_on_land(path: Table[PathRow], sea: shapely.Geometry) -> Iterator[Problem]:
+    """Report the first segment of each stretch at sea."""
+    if len(path.rows) < 2 or not path.is_complete("lat", "lng"):
+        return
+    segments = shapely.linestrings(list(pairwise(project_points([row.point for row in path.rows]))))
+    was_at_sea = False
+    for end, is_at_sea in zip(path.rows[1:], shapely.intersects(sea, segments), strict=True):
+        if is_at_sea and not was_at_sea:
+            yield path.create_problem(end, f"the path to point {end.point} runs into the sea")
+        was_at_sea = is_at_sea
 
 
 def check_loop_closure(path: Table[PathRow]) -> Iterator[Problem]:

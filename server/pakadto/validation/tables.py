@@ -113,6 +113,17 @@ def check_current_fares(fares: Table[FareRow], today: date) -> Iterator[Problem]
             )
 
 
+def describe_superseded_fares(fares: Table[FareRow], today: date) -> Iterator[str]:
+    """Yield a warning for each row that no release includes, in case its date is mistyped."""
+    current_rows: dict[tuple[str, VehicleKind], FareRow] = {}
+    past_rows = [row for row in fares.rows if row.effective_date <= today]
+    for row in sorted(past_rows, key=lambda row: row.effective_date, reverse=True):
+        current = current_rows.setdefault((row.zone, row.vehicle_kind), row)
+        if current is not row:
+            message = f"unused, because row {current.row_number} has a later effective_date"
+            yield str(fares.create_problem(row, message))
+
+
 def check_landmarks(landmarks: Table[LandmarkRow], service_area: Region) -> Iterator[Problem]:
     if not landmarks.rows and not landmarks.problems:
         yield landmarks.create_problem(None, "the table has no landmarks")

@@ -14,7 +14,10 @@ def edited_source(source):
 
 def test_validate_counts_the_content(run_cli, source):
     result = run_cli("validate", source)
-    assert result.stdout == "Valid: 2 routes, 8 path points, 2 fare rules, 2 landmarks.\n"
+    assert (
+        result.stdout
+        == "Valid: 2 routes, 8 path points, 2 fare rules, 2 landmarks, 0 connections, 0 notices.\n"
+    )
 
 
 @pytest.mark.parametrize("command", ["validate", "publish", "bundle"])
@@ -26,7 +29,7 @@ def test_invalid_source_fails_with_its_problems(run_cli, source, command):
 
 
 def test_publish_prints_the_changes(run_cli, edited_source):
-    lines = run_cli("publish", edited_source).stdout.splitlines()
+    lines = run_cli("publish", edited_source, "--yes").stdout.splitlines()
     assert lines[0] == "  changed fare rule city-traditional: perKm 1.8 -> 2.0"
     assert lines[1].startswith("Published dataset version 6 ")
 
@@ -96,9 +99,23 @@ def test_export_before_the_first_release_fails(run_cli, tmp_path):
 
 
 def test_bundle_is_current_after_sync(run_cli, edited_source, bundled_file):
-    run_cli("publish", edited_source)
+    run_cli("publish", edited_source, "--yes")
     run_cli("sync-bundle")
     assert run_cli("bundle", edited_source).stdout_bytes == bundled_file.read_bytes()
+
+
+def test_compile_prints_the_working_data(run_cli, edited_source):
+    fare_rules = json.loads(run_cli("compile", edited_source).stdout)["fareRules"]
+    assert [rule["perKm"] for rule in fare_rules] == [2.2, 2]
+
+
+def test_show_prints_the_current_release(run_cli, edited_source):
+    run_cli("publish", edited_source, "--yes")
+    assert json.loads(run_cli("show").stdout)["version"] == 6
+
+
+def test_show_prints_the_bundle_before_the_first_release(run_cli, bundled_file):
+    assert run_cli("show").stdout_bytes == bundled_file.read_bytes()
 
 
 def test_openapi_declares_the_types_that_the_app_uses(run_cli):

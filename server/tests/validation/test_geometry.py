@@ -67,3 +67,19 @@ def test_self_intersecting_outline(source):
     replace_text(source / "outlines/city.csv", "10.72,122.9\n10.72,123.0", "10.72,123\n10.72,122.9")
     [problem] = list_problems(source)
     assert problem.startswith("outlines/city.csv: invalid outline: Self-intersection")
+
+
+def test_path_at_sea(source):
+    (source / "outlines/sea.csv").write_text(
+        "lat,lng\n10.683,122.96\n10.687,122.96\n10.687,122.98\n10.683,122.98\n10.683,122.96"
+    )
+    assert list_problems(source) == [
+        "paths/straight.csv, row 3: the path to point (10.69, 122.97) runs into the sea"
+    ]
+
+
+def test_landmark_outside_its_area(source):
+    replace_text(source / "landmarks.csv", "talisay", "city")
+    assert list_problems(source) == [
+        "landmarks.csv, row 3: landmark 'Test Market' at (10.745, 122.971) is outside its area 'city'"
+    ]

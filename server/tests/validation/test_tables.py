@@ -83,7 +83,9 @@ def test_missing_area(source):
 
 def test_duplicate_landmark(source):
     replace_text(
-        source / "landmarks.csv", "Market,,market,10.745,122.971", "MALL,,mall,10.665,122.9512"
+        source / "landmarks.csv",
+        "Market,,market,10.745,122.971,talisay",
+        "MALL,,mall,10.665,122.9512,city",
     )
     assert list_problems(source) == [
         "landmarks.csv, row 3: duplicate landmark 'Test MALL', also in row 2"
@@ -92,4 +94,19 @@ def test_duplicate_landmark(source):
 
 def test_distant_landmarks_may_share_a_name(source):
     replace_text(source / "landmarks.csv", "Test Market", "Test Mall")
+    assert list_problems(source) == []
+
+
+@pytest.mark.parametrize(
+    "name", ["DoÃ±a", "DOÃ\u2018A", "Do√±a", "Lopueâ€™s", "â\u201a±13", "Do\ufffda", "Do?a"]
+)
+def test_text_saved_in_a_wrong_encoding(source, name):
+    replace_text(source / "landmarks.csv", "Test Mall", name)
+    (problem,) = list_problems(source)
+    assert "a wrong encoding" in problem
+
+
+@pytest.mark.parametrize("name", ["DOÑA", "“CAFÉ”", "São Ângelo", "₱13 Store", "site.ph/page?id=1"])
+def test_correctly_encoded_text(source, name):
+    replace_text(source / "landmarks.csv", "Test Mall", name)
     assert list_problems(source) == []
