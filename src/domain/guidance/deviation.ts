@@ -145,7 +145,7 @@ export function updateDeviation(
   const overrun = findOverrun(step, session, position);
   const isOngoing =
     overrun &&
-    (isOverrun(session.deviation)
+    (overrun.deviation === session.deviation
       ? !hasOverrunEnded(overrun, session, position)
       : hasOverrunBegun(overrun, session, position));
   if (!isOngoing) {

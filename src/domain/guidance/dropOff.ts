@@ -12,7 +12,7 @@ import { LONG_STOP_S } from './thresholds';
 import type { DropOff, RideStep } from './types';
 
 /** The least time in which a rider gets off one vehicle and onto the next. */
-const MIN_TRANSFER_S = 14;
+const MIN_TRANSFER_S = 12;
 
 /** A stop within this distance of the drop-off, plus the accuracy, counts in full. */
 const STOP_ZONE_M = { before: 15, around: 30 };

@@ -60,16 +60,19 @@ function toFiniteOrNull(value: number | null): number | null {
   return Number.isFinite(value) ? value : null;
 }
 
+function measureDurationS(track: TimedFix[]): number {
+  return track[track.length - 1].timeS - track[0].timeS;
+}
+
 /** Returns the mean interval between the fixes of `track`; Infinity if it has only one. */
 function measureFixIntervalS(track: TimedFix[]): number {
-  if (track.length < 2) return Infinity;
-  return (track[track.length - 1].timeS - track[0].timeS) / (track.length - 1);
+  return track.length < 2 ? Infinity : measureDurationS(track) / (track.length - 1);
 }
 
 /** Returns where the rider is after `elapsedS` more at the velocity of `track`. */
 function predictPoint(track: TimedFix[], elapsedS: number): LatLng {
   const [first, last] = [track[0], track[track.length - 1]];
-  const durationS = Math.max(1, last.timeS - first.timeS);
+  const durationS = Math.max(1, measureDurationS(track));
   const speedMps = last.speedMps || measureDistanceM(first.point, last.point) / durationS;
   const headingDeg = last.headingDeg ?? measureBearingDeg(first.point, last.point);
   const ruler = createRuler(last.point);
@@ -114,13 +117,13 @@ function extendTrack(track: TimedFix[], fix: TimedFix): TimedFix[] {
   );
 }
 
-/** Checks whether `candidateTrack` has outlasted any jump, or is as well founded as the track. */
+/** Two jumps in a row can agree, so a well-founded track is worth a few more seconds of doubt. */
 function isTrackReplaced({ track, outlierCount }: FixFilter, candidateTrack: TimedFix[]): boolean {
   if (candidateTrack.length < CONFIRMING_FIX_COUNT) return false;
   return (
     outlierCount >= MAX_OUTLIER_COUNT ||
-    candidateTrack.length >= track.length ||
-    measureFixIntervalS(candidateTrack) > MIN_DROPOUT_S
+    measureDurationS(track) < TRACK_DURATION_S / 2 ||
+    measureDurationS(candidateTrack) > TRACK_DURATION_S
   );
 }
 

@@ -85,21 +85,10 @@ function findStepOnPath(
 }
 
 /** A straight-line walk, or the way from another route's drop-off, runs beside the planned path. */
-function findNearbyStep(
-  steps: Step[],
-  session: GuidanceSession,
-  position: Position,
-): Step | undefined {
-  const candidates = steps.filter((step) =>
-    getActivity(step) === 'waiting'
-      ? measureDistanceFromStartM(step, position) <= OFF_ROUTE_DISTANCE_M + position.toleranceM
-      : isNearPath(step.path, position, OFF_ROUTE_DISTANCE_M),
-  );
-  return (
-    candidates.find((step) => step.index === session.trackedStepIndex) ??
-    candidates.find((step) => !isRidingStep(step)) ??
-    candidates[0]
-  );
+function isNearStep(step: Step, position: Position): boolean {
+  return getActivity(step) === 'waiting'
+    ? measureDistanceFromStartM(step, position) <= OFF_ROUTE_DISTANCE_M + position.toleranceM
+    : isNearPath(step.path, position, OFF_ROUTE_DISTANCE_M);
 }
 
 /** Returns the length of the leg by way of `position`, as a fraction of its greatest length. */
@@ -133,13 +122,20 @@ function guessStep(
   session: GuidanceSession,
   position: Position,
 ): Step | undefined {
-  const nearbyStep = findNearbyStep(steps, session, position);
-  const isUnderWay =
-    session.isLocating || session.trackedStepIndex > 0 || position.motion === 'vehicle';
+  const { trackedStepIndex, progress, isLocating } = session;
+  if (progress.matches.length > 0) return itinerary.steps[trackedStepIndex];
+
+  const nearbySteps = steps.filter((step) => isNearStep(step, position));
+  const nearbyStep = nearbySteps.find((step) => !isRidingStep(step));
+  const isUnderWay = isLocating || trackedStepIndex > 0 || position.motion === 'vehicle';
   if (nearbyStep || !isUnderWay) return nearbyStep;
 
   const passedRide = steps.filter((step) => isBeyondDropOff(step, position)).at(-1);
-  return findFeederStep(steps, position) ?? (passedRide && itinerary.steps[passedRide.index + 1]);
+  return (
+    findFeederStep(steps, position) ??
+    nearbySteps.at(0) ??
+    (passedRide && itinerary.steps[passedRide.index + 1])
+  );
 }
 
 /** Returns the step that the rider is on at `position`, if it is any. */

@@ -54,7 +54,8 @@ function isRideComplete(step: Step, matches: PathMatch[], position: Position): b
   if (isWithinEndRadius(step, likeliest, position)) return true;
 
   const hasTurnedOff = !isOnPath(likeliest, position, STEP_END_RADIUS_M);
-  if (!hasTurnedOff && !isSlow(position.motion)) return false;
+  const hasStopped = isSlow(position.motion) && likeliest.remainingM <= FINAL_APPROACH_M;
+  if (!hasTurnedOff && !hasStopped) return false;
   return matches.some(
     (match) =>
       match.pathIndex !== likeliest.pathIndex &&

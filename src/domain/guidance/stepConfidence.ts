@@ -84,8 +84,9 @@ export function isStepInDoubt(step: Step, session: GuidanceSession, position: Po
       // A pedestrian may stray as far as the off-route distance.
       return isSlow(motion) && !isGuess ? !match : !isOnPath(match, position);
     case 'ride':
-      if (isAfterGap || !isOnPath(match, position) || isBacktracking(match, position)) return true;
-      return isGuess && (motion === 'walking' || match.direction === 'against');
+      if (isAfterGap || !isOnPath(match, position, OFF_PATH_DISTANCE_M)) return true;
+      if (motion === 'walking') return isGuess || !isOnPath(match, position);
+      return isBacktracking(match, position) || (isGuess && match.direction === 'against');
     case 'feeder': {
       const retreatM = progress.remainingM - progress.minRemainingM - position.toleranceM;
       if (isGuess || isAfterGap) return true;
