@@ -10,7 +10,7 @@ test.describe('a trip from Libertad Market to Silay’s cathedral', () => {
     await app.searchTrip(ORIGIN, SILAY_CATHEDRAL);
 
     await expect(app.getButton(/^Recommended.*₱\d+/)).toBeVisible();
-    await expect(app.getButton(/^Alternative.*₱\d+/)).toBeAttached();
+    await expect(app.getButton(/^(?!Recommended).*₱\d+/)).toBeAttached();
   });
 
   test('opens with its map and steps', async ({ app, page, sharedServer }) => {

@@ -1,4 +1,9 @@
+import type { Page } from '@playwright/test';
+
+import { spacing } from '@/theme/metrics';
+
 import { test } from '../support/fixtures';
+import { waitUntilIdle } from '../support/idle';
 import { createRecord, PLACES_AND_RECENTS, seedStorage } from '../support/storedData';
 
 test('Plan on first run and after a search @main', async ({ app, t, capture }) => {
@@ -32,4 +37,49 @@ test('Plan with a point outside the covered area @main', async ({ app, t, page, 
   await app.pressButton(place.label);
   await app.pressButton(t('plan.search'));
   await capture('plan-outside-area');
+});
+
+/** San Sebastian Cathedral, in dp from the Public Plaza. */
+const CATHEDRAL_OFFSET = { x: 31, y: -48 };
+
+/** Returns the screen position of a lone endpoint, which the map centres above the panel. */
+async function locateEndpoint(page: Page, topInset: number) {
+  await waitUntilIdle(page);
+  const credit = await page
+    .getByText('© OpenStreetMap')
+    .evaluate((element) => element.getBoundingClientRect().bottom);
+  const width = await page.evaluate(() => window.innerWidth);
+  return { x: width / 2, y: (topInset + credit + spacing.xs) / 2 };
+}
+
+test('Plan with a tapped landmark and a held point @main', async ({
+  app,
+  page,
+  t,
+  capture,
+  safeAreaInsets,
+  sharedServer,
+}) => {
+  await app.open(sharedServer);
+  await app.pickPlace('from', 'Bacolod Public Plaza');
+  const { x, y } = await locateEndpoint(page, safeAreaInsets.top);
+
+  await page.mouse.click(x + CATHEDRAL_OFFSET.x, y + CATHEDRAL_OFFSET.y);
+  await app.getButton(t('plan.toHere')).waitFor();
+  await capture('plan-landmark-tapped');
+
+  await page.mouse.click(x + 90, y - 10, { delay: 1500 });
+  await page.getByText(t('plan.droppedPin')).waitFor();
+  await capture('plan-point-held');
+});
+
+test('Plan with tapped routes, and a held point far from them', async ({ app, page, capture }) => {
+  await app.open();
+  await waitUntilIdle(page);
+  await page.mouse.click(100, 285);
+  await page.getByText(/jeeps pass here/).waitFor();
+  await capture('plan-routes-tapped');
+
+  await page.mouse.click(360, 130, { delay: 1500 });
+  await capture('plan-no-jeep-nearby');
 });

@@ -7,12 +7,15 @@ import {
   mapImageNames,
   type MapImage,
 } from '@/services/map/assetTypes';
+import { feederShapes } from '@/theme/feederShapes';
 import { mapColorsByScheme } from '@/theme/mapColors';
 import { pinShape } from '@/theme/pinShape';
 
-/** Both colour schemes share these values. */
-const { brand, markerRing } = mapColorsByScheme.light;
+/** Both colour schemes share the images. */
+const { brand, feeder, markerRing } = mapColorsByScheme.light;
 
+const FEEDER_DISC_SIZE = 28;
+const FEEDER_ICON_SCALE = 0.7;
 const HEADING_RADIUS = 44;
 const POSITION_DISC_RADIUS = 11;
 
@@ -62,6 +65,25 @@ function drawHeading(context: SKRSContext2D): void {
   context.fill();
 }
 
+function renderFeederImage(mode: keyof typeof feederShapes.pathsByMode): MapImage {
+  const { fillPath, strokePath } = feederShapes.pathsByMode[mode];
+  const radius = FEEDER_DISC_SIZE / 2;
+  return renderImage(FEEDER_DISC_SIZE, FEEDER_DISC_SIZE, (context) => {
+    context.translate(radius, radius);
+    context.fillStyle = feeder;
+    context.lineWidth = feederShapes.strokeWidth;
+    context.arc(0, 0, radius - 1, 0, 2 * Math.PI);
+    context.fill();
+    context.stroke();
+
+    context.scale(FEEDER_ICON_SCALE, FEEDER_ICON_SCALE);
+    context.translate(-feederShapes.size / 2, -feederShapes.size / 2);
+    context.fillStyle = markerRing;
+    context.fill(new Path2D(fillPath), 'evenodd');
+    context.stroke(new Path2D(strokePath));
+  });
+}
+
 /** Renders the images that have fixed colours. */
 export function renderMarkerImages(): Record<string, MapImage> {
   return {
@@ -69,5 +91,7 @@ export function renderMarkerImages(): Record<string, MapImage> {
     [mapImageNames.blank]: renderImage(6, 6, () => undefined),
     [mapImageNames.heading]: renderImage(2 * HEADING_RADIUS, 2 * HEADING_RADIUS, drawHeading),
     [mapImageNames.pin]: renderImage(pinShape.width, pinShape.height, drawPin),
+    [mapImageNames.shuttle]: renderFeederImage('shuttle'),
+    [mapImageNames.tricycle]: renderFeederImage('tricycle'),
   };
 }

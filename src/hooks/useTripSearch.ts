@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { usePlaceResolver } from '@/components/saved/useRecents';
 import type { PlaceRef } from '@/domain/places/types';
 import { validateEndpoints, type EndpointError } from '@/domain/planner/validateEndpoints';
 
@@ -21,15 +22,15 @@ export function useEndpointError(): EndpointError | null {
 export function useTripSearch(): (from: PlaceRef, to: PlaceRef) => void {
   const navigation = useAppNavigation();
   const { playHaptic } = useServices();
-  const { dataset, placeSelection, saved, trip } = useStores();
+  const resolvePlace = usePlaceResolver();
+  const { dataset, placeSelection, trip } = useStores();
 
   return (from, to) => {
-    placeSelection.getState().setPlace('from', from);
-    placeSelection.getState().setPlace('to', to);
+    placeSelection.getState().setPlace('from', resolvePlace(from));
+    placeSelection.getState().setPlace('to', resolvePlace(to));
     trip.getState().clearVehicleOverrides();
     const error = validateEndpoints(dataset.getState().dataset.areas, from, to);
     if (error) playHaptic('warning');
-    else saved.getState().addRecent(from, to);
     navigation.navigate(error ? 'Plan' : 'Results', undefined, { pop: true });
   };
 }

@@ -25,10 +25,9 @@ function describeDistantEndpoint(t: Translate, distantEndpoint: DistantEndpoint)
 export function describeNoTrip(t: Translate, cause: NoTripCause): string {
   switch (cause.kind) {
     case 'tooFarFromRoute':
-      return [
-        ...cause.distantEndpoints.map((endpoint) => describeDistantEndpoint(t, endpoint)),
-        t('results.noTrip.remainingDistance'),
-      ].join(' ');
+      return cause.distantEndpoints
+        .map((endpoint) => describeDistantEndpoint(t, endpoint))
+        .join(' ');
     case 'avoidedRoutes':
       return t('results.noTrip.avoidedRoutes', { count: cause.avoidedRouteCount });
     case 'detourOnly':

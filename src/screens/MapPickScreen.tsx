@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CenterPin } from '@/components/map/CenterPin';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import { PinAddressPanel, useMapPin } from '@/components/map/PinAddressPanel';
-import { useNetwork } from '@/components/map/useNetwork';
+import { useNetwork, useNetworkOverlays } from '@/components/map/useNetwork';
 import { usePlacePicker } from '@/components/places/usePlacePicker';
 import { AppText } from '@/components/ui/AppText';
 import { BackButton } from '@/components/ui/BackButton';
@@ -28,7 +28,8 @@ export function MapPickScreen({ route }: ScreenProps<'MapPick'>): ReactElement {
   const t = useTranslate();
   const top = useSafeAreaInsets().top + spacing.sm;
   const { selectPlace, otherEndpoint } = usePlacePicker(target);
-  const network = useNetwork({ isMuted: true });
+  const network = useNetwork();
+  const overlays = useNetworkOverlays(network, { isMuted: true });
   const startPlace = useAppStore('placeSelection', (state) => state[target]) ?? otherEndpoint;
   const [startPoint] = useState(startPlace ? toLatLng(startPlace) : network.medianPoint);
   const [pin, onCameraChange] = useMapPin(startPoint);
@@ -40,7 +41,7 @@ export function MapPickScreen({ route }: ScreenProps<'MapPick'>): ReactElement {
       <View style={styles.map}>
         <MapCanvas
           accessibilityLabel={t('map.pickMap')}
-          overlays={network.overlays}
+          overlays={overlays}
           target={{ points: [startPoint], maxZoom: START_ZOOM }}
           // Equal padding keeps the target at the centre, under the pin.
           padding={{ top: coveredHeight, bottom: coveredHeight, left: 0, right: 0 }}

@@ -1,11 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { toGeoPoint } from '@/domain/geo/coordinates';
 import { createFakeMap, getMapOverlay, getMapProps } from '@test/fakes/map';
-import { createDataset, createLandmark, createPath, createRoute } from '@test/fixtures/dataset';
+import {
+  createDataset,
+  createLandmark,
+  createPath,
+  createPoint,
+  createRoute,
+} from '@test/fixtures/dataset';
 import { renderApp } from '@test/renderApp';
 import {
   getRecommendedOption,
   openTrip,
+  pickPlace,
   pressButton,
   pressRadio,
   searchTrip,
@@ -35,9 +43,19 @@ describe('options', () => {
   test('an alternative states what it costs against the recommended option', async () => {
     await renderTwoOptions();
 
-    expect(screen.getByRole('button', { name: /^Alternative, 7 / })).toHaveTextContent(
-      /200 m more walking/,
-    );
+    expect(screen.getByText(/^200 m more walking/)).toBeOnTheScreen();
+  });
+
+  test('an alternative leads with its reason', async () => {
+    await renderTwoOptions();
+
+    expect(screen.getByRole('button', { name: /, 7 \(/ })).toHaveTextContent(/^Another jeep/);
+  });
+
+  test('a card names its jeep once', async () => {
+    await renderTwoOptions();
+
+    expect(screen.getAllByText(/12B/)).toHaveLength(1);
   });
 
   test('choosing a dearer vehicle does not reorder the options', async () => {
@@ -47,6 +65,24 @@ describe('options', () => {
 
     const [firstOption] = screen.getAllByRole('button', { name: /₱/ });
     expect(firstOption).toHaveAccessibleName(/^Recommended, 12B .*₱15/);
+  });
+
+  test('an unconfirmed route is labelled', async () => {
+    const routes = createDataset().routes.map((route) => ({ ...route, isUnconfirmed: true }));
+    await renderApp({ bundledDataset: createDataset({ routes }) });
+
+    await searchTrip('Libertad Market', 'Bata Church');
+
+    expect(getRecommendedOption()).toHaveTextContent(/Unconfirmed/);
+  });
+
+  test('a destination changed on Results is planned at once', async () => {
+    await renderApp();
+    await searchTrip('Libertad Market', 'Capitol Park');
+
+    await pickPlace('To', 'Bata Church');
+
+    expect(await screen.findByRole('button', { name: /^Recommended.*₱17\.25/ })).toBeOnTheScreen();
   });
 
   test('a short trip recommends a free walk', async () => {
@@ -76,6 +112,32 @@ describe('options', () => {
   });
 });
 
+describe('editing', () => {
+  beforeEach(() => renderTwoOptions());
+
+  test('the swap button plans the reverse trip', async () => {
+    await pressButton('Swap From and To');
+    await pressButton(/^Recommended/);
+
+    expect(await screen.findByText(/toward Downtown/)).toBeOnTheScreen();
+  });
+
+  test('a reversed trip is listed among the recent trips', async () => {
+    await pressButton('Swap From and To');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: /^South School/ })).toBeOnTheScreen();
+  });
+
+  test('a destination at the start is refused without leaving Results', async () => {
+    await pickPlace('To', 'South School');
+
+    expect(await screen.findByText('From and To must be more than 50 m apart')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Options' })).toBeOnTheScreen();
+  });
+});
+
 describe('map', () => {
   test('selecting an option replaces the legs source and keeps the base map', async () => {
     await renderTwoOptions();
@@ -86,6 +148,29 @@ describe('map', () => {
 
     expect(getMapOverlay('legs').data).not.toEqual(previousLegs);
     expect(getMapProps().baseMap).toBe(previousBaseMap);
+  });
+
+  test('a vehicle toggle rebuilds no source', async () => {
+    await renderTwoOptions();
+    const previousSources = getMapProps().overlays.map(({ data }) => data);
+
+    await pressRadio('Aircon ₱15');
+
+    const rebuiltOverlays = getMapProps().overlays.filter(
+      ({ data }) => !previousSources.includes(data),
+    );
+    expect(getRecommendedOption()).toHaveTextContent(/₱15/);
+    expect(rebuiltOverlays).toEqual([]);
+  });
+
+  test('a vehicle toggle on Trip detail keeps the legs source', async () => {
+    await renderApp();
+    await openTrip('Libertad Market', 'Capitol Park');
+    const previousLegs = getMapOverlay('legs').data;
+
+    await pressRadio('Aircon ₱15');
+
+    expect(getMapOverlay('legs').data).toBe(previousLegs);
   });
 
   test('the map is not remounted when the option, vehicle or preference changes', async () => {
@@ -114,20 +199,47 @@ describe('no trip', () => {
     expect(screen.getByRole('button', { name: 'Move the destination pin' })).toBeOnTheScreen();
   });
 
-  test('"Use the nearest jeep route" plans as far as a jeep goes', async () => {
+  test('offers a trip with a tricycle, whose fare is not in the total', async () => {
     const landmarks = [
       createLandmark('Libertad Market', -220, 0),
-      createLandmark('Beach', -1500, 6000),
+      createLandmark('Beach', -1900, 6000),
     ];
     await renderApp({ bundledDataset: createDataset({ landmarks }) });
+
     await searchTrip('Libertad Market', 'Beach');
 
-    await pressButton('Use the nearest jeep route');
+    expect(getRecommendedOption()).toHaveAccessibleName(
+      /12B .*Tricycle · 2\.5 km, ₱[\d.]+ \+ tricycle fare/,
+    );
+    expect(screen.getByRole('button', { name: 'To: Beach' })).toBeOnTheScreen();
+  });
 
-    expect(
-      screen.getByRole('heading', { name: 'Libertad Market to Lacson Street' }),
-    ).toBeOnTheScreen();
-    expect(getRecommendedOption()).toHaveTextContent(/12B/);
+  test("shows the year of a connection's account", async () => {
+    const createNamedPoint = (name: string, eastM: number) => ({
+      name,
+      ...toGeoPoint(createPoint(eastM, 7000)),
+    });
+    const connection = {
+      id: 'resort',
+      mode: 'shuttle',
+      place: createNamedPoint('Highland Resort', 5000),
+      pickup: createNamedPoint('Bata Crossing', 0),
+      year: 2015,
+      source: 'A travel blog',
+    } as const;
+    await renderApp({ bundledDataset: createDataset({ connections: [connection] }) });
+
+    await searchTrip('Libertad Market', 'Highland Resort');
+
+    expect(screen.getByRole('button', { name: /Shuttle · / })).toHaveTextContent(/2015/);
+  });
+
+  test('keeps the route network on the map', async () => {
+    await renderApp();
+
+    await searchTrip('Libertad Market', 'Highland Resort');
+
+    expect(getMapOverlay('network').data.features).toHaveLength(4);
   });
 
   test('names how many routes are avoided', async () => {

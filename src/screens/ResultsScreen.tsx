@@ -1,150 +1,149 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { TripMap } from '@/components/map/TripMap';
+import { EndpointProblems } from '@/components/plan/TripForm';
+import { EndpointBar } from '@/components/results/EndpointBar';
 import { NoTripState } from '@/components/results/NoTripState';
 import { OptionCard } from '@/components/results/OptionCard';
 import { OptionsSheet } from '@/components/results/OptionsSheet';
-import { useTripResults } from '@/components/results/useTripResults';
-import { TripTitle } from '@/components/trip/TripTitle';
-import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
-import { layoutStyles } from '@/components/ui/layoutStyles';
+import { ResultsHeader } from '@/components/results/ResultsHeader';
+import { useTripResults, type TripResults } from '@/components/results/useTripResults';
 import { MapSheetLayout, type MapSheetHandle } from '@/components/ui/MapSheetLayout';
+import { sumBy } from '@/domain/collections';
 import type { PlaceRef } from '@/domain/places/types';
 import type { TripOption } from '@/domain/planner/types';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useAppStore } from '@/hooks/useAppContext';
+import { useAppStore, useServices } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useColors } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
+import type { Translate } from '@/i18n/translate';
+import { applyVehicleOverrides } from '@/store/tripStore';
 import { spacing } from '@/theme/metrics';
 
-interface ResultsHeadingProps {
-  optionCount: number;
-  isDetour: boolean;
+/** The collapsed sheet's share of the screen for one, two and three one-ride cards. */
+const SHEET_FRACTIONS = [0.4, 0.5, 0.63];
+
+function getSheetFraction({ options, feederOptions }: TripResults): number {
+  const lastIndex = SHEET_FRACTIONS.length - 1;
+  if (feederOptions.length > 0) return SHEET_FRACTIONS[Math.min(feederOptions.length, lastIndex)];
+  const rideCount = sumBy(options, (option) => Math.max(option.rides, 1));
+  return SHEET_FRACTIONS[Math.max(0, Math.min(rideCount - 1, lastIndex))];
 }
 
-/** The option count, and each setting that makes these results differ from the default ones. */
-function ResultsHeading({ optionCount, isDetour }: ResultsHeadingProps): ReactElement {
-  const t = useTranslate();
-  const { ridePreference, passengerType, avoidedRouteIds } = useAppStore(
-    'preferences',
-    (state) => state,
-  );
-  const title = t('results.optionCount', { count: optionCount });
-  useAnnouncement(title);
-
-  return (
-    <View style={layoutStyles.wrappingRow}>
-      <AppText role="heading" variant="header" style={layoutStyles.grow}>
-        {title}
-      </AppText>
-      {isDetour && <Badge tone="accent" icon="sync" label={t('results.longWayRound')} />}
-      {ridePreference === 'aircon' && (
-        <Badge tone="aircon" icon="snow" label={t('common.ridePreference.aircon')} />
-      )}
-      {avoidedRouteIds.length > 0 && (
-        <Badge
-          icon="remove-circle-outline"
-          label={t('results.avoidedCount', { count: avoidedRouteIds.length })}
-        />
-      )}
-      {passengerType === 'discounted' && (
-        <Badge icon="pricetag-outline" label={t('trip.discountedFare')} />
-      )}
-    </View>
-  );
+function describeResults(t: Translate, { status, options }: TripResults): string {
+  if (status !== 'planned') return t(`results.${status}`);
+  if (options.length === 0) return t('results.noTrip.title');
+  return t('results.optionCount', { count: options.length });
 }
 
-const NO_OPTIONS: TripOption[] = [];
+interface OptionListProps {
+  options: TripOption[];
+  selectedOptionId: string | null;
+  onOpen: (optionId: string) => void;
+  onShowOnMap: (optionId: string) => void;
+}
+
+/** Applies the rider's vehicle choices below the screen, so that a toggle does not reach the map. */
+function OptionList({ options, selectedOptionId, ...handlers }: OptionListProps): ReactElement[] {
+  const overrides = useAppStore('trip', (state) => state.vehicleOverrides);
+  const ridePreference = useAppStore('preferences', (state) => state.ridePreference);
+  const pricedOptions = useMemo(
+    () => options.map((option) => applyVehicleOverrides(option, overrides, ridePreference)),
+    [options, overrides, ridePreference],
+  );
+  return pricedOptions.map((option) => (
+    <OptionCard
+      key={option.id}
+      option={option}
+      options={pricedOptions}
+      isSelected={option.id === selectedOptionId}
+      {...handlers}
+    />
+  ));
+}
 
 function Results({ from, to }: { from: PlaceRef; to: PlaceRef }): ReactElement {
   const t = useTranslate();
   const colors = useColors();
   const navigation = useAppNavigation();
+  const { playHaptic } = useServices();
   const layoutRef = useRef<MapSheetHandle>(null);
   const [isOptionsSheetOpen, setIsOptionsSheetOpen] = useState(false);
   const [allowsDetour, setAllowsDetour] = useState(false);
   const [chosenOption, setChosenOption] = useState<TripOption>();
   const openOption = useAppStore('trip', (state) => state.openOption);
-  const results = useTripResults(from, to, allowsDetour);
-  const options = results?.options ?? NO_OPTIONS;
+
+  const results = useTripResults(allowsDetour);
+  const { noTripCause } = results;
+  const options = noTripCause ? results.feederOptions : results.options;
   // A new search returns new objects, so its selection starts at the recommended option.
   const selectedOption = options.find((option) => option === chosenOption) ?? options.at(0);
+  const selectedOptionId = selectedOption?.id ?? null;
 
-  function selectOption(optionId: string): void {
-    setChosenOption(options.find(({ id }) => id === optionId));
-  }
-
-  function openTripDetail(option: TripOption): void {
-    setChosenOption(option);
-    openOption(option);
-    navigation.navigate('TripDetail');
-  }
-
-  function showOptionOnMap(optionId: string): void {
-    selectOption(optionId);
-    layoutRef.current?.collapseSheet();
-  }
+  const showOnMap = useCallback(
+    (optionId: string) => {
+      playHaptic('selection');
+      setChosenOption(options.find(({ id }) => id === optionId));
+      layoutRef.current?.collapseSheet();
+    },
+    [options, playHaptic],
+  );
+  const openTripDetail = useCallback(
+    (optionId: string) => {
+      const option = options.find(({ id }) => id === optionId);
+      if (!option) return;
+      setChosenOption(option);
+      openOption(option);
+      navigation.navigate('TripDetail');
+    },
+    [options, openOption, navigation],
+  );
+  const openOptionsSheet = (): void => setIsOptionsSheetOpen(true);
 
   return (
     <>
       <MapSheetLayout
         ref={layoutRef}
-        collapsedFraction={0.54}
+        collapsedFraction={getSheetFraction(results)}
         renderMap={(padding) => (
           <TripMap
             from={from}
             to={to}
             options={options}
-            selectedOptionId={selectedOption?.id ?? null}
+            selectedOptionId={selectedOptionId}
+            showsNetwork={results.options.length === 0}
             padding={padding}
-            onSelectOption={selectOption}
+            onSelectOption={showOnMap}
           />
         )}
-        topBar={
-          <>
-            <TripTitle from={from} to={to} />
-            <IconButton
-              icon="options-outline"
-              variant="floating"
-              accessibilityLabel={t('results.options.title')}
-              onPress={() => setIsOptionsSheetOpen(true)}
-            />
-          </>
-        }
+        topBar={<EndpointBar />}
       >
-        {!results && (
-          <EmptyState
-            illustration={<ActivityIndicator size="large" color={colors.accent} />}
-            title={t('results.searching')}
-          />
-        )}
-        {results?.noTripCause && (
+        <ResultsHeader
+          title={describeResults(t, results)}
+          selectedOption={selectedOption}
+          onOpenOptions={openOptionsSheet}
+        />
+        {noTripCause && (
           <NoTripState
-            cause={results.noTripCause}
+            cause={noTripCause}
+            hasFeederOptions={options.length > 0}
             onAllowDetour={() => setAllowsDetour(true)}
-            onOpenOptions={() => setIsOptionsSheetOpen(true)}
+            onOpenOptions={openOptionsSheet}
           />
         )}
-        {results && options.length > 0 && (
-          <View style={styles.list}>
-            <ResultsHeading optionCount={options.length} isDetour={results.isDetour} />
-            {options.map((option) => (
-              <OptionCard
-                key={option.id}
-                option={option}
-                recommendedOption={options[0]}
-                isSelected={option === selectedOption}
-                onOpen={() => openTripDetail(option)}
-                onShowOnMap={() => showOptionOnMap(option.id)}
-              />
-            ))}
-          </View>
-        )}
+        <View style={styles.list}>
+          <EndpointProblems />
+          {results.status === 'pending' && (
+            <ActivityIndicator size="large" color={colors.accent} style={styles.spinner} />
+          )}
+          <OptionList
+            options={options}
+            selectedOptionId={selectedOptionId}
+            onOpen={openTripDetail}
+            onShowOnMap={showOnMap}
+          />
+        </View>
       </MapSheetLayout>
       {isOptionsSheetOpen && <OptionsSheet onClose={() => setIsOptionsSheetOpen(false)} />}
     </>
@@ -158,5 +157,6 @@ export function ResultsScreen(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  list: { gap: 8, paddingHorizontal: spacing.md },
+  spinner: { marginTop: 2 * spacing.section },
 });

@@ -60,7 +60,7 @@ function TripDetail({ openedOption }: { openedOption: TripOption }): ReactElemen
   const t = useTranslate();
   const option = useChosenVehicles(openedOption);
   const { startTrip, shareTrip, avoidRoute } = useTripActions(option);
-  const mapOptions = useMemo(() => [option], [option]);
+  const mapOptions = useMemo(() => [openedOption], [openedOption]);
   const { from, to } = option;
   const routeIds = getRideLegs(option).flatMap((ride) =>
     getRouteRides(ride).map(({ route }) => route.id),

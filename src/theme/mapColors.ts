@@ -30,6 +30,7 @@ const lightMapColors = {
 
   lineCasing: '#FFFFFF',
   walk: colorsByScheme.light.secondaryText,
+  feeder: colorsByScheme.light.feeder,
   markerRing: '#FFFFFF',
   markerShadow: '#000000',
   markerLabel: colorsByScheme.light.text,
@@ -66,6 +67,7 @@ const darkMapColors: MapColors = {
 
   lineCasing: '#111216',
   walk: '#D0D3DA',
+  feeder: colorsByScheme.dark.feeder,
   markerRing: '#FFFFFF',
   markerShadow: '#000000',
   markerLabel: colorsByScheme.dark.text,

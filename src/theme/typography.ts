@@ -13,6 +13,12 @@ export const textStyles = {
   header: { fontFamily: fontFamilies.semibold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
   fare: { fontFamily: fontFamilies.bold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
   button: { fontFamily: fontFamilies.bold, fontSize: 16, lineHeight: 20, letterSpacing: -0.1 },
+  headline: {
+    fontFamily: fontFamilies.semibold,
+    fontSize: 15,
+    lineHeight: 20,
+    letterSpacing: -0.2,
+  },
   row: { fontFamily: fontFamilies.medium, fontSize: 15, lineHeight: 20, letterSpacing: -0.1 },
   body: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 22, letterSpacing: -0.1 },
   label: { fontFamily: fontFamilies.semibold, fontSize: 13, lineHeight: 18 },

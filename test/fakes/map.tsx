@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import type { Feature } from 'geojson';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 
+import type { LatLng } from '@/domain/geo/coordinates';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 import type { MapViewProps } from '@/services/map/types';
 
@@ -35,4 +37,12 @@ export function getMapOverlay(overlayId: string) {
 export function* writeFakeMapSource(chunks: Iterable<string>): IncrementalTask<string> {
   yield;
   return [...chunks].join('');
+}
+
+export async function pressMap(point: LatLng, features: Feature[]) {
+  await act(() => Promise.resolve(getMapProps().onPress?.({ point, features })));
+}
+
+export async function longPressMap(point: LatLng) {
+  await act(() => Promise.resolve(getMapProps().onLongPress?.(point)));
 }

@@ -1,6 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import type { Feature } from 'geojson';
+import { NativeModules, Platform } from 'react-native';
 
+import type { LatLng } from '@/domain/geo/coordinates';
+import { createFeatureCollection, createPointFeature } from '@/domain/map/geoJson';
 import { createMapboxMapView } from '@/services/map/mapbox/createMapboxMapView';
 import { createMapSourceWriter } from '@/services/map/mapbox/mapFiles';
 
@@ -13,6 +16,10 @@ export const mapboxModule = NativeModules.RNMBXModule as {
 };
 
 export const cameraModule = NativeModules.RNMBXCameraModule as { updateCameraStop: jest.Mock };
+
+export const mapViewModule = NativeModules.RNMBXMapViewModule as {
+  queryRenderedFeaturesInRect: jest.Mock;
+};
 
 // Both native modules export these constants; the library's Jest setup omits them.
 Object.assign(mapboxModule.EventTypes, {
@@ -48,6 +55,20 @@ export async function layOutMap() {
 
 export function emitMapEvent(type: 'DidFinishLoadingStyle' | 'MapLoadingError') {
   fireEvent(getNativeMap(), 'mapChange', { nativeEvent: { type, payload: '{}' } });
+}
+
+/** Emits a press at (100, 200) dp. Android passes payloads and query results as JSON text. */
+export async function emitPress(
+  eventName: 'press' | 'longPress',
+  point: LatLng,
+  renderedFeatures: Feature[] = [],
+) {
+  const encodeValue = (value: object) =>
+    Platform.OS === 'android' ? JSON.stringify(value) : value;
+  const data = encodeValue(createFeatureCollection(renderedFeatures));
+  mapViewModule.queryRenderedFeaturesInRect.mockResolvedValue({ data });
+  const payload = encodeValue(createPointFeature(point, { screenPointX: 100, screenPointY: 200 }));
+  await fireEventAsync(getNativeMap(), eventName, { nativeEvent: { payload } });
 }
 
 /** Renders the real App on the phone's map component and map files. */

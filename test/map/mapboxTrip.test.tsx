@@ -1,14 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { FeatureCollection } from 'geojson';
 
+import { createPoint } from '../fixtures/dataset';
 import { openTrip, pressButton, searchTrip } from '../userActions';
 import {
   cameraModule,
   emitMapEvent,
+  emitPress,
   getNativeMap,
   getNativeStyle,
   getNativeViews,
   layOutMap,
+  mapViewModule,
   renderAppOnMapbox,
 } from './mapbox';
 
@@ -31,9 +34,8 @@ async function showResults(accessToken?: string) {
   await layOutMap();
 }
 
-function pressFirstAlternative() {
-  const payload = JSON.stringify({ features: getFeatures('alternatives').slice(0, 1) });
-  fireEvent(getSource('alternatives'), 'mapboxShapeSourcePress', { nativeEvent: { payload } });
+async function pressFirstAlternative() {
+  await emitPress('press', createPoint(400, 0), getFeatures('alternatives').slice(0, 1));
 }
 
 function emitCameraChange(isGestureActive: boolean) {
@@ -51,6 +53,27 @@ test('the first launch in airplane mode draws the legs', async () => {
   expect(listValues('legs', 'kind')).toEqual(['walk', 'ride', 'walk']);
 });
 
+describe('Plan', () => {
+  beforeEach(() => renderAppOnMapbox());
+
+  test('a tap queries a box in dp, ordered top, left, bottom, right', async () => {
+    await emitPress('press', createPoint(0, 0));
+
+    expect(mapViewModule.queryRenderedFeaturesInRect).toHaveBeenLastCalledWith(
+      expect.anything(),
+      [180, 80, 220, 120],
+      expect.anything(),
+      [],
+    );
+  });
+
+  test('a long press selects the point under the finger', async () => {
+    await emitPress('longPress', createPoint(0, 4000));
+
+    expect(await screen.findByText(/near Capitol Park/)).toBeOnTheScreen();
+  });
+});
+
 describe('Results', () => {
   beforeEach(() => showResults());
 
@@ -65,18 +88,18 @@ describe('Results', () => {
     );
   });
 
-  test("pressing an alternative's line selects it", () => {
+  test("pressing an alternative's line selects it", async () => {
     const [alternativeColor] = listValues('alternatives', 'color');
 
-    pressFirstAlternative();
+    await pressFirstAlternative();
 
     expect(listValues('legs', 'color')).toContain(alternativeColor);
   });
 
-  test('selecting an option does not reload the style', () => {
+  test('selecting an option does not reload the style', async () => {
     const initialStyle = getNativeStyle();
 
-    pressFirstAlternative();
+    await pressFirstAlternative();
 
     expect(getNativeStyle()).toBe(initialStyle);
   });

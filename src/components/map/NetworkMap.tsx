@@ -1,14 +1,17 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
-import { toLatLng } from '@/domain/geo/coordinates';
+import { toLatLng, type LatLng } from '@/domain/geo/coordinates';
+import { createPointFeature } from '@/domain/map/geoJson';
+import { resolveMapPress, type MapSelection } from '@/domain/map/mapPress';
 import { createMarkerFeatures } from '@/domain/map/markerFeatures';
 import type { PlaceRef } from '@/domain/places/types';
 import { useTranslate } from '@/hooks/useTranslate';
-import { createMarkerLayers } from '@/services/map/layers/markerLayers';
+import { createMarkerLayers, createSelectionLayers } from '@/services/map/layers/markerLayers';
+import type { CameraChange } from '@/services/map/types';
 
 import { MapCanvas } from './MapCanvas';
-import { useNetwork } from './useNetwork';
+import { useNetwork, useNetworkOverlays } from './useNetwork';
 import { useOverlays } from './useOverlays';
 
 const ENDPOINT_MAX_ZOOM = 15;
@@ -19,27 +22,59 @@ const NETWORK_ZOOM_RANGE = { minZoom: 11, maxZoom: 13 };
 interface NetworkMapProps {
   from: PlaceRef | null;
   to: PlaceRef | null;
+  selection: MapSelection | null;
   padding: EdgeInsets;
+  /** Receives null for a tap on empty ground. */
+  onSelect: (selection: MapSelection | null) => void;
 }
 
 /** Every active route, with the trip's endpoints once they are chosen. */
-export function NetworkMap({ from, to, padding }: NetworkMapProps): ReactElement {
+export function NetworkMap({
+  from,
+  to,
+  selection,
+  padding,
+  onSelect,
+}: NetworkMapProps): ReactElement {
   const t = useTranslate();
+  const network = useNetwork();
+  const endpoints = useMemo(
+    () => [from, to].filter((place) => place !== null).map(toLatLng),
+    [from, to],
+  );
   const markers = useMemo(() => createMarkerFeatures(from, to, [], () => false), [from, to]);
-  const markerOverlays = useOverlays('markers', markers, createMarkerLayers);
-  const endpoints = [from, to].filter((place) => place !== null).map(toLatLng);
+  const selections = useMemo(
+    () => (selection ? [createPointFeature(selection.point, {})] : []),
+    [selection],
+  );
   const hasEndpoint = endpoints.length > 0;
-  const network = useNetwork({ isMuted: hasEndpoint });
-  const target = hasEndpoint
-    ? { points: endpoints, maxZoom: ENDPOINT_MAX_ZOOM }
-    : { points: network.coreCorners, ...NETWORK_ZOOM_RANGE };
+  const overlays = [
+    ...useNetworkOverlays(network, { isMuted: hasEndpoint }),
+    ...useOverlays('markers', markers, createMarkerLayers),
+    ...useOverlays('selection', selections, createSelectionLayers),
+  ];
+
+  // After a pan, the camera stays where the rider left it until an endpoint changes.
+  const [pannedEndpoints, setPannedEndpoints] = useState<LatLng[] | null>(null);
+  const isPanned = pannedEndpoints === endpoints;
+  function detectPan({ isGesture }: CameraChange): void {
+    if (isGesture) setPannedEndpoints(endpoints);
+  }
 
   return (
     <MapCanvas
       accessibilityLabel={t('map.networkMap')}
-      overlays={[...network.overlays, ...markerOverlays]}
-      target={target}
+      overlays={overlays}
+      target={
+        hasEndpoint
+          ? { points: endpoints, maxZoom: ENDPOINT_MAX_ZOOM }
+          : { points: network.coreCorners, ...NETWORK_ZOOM_RANGE }
+      }
       padding={padding}
+      isCameraPaused={isPanned}
+      onCameraChange={isPanned ? undefined : detectPan}
+      onPress={(press) => onSelect(resolveMapPress(press))}
+      onLongPress={(point) => onSelect({ kind: 'place', point, name: null, category: null })}
     />
   );
 }

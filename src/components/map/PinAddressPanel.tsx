@@ -7,12 +7,12 @@ import { BottomPanel } from '@/components/ui/BottomPanel';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { toGeoPoint, type LatLng } from '@/domain/geo/coordinates';
+import type { LatLng } from '@/domain/geo/coordinates';
 import type { AddressIndex, PlaceRef } from '@/domain/places/types';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useTranslate } from '@/hooks/useTranslate';
-import { formatAddress } from '@/i18n/format';
+import { createAddressedPlace } from '@/i18n/describePlace';
 import type { Translate } from '@/i18n/translate';
 import type { CameraChange } from '@/services/map/types';
 import { spacing } from '@/theme/metrics';
@@ -30,8 +30,7 @@ function resolvePin(
   if (!addressIndex || !point) return { status: 'moving' };
   const address = addressIndex.findAddress(point);
   if (!address) return { status: 'outsideArea' };
-  const label = formatAddress(t, address);
-  return { status: 'settled', place: { ...toGeoPoint(point), label, source: 'pin' } };
+  return { status: 'settled', place: createAddressedPlace(t, point, 'pin', address) };
 }
 
 /** Tracks the place under a pin at the map's centre. */

@@ -3,13 +3,16 @@ import type { EdgeInsets } from 'react-native-safe-area-context';
 
 import { toLatLng } from '@/domain/geo/coordinates';
 import { findPressedOptionId, type MapPress } from '@/domain/map/mapPress';
+import { createNetworkGeometry } from '@/domain/map/routeFeatures';
 import { createAlternativeFeatures } from '@/domain/map/tripFeatures';
 import type { PlaceRef } from '@/domain/places/types';
 import type { Leg, TripOption } from '@/domain/planner/types';
+import { useAppStore } from '@/hooks/useAppContext';
 import { useTranslate } from '@/hooks/useTranslate';
 import { createAlternativeLayers } from '@/services/map/layers/legLayers';
 
 import { MapCanvas } from './MapCanvas';
+import { useNetworkOverlays } from './useNetwork';
 import { useOverlays } from './useOverlays';
 import { useTripOverlays } from './useTripOverlays';
 
@@ -21,6 +24,8 @@ interface TripMapProps {
   to: PlaceRef;
   options: TripOption[];
   selectedOptionId: string | null;
+  /** Adds every route, muted under a selected option. */
+  showsNetwork?: boolean;
   padding: EdgeInsets;
   onSelectOption?: (optionId: string) => void;
 }
@@ -31,6 +36,7 @@ export function TripMap({
   to,
   options,
   selectedOptionId,
+  showsNetwork = false,
   padding,
   onSelectOption,
 }: TripMapProps): ReactElement {
@@ -41,7 +47,10 @@ export function TripMap({
     () => createAlternativeFeatures(options.filter(({ id }) => id !== selectedOptionId)),
     [options, selectedOptionId],
   );
+  const routes = useAppStore('dataset', (state) => (showsNetwork ? state.dataset.routes : null));
+  const network = useMemo(() => routes && createNetworkGeometry(routes), [routes]);
   const overlays = [
+    ...useNetworkOverlays(network, { isMuted: legs.length > 0 }),
     ...useOverlays('alternatives', alternatives, createAlternativeLayers, {
       isBelowBaseLabels: true,
     }),

@@ -5,30 +5,31 @@ import { createNetworkGeometry, type NetworkGeometry } from '@/domain/map/routeF
 import { useAppStore } from '@/hooks/useAppContext';
 import {
   createMutedNetworkLayers,
+  createNetworkCodeLayers,
   createNetworkLayers,
-  createRouteCodeLayers,
 } from '@/services/map/layers/routeLayers';
 import type { MapOverlay } from '@/services/map/types';
 
 import { useOverlays } from './useOverlays';
 
-interface Network extends Pick<NetworkGeometry, 'medianPoint' | 'coreCorners'> {
-  overlays: MapOverlay[];
-}
-
 const NO_FEATURES: Feature[] = [];
 
-/** A muted network has one colour and no route codes. */
-export function useNetwork({ isMuted }: { isMuted: boolean }): Network {
+export function useNetwork(): NetworkGeometry {
   const routes = useAppStore('dataset', (state) => state.dataset.routes);
-  const { medianPoint, coreCorners, lines, codes } = useMemo(
-    () => createNetworkGeometry(routes),
-    [routes],
-  );
+  return useMemo(() => createNetworkGeometry(routes), [routes]);
+}
+
+/** A muted network has one colour and no route codes. A null `network` gives empty overlays. */
+export function useNetworkOverlays(
+  network: NetworkGeometry | null,
+  { isMuted }: { isMuted: boolean },
+): MapOverlay[] {
   const createLayers = isMuted ? createMutedNetworkLayers : createNetworkLayers;
-  const overlays = [
-    ...useOverlays('network', lines, createLayers, { isBelowBaseLabels: true }),
-    ...useOverlays('route-codes', isMuted ? NO_FEATURES : codes, createRouteCodeLayers),
+  const codes = network && !isMuted ? network.codes : NO_FEATURES;
+  return [
+    ...useOverlays('network', network?.lines ?? NO_FEATURES, createLayers, {
+      isBelowBaseLabels: true,
+    }),
+    ...useOverlays('route-codes', codes, createNetworkCodeLayers),
   ];
-  return { medianPoint, coreCorners, overlays };
 }

@@ -3,15 +3,19 @@ import { useMemo } from 'react';
 import { createMarkerFeatures } from '@/domain/map/markerFeatures';
 import {
   createLegFeatures,
-  createRideCodeFeatures,
+  createVehicleFeatures,
   createWalkStreetFeatures,
   type IsLegFaded,
 } from '@/domain/map/tripFeatures';
 import type { PlaceRef } from '@/domain/places/types';
 import type { Leg } from '@/domain/planner/types';
-import { createLegLayers, createWalkStreetLayers } from '@/services/map/layers/legLayers';
+import {
+  createLegLayers,
+  createVehicleLayers,
+  createWalkStreetLayers,
+} from '@/services/map/layers/legLayers';
 import { createMarkerLayers } from '@/services/map/layers/markerLayers';
-import { createLabelMaskLayers, createRouteCodeLayers } from '@/services/map/layers/routeLayers';
+import { createLabelMaskLayers } from '@/services/map/layers/routeLayers';
 import type { MapOverlay } from '@/services/map/types';
 
 import { useOverlays } from './useOverlays';
@@ -26,7 +30,7 @@ export function useTripOverlays(
   isLegFaded: IsLegFaded = isNeverFaded,
 ): MapOverlay[] {
   const lines = useMemo(() => createLegFeatures(legs, isLegFaded), [legs, isLegFaded]);
-  const codes = useMemo(() => createRideCodeFeatures(legs, isLegFaded), [legs, isLegFaded]);
+  const vehicles = useMemo(() => createVehicleFeatures(legs, isLegFaded), [legs, isLegFaded]);
   const walkStreets = useMemo(() => createWalkStreetFeatures(legs), [legs]);
   const markers = useMemo(
     () => createMarkerFeatures(from, to, legs, isLegFaded),
@@ -37,6 +41,6 @@ export function useTripOverlays(
     ...useOverlays('markers', markers, createMarkerLayers),
     ...useOverlays('label-mask', lines, createLabelMaskLayers),
     ...useOverlays('walk-streets', walkStreets, createWalkStreetLayers),
-    ...useOverlays('route-codes', codes, createRouteCodeLayers),
+    ...useOverlays('vehicles', vehicles, createVehicleLayers),
   ];
 }

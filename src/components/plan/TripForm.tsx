@@ -1,7 +1,10 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { ComponentProps, ReactElement } from 'react';
 import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { LocationProblem } from '@/components/location/LocationProblem';
 import { useCurrentLocation } from '@/components/location/useCurrentLocation';
+import { usePlaceResolver } from '@/components/saved/useRecents';
 import { EndpointMarker } from '@/components/trip/EndpointMarker';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -13,6 +16,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Touchable } from '@/components/ui/Touchable';
 import type { PlaceRef } from '@/domain/places/types';
 import type { Endpoint } from '@/domain/planner/types';
+import type { EndpointError } from '@/domain/planner/validateEndpoints';
 import { useAppStore, useServices } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { createStylesHook, useColors } from '@/hooks/useTheme';
@@ -22,26 +26,44 @@ import { radii, spacing } from '@/theme/metrics';
 
 const RAIL_WIDTH = 44;
 
+interface EndpointFieldState {
+  /** The place's name, or the text that stands in for it. */
+  value: string;
+  isFilled: boolean;
+  isLocating: boolean;
+  touchableProps: ComponentProps<typeof Touchable>;
+}
+
+/** The content and behaviour of a From or To field, on Plan or on Results. */
+export function useEndpointField(endpoint: Endpoint): EndpointFieldState {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const resolvePlace = usePlaceResolver();
+  const place = useAppStore('placeSelection', (state) => state[endpoint]);
+  const { isLocating } = useCurrentLocation(endpoint);
+
+  const label = place ? resolvePlace(place).label : t(`plan.placeholder.${endpoint}`);
+  const value = isLocating ? t('plan.locating') : label;
+  return {
+    value,
+    isFilled: place !== null && !isLocating,
+    isLocating,
+    touchableProps: {
+      accessibilityLabel: `${t(`plan.field.${endpoint}`)}: ${value}`,
+      'aria-busy': isLocating,
+      onPress: () => navigation.navigate('PlaceSearch', { target: endpoint }),
+    },
+  };
+}
+
 function EndpointField({ endpoint }: { endpoint: Endpoint }): ReactElement {
   const t = useTranslate();
   const colors = useColors();
   const styles = useStyles();
-  const navigation = useAppNavigation();
-  const place = useAppStore('placeSelection', (state) => state[endpoint]);
-  const { isLocating } = useCurrentLocation(endpoint);
-
-  const name = t(`plan.field.${endpoint}`);
-  const value = isLocating
-    ? t('plan.locating')
-    : (place?.label ?? t(`plan.placeholder.${endpoint}`));
+  const { value, isFilled, isLocating, touchableProps } = useEndpointField(endpoint);
 
   return (
-    <Touchable
-      accessibilityLabel={`${name}: ${value}`}
-      aria-busy={isLocating}
-      onPress={() => navigation.navigate('PlaceSearch', { target: endpoint })}
-      style={styles.field}
-    >
+    <Touchable {...touchableProps} style={styles.field}>
       <View style={styles.rail}>
         <View style={[styles.line, endpoint === 'to' && styles.visibleLine]} />
         <EndpointMarker endpoint={endpoint} />
@@ -49,9 +71,9 @@ function EndpointField({ endpoint }: { endpoint: Endpoint }): ReactElement {
       </View>
       <View style={styles.text}>
         <AppText variant="badge" color="secondaryText">
-          {name}
+          {t(`plan.field.${endpoint}`)}
         </AppText>
-        <AppText color={place && !isLocating ? 'text' : 'secondaryText'} numberOfLines={2}>
+        <AppText color={isFilled ? 'text' : 'secondaryText'} numberOfLines={2}>
           {value}
         </AppText>
       </View>
@@ -60,14 +82,31 @@ function EndpointField({ endpoint }: { endpoint: Endpoint }): ReactElement {
   );
 }
 
+type SwapButtonProps = Omit<ComponentProps<typeof IconButton>, 'accessibilityLabel' | 'onPress'>;
+
+export function SwapButton(props: SwapButtonProps): ReactElement {
+  const t = useTranslate();
+  const { playHaptic } = useServices();
+  const hasPlace = useAppStore('placeSelection', ({ from, to }) => Boolean(from ?? to));
+  const hasRequest = useAppStore('locationRequest', ({ from, to }) => Boolean(from ?? to));
+  const swapEndpoints = useAppStore('placeSelection', (state) => state.swapEndpoints);
+  return (
+    <IconButton
+      iconSize={20}
+      accessibilityLabel={t('plan.swap')}
+      isDisabled={!hasPlace && !hasRequest}
+      onPress={() => {
+        playHaptic('selection');
+        swapEndpoints();
+      }}
+      {...props}
+    />
+  );
+}
+
 /** The From and To fields with their swap button. */
 export function EndpointCard(): ReactElement {
-  const t = useTranslate();
   const styles = useStyles();
-  const { playHaptic } = useServices();
-  const isEmpty = useAppStore('placeSelection', (state) => !state.from && !state.to);
-  const swapEndpoints = useAppStore('placeSelection', (state) => state.swapEndpoints);
-
   return (
     <Card style={[layoutStyles.row, styles.card]}>
       <View style={layoutStyles.fill}>
@@ -75,57 +114,40 @@ export function EndpointCard(): ReactElement {
         <Divider inset={RAIL_WIDTH} />
         <EndpointField endpoint="to" />
       </View>
-      <IconButton
-        icon="swap-vertical"
-        variant="inset"
-        iconSize={20}
-        accessibilityLabel={t('plan.swap')}
-        isDisabled={isEmpty}
-        onPress={() => {
-          playHaptic('selection');
-          swapEndpoints();
-        }}
-      />
+      <SwapButton icon="swap-vertical" variant="inset" />
     </Card>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  card: {
-    paddingRight: spacing.sm,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radii.banner,
-  },
-  field: { flexDirection: 'row' },
-  rail: { width: RAIL_WIDTH, alignItems: 'center', gap: 4, marginVertical: -1 },
-  line: { flex: 1, width: 2 },
-  visibleLine: { backgroundColor: colors.outline },
-  text: { flex: 1, paddingVertical: spacing.sm },
-}));
-
-/** Explains why the selected From and To cannot be searched. */
-export function EndpointErrorNotice(): ReactElement | null {
+function EndpointErrorNotice({ error }: { error: EndpointError }): ReactElement {
   const t = useTranslate();
-  const error = useEndpointError();
-  const selection = useAppStore('placeSelection', (state) => state);
-
-  if (!error) return null;
-  if (error.kind === 'tooClose') {
-    return <Notice tone="warning" icon="alert-circle" title={t('plan.tooClose')} />;
-  }
+  const outsidePlace = useAppStore('placeSelection', (state) =>
+    error.kind === 'outsideArea' ? state[error.endpoint] : null,
+  );
   return (
     <Notice
       tone="warning"
       icon="alert-circle"
-      title={t('common.outsideArea')}
-      message={t('plan.outsideArea', { place: selection[error.endpoint]?.label ?? '' })}
+      title={t(outsidePlace ? 'common.outsideArea' : 'plan.tooClose')}
+      message={outsidePlace ? t('plan.outsideArea', { place: outsidePlace.label }) : undefined}
     />
   );
 }
 
+/** Explains why From and To cannot be searched. Plan and Results both hold one. */
+export function EndpointProblems(): ReactElement {
+  const isFocused = useIsFocused();
+  const error = useEndpointError();
+  return (
+    <>
+      {isFocused && <LocationProblem targets={['from', 'to']} />}
+      {isFocused && error && <EndpointErrorNotice error={error} />}
+    </>
+  );
+}
+
 /** Returns null while a location request is about to replace the endpoint's place. */
-function useSettledPlace(endpoint: Endpoint): PlaceRef | null {
+export function useSettledPlace(endpoint: Endpoint): PlaceRef | null {
   const place = useAppStore('placeSelection', (state) => state[endpoint]);
   return useCurrentLocation(endpoint).isLocating ? null : place;
 }
@@ -145,3 +167,17 @@ export function SearchButton({ style }: { style: StyleProp<ViewStyle> }): ReactE
     />
   );
 }
+
+const useStyles = createStylesHook((colors) => ({
+  card: {
+    paddingRight: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.banner,
+  },
+  field: { flexDirection: 'row' },
+  rail: { width: RAIL_WIDTH, alignItems: 'center', gap: 4, marginVertical: -1 },
+  line: { flex: 1, width: 2 },
+  visibleLine: { backgroundColor: colors.outline },
+  text: { flex: 1, paddingVertical: spacing.sm },
+}));

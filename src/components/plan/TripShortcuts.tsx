@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useCurrentLocation } from '@/components/location/useCurrentLocation';
 import { getSavedPlaceIcon, RecentSearchRow } from '@/components/saved/SavedRows';
+import { useRecents } from '@/components/saved/useRecents';
+import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -12,6 +14,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useTripSearch } from '@/hooks/useTripSearch';
 import { getNextEndpoint } from '@/store/placeSelectionStore';
+import { spacing } from '@/theme/metrics';
 
 /** One-tap ways to fill a field without opening place search. */
 export function ShortcutChips(): ReactElement {
@@ -45,16 +48,23 @@ export function ShortcutChips(): ReactElement {
 /** The Saved tab lists the rest. */
 const MAX_ROW_COUNT = 2;
 
-export function RecentTrips(): ReactElement | null {
+/** Until the first search, tells the rider that the map answers taps. */
+export function RecentTrips(): ReactElement {
   const t = useTranslate();
   const searchTrips = useTripSearch();
-  const recents = useAppStore('saved', (state) => state.recents);
-  if (recents.length === 0) return null;
+  const recents = useRecents(MAX_ROW_COUNT);
+  if (recents.length === 0) {
+    return (
+      <AppText variant="caption" color="secondaryText" isCentered style={styles.mapHint}>
+        {t('plan.mapHint')}
+      </AppText>
+    );
+  }
 
   return (
     <View>
       <SectionHeader title={t('plan.recentTrips')} />
-      {recents.slice(0, MAX_ROW_COUNT).map((recent) => (
+      {recents.map((recent) => (
         <RecentSearchRow
           key={recent.id}
           recent={recent}
@@ -64,3 +74,5 @@ export function RecentTrips(): ReactElement | null {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ mapHint: { marginTop: 4, marginHorizontal: spacing.gutter } });

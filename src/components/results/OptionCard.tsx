@@ -1,199 +1,243 @@
-import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { RouteChip } from '@/components/trip/RouteChip';
-import { RouteLabel } from '@/components/trip/RouteLabel';
-import { useChosenVehicles, VehicleChoice } from '@/components/trip/VehicleChoice';
+import { ServiceNotices } from '@/components/notices/TravelNotices';
+import { VehicleChoice } from '@/components/trip/VehicleChoice';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
-import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Touchable } from '@/components/ui/Touchable';
-import type { RouteLine } from '@/domain/dataset/types';
 import { compareOptions } from '@/domain/planner/compareOptions';
-import { getInterchangeableRoutes, getRideLegs } from '@/domain/planner/tripOption';
-import type { Leg, RideLeg, TripOption } from '@/domain/planner/types';
+import { getRideLegs, getRouteRides } from '@/domain/planner/tripOption';
+import type { TripOption } from '@/domain/planner/types';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useCurrentMinuteMs } from '@/hooks/useClock';
 import { usePassengerType } from '@/hooks/usePassengerType';
 import { createStylesHook } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
-import { describeTradeOffs } from '@/i18n/describeTradeOffs';
-import { summarizeTrip } from '@/i18n/describeTrip';
-import { formatRouteName } from '@/i18n/format';
-import type { Translate } from '@/i18n/translate';
+import { describeHeadline, describeTradeOffs, describeVehicles } from '@/i18n/describeOption';
+import { formatFareParts, summarizeTrip } from '@/i18n/describeTrip';
+import { capitalizeText, formatArrivalTime } from '@/i18n/format';
 import { iconSizes, radii, spacing } from '@/theme/metrics';
 
-function LegIcon({ leg }: { leg: Leg }): ReactElement {
-  switch (leg.kind) {
-    case 'feeder':
-      return <Icon name="bicycle" />;
-    case 'walk':
-      return <Icon name="walk" />;
-    case 'ride':
-      return <RouteChip route={leg.route} />;
-  }
-}
+import { OptionLegs } from './OptionLegs';
 
-/** The trip at a glance: walk › route › route › walk. */
-function LegStrip({ option: { legs, rides } }: { option: TripOption }): ReactElement {
-  const t = useTranslate();
-  const isWalkOnly = rides === 0;
-  return (
-    <View style={styles.strip}>
-      {legs.map((leg, index) => (
-        <View key={index} style={styles.leg}>
-          {index > 0 && <Icon name="chevron-forward" size={11} color="secondaryText" />}
-          <LegIcon leg={leg} />
-        </View>
-      ))}
-      {isWalkOnly && <AppText>{t('results.walkThere')}</AppText>}
-    </View>
-  );
-}
+const RIDE_ORDINALS = ['first', 'second', 'third'] as const;
 
-/** Trip detail lists the rest. */
-const MAX_NAMED_ROUTE_COUNT = 2;
-
-function describeInterchangeableRoutes(t: Translate, routes: RouteLine[]): string {
-  const names = routes.slice(0, MAX_NAMED_ROUTE_COUNT).map(formatRouteName).join(', ');
-  const count = routes.length - MAX_NAMED_ROUTE_COUNT;
-  return t('results.orTake', {
-    routes: count > 0 ? t('results.moreRoutes', { routes: names, count }) : names,
-  });
-}
-
-/** One ride on an option card: the signboard, the other jeeps that work, and the vehicle choice. */
-function RideSummary({ option, ride }: { option: TripOption; ride: RideLeg }): ReactElement {
-  const t = useTranslate();
-  const interchangeableRoutes = getInterchangeableRoutes(ride);
-  return (
-    <View style={styles.ride}>
-      <RouteLabel route={ride.route} showsAircon />
-      {interchangeableRoutes.length > 0 && (
-        <AppText variant="secondary" color="secondaryText" style={styles.otherRoutes}>
-          {describeInterchangeableRoutes(t, interchangeableRoutes)}
-        </AppText>
-      )}
-      <VehicleChoice option={option} ride={ride} />
-    </View>
-  );
-}
-
-interface OptionCardProps {
+interface OptionProps {
   option: TripOption;
-  recommendedOption: TripOption;
-  isSelected: boolean;
-  onOpen: () => void;
-  onShowOnMap: () => void;
+  /** The whole list, which starts with the recommended option. */
+  options: TripOption[];
 }
 
-export function OptionCard({
-  option: plannedOption,
-  recommendedOption: plannedRecommendedOption,
+function Detail({ text }: { text: string }): ReactElement {
+  return (
+    <AppText variant="secondary" color="secondaryText">
+      {text}
+    </AppText>
+  );
+}
+
+function OptionSummary({
+  option,
+  options,
+  onPress,
+}: OptionProps & { onPress: () => void }): ReactElement {
+  const t = useTranslate();
+  const styles = useStyles();
+  const passengerType = usePassengerType();
+  const time = formatArrivalTime(t, useCurrentMinuteMs(), option.durationMin);
+  const arrival = t('results.arrival', { time });
+  const { knownFare, unknownFare } = formatFareParts(t, option, passengerType);
+  const headline = describeHeadline(t, option, options, passengerType);
+  const { fare, duration, totals } = summarizeTrip(t, option, passengerType);
+  const label = [headline, ...describeVehicles(t, option), fare, duration, totals, arrival].join(
+    ', ',
+  );
+
+  return (
+    <Touchable accessibilityLabel={label} onPress={onPress}>
+      <View style={[styles.line, styles.header]}>
+        {option.isRecommended ? (
+          <Badge tone="accent" icon="star" label={headline} />
+        ) : (
+          <AppText variant="headline">{headline}</AppText>
+        )}
+        <View style={styles.price}>
+          {unknownFare === null && <Detail text={duration} />}
+          {knownFare !== null && (
+            <AppText variant="fare" isTabular>
+              {knownFare}
+            </AppText>
+          )}
+          {unknownFare !== null && (
+            <AppText variant="label">{knownFare ? `+ ${unknownFare}` : fare}</AppText>
+          )}
+        </View>
+      </View>
+      <OptionLegs legs={option.legs} />
+      <View style={styles.line}>
+        <Detail text={totals} />
+        <Detail text={unknownFare ? `${capitalizeText(duration)} · ${arrival}` : arrival} />
+      </View>
+    </Touchable>
+  );
+}
+
+function TradeOffs({ option, options: [recommended] }: OptionProps): ReactElement {
+  const t = useTranslate();
+  const tradeOffs = describeTradeOffs(t, compareOptions(option, recommended, usePassengerType()));
+  return (
+    <AppText variant="secondary" style={layoutStyles.shrink}>
+      {tradeOffs.map(({ text, isGain }, index) => (
+        <AppText
+          key={text}
+          variant={isGain ? 'label' : 'secondary'}
+          color={isGain ? 'success' : 'text'}
+        >
+          {index < tradeOffs.length - 1 ? `${text}, ` : text}
+        </AppText>
+      ))}
+    </AppText>
+  );
+}
+
+function VehicleChoices({ option }: { option: TripOption }): (ReactElement | null)[] {
+  const t = useTranslate();
+  const styles = useStyles();
+  const prefersAircon = useAppStore('preferences', (state) => state.ridePreference === 'aircon');
+  return getRideLegs(option).map((ride, rideIndex) =>
+    ride.faresByVehicle.modern || prefersAircon ? (
+      <View key={ride.route.id} style={[layoutStyles.tightRow, styles.vehicleChoice]}>
+        {option.rides > 1 && (
+          <AppText variant="compactLabel" color="secondaryText" style={styles.ordinal}>
+            {t(`results.rideOrdinal.${RIDE_ORDINALS[rideIndex]}`)}
+          </AppText>
+        )}
+        <View style={layoutStyles.shrink}>
+          <VehicleChoice option={option} ride={ride} isCompact />
+        </View>
+      </View>
+    ) : null,
+  );
+}
+
+function MapButton({
+  isSelected,
+  onPress,
+}: {
+  isSelected: boolean;
+  onPress: () => void;
+}): ReactElement {
+  const t = useTranslate();
+  const styles = useStyles();
+  const color = isSelected ? 'onAccent' : 'accent';
+  return (
+    <Touchable
+      accessibilityLabel={t('results.showOnMap')}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.mapButton}
+    >
+      <View style={[styles.mapPill, isSelected && styles.selectedMapPill]}>
+        <Icon
+          name={isSelected ? 'checkmark' : 'map-outline'}
+          size={iconSizes.inline}
+          color={color}
+        />
+        <AppText variant="compactLabel" color={color}>
+          {t(isSelected ? 'results.onMap' : 'results.map')}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+interface OptionCardProps extends OptionProps {
+  isSelected: boolean;
+  onOpen: (optionId: string) => void;
+  onShowOnMap: (optionId: string) => void;
+}
+
+/** Memoised, so that a change of selection renders only the two cards that it affects. */
+export const OptionCard = memo(function OptionCard({
+  option,
+  options,
   isSelected,
   onOpen,
   onShowOnMap,
 }: OptionCardProps): ReactElement {
-  const t = useTranslate();
   const styles = useStyles();
-  const passengerType = usePassengerType();
-  const option = useChosenVehicles(plannedOption);
-  const recommendedOption = useChosenVehicles(plannedRecommendedOption);
-
-  const rides = getRideLegs(option);
-  const { fare, duration, totals } = summarizeTrip(t, option, passengerType);
-  const tradeOffs = option.isRecommended
-    ? []
-    : describeTradeOffs(t, compareOptions(option, recommendedOption, passengerType));
-  const accessibilityLabel = [
-    t(option.isRecommended ? 'results.recommended' : 'results.alternative'),
-    ...rides.map((ride) => formatRouteName(ride.route)),
-    fare,
-    duration,
-    ...tradeOffs.map((tradeOff) => tradeOff.text),
-  ].join(', ');
+  const routeIds = getRideLegs(option).flatMap((leg) =>
+    getRouteRides(leg).map(({ route }) => route.id),
+  );
+  const isCompared = option.reason !== null && !option.isRecommended;
+  const openOption = (): void => onOpen(option.id);
 
   return (
     // The whole card opens the trip; a screen reader gets that action once, from the summary.
-    <Pressable
+    <Touchable
       accessible={false}
+      accessibilityLabel=""
+      role="none"
       tabIndex={-1}
-      onPress={onOpen}
+      onPress={openOption}
       style={[styles.card, isSelected && styles.selectedCard]}
     >
-      <Touchable accessibilityLabel={accessibilityLabel} onPress={onOpen} style={styles.summary}>
-        <View style={styles.overview}>
-          <LegStrip option={option} />
-          <View style={styles.badges}>
-            {option.isRecommended && (
-              <Badge tone="accent" icon="star" label={t('results.recommended')} />
-            )}
-            {tradeOffs.map(({ text, isGain }) => (
-              <Badge key={text} label={text} tone={isGain ? 'success' : 'neutral'} />
-            ))}
-          </View>
-        </View>
-        <View style={styles.price}>
-          <AppText variant="fare" isTabular>
-            {fare}
-          </AppText>
-          <AppText
-            variant="secondary"
-            color="secondaryText"
-            maxFontSizeMultiplier={1.3}
-            style={styles.duration}
-          >
-            {duration}
-          </AppText>
-        </View>
-      </Touchable>
-      {rides.map((ride) => (
-        <RideSummary key={ride.route.id} option={option} ride={ride} />
-      ))}
-      <View>
-        <Divider />
-        <View style={layoutStyles.row}>
-          <AppText variant="secondary" color="secondaryText" style={styles.totals}>
-            {totals}
-          </AppText>
-          <IconButton
-            icon={isSelected ? 'map' : 'map-outline'}
-            iconSize={iconSizes.row}
-            color={isSelected ? 'accent' : 'secondaryText'}
-            accessibilityLabel={t('results.showOnMap')}
-            onPress={onShowOnMap}
-            style={styles.mapButton}
-          />
-        </View>
+      <OptionSummary option={option} options={options} onPress={openOption} />
+      <ServiceNotices routeIds={routeIds} style={styles.notices} />
+      <View style={[styles.line, styles.footer]}>
+        {isCompared && <TradeOffs option={option} options={options} />}
+        <VehicleChoices option={option} />
+        {options.length > 1 && (
+          <MapButton isSelected={isSelected} onPress={() => onShowOnMap(option.id)} />
+        )}
       </View>
-    </Pressable>
+    </Touchable>
   );
-}
-
-const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 2, rowGap: 4 },
-  leg: { flexDirection: 'row', alignItems: 'center', gap: 2, minHeight: 24 },
-  ride: { gap: spacing.xs },
-  // Aligned with the signboard.
-  otherRoutes: { marginLeft: 38 },
 });
 
 const useStyles = createStylesHook((colors) => ({
   card: {
-    gap: spacing.sm,
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.md,
+    paddingTop: 8,
+    paddingHorizontal: spacing.sm,
     borderWidth: 1.5,
     borderColor: colors.border,
     borderRadius: radii.card,
   },
   selectedCard: { borderColor: colors.brand },
-  summary: { flexDirection: 'row', gap: spacing.xs },
-  overview: { flex: 1, gap: 8 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
-  price: { alignItems: 'flex-end', maxWidth: '40%' },
-  duration: { textAlign: 'right' },
-  totals: { flex: 1, paddingVertical: spacing.xs },
-  mapButton: { marginRight: -spacing.md },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
+  header: { marginBottom: 4 },
+  price: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.xs,
+  },
+  notices: { marginTop: spacing.xs, marginBottom: spacing.xxs },
+  footer: { minHeight: 8 },
+  vehicleChoice: { maxWidth: '100%' },
+  ordinal: { minWidth: 24 },
+  mapButton: { justifyContent: 'center', marginLeft: 'auto' },
+  // The width holds either label, so that selecting a card does not rewrap it.
+  mapPill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    minWidth: 80,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 7,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accentTint,
+  },
+  selectedMapPill: { backgroundColor: colors.accent },
 }));

@@ -1,42 +1,49 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
-import type { PlaceRef } from '@/domain/places/types';
+import { useSettledPlace } from '@/components/plan/TripForm';
 import { planTrips } from '@/domain/planner/planTrips';
-import type { PlanResult } from '@/domain/planner/types';
+import type { NoTripCause, PlanResult } from '@/domain/planner/types';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useToday } from '@/hooks/useClock';
+import { useEndpointError } from '@/hooks/useTripSearch';
 
 export interface TripResults extends PlanResult {
-  /** True when the options exceed the whole-trip loop guard. */
-  isDetour: boolean;
+  /** `pending` waits for the route index or for a location fix. */
+  status: 'pending' | 'invalid' | 'planned';
+}
+
+const NO_RESULT: PlanResult = { options: [], feederOptions: [], noTripCause: null };
+
+function hasDetour(cause: NoTripCause | null): boolean {
+  return cause?.kind === 'detourOnly' || (cause?.kind === 'avoidedRoutes' && cause.hasDetour);
 }
 
 /**
- * Plans the trip under the saved preferences. Returns null until the route index is built.
- * `allowsDetour` applies only where no direct trip exists.
+ * Plans between the selected endpoints under the saved preferences, and records them as a recent
+ * search. `allowsDetour` applies only where no direct trip exists.
  */
-export function useTripResults(
-  from: PlaceRef,
-  to: PlaceRef,
-  allowsDetour: boolean,
-): TripResults | null {
+export function useTripResults(allowsDetour: boolean): TripResults {
+  const from = useSettledPlace('from');
+  const to = useSettledPlace('to');
+  const isValid = useEndpointError() === null;
   const routeIndex = useAppStore('dataset', (state) => state.routeIndex);
-  const travelDate = useToday();
   const ridePreference = useAppStore('preferences', (state) => state.ridePreference);
   const avoidedRouteIds = useAppStore('preferences', (state) => state.avoidedRouteIds);
+  const addRecent = useAppStore('saved', (state) => state.addRecent);
+  const travelDate = useToday();
+
+  useEffect(() => {
+    if (from && to && isValid) addRecent(from, to);
+  }, [from, to, isValid, addRecent]);
 
   return useMemo(() => {
-    if (!routeIndex) return null;
-    const request = {
-      from,
-      to,
-      ridePreference,
-      avoidedRouteIds,
-      travelDate,
-    };
+    if (!routeIndex || !from || !to) return { ...NO_RESULT, status: 'pending' };
+    if (!isValid) return { ...NO_RESULT, status: 'invalid' };
+
+    const request = { from, to, ridePreference, avoidedRouteIds, travelDate };
     const directResult = planTrips(routeIndex, { ...request, allowsDetour: false });
-    const isDetour = allowsDetour && directResult.noTripCause?.kind === 'detourOnly';
-    const result = isDetour ? planTrips(routeIndex, { ...request, allowsDetour }) : directResult;
-    return { ...result, isDetour };
-  }, [routeIndex, from, to, ridePreference, avoidedRouteIds, travelDate, allowsDetour]);
+    const needsDetour = allowsDetour && hasDetour(directResult.noTripCause);
+    const result = needsDetour ? planTrips(routeIndex, { ...request, allowsDetour }) : directResult;
+    return { ...result, status: 'planned' };
+  }, [routeIndex, from, to, isValid, ridePreference, avoidedRouteIds, travelDate, allowsDetour]);
 }

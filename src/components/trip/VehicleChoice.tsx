@@ -24,10 +24,15 @@ export function useChosenVehicles(option: TripOption): TripOption {
 interface VehicleChoiceProps {
   option: TripOption;
   ride: RideLeg;
+  isCompact?: boolean;
 }
 
 /** The Traditional/Aircon toggle with both fares, or the reason why the ride has none. */
-export function VehicleChoice({ option, ride }: VehicleChoiceProps): ReactElement | null {
+export function VehicleChoice({
+  option,
+  ride,
+  isCompact,
+}: VehicleChoiceProps): ReactElement | null {
   const t = useTranslate();
   const passengerType = usePassengerType();
   const ridePreference = useAppStore('preferences', (state) => state.ridePreference);
@@ -54,6 +59,7 @@ export function VehicleChoice({ option, ride }: VehicleChoiceProps): ReactElemen
         { value: 'traditional', label: formatVehicleFare('traditional') },
         { value: 'modern', label: formatVehicleFare('modern'), icon: 'snow', iconColor: 'aircon' },
       ]}
+      isCompact={isCompact}
       selectedValue={ride.vehicleKind}
       onChange={chooseVehicle}
     />

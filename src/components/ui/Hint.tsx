@@ -15,7 +15,7 @@ export function Hint({ text, icon = 'information-circle-outline' }: HintProps): 
   return (
     <View style={layoutStyles.tightRow}>
       <Icon name={icon} size={16} color="secondaryText" />
-      <AppText variant="secondary" color="secondaryText" style={layoutStyles.fill}>
+      <AppText variant="secondary" color="secondaryText" style={layoutStyles.shrink}>
         {text}
       </AppText>
     </View>

@@ -23,6 +23,8 @@ interface SegmentedControlProps<Value> {
   segments: Segment<Value>[];
   selectedValue: Value;
   onChange: (value: Value) => void;
+  /** Draws a slimmer control inside touch targets of the same height. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -31,6 +33,7 @@ export function SegmentedControl<Value extends string>({
   segments,
   selectedValue,
   onChange,
+  isCompact = false,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
@@ -43,7 +46,8 @@ export function SegmentedControl<Value extends string>({
   }
 
   return (
-    <View role="radiogroup" aria-label={accessibilityLabel} style={[styles.track, style]}>
+    <View role="radiogroup" aria-label={accessibilityLabel} style={[styles.control, style]}>
+      <View style={[styles.track, isCompact && styles.compactTrack]} />
       {segments.map(({ value, label, icon, iconColor }) => {
         const isSelected = value === selectedValue;
         const color = isSelected ? 'text' : 'secondaryText';
@@ -54,11 +58,22 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             accessibilityLabel={label}
             onPress={() => selectSegment(value)}
-            style={styles.target}
+            style={[styles.target, isCompact && styles.compactTarget]}
           >
-            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+            <View
+              style={[
+                styles.segment,
+                isCompact && styles.compactSegment,
+                isSelected && styles.selectedSegment,
+              ]}
+            >
               {icon && <Icon name={icon} size={iconSizes.inline} color={iconColor ?? color} />}
-              <AppText variant="label" color={color} isCentered style={layoutStyles.shrink}>
+              <AppText
+                variant={isCompact ? 'compactLabel' : 'label'}
+                color={color}
+                isCentered
+                style={layoutStyles.shrink}
+              >
                 {label}
               </AppText>
             </View>
@@ -71,12 +86,19 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createStylesHook((colors) => ({
   // Segments stack when large text does not fit on one line.
+  control: { flexDirection: 'row', flexWrap: 'wrap' },
   track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
     borderRadius: 22,
     backgroundColor: colors.inset,
   },
+  compactTrack: { top: 7, bottom: 7 },
+  compactTarget: { paddingHorizontal: 2, paddingVertical: 9 },
+  compactSegment: { paddingHorizontal: 9 },
   target: { flexGrow: 1, maxWidth: '100%', padding: 3 },
   segment: {
     flexGrow: 1,

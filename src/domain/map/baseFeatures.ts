@@ -50,9 +50,16 @@ function getKind({ category, isMajor }: Landmark): PlaceKind {
 }
 
 function createPlaceFeature(place: Landmark, minZoom: number): Feature {
-  const { name, category } = place;
+  const { name: fullName, shortName, category } = place;
+  const name = toMapLabel(shortName ?? fullName);
   const kind = getKind(place);
-  return createPointFeature(toLatLng(place), { kind, category, name: toMapLabel(name), minZoom });
+  return createPointFeature(toLatLng(place), {
+    kind,
+    category,
+    name,
+    minZoom,
+    ...(name !== fullName && { fullName }),
+  });
 }
 
 /** Yields the towns, barangays, subdivisions and landmarks that the base map labels. */

@@ -1,9 +1,12 @@
 import type { Feature, Point } from 'geojson';
 
 import { findMinBy } from '@/domain/collections';
-import type { LandmarkCategory } from '@/domain/dataset/types';
-import { fromLngLat, type LatLng, type LngLat } from '@/domain/geo/coordinates';
-import { measureDistanceM } from '@/domain/geo/distance';
+import type { LandmarkCategory, RouteLine } from '@/domain/dataset/types';
+import { fromLngLat, toLngLat, type LatLng, type LngLat } from '@/domain/geo/coordinates';
+import { createRuler, measureDistanceM } from '@/domain/geo/distance';
+
+/** A five-minute walk. */
+export const NEARBY_RADIUS_M = 400;
 
 export interface MapPress {
   point: LatLng;
@@ -60,4 +63,29 @@ export function resolveMapPress({ point, features }: MapPress): MapSelection | n
 
 export function findPressedOptionId({ features }: MapPress): string | undefined {
   return features.map((feature) => getProperties(feature).optionId).find(Boolean);
+}
+
+interface NearbyRoute {
+  route: RouteLine;
+  /** In a straight line; 0 for a route that was pressed. */
+  distanceM: number;
+}
+
+/** Returns the pressed routes, or the active routes near a place, nearest first. */
+export function listSelectionRoutes(routes: RouteLine[], selection: MapSelection): NearbyRoute[] {
+  if (selection.kind === 'routes') {
+    return routes
+      .filter(({ id }) => selection.routeIds.includes(id))
+      .map((route) => ({ route, distanceM: 0 }));
+  }
+  const ruler = createRuler(selection.point);
+  const center = toLngLat(selection.point);
+  return routes
+    .filter((route) => route.active)
+    .map((route) => {
+      const { point } = ruler.pointOnLine(route.path.map(toLngLat), center);
+      return { route, distanceM: ruler.distance(center, point) };
+    })
+    .filter(({ distanceM }) => distanceM <= NEARBY_RADIUS_M)
+    .sort((a, b) => a.distanceM - b.distanceM);
 }

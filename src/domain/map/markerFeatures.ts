@@ -4,6 +4,7 @@ import { computeBounds } from '@/domain/geo/bounds';
 import { toLatLng, type LatLng } from '@/domain/geo/coordinates';
 import { measureDistanceM } from '@/domain/geo/distance';
 import type { PlaceRef } from '@/domain/places/types';
+import { isRideLeg } from '@/domain/planner/tripOption';
 import type { Leg } from '@/domain/planner/types';
 
 import { computeMetresPerDp, computeZoom, MAX_ZOOM } from './camera';
@@ -21,13 +22,25 @@ interface Marker {
   color?: string;
 }
 
+/** Omits an end that is already marked, as an endpoint of the trip or as a ride's stop. */
+function listFeederStops(legs: Leg[], legIndex: number): PlaceRef[] {
+  const { from, to } = legs[legIndex];
+  const isUnmarked = (adjacentLeg: Leg | undefined): boolean =>
+    adjacentLeg !== undefined && !isRideLeg(adjacentLeg);
+  return [
+    ...(isUnmarked(legs[legIndex - 1]) ? [from] : []),
+    ...(isUnmarked(legs[legIndex + 1]) ? [to] : []),
+  ];
+}
+
 function listStops(legs: Leg[], isLegFaded: IsLegFaded): Marker[] {
   return legs.flatMap((leg, legIndex): Marker[] => {
     const isFaded = isLegFaded(legIndex);
     switch (leg.kind) {
-      case 'feeder':
       case 'walk':
         return [];
+      case 'feeder':
+        return listFeederStops(legs, legIndex).map((place) => ({ kind: 'stop', place, isFaded }));
       case 'ride':
         return [leg.from, leg.to].map((place) => ({
           kind: 'stop',
@@ -47,7 +60,7 @@ function computeLabelMinZoom({ kind, place }: Marker, stops: Marker[]): number {
   return Math.floor(Math.min(zoom, MAX_ZOOM));
 }
 
-/** Returns the boarding and alighting stop of each ride, then the endpoints. */
+/** Returns the boarding and alighting stop of each vehicle, then the endpoints. */
 export function createMarkerFeatures(
   from: PlaceRef | null,
   to: PlaceRef | null,

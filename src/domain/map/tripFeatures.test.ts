@@ -6,11 +6,7 @@ import type { WalkManeuver } from '@/domain/walking/types';
 import { createPoint } from '@test/fixtures/dataset';
 import { createRideLeg, createWalkLeg } from '@test/fixtures/guidedTrip';
 
-import {
-  createLegFeatures,
-  createRideCodeFeatures,
-  createWalkStreetFeatures,
-} from './tripFeatures';
+import { createLegFeatures, createVehicleFeatures, createWalkStreetFeatures } from './tripFeatures';
 
 const RIDE = createRideLeg([0, 0], [0, 3000]);
 const WALK = createWalkLeg([-200, -100], [-200, 0], [0, 0]);
@@ -36,7 +32,7 @@ test("colours a ride with its route's colour and fades a finished walk", () => {
 });
 
 test('omits the route code of a faded ride', () => {
-  expect(createRideCodeFeatures([RIDE, RIDE], (legIndex) => legIndex < 1)).toHaveLength(1);
+  expect(createVehicleFeatures([RIDE, RIDE], (legIndex) => legIndex < 1)).toHaveLength(1);
 });
 
 test("starts a walked street's label line at the turn onto that street", () => {

@@ -1,26 +1,46 @@
-import type { Feature } from 'geojson';
+import type { Feature, GeoJsonProperties } from 'geojson';
 
-import type { RouteLine } from '@/domain/dataset/types';
+import type { VehicleKind } from '@/domain/dataset/types';
 import { fromLngLat, toLngLat, type LatLng } from '@/domain/geo/coordinates';
 import { createRuler } from '@/domain/geo/distance';
-import { getRideLegs } from '@/domain/planner/tripOption';
-import type { Leg, TripOption } from '@/domain/planner/types';
+import { getRouteRides } from '@/domain/planner/tripOption';
+import type { Leg, RideLeg, TripOption } from '@/domain/planner/types';
 import type { WalkManeuver } from '@/domain/walking/types';
 
 import { createLineFeature, createPointFeature } from './geoJson';
 import { toMapLabel } from './mapLabel';
 import { createCodeProperties } from './routeFeatures';
 
+const VEHICLE_KINDS: VehicleKind[] = ['traditional', 'modern'];
+
 export type IsLegFaded = (legIndex: number) => boolean;
 
-/** Returns the route whose colour and code `leg` is drawn with, if it has one. */
-function getLegRoute(leg: Leg): RouteLine | null {
+function getLineProperties(leg: Leg): GeoJsonProperties {
   switch (leg.kind) {
-    case 'feeder':
     case 'walk':
       return null;
     case 'ride':
-      return leg.route;
+      return { color: leg.route.color };
+    case 'feeder':
+      return { isStraightLine: leg.isStraightLine };
+  }
+}
+
+/** Names the jeep of each vehicle kind, so that the map stays true when the rider switches. */
+function formatRideCode(ride: RideLeg): string {
+  const codes = VEHICLE_KINDS.flatMap((kind) => getRouteRides(ride, kind).at(0)?.route.code ?? []);
+  return [...new Set(codes)].join('/');
+}
+
+/** Returns null for a leg without a vehicle. */
+function getVehicleProperties(leg: Leg): GeoJsonProperties {
+  switch (leg.kind) {
+    case 'walk':
+      return null;
+    case 'ride':
+      return createCodeProperties(formatRideCode(leg), leg.route.color);
+    case 'feeder':
+      return { mode: leg.mode };
   }
 }
 
@@ -40,17 +60,18 @@ export function createLegFeatures(legs: Leg[], isLegFaded: IsLegFaded): Feature[
     createLineFeature(leg.geometry, {
       kind: leg.kind,
       isFaded: isLegFaded(legIndex),
-      color: getLegRoute(leg)?.color,
+      ...getLineProperties(leg),
     }),
   );
 }
 
-/** Returns the rides of `options`. Their walks would only add clutter. */
+/** Returns the rides and feeder legs of `options`. Their walks would only add clutter. */
 export function createAlternativeFeatures(options: TripOption[]): Feature[] {
-  return options.flatMap((option) =>
-    getRideLegs(option).map((ride) =>
-      createLineFeature(ride.geometry, { optionId: option.id, color: ride.route.color }),
-    ),
+  return options.flatMap(({ id, legs }) =>
+    legs.flatMap((leg) => {
+      const properties = getVehicleProperties(leg);
+      return properties ? createLineFeature(leg.geometry, { optionId: id, ...properties }) : [];
+    }),
   );
 }
 
@@ -60,15 +81,12 @@ function findMidpoint(path: LatLng[]): LatLng {
   return fromLngLat(ruler.along(line, ruler.lineDistance(line) / 2));
 }
 
-/** Returns a route code at the midpoint of each ride that is not faded. */
-export function createRideCodeFeatures(legs: Leg[], isLegFaded: IsLegFaded): Feature[] {
+/** Returns a route code or a vehicle's icon at the midpoint of each leg that is not faded. */
+export function createVehicleFeatures(legs: Leg[], isLegFaded: IsLegFaded): Feature[] {
   return legs.flatMap((leg, legIndex) => {
-    const route = getLegRoute(leg);
-    if (!route || isLegFaded(legIndex)) return [];
-    return createPointFeature(
-      findMidpoint(leg.geometry),
-      createCodeProperties(route.code, route.color),
-    );
+    const properties = getVehicleProperties(leg);
+    if (!properties || isLegFaded(legIndex)) return [];
+    return createPointFeature(findMidpoint(leg.geometry), properties);
   });
 }
 

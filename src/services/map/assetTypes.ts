@@ -21,6 +21,8 @@ export const mapImageNames = {
   chip: 'pakadto-chip',
   heading: 'pakadto-heading',
   pin: 'pakadto-pin',
+  shuttle: 'pakadto-shuttle',
+  tricycle: 'pakadto-tricycle',
 };
 
 export interface MapImage {

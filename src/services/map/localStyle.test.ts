@@ -5,13 +5,18 @@ import { mapColorsByScheme } from '@/theme/mapColors';
 import {
   createAlternativeLayers,
   createLegLayers,
+  createVehicleLayers,
   createWalkStreetLayers,
 } from './layers/legLayers';
-import { createMarkerLayers, createPositionLayers } from './layers/markerLayers';
+import {
+  createMarkerLayers,
+  createPositionLayers,
+  createSelectionLayers,
+} from './layers/markerLayers';
 import {
   createLabelMaskLayers,
   createNetworkLayers,
-  createRouteCodeLayers,
+  createNetworkCodeLayers,
   createRouteLayers,
 } from './layers/routeLayers';
 import { createLocalStyle } from './localStyle';
@@ -23,8 +28,10 @@ const OVERLAY_LAYER_FACTORIES = [
   createMarkerLayers,
   createNetworkLayers,
   createPositionLayers,
-  createRouteCodeLayers,
+  createSelectionLayers,
+  createNetworkCodeLayers,
   createRouteLayers,
+  createVehicleLayers,
   createWalkStreetLayers,
 ];
 

@@ -2,7 +2,7 @@ import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 
 import type { MapColors } from '@/theme/mapColors';
 
-import { ARROW_IMAGE_SIZE, mapImageNames } from '../assetTypes';
+import { ARROW_IMAGE_SIZE, mapFonts, mapImageNames } from '../assetTypes';
 import type { LineLayer, SymbolLayer } from '../types';
 
 export type ZoomStop = [zoom: number, value: number];
@@ -73,6 +73,30 @@ export function createArrowLayer(
       'icon-offset': [0, lineOffset / scale],
       'icon-allow-overlap': true,
       'icon-ignore-placement': true,
+    },
+  };
+}
+
+/** Draws a route's code on a chip of its colour. */
+export function createCodeLayer(colors: MapColors, id: string): SymbolLayer {
+  return {
+    id,
+    type: 'symbol',
+    filter: ['has', 'code'],
+    layout: {
+      'icon-image': mapImageNames.chip,
+      'icon-text-fit': 'width',
+      'icon-text-fit-padding': [0, 9, 0, 9],
+      'icon-padding': 0,
+      'text-field': ['get', 'code'],
+      'text-font': [mapFonts.bold],
+      'text-size': 11.5,
+    },
+    paint: {
+      'icon-color': ['get', 'color'],
+      'icon-halo-color': colors.lineCasing,
+      'icon-halo-width': 1.5,
+      'text-color': ['get', 'textColor'],
     },
   };
 }

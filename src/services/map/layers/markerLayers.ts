@@ -96,12 +96,30 @@ function createLabelLayer(colors: MapColors, side: MapSide): SymbolLayer {
 export function createMarkerLayers(colors: MapColors): OverlayLayer[] {
   return [
     ...createDiscLayers(colors, 'destination', colors.brand, 2),
-    ...createDiscLayers(colors, 'stop', ['get', 'color'], 5.5),
+    ...createDiscLayers(colors, 'stop', ['coalesce', ['get', 'color'], colors.feeder], 5.5),
     createOriginLayer(colors),
     createLabelLayer(colors, 'west'),
     createLabelLayer(colors, 'east'),
     MARKER_MASK_LAYER,
     DESTINATION_PIN_LAYER,
+  ];
+}
+
+/** Marks the point that the rider pressed. */
+export function createSelectionLayers(colors: MapColors): OverlayLayer[] {
+  return [
+    {
+      id: 'selection-halo',
+      type: 'circle',
+      paint: {
+        'circle-color': colors.brand,
+        'circle-opacity': 0.2,
+        'circle-radius': 18,
+        'circle-stroke-color': colors.brand,
+        'circle-stroke-width': 1.5,
+      },
+    },
+    { id: 'selection-pin', type: 'symbol', layout: DESTINATION_PIN_LAYER.layout },
   ];
 }
 

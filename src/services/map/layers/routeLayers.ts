@@ -1,9 +1,10 @@
 import type { MapColors } from '@/theme/mapColors';
 
-import { mapFonts, mapImageNames } from '../assetTypes';
+import { mapImageNames } from '../assetTypes';
 import type { LineLayer, OverlayLayer } from '../types';
 import {
   createArrowLayer,
+  createCodeLayer,
   createLineLayer,
   interpolateByZoom,
   matchProperty,
@@ -64,29 +65,8 @@ export function createMutedNetworkLayers(colors: MapColors): OverlayLayer[] {
   ];
 }
 
-/** Draws a route's code on a chip of its colour. */
-export function createRouteCodeLayers(colors: MapColors): OverlayLayer[] {
-  return [
-    {
-      id: 'route-codes',
-      type: 'symbol',
-      layout: {
-        'icon-image': mapImageNames.chip,
-        'icon-text-fit': 'width',
-        'icon-text-fit-padding': [0, 9, 0, 9],
-        'icon-padding': 0,
-        'text-field': ['get', 'code'],
-        'text-font': [mapFonts.bold],
-        'text-size': 11.5,
-      },
-      paint: {
-        'icon-color': ['get', 'color'],
-        'icon-halo-color': colors.lineCasing,
-        'icon-halo-width': 1.5,
-        'text-color': ['get', 'textColor'],
-      },
-    },
-  ];
+export function createNetworkCodeLayers(colors: MapColors): OverlayLayer[] {
+  return [createCodeLayer(colors, 'network-codes')];
 }
 
 /**

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LateNightNotice } from '@/components/notices/TravelNotices';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import type { TripOption } from '@/domain/planner/types';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { useTranslate } from '@/hooks/useTranslate';
+import { spacing } from '@/theme/metrics';
+
+/** Each setting that makes the results differ from the default ones. */
+function SettingBadges({ isDetour }: { isDetour: boolean }): ReactElement | null {
+  const t = useTranslate();
+  const { ridePreference, passengerType, avoidedRouteIds } = useAppStore(
+    'preferences',
+    (state) => state,
+  );
+  const prefersAircon = ridePreference === 'aircon';
+  const isDiscounted = passengerType === 'discounted';
+  const count = avoidedRouteIds.length;
+  if (!isDetour && !prefersAircon && !isDiscounted && count === 0) return null;
+
+  return (
+    <View style={layoutStyles.wrappingRow}>
+      {isDetour && <Badge tone="accent" icon="sync" label={t('results.longWayRound')} />}
+      {prefersAircon && (
+        <Badge tone="aircon" icon="snow" label={t('common.ridePreference.aircon')} />
+      )}
+      {count > 0 && (
+        <Badge icon="remove-circle-outline" label={t('results.avoidedCount', { count })} />
+      )}
+      {isDiscounted && <Badge icon="pricetag-outline" label={t('trip.discountedFare')} />}
+    </View>
+  );
+}
+
+interface ResultsHeaderProps {
+  title: string;
+  selectedOption: TripOption | undefined;
+  onOpenOptions: () => void;
+}
+
+export function ResultsHeader({
+  title,
+  selectedOption,
+  onOpenOptions,
+}: ResultsHeaderProps): ReactElement {
+  const label = useTranslate()('results.options.title');
+  const isCompact = useIsCompactLayout();
+  useAnnouncement(title);
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.text}>
+        <AppText role="heading" variant="header" maxFontSizeMultiplier={1.3}>
+          {title}
+        </AppText>
+        {selectedOption && <LateNightNotice option={selectedOption} />}
+        {selectedOption && <SettingBadges isDetour={selectedOption.isDetour} />}
+      </View>
+      {isCompact ? (
+        <IconButton
+          icon="options"
+          color="accent"
+          accessibilityLabel={label}
+          onPress={onOpenOptions}
+          style={styles.iconButton}
+        />
+      ) : (
+        <Button isCompact variant="plain" icon="options" label={label} onPress={onOpenOptions} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: spacing.gutter },
+  text: { flex: 1, gap: 4, paddingVertical: spacing.sm },
+  iconButton: { marginRight: spacing.xs },
+});
