@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Wordmark } from '@/components/illustrations/Wordmark';
 import { NetworkMap } from '@/components/map/NetworkMap';
+import { ServiceNotices } from '@/components/notices/TravelNotices';
 import { useGeoLinks } from '@/components/places/useGeoLinks';
 import { SelectionPanel } from '@/components/plan/SelectionPanel';
 import { EndpointCard, EndpointProblems, SearchButton } from '@/components/plan/TripForm';
@@ -45,6 +46,7 @@ function PlanForm(): ReactElement {
           </AppText>
           {!isCompact && <Wordmark size="small" />}
         </View>
+        <ServiceNotices />
         <EndpointCard />
         <EndpointProblems />
       </View>

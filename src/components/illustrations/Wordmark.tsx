@@ -4,7 +4,7 @@ import { Path } from 'react-native-svg';
 
 import { Canvas, Plate } from './parts';
 
-const WIDTHS_BY_SIZE = { small: 98, large: 168 };
+const WIDTHS_BY_SIZE = { small: 74, large: 168 };
 
 /** One stroked path per letter. */
 const LETTER_PATHS = [
