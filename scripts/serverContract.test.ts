@@ -72,7 +72,42 @@ function throwsError(action: () => unknown): boolean {
   }
 }
 
-const DATASET = createDataset();
+const { routes, fareRules, landmarks } = createDataset();
+
+/** Sets every optional field, so that each is mutated too. */
+const DATASET = createDataset({
+  routes: [
+    {
+      ...routes[0],
+      terminals: [{ name: 'South', pathIndex: 0, isStand: true }],
+      isUnconfirmed: true,
+      unmappedEnd: 'North',
+    },
+  ],
+  landmarks: [{ ...landmarks[0], shortName: 'Market' }],
+  upcomingFareRules: [{ ...fareRules[0], effectiveDate: '2028-01-01' }],
+  notices: [
+    {
+      id: 'closure',
+      routeIds: [routes[0].id],
+      startDate: '2027-10-15',
+      endDate: '2027-10-17',
+      text: 'Closed',
+      translations: { fil: 'Sarado', hil: 'Sirado' },
+      source: 'Test',
+    },
+  ],
+  connections: [
+    {
+      id: 'resort',
+      mode: 'shuttle',
+      place: { name: 'Resort', lat: 10.5, lng: 123.1 },
+      pickup: { name: 'Market', lat: 10.66, lng: 122.95 },
+      year: 2015,
+      source: 'Test',
+    },
+  ],
+});
 
 const MAP_PACK = createMapPack({
   ...encodeStreets([

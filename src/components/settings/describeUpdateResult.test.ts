@@ -7,6 +7,7 @@ const NO_CHANGES = {
   addedRouteCount: 0,
   changedRouteCount: 0,
   removedRouteCount: 0,
+  addedNoticeCount: 0,
   haveFaresChanged: false,
   haveLandmarksChanged: false,
 };

@@ -21,11 +21,12 @@ const MESSAGE_KEYS_BY_FAILURE: Record<UpdateFailure, MessageKey> = {
 };
 
 function listChanges(t: Translate, changes: DatasetChanges): string[] {
-  const { addedRouteCount, changedRouteCount, removedRouteCount } = changes;
+  const { addedRouteCount, changedRouteCount, removedRouteCount, addedNoticeCount } = changes;
   const phrases = [
     addedRouteCount > 0 && t('settings.result.addedRoutes', { count: addedRouteCount }),
     changedRouteCount > 0 && t('settings.result.changedRoutes', { count: changedRouteCount }),
     removedRouteCount > 0 && t('settings.result.removedRoutes', { count: removedRouteCount }),
+    addedNoticeCount > 0 && t('settings.result.addedNotices', { count: addedNoticeCount }),
     changes.haveFaresChanged && t('settings.result.faresUpdated'),
     changes.haveLandmarksChanged && t('settings.result.placesUpdated'),
   ].filter((phrase) => phrase !== false);

@@ -7,10 +7,14 @@ import type { Dataset } from './types';
 const { routes, fareRules, landmarks } = createDataset();
 const [route, ...otherRoutes] = routes;
 
+const UPCOMING_RULE = { ...fareRules[0], perKm: 3, effectiveDate: '2028-01-01' };
+const NOTICE = { id: 'strike', routeIds: [], startDate: '2020-01-01', text: 'Strike', source: '' };
+
 const NO_CHANGES = {
   addedRouteCount: 0,
   changedRouteCount: 0,
   removedRouteCount: 0,
+  addedNoticeCount: 0,
   haveFaresChanged: false,
   haveLandmarksChanged: false,
 };
@@ -34,6 +38,9 @@ test.each<[string, Partial<Dataset>, object]>([
     { fareRules: fareRules.map((rule) => ({ ...rule, perKm: 3 })) },
     { haveFaresChanged: true },
   ],
+  ['an upcoming rate', { upcomingFareRules: [UPCOMING_RULE] }, { haveFaresChanged: true }],
+  ['a new notice', { notices: [{ ...NOTICE, endDate: '2028-01-01' }] }, { addedNoticeCount: 1 }],
+  ['an expired notice', { notices: [{ ...NOTICE, endDate: '2020-01-01' }] }, {}],
   ['reordered fare rules', { fareRules: [...fareRules].reverse() }, {}],
   [
     'moved landmarks',
@@ -43,4 +50,17 @@ test.each<[string, Partial<Dataset>, object]>([
 ])('classifies %s', (_, fields, expectedChanges) => {
   const changes = runToCompletion(diffDatasets(createDataset(), createDataset(fields)));
   expect(changes).toEqual({ ...NO_CHANGES, ...expectedChanges });
+});
+
+test.each<[string, boolean, Partial<Dataset>]>([
+  ['is withdrawn', true, {}],
+  [
+    'has begun',
+    false,
+    { publishedAt: '2028-01-02', fareRules: [UPCOMING_RULE, ...fareRules.slice(1)] },
+  ],
+])('when an upcoming rate %s, haveFaresChanged is %s', (_, expected, fields) => {
+  const previous = createDataset({ upcomingFareRules: [UPCOMING_RULE] });
+  const changes = runToCompletion(diffDatasets(previous, createDataset(fields)));
+  expect(changes.haveFaresChanged).toBe(expected);
 });

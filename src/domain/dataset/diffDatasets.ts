@@ -1,7 +1,7 @@
 import { zLandmark } from '@/api/zod.gen';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 
-import { findFareRule } from './fareRules';
+import { findFareRule, resolveFareRules } from './fareRules';
 import type { Dataset, FareRule, Landmark, RouteLine } from './types';
 
 /** The differences that a rider notices. An inactive route counts as absent. */
@@ -9,6 +9,7 @@ export interface DatasetChanges {
   addedRouteCount: number;
   changedRouteCount: number;
   removedRouteCount: number;
+  addedNoticeCount: number;
   haveFaresChanged: boolean;
   haveLandmarksChanged: boolean;
 }
@@ -21,6 +22,7 @@ const ROUTE_FIELDS: (keyof RouteLine)[] = [
   'path',
   'direction',
   'fareZoneId',
+  'isUnconfirmed',
 ];
 const FARE_FIELDS: (keyof FareRule)[] = ['baseFare', 'baseKm', 'perKm', 'minFare'];
 const LANDMARK_FIELDS = zLandmark.keyof().options;
@@ -31,6 +33,25 @@ function differInFields<Item>(first: Item, second: Item, fields: (keyof Item & s
 
 function indexActiveRoutes({ routes }: Dataset): Map<string, RouteLine> {
   return new Map(routes.filter((route) => route.active).map((route) => [route.id, route]));
+}
+
+/** Compares the rules in effect on each date, so an announced rate that begins is no change. */
+function haveFaresChanged(previous: Dataset, next: Dataset): boolean {
+  const laterDates = [previous, next]
+    .flatMap(({ upcomingFareRules = [] }) => upcomingFareRules.map((rule) => rule.effectiveDate))
+    .filter((isoDate) => isoDate > next.publishedAt);
+  return [next.publishedAt, ...laterDates].some((isoDate) => {
+    const previousRules = resolveFareRules(previous, isoDate);
+    return resolveFareRules(next, isoDate).some((rule) => {
+      const previousRule = findFareRule(previousRules, rule.zoneId, rule.vehicleKind);
+      return previousRule && differInFields(previousRule, rule, FARE_FIELDS);
+    });
+  });
+}
+
+function countAddedNotices(previous: Dataset, { notices = [], publishedAt }: Dataset): number {
+  const previousIds = new Set(previous.notices?.map((notice) => notice.id));
+  return notices.filter(({ id, endDate }) => !previousIds.has(id) && endDate >= publishedAt).length;
 }
 
 function* areLandmarksEqual(first: Landmark[], second: Landmark[]): IncrementalTask<boolean> {
@@ -57,10 +78,8 @@ export function* diffDatasets(previous: Dataset, next: Dataset): IncrementalTask
     addedRouteCount: [...nextRoutes.keys()].filter((id) => !previousRoutes.has(id)).length,
     changedRouteCount,
     removedRouteCount: [...previousRoutes.keys()].filter((id) => !nextRoutes.has(id)).length,
-    haveFaresChanged: next.fareRules.some((rule) => {
-      const previousRule = findFareRule(previous.fareRules, rule.zoneId, rule.vehicleKind);
-      return previousRule && differInFields(previousRule, rule, FARE_FIELDS);
-    }),
+    addedNoticeCount: countAddedNotices(previous, next),
+    haveFaresChanged: haveFaresChanged(previous, next),
     haveLandmarksChanged: !(yield* areLandmarksEqual(previous.landmarks, next.landmarks)),
   };
 }
