@@ -24,6 +24,7 @@ YEAR = re.compile(r"([12])[,. ]?(\d{3})(?:[.,]0+)?")
 PESO_UNIT = re.compile(r"^(₱|php|p)\s*|\s*(₱|php|pesos?)$", re.IGNORECASE)
 KILOMETRE_UNIT = re.compile(r"\s*km$", re.IGNORECASE)
 FORMULA_ERROR = re.compile(r"#(N/A|NAME\?|(DIV/0|NULL|NUM|REF|VALUE|ERROR)!)")
+CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f]")
 # The encodings in which spreadsheets and consoles open a UTF-8 file by mistake.
 LEGACY_ENCODINGS = ("cp1252", "latin-1", "mac-roman", "cp437")
 # U+FFFD, or the question mark that replaces ñ in "Do?a". A URL's query is excluded by its "=".
@@ -62,6 +63,8 @@ def parse_text(cell: str) -> str:
         raise ValueError("is a spreadsheet's formula error")
     if len(cell) > MAX_TEXT_LENGTH:
         raise ValueError(f"is longer than {MAX_TEXT_LENGTH} characters")
+    if match := CONTROL_CHARACTER.search(cell):
+        raise ValueError(f"contains the control character {match[0]!r}; retype it")
     check_encoding(cell)
     return cell
 

@@ -113,15 +113,18 @@ def check_current_fares(fares: Table[FareRow], today: date) -> Iterator[Problem]
             )
 
 
-def describe_superseded_fares(fares: Table[FareRow], today: date) -> Iterator[str]:
-    """Yield a warning for each row that no release includes, in case its date is mistyped."""
+def describe_unused_rows(source: Source, today: date) -> Iterator[str]:
+    """Yield a warning for each row that riders never see, in case its date is mistyped."""
     current_rows: dict[tuple[str, VehicleKind], FareRow] = {}
-    past_rows = [row for row in fares.rows if row.effective_date <= today]
+    past_rows = [row for row in source.fares.rows if row.effective_date <= today]
     for row in sorted(past_rows, key=lambda row: row.effective_date, reverse=True):
         current = current_rows.setdefault((row.zone, row.vehicle_kind), row)
         if current is not row:
             message = f"unused, because row {current.row_number} has a later effective_date"
-            yield str(fares.create_problem(row, message))
+            yield str(source.fares.create_problem(row, message))
+    for notice in source.notices.rows:
+        if notice.end_date < today:
+            yield str(source.notices.create_problem(notice, f"expired on {notice.end_date}"))
 
 
 def check_landmarks(landmarks: Table[LandmarkRow], service_area: Region) -> Iterator[Problem]:

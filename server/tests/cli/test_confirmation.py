@@ -73,3 +73,12 @@ def test_validate_mentions_a_workbook_in_place_of_its_table(run_cli, source):
 def test_validate_mentions_a_fare_dated_before_the_current_one(run_cli, source):
     append_rows(source / "fares.csv", "city,modern,17,4,2.4,17,2018-01-01,no,Test")
     assert "fares.csv, row 4: unused, because row 3" in run_cli("validate", source).stderr
+
+
+def test_validate_mentions_an_expired_notice(run_cli, source):
+    append_rows(
+        source / "notices.csv",
+        "id,route_ids,start_date,end_date,text,source",
+        "strike,,2026-01-12,2026-01-13,Strike,Test",
+    )
+    assert "notices.csv, row 2: expired on 2026-01-13" in run_cli("validate", source).stderr

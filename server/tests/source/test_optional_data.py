@@ -97,6 +97,7 @@ def test_connection(source):
         ("fares.csv", "2023-10-08", "2203-10-08", "has no traditional rate before 2203-10-08"),
         ("notices.csv", "10-17", "10-07", "end_date 2027-10-07 is before start_date 2027-10-15"),
         ("notices.csv", "straight|", "2|", "'2' is not an id in routes.csv"),
+        ("notices.csv", "Closed", "Closed\0", "contains the control character"),
         ("notices.csv", "text_hil", "txt_hil", "column 'txthil' resembles 'text_hil'"),
         ("connections.csv", "10.665,122.951", "122.951,10.665", "has lat and lng swapped"),
         ("connections.csv", "10.71,122.99", "10.665,122.951", "is within 300 m of place"),
