@@ -1,3 +1,4 @@
+import { findMinBy } from '@/domain/collections';
 import { measureTurnDeg } from '@/domain/geo/compass';
 import { toLatLng, type LatLng } from '@/domain/geo/coordinates';
 import { measureBearingDeg } from '@/domain/geo/distance';
@@ -13,6 +14,8 @@ import { classifyTurn, getTurnSide, measureInitialBearingDeg, type ManeuverStep 
 const MIN_TARGET_DISTANCE_M = 25;
 const SIGHT_DISTANCES_M = { major: 300, minor: 150 };
 const MAX_TARGET_ANGLE_DEG = 30;
+/** A short name is likelier to be a large sign: "Jollibee" wins over the insurance office before it. */
+const NAME_COST_M_PER_LETTER = 5;
 
 /** A start nearer to the centre line than this may be on either side of the road. */
 const MIN_SETBACK_M = 6;
@@ -45,15 +48,21 @@ function findLandmarkInLine(
 ): DepartureReference | null {
   const start = context.streetMap.network.projection.unproject(step.points[0]);
   const bearingDeg = measureInitialBearingDeg(step.points) + (kind === 'toward' ? 0 : 180);
-  const match = context.landmarkIndex
+  const matches = context.landmarkIndex
     .findMatches(start, SIGHT_DISTANCES_M.major)
-    .find(({ landmark, distanceM }) => {
+    .filter(({ landmark, distanceM }) => {
       const turnDeg = measureTurnDeg(bearingDeg, measureBearingDeg(start, toLatLng(landmark)));
       const isInSight = landmark.isMajor || distanceM <= SIGHT_DISTANCES_M.minor;
       const isInLine = Math.abs(turnDeg) <= MAX_TARGET_ANGLE_DEG;
       return isInSight && isInLine && distanceM >= MIN_TARGET_DISTANCE_M;
     });
-  return match ? { kind, name: getShortName(match.landmark) } : null;
+  if (matches.length === 0) return null;
+
+  const best = findMinBy(
+    matches,
+    ({ landmark, costM }) => costM + NAME_COST_M_PER_LETTER * getShortName(landmark).length,
+  );
+  return { kind, name: getShortName(best.landmark) };
 }
 
 function findStreetAhead(
