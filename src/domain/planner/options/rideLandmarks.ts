@@ -1,8 +1,8 @@
 import { findMinBy } from '@/domain/collections';
 import type { Landmark, LandmarkCategory } from '@/domain/dataset/types';
 import { findSideOfRoad, toCompassDirection } from '@/domain/geo/compass';
-import { toLatLng, toLngLat, type GeoPoint, type LatLng } from '@/domain/geo/coordinates';
-import { createRuler, measureBearingDeg, measureDistanceM } from '@/domain/geo/distance';
+import { toLatLng, toLngLat, type LatLng } from '@/domain/geo/coordinates';
+import { createRuler, measureBearingDeg } from '@/domain/geo/distance';
 import {
   getProminenceM,
   getShortName,
@@ -20,10 +20,8 @@ const MAX_MAP_PACK_PLACE_DISTANCE_M = 50;
 /** The longest distance that a rider can judge in "400 m past the church". */
 const MAX_REFERENCE_DISTANCE_M = 1000;
 
-/** The destination is preferred to an equally known landmark that is up to this much nearer. */
-const DESTINATION_BONUS_M = 300;
-/** A destination this close to a landmark is that landmark, whatever the rider labelled it. */
-const SAME_PLACE_RADIUS_M = 20;
+/** A preferred landmark wins over an equally known one that is up to this much nearer. */
+const PREFERENCE_BONUS_M = 300;
 
 /** A landmark's point is its centre, and major landmarks have large grounds. */
 const SIGHT_RADII_M = { major: 150, minor: 70 };
@@ -53,18 +51,12 @@ export function findNearbyLandmark(
   { landmarkIndex }: RouteIndex,
   point: LatLng,
   bearingDeg: number,
-  destination: GeoPoint | null,
+  isPreferred: (landmark: Landmark) => boolean,
 ): RoadsideLandmark | null {
-  function computeCostM({ landmark, costM }: LandmarkMatch): number {
-    const isDestination =
-      destination &&
-      measureDistanceM(toLatLng(landmark), toLatLng(destination)) <= SAME_PLACE_RADIUS_M;
-    return isDestination ? costM - DESTINATION_BONUS_M : costM;
-  }
-
   const matches = landmarkIndex.findMatches(point, MAX_LANDMARK_DISTANCE_M);
   if (matches.length === 0) return null;
-  return relateToLandmark(point, bearingDeg, findMinBy(matches, computeCostM));
+  const best = findMinBy(matches, ({ landmark, costM }) => isPreferred(landmark) ? costM - PREFERENCE_BONUS_M : costM);
+  return relateToLandmark(point, bearingDeg, best);
 }
 
 /** Returns the map pack's shop or other place that a point of a road is in front of. */

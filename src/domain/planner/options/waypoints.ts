@@ -1,6 +1,7 @@
 import { createLazyValue } from '@/domain/collections';
-import type { GeoPoint, LatLng } from '@/domain/geo/coordinates';
-import { measureBearingDeg } from '@/domain/geo/distance';
+import type { Landmark } from '@/domain/dataset/types';
+import { toLatLng, type GeoPoint, type LatLng } from '@/domain/geo/coordinates';
+import { measureBearingDeg, measureDistanceM } from '@/domain/geo/distance';
 import type { PlaceRef } from '@/domain/places/types';
 
 import type { Track, TrackPoint } from '../network/types';
@@ -21,6 +22,9 @@ import type { Roadside } from './waypointTypes';
  * it leaves. The street is therefore read this far into the ride.
  */
 const CORNER_CLEARANCE_M = 15;
+
+/** A destination this close to a landmark is that landmark, whatever the rider labelled it. */
+const SAME_PLACE_RADIUS_M = 20;
 
 /** A point of a road, with the direction of travel. */
 interface RoadPoint {
@@ -49,12 +53,12 @@ function toRoadPoint(
 function findRoadside(
   index: RouteIndex,
   { point, bearingDeg, streetName }: RoadPoint,
-  destination: GeoPoint | null,
+  isPreferred: (landmark: Landmark) => boolean = () => false,
 ): Roadside {
   const streetNames = index.vicinityIndex.findStreetNames(point, bearingDeg, streetName);
   // A driver knows a corner better than the shop on it.
   const nearbyLandmark =
-    findNearbyLandmark(index, point, bearingDeg, destination) ??
+    findNearbyLandmark(index, point, bearingDeg, isPreferred) ??
     (streetNames.crossStreetName ? null : findAdjacentPlace(index, point, bearingDeg));
   const isIdentified = nearbyLandmark && (streetNames.streetName ?? streetNames.crossStreetName);
   return {
@@ -102,14 +106,16 @@ export function buildEndpointWaypoint(place: PlaceRef): Waypoint {
 /** Builds a point on a road that no jeep serves, such as where a tricycle stops. */
 export function buildRoadWaypoint(index: RouteIndex, point: LatLng, bearingDeg: number): Waypoint {
   return createLazyWaypoint(point, () =>
-    findRoadside(index, { point, bearingDeg, streetName: null }, null),
+    findRoadside(index, { point, bearingDeg, streetName: null }),
   );
 }
 
 export function buildBoardingWaypoint(index: RouteIndex, ride: Ride): RoadsideWaypoint {
   return createLazyWaypoint(index.projection.unproject(ride.board), () => {
     const roadPoint = toRoadPoint(index, ride.pattern.track, ride.board, CORNER_CLEARANCE_M);
-    return { ...findRoadside(index, roadPoint, null), isStand: isBoardedAtStand(ride) };
+    const isStand = isBoardedAtStand(ride);
+    const isStandTerminal = ({ category }: Landmark): boolean => isStand && category === 'terminal';
+    return { ...findRoadside(index, roadPoint, isStandTerminal), isStand };
   });
 }
 
@@ -122,7 +128,9 @@ export function buildDropOffWaypoint(
 ): RoadsideWaypoint {
   return createLazyWaypoint(index.projection.unproject(ride.alight), () => {
     const roadPoint = toRoadPoint(index, ride.pattern.track, ride.alight, -CORNER_CLEARANCE_M);
-    const roadside = findRoadside(index, roadPoint, destination);
+    const isDestination = (landmark: Landmark): boolean =>
+      measureDistanceM(toLatLng(landmark), toLatLng(destination)) <= SAME_PLACE_RADIUS_M;
+    const roadside = findRoadside(index, roadPoint, isDestination);
     if (hasNearbyLandmark(roadside)) return roadside;
     // From inside a jeep, a landmark that has just gone by is of more use than a compass point.
     const passedLandmark = findLastPassedLandmark(index, geometry, ride.distanceM);
