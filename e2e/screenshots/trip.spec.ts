@@ -44,8 +44,7 @@ test('Trip detail of a walk', async ({ app, capture, sharedServer }) => {
 
 test('Trip detail with a tricycle @main', async ({ app, capture, sharedServer }) => {
   await app.open(sharedServer);
-  await app.searchTrip('SM City Bacolod', 'The Ruins');
-  await app.pressButton(/₱[\d.]+ \+ /);
+  await app.openTrip('SM City Bacolod', 'The Ruins');
   await capture('trip-feeder');
 
   await app.expandSheet();
@@ -54,8 +53,7 @@ test('Trip detail with a tricycle @main', async ({ app, capture, sharedServer })
 
 test('Trip detail of a shuttle, without the map pack', async ({ app, capture }) => {
   await app.open();
-  await app.searchTrip('Libertad Market', 'Mambukal Resort');
-  await app.pressButton(/Shuttle fare/);
+  await app.openTrip('Libertad Market', 'Mambukal Resort');
   await app.expandSheet();
   await capture('trip-shuttle');
 });

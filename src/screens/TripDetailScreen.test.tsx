@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeReleaseServer } from '@test/fakes/releaseServer';
-import { createDataset } from '@test/fixtures/dataset';
+import { createDataset, createLandmark } from '@test/fixtures/dataset';
 import { createMapPack } from '@test/fixtures/mapPack';
 import { renderApp } from '@test/renderApp';
 import {
@@ -10,6 +10,7 @@ import {
   openTrip,
   pressButton,
   pressRadio,
+  savePlace,
   searchTrip,
 } from '@test/userActions';
 
@@ -39,6 +40,32 @@ test('a ride expands to the landmarks that it passes', async () => {
   await pressButton(/^Ride 12B toward Bata, .*1 landmark$/);
 
   expect(screen.getByText('Capitol Park')).toBeOnTheScreen();
+});
+
+test('an unconfirmed route is labelled on its step', async () => {
+  const routes = createDataset().routes.map((route) => ({ ...route, isUnconfirmed: true }));
+  await renderApp({ bundledDataset: createDataset({ routes }) });
+
+  await openTrip('Libertad Market', 'Capitol Park');
+
+  expect(screen.getByText(/^It may not be running/)).toBeOnTheScreen();
+});
+
+describe('a trip that ends by tricycle', () => {
+  beforeEach(async () => {
+    const landmarks = [createLandmark('Market', -220, 0), createLandmark('Beach', -1900, 4000)];
+    await renderApp({ bundledDataset: createDataset({ landmarks }) });
+    await openTrip('Market', 'Beach');
+  });
+
+  test('keeps the unknown fare out of its total', () => {
+    expect(screen.getByText('+ tricycle fare')).toBeOnTheScreen();
+  });
+
+  test('says where to find one, and to agree the fare', () => {
+    expect(screen.getByText(/^Flag down a tricycle/)).toBeOnTheScreen();
+    expect(screen.getByText('Agree the fare before you get in')).toBeOnTheScreen();
+  });
 });
 
 test('without a map pack, each walk is labelled as a straight-line estimate', async () => {
@@ -138,6 +165,17 @@ test('a saved destination is marked as saved', async () => {
   await pressButton('Save');
 
   expect(await screen.findByRole('button', { name: 'Saved' })).toBeDisabled();
+});
+
+test('a destination next door to a saved place can be saved too', async () => {
+  const landmarks = [...createDataset().landmarks, createLandmark('Lagoon', -60, 4015)];
+  await renderApp({ bundledDataset: createDataset({ landmarks }) });
+  await savePlace('Lagoon', 'Work');
+  await openTab('Plan');
+
+  await openTrip('Libertad Market', 'Capitol Park');
+
+  expect(screen.getByRole('button', { name: 'Save destination' })).toBeEnabled();
 });
 
 test('Share passes the trip to the share sheet as plain text', async () => {

@@ -15,7 +15,7 @@ import { Divider } from '@/components/ui/Divider';
 import { Hint } from '@/components/ui/Hint';
 import { IconButton } from '@/components/ui/IconButton';
 import { MapSheetLayout } from '@/components/ui/MapSheetLayout';
-import { getRideLegs, getRouteRides } from '@/domain/planner/tripOption';
+import { getOfferedRouteIds } from '@/domain/planner/tripOption';
 import type { TripOption } from '@/domain/planner/types';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -62,9 +62,6 @@ function TripDetail({ openedOption }: { openedOption: TripOption }): ReactElemen
   const { startTrip, shareTrip, avoidRoute } = useTripActions(option);
   const mapOptions = useMemo(() => [openedOption], [openedOption]);
   const { from, to } = option;
-  const routeIds = getRideLegs(option).flatMap((ride) =>
-    getRouteRides(ride).map(({ route }) => route.id),
-  );
 
   return (
     <MapSheetLayout
@@ -93,7 +90,7 @@ function TripDetail({ openedOption }: { openedOption: TripOption }): ReactElemen
       <View style={styles.content}>
         <TripHero option={option} />
         <LateNightNotice option={option} />
-        <ServiceNotices routeIds={routeIds} />
+        <ServiceNotices routeIds={getOfferedRouteIds(option)} />
         <Divider />
         <TripTimeline option={option} onAvoidRoute={avoidRoute} />
         {option.rides > 0 && <Hint text={t('trip.estimateNote')} />}

@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Touchable } from '@/components/ui/Touchable';
 import { compareOptions } from '@/domain/planner/compareOptions';
-import { getRideLegs, getRouteRides } from '@/domain/planner/tripOption';
+import { getOfferedRouteIds, getRideLegs } from '@/domain/planner/tripOption';
 import type { TripOption } from '@/domain/planner/types';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useCurrentMinuteMs } from '@/hooks/useClock';
@@ -169,9 +169,6 @@ export const OptionCard = memo(function OptionCard({
   onShowOnMap,
 }: OptionCardProps): ReactElement {
   const styles = useStyles();
-  const routeIds = getRideLegs(option).flatMap((leg) =>
-    getRouteRides(leg).map(({ route }) => route.id),
-  );
   const isCompared = option.reason !== null && !option.isRecommended;
   const openOption = (): void => onOpen(option.id);
 
@@ -186,7 +183,7 @@ export const OptionCard = memo(function OptionCard({
       style={[styles.card, isSelected && styles.selectedCard]}
     >
       <OptionSummary option={option} options={options} onPress={openOption} />
-      <ServiceNotices routeIds={routeIds} style={styles.notices} />
+      <ServiceNotices routeIds={getOfferedRouteIds(option)} style={styles.notices} />
       <View style={[styles.line, styles.footer]}>
         {isCompared && <TradeOffs option={option} options={options} />}
         <VehicleChoices option={option} />

@@ -37,12 +37,12 @@ export function TimelineRow({ rail, children }: TimelineRowProps): ReactElement 
 export function DottedRow({ children }: { children: ReactNode }): ReactElement {
   const stroke = useColors().outline;
   const dots = (
-    <View style={StyleSheet.absoluteFill}>
+    <View style={styles.dots}>
       <Svg width="100%" height="100%">
         <Line
           x1="50%"
           x2="50%"
-          y1={6}
+          y1={4}
           y2="100%"
           stroke={stroke}
           strokeWidth={4}
@@ -169,6 +169,7 @@ export function Disclosure(props: DisclosureProps): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: RAIL_GAP },
   rail: { width: RAIL_WIDTH, alignItems: 'center', justifyContent: 'center' },
+  dots: { position: 'absolute', top: 0, bottom: 3, width: RAIL_WIDTH },
   bar: { flex: 1, justifyContent: 'space-between', padding: 4, borderRadius: radii.pill },
   disc: { width: 8, height: 8, marginVertical: 2, borderRadius: radii.pill },
   tick: {

@@ -99,6 +99,11 @@ export function getInterchangeableRoutes(leg: RideLeg): RouteLine[] {
     .map((ride) => ride.route);
 }
 
+/** Returns the id of every route that the rider may take, interchangeable ones included. */
+export function getOfferedRouteIds(option: TripOption): string[] {
+  return getRideLegs(option).flatMap((leg) => getRouteRides(leg).map(({ route }) => route.id));
+}
+
 export function hasUnconfirmedRoute(option: TripOption): boolean {
   return getRideLegs(option).some((leg) => getRouteRides(leg)[0].route.isUnconfirmed);
 }

@@ -55,7 +55,9 @@ export function findNearbyLandmark(
 ): RoadsideLandmark | null {
   const matches = landmarkIndex.findMatches(point, MAX_LANDMARK_DISTANCE_M);
   if (matches.length === 0) return null;
-  const best = findMinBy(matches, ({ landmark, costM }) => isPreferred(landmark) ? costM - PREFERENCE_BONUS_M : costM);
+  const best = findMinBy(matches, ({ landmark, costM }) =>
+    isPreferred(landmark) ? costM - PREFERENCE_BONUS_M : costM,
+  );
   return relateToLandmark(point, bearingDeg, best);
 }
 
