@@ -151,6 +151,7 @@ def partition_fare_rules(
     upcoming_rules = []
     for row in sorted(rows, key=lambda row: (row.zone, row.vehicle_kind, row.effective_date)):
         rule_id = f"{row.zone}-{row.vehicle_kind}"
+        # Validation ensures a rule in effect today, but the bundle may have an earlier date.
         if row.effective_date <= published_at or rule_id not in current_rules:
             current_rules[rule_id] = build_fare_rule(rule_id, row)
         else:

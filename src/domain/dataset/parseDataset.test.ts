@@ -15,13 +15,9 @@ test('accepts the bundled dataset without losing a field', () => {
 });
 
 test.each([
-  ['one vertex', { path: [[10.6, 122.9]] }, 'too_small'],
-  ['swapped coordinates', { path: routes[0].path.map(([lat, lng]) => [lng, lat]) }, 'too_big'],
-  [
-    'coordinates as text',
-    { path: routes[0].path.map((point) => point.map(String)) },
-    'invalid_type',
-  ],
+  ['one vertex', { path: [[10.6, 122.9]] }, 'vertices'],
+  ['swapped coordinates', { path: routes[0].path.map(([lat, lng]) => [lng, lat]) }, 'vertices'],
+  ['coordinates as text', { path: routes[0].path.map((point) => point.map(String)) }, 'vertices'],
   ['a colour name', { color: 'red' }, 'color'],
   ['no vehicle kind', { vehicleKinds: [] }, 'vehicleKinds'],
   ['an area without an outline', { area: 'murcia' }, 'missing area "murcia"'],

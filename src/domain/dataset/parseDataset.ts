@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { zDataset, zLandmark, zRouteLine } from '@/api/zod.gen';
+import { zArea, zDataset, zLandmark, zRouteLine } from '@/api/zod.gen';
+import type { LatLng } from '@/domain/geo/coordinates';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 
 import { findFareRule } from './fareRules';
@@ -9,10 +10,35 @@ import type { Dataset, RouteLine } from './types';
 
 export const DATASET_SCHEMA_VERSION = zDataset.shape.schemaVersion.value;
 
+function isNumberWithin(value: unknown, maxMagnitude: number): boolean {
+  return typeof value === 'number' && Math.abs(value) <= maxMagnitude;
+}
+
+function isLatLng(value: unknown): boolean {
+  if (!Array.isArray(value) || value.length !== 2) return false;
+  return isNumberWithin(value[0], 90) && isNumberWithin(value[1], 180);
+}
+
+/**
+ * Replaces the generated `z.tuple` per vertex, which without a JIT makes the longest slice ten
+ * times as long. serverContract.test.ts shows that this accepts whatever the server publishes.
+ */
+function createPathSchema(minVertexCount: number): z.ZodType<LatLng[]> {
+  return z.custom<LatLng[]>(
+    (value) => Array.isArray(value) && value.length >= minVertexCount && value.every(isLatLng),
+    `Expected at least ${minVertexCount} [lat, lng] vertices`,
+  );
+}
+
+const ringSchema = createPathSchema(4);
+const routeSchema = zRouteLine.extend({ path: createPathSchema(2) });
+
 /** Leaves the items of the long arrays to `parseItems`. */
 const topLevelSchema = zDataset.extend({
   routes: z.array(z.unknown()).min(1),
   landmarks: z.array(z.unknown()),
+  areas: z.array(zArea.extend({ outline: ringSchema })),
+  seaOutline: ringSchema,
 });
 
 function assertUnique(keyName: string, keys: string[]): void {
@@ -41,7 +67,7 @@ function assertRouteReferences(route: RouteLine, { areas, fareRules }: Dataset):
 /** Validates the schema and the references of `json`. Throws on the first violation. */
 export function* parseDataset(json: unknown): IncrementalTask<Dataset> {
   const fields = topLevelSchema.parse(json);
-  const routes = yield* parseItems(zRouteLine, fields.routes);
+  const routes = yield* parseItems(routeSchema, fields.routes);
   const landmarks = yield* parseItems(zLandmark, fields.landmarks);
   const dataset = { ...fields, routes, landmarks };
 
