@@ -13,15 +13,19 @@ const directory = mkdtempSync(path.join(tmpdir(), 'pakadto-plan-'));
 afterAll(() => rmSync(directory, { recursive: true }));
 
 /** Runs the command with one file per option. A string is written as it is. */
-function runWithFiles(contentsByOption: Record<string, unknown>) {
+function readResults(contentsByOption: Record<string, unknown>) {
   const args = Object.entries(contentsByOption).flatMap(([option, content]) => {
     const filePath = path.join(directory, `${option}.json`);
     writeFileSync(filePath, typeof content === 'string' ? content : JSON.stringify(content));
     return [`--${option}`, filePath];
   });
   return [...runPlanCommand(args)].map(
-    (line) => (JSON.parse(line) as { options: TripOptionJson[] }).options,
+    (line) => JSON.parse(line) as Record<'options' | 'feederOptions', TripOptionJson[]>,
   );
+}
+
+function runWithFiles(contentsByOption: Record<string, unknown>) {
+  return readResults(contentsByOption).map((result) => result.options);
 }
 
 function createLine(id: string, ...coordinates: number[][]) {
@@ -59,6 +63,15 @@ test('--routes makes an open line a one-way route, with no coverage check', () =
   expect(runWithFiles({ queries, routes: { features: [cebuLine] } })).toMatchObject([
     [{ fare: 13, legs: [{ kind: 'ride', routeId: 'north', vehicleKind: 'traditional' }] }],
     [],
+  ]);
+});
+
+test('prints a trip beyond the routes as a feeder option', () => {
+  const queries = [cebuNorth, { ...cebuNorth, lng: 123.92 }].map((to) => ({ from: cebuSouth, to }));
+
+  expect(readResults({ queries, routes: { features: [cebuLine] } })).toMatchObject([
+    { feederOptions: [] },
+    { options: [], feederOptions: [{ fare: 0, legs: [{ kind: 'feeder', mode: 'tricycle' }] }] },
   ]);
 });
 

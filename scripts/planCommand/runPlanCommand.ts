@@ -50,7 +50,10 @@ export function* runPlanCommand(args: string[]): Generator<string> {
     const isRefused = values.routes
       ? areEndpointsTooClose(query.from, query.to)
       : validateEndpoints(dataset.areas, query.from, query.to) !== null;
-    const options = isRefused ? [] : planTrips(routeIndex, createRequest(query)).options;
-    yield JSON.stringify({ options: options.map(serializeOption) });
+    const result = isRefused ? null : planTrips(routeIndex, createRequest(query));
+    yield JSON.stringify({
+      options: result?.options.map(serializeOption) ?? [],
+      feederOptions: result?.feederOptions.map(serializeOption) ?? [],
+    });
   }
 }

@@ -10,6 +10,8 @@ interface LegJson extends Pick<Leg, 'kind' | 'distanceM' | 'geometry'> {
   vehicleKind?: VehicleKind;
   fare?: number;
   mode?: FeederLeg['mode'];
+  isStraightLine?: boolean;
+  connectionId?: string;
   from: PlaceRef;
   to: PlaceRef;
   instruction: string;
@@ -26,7 +28,11 @@ function serializePlace({ label, lat, lng, source }: PlaceRef): PlaceRef {
 function serializeVehicle(leg: Leg): Partial<LegJson> {
   switch (leg.kind) {
     case 'feeder':
-      return { mode: leg.mode };
+      return {
+        mode: leg.mode,
+        isStraightLine: leg.isStraightLine,
+        connectionId: leg.connection?.id,
+      };
     case 'walk':
       return {};
     case 'ride':

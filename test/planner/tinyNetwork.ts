@@ -22,6 +22,7 @@ export interface Scenario extends Partial<Omit<PlanRequest, 'from' | 'to'>> {
   routes: RouteLine[];
   landmarks?: Dataset['landmarks'];
   upcomingFareRules?: Dataset['upcomingFareRules'];
+  connections?: Dataset['connections'];
   walkModel?: WalkModel;
   from: Offset;
   to: Offset;
@@ -49,13 +50,17 @@ export function planScenario({
   routes,
   landmarks = [],
   upcomingFareRules,
+  connections,
   walkModel = straightLineWalkModel,
   from,
   to,
   ...preferences
 }: Scenario) {
   const index = runToCompletion(
-    buildRouteIndex(createDataset({ routes, landmarks, upcomingFareRules }), walkModel),
+    buildRouteIndex(
+      createDataset({ routes, landmarks, upcomingFareRules, connections }),
+      walkModel,
+    ),
   );
   return planTrips(index, {
     from: createPlace('Origin', ...from),
@@ -95,6 +100,11 @@ function formatLeg(leg: Leg) {
 /** Returns lines such as "walk 100 m ~ A (0,0)→(2000,0) 2000 m ₱13", recommended first. */
 export function listTrips(scenario: Scenario) {
   return planScenario(scenario).options.map((option) => option.legs.map(formatLeg).join(' ~ '));
+}
+
+/** Like `listTrips`, for the feeder options. */
+export function listFeederTrips(scenario: Scenario) {
+  return planScenario(scenario).feederOptions.map(({ legs }) => legs.map(formatLeg).join(' ~ '));
 }
 
 /** Returns lines such as "leastWalking: A ~ B/C", recommended first. */
