@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { z } from 'zod';
 
 import { version } from './package.json';
 import type { Language } from './src/i18n/language';
@@ -37,6 +38,14 @@ function readDatasetBaseUrl(): string | undefined {
     throw new Error(`PAKADTO_DATASET_BASE_URL must be ${expected}, received "${url}".`);
   }
   return url.replace(/\/+$/, '');
+}
+
+function readContactEmail(): string | undefined {
+  const address = process.env.PAKADTO_CONTACT_EMAIL?.trim() || undefined;
+  if (address && !z.email().safeParse(address).success) {
+    throw new Error(`PAKADTO_CONTACT_EMAIL must be an email address, received "${address}".`);
+  }
+  return address;
 }
 
 const staticConfig: ExpoConfig = {
@@ -113,6 +122,7 @@ export default function createConfig(): ExpoConfig {
   const extra: BuildSettings = {
     mapboxToken: readMapboxToken(),
     datasetBaseUrl: readDatasetBaseUrl(),
+    contactEmail: readContactEmail(),
   };
   return { ...staticConfig, extra };
 }

@@ -19,6 +19,8 @@ import { ScenarioMapView } from './scenario/ScenarioMapView';
 export function createPreviewServices(): AppServices {
   return {
     appVersion: version,
+    contactEmail: 'routes@pakadto.example',
+    openUrl: (url) => Promise.resolve(window.open(url)),
     restartApp: reloadAppAsync,
     bundledDataset,
     deviceLanguage: getDeviceLanguage(),

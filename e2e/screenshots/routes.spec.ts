@@ -31,6 +31,9 @@ test('Routes @main', async ({ app, page, t, capture }) => {
   await searchField.fill('SM');
   await capture('routes-search');
 
+  await searchField.fill('CHMSU Alijis');
+  await capture('routes-nearest');
+
   await searchField.fill('Boracay');
   await capture('routes-no-match');
 });
@@ -68,4 +71,19 @@ test('Route detail without the map pack @main', async ({ app, page, t, capture }
 
   await scrollToHeading(page, t('routes.fares'));
   await capture('route-detail-estimated-fare');
+});
+
+test('Route detail of doubtful data', async ({ app, page, t, capture }) => {
+  await app.open();
+  await openRoute(app, page, t, '23');
+  await app.expandSheet();
+  await capture('route-detail-unconfirmed');
+
+  await app.pressButton(t('common.back'));
+  await openRoute(app, page, t, '22');
+  await app.expandSheet();
+  await capture('route-detail-unmapped-end');
+
+  await app.getButton(t('routes.report.button')).scrollIntoViewIfNeeded();
+  await capture('route-detail-report');
 });

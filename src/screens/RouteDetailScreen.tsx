@@ -12,7 +12,10 @@ import { Hint } from '@/components/ui/Hint';
 import { MapSheetLayout } from '@/components/ui/MapSheetLayout';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { findFareRule } from '@/domain/dataset/fareRules';
+import { findRouteFareRules, resolveFareRules } from '@/domain/dataset/fareRules';
+import { ServiceNotices } from '@/components/notices/TravelNotices';
+import { ReportMistake } from '@/components/routes/ReportMistake';
+import { useToday } from '@/hooks/useClock';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatDate } from '@/i18n/format';
@@ -36,13 +39,12 @@ function RemovedRoute(): ReactElement {
 
 export function RouteDetailScreen({ route: { params } }: ScreenProps<'RouteDetail'>): ReactElement {
   const t = useTranslate();
-  const { routes, fareRules } = useAppStore('dataset', (state) => state.dataset);
-  const route = routes.find(({ id, active }) => id === params.routeId && active);
+  const today = useToday();
+  const dataset = useAppStore('dataset', (state) => state.dataset);
+  const route = dataset.routes.find(({ id, active }) => id === params.routeId && active);
   if (!route) return <RemovedRoute />;
 
-  const rules = route.vehicleKinds.flatMap(
-    (kind) => findFareRule(fareRules, route.fareZoneId, kind) ?? [],
-  );
+  const rules = findRouteFareRules(resolveFareRules(dataset, today), route);
   return (
     <MapSheetLayout
       renderMap={(padding) => <RouteMap route={route} padding={padding} />}
@@ -50,6 +52,7 @@ export function RouteDetailScreen({ route: { params } }: ScreenProps<'RouteDetai
     >
       <View style={styles.content}>
         <RouteHeader route={route} />
+        <ServiceNotices routeIds={[route.id]} />
         <RouteSummary route={route} />
         <AppText role="heading" variant="header" style={styles.sectionTitle}>
           {t('routes.fares')}
@@ -64,6 +67,7 @@ export function RouteDetailScreen({ route: { params } }: ScreenProps<'RouteDetai
         <Hint
           text={t('routes.source', { source: route.source, date: formatDate(t, route.sourceDate) })}
         />
+        <ReportMistake route={route} />
       </View>
     </MapSheetLayout>
   );

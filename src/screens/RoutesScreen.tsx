@@ -33,7 +33,7 @@ function useRouteList(filter: RouteFilter): RouteListItem[] {
 
   useEffect(() => {
     const build = new AbortController();
-    runInSlices(buildRouteSearchIndex(routes, dataset.landmarks), build.signal).then(
+    runInSlices(buildRouteSearchIndex(routes, dataset), build.signal).then(
       setIndex,
       ignoreAbortError,
     );

@@ -6,6 +6,8 @@ export interface BuildSettings {
   mapboxToken?: string;
   /** The URL under which manifest.json is served, without a trailing slash. */
   datasetBaseUrl?: string;
+  /** Absent in a build that offers no way to report a mistake. */
+  contactEmail?: string;
 }
 
 export interface AppConfig extends BuildSettings {
@@ -13,6 +15,6 @@ export interface AppConfig extends BuildSettings {
 }
 
 export function getAppConfig(): AppConfig {
-  const { mapboxToken, datasetBaseUrl } = (Constants.expoConfig?.extra ?? {}) as BuildSettings;
-  return { version: Constants.expoConfig?.version ?? '', mapboxToken, datasetBaseUrl };
+  const settings = Constants.expoConfig?.extra as BuildSettings | undefined;
+  return { ...settings, version: Constants.expoConfig?.version ?? '' };
 }

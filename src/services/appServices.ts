@@ -17,6 +17,10 @@ import type { AcquireWakeLock } from './wakeLock';
 /** Everything that the app needs from its platform. Each entry point supplies its own set. */
 export interface AppServices {
   appVersion: string;
+  /** Where riders report mistakes in the route data. */
+  contactEmail?: string;
+  /** Rejects if no app handles `url`. */
+  openUrl: (url: string) => Promise<unknown>;
   restartApp: () => Promise<void>;
   bundledDataset: Dataset;
   deviceLanguage: Language;

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
+import { openURL } from 'expo-linking';
 
 import { getAppConfig } from './appConfig';
 import type { AppServices } from './appServices';
@@ -21,6 +22,8 @@ import { acquireWakeLock } from './wakeLock';
 export function createPhoneServices(): AppServices {
   return {
     appVersion: getAppConfig().version,
+    contactEmail: getAppConfig().contactEmail,
+    openUrl: openURL,
     restartApp: reloadAppAsync,
     bundledDataset,
     deviceLanguage: getDeviceLanguage(),

@@ -11,6 +11,7 @@ import { createFakeFileStorage, createFakeKeyValueStorage } from './storage';
 export function createFakeServices(overrides: Partial<AppServices> = {}): AppServices {
   return {
     appVersion: '1.0.0',
+    openUrl: jest.fn(() => Promise.resolve()),
     restartApp: jest.fn(() => Promise.resolve()),
     bundledDataset: createDataset(),
     deviceLanguage: 'en',

@@ -10,11 +10,16 @@ import { listFareExamples } from '@/domain/routes/fareExamples';
 import { useColors } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatDate, formatFare } from '@/i18n/format';
-import type { Translate } from '@/i18n/translate';
+import { translators, type Translate } from '@/i18n/translate';
+import { Notice } from '@/components/ui/Notice';
+import { findFareRule } from '@/domain/dataset/fareRules';
+import { useAppStore } from '@/hooks/useAppContext';
 import { radii, spacing } from '@/theme/metrics';
 
 import { FareExampleTable } from './FareExampleTable';
 import { vehicleIcons } from './RouteFacts';
+
+const SOURCE_KEYS = ['routes.fareSources.guide', 'routes.fareSources.nationalRate'] as const;
 
 function describeFareRule(t: Translate, { baseFare, baseKm, perKm, minFare }: FareRule): string {
   const rate = t('routes.fareRule', {
@@ -24,6 +29,29 @@ function describeFareRule(t: Translate, { baseFare, baseKm, perKm, minFare }: Fa
   });
   if (minFare <= baseFare) return rate;
   return `${rate} ${t('routes.minimumFare', { minFare: formatFare(minFare) })}`;
+}
+
+/** The dataset names its sources in English. Those that the catalog knows are translated. */
+function translateSource(t: Translate, source: string): string {
+  const key = SOURCE_KEYS.find((sourceKey) => translators.en(sourceKey) === source);
+  return key ? t(key) : source;
+}
+
+/** Announces the rule that will replace `rule`, if one is published. */
+function UpcomingFare({ rule }: { rule: FareRule }): ReactElement | null {
+  const t = useTranslate();
+  const upcomingRules = useAppStore('dataset', (state) => state.dataset.upcomingFareRules) ?? [];
+  const laterRules = upcomingRules.filter(({ effectiveDate }) => effectiveDate > rule.effectiveDate);
+  const nextRule = findFareRule(laterRules, rule.zoneId, rule.vehicleKind);
+  if (!nextRule) return null;
+  return (
+    <Notice
+      icon="calendar"
+      tone="accent"
+      title={t('routes.upcomingFare', { date: formatDate(t, nextRule.effectiveDate) })}
+      message={describeFareRule(t, nextRule)}
+    />
+  );
 }
 
 export function FareRuleCard({ route, rule }: { route: RouteLine; rule: FareRule }): ReactElement {
@@ -44,8 +72,9 @@ export function FareRuleCard({ route, rule }: { route: RouteLine; rule: FareRule
       <AppText variant="body">{describeFareRule(t, rule)}</AppText>
       <FareExampleTable examples={listFareExamples(route, rule)} />
       <AppText variant="secondary" color="secondaryText">
-        {t('routes.fareSource', { source: rule.source, date: formatDate(t, rule.effectiveDate) })}
+        {t('routes.fareSource', { source: translateSource(t, rule.source), date: formatDate(t, rule.effectiveDate) })}
       </AppText>
+      <UpcomingFare rule={rule} />
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import type { RouteLine } from '@/domain/dataset/types';
 import { listItinerary } from '@/domain/routes/itinerary';
 import { createStylesHook } from '@/hooks/useTheme';
+import { useTranslate } from '@/hooks/useTranslate';
 import { formatDistance } from '@/i18n/format';
 import { radii, spacing } from '@/theme/metrics';
 
@@ -13,6 +14,7 @@ const TERMINAL_SIZE = 18;
 
 /** The terminals and streets in driving order, along a bar in the route's colour. */
 export function RouteItinerary({ route }: { route: RouteLine }): ReactElement {
+  const t = useTranslate();
   const styles = useStyles();
   const items = listItinerary(route);
   const barColor = { backgroundColor: route.color };
@@ -29,9 +31,10 @@ export function RouteItinerary({ route }: { route: RouteLine }): ReactElement {
           <View style={[layoutStyles.row, styles.texts]}>
             <AppText
               variant={item.kind === 'terminal' ? 'button' : 'body'}
+              color={item.name ? 'text' : 'secondaryText'}
               style={layoutStyles.fill}
             >
-              {item.name}
+              {item.name ?? t('routes.unnamedRoad')}
             </AppText>
             {item.kind === 'street' && (
               <AppText variant="secondary" color="secondaryText" isTabular>

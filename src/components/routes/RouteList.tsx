@@ -1,4 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
+import { GuardedFlashList } from '@/components/ui/GuardedFlashList';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -37,9 +37,8 @@ export function RouteList({ items, emptyState }: RouteListProps): ReactElement {
     </AppText>
   );
   return (
-    <FlashList
-      // A new list for each result starts at the top. It also avoids an exception in FlashList 2.0
-      // when a row reports its layout after the data has shrunk.
+    <GuardedFlashList
+      // A new list for each result starts at the top.
       key={items.map(({ route }) => route.id).join()}
       data={items}
       renderItem={renderRow}

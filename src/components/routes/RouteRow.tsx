@@ -6,6 +6,8 @@ import { AppText } from '@/components/ui/AppText';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Touchable } from '@/components/ui/Touchable';
 import type { RouteListItem } from '@/domain/routes/listRoutes';
+import { MAX_ACCESS_WALK_M } from '@/domain/planner/limits';
+import { MAX_PASSING_DISTANCE_M, type RouteFeature } from '@/domain/routes/routeSearchIndex';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
@@ -24,11 +26,22 @@ const MIN_SHOWN_DISTANCE_M = 10;
 
 export const ROUTE_TITLE_INSET = spacing.gutter + CHIP_COLUMN_WIDTH + spacing.sm;
 
+function describeFeature(t: Translate, feature: RouteFeature): RouteFact {
+  const { name } = feature;
+  if (feature.kind === 'street') return { text: t('routes.match.street', { name }), icon: 'trail-sign' };
+  if (feature.distanceM <= MAX_PASSING_DISTANCE_M) {
+    return { text: t('routes.match.landmark', { name }), icon: 'location' };
+  }
+  const values = { name, distance: formatDistance(feature.distanceM) };
+  return feature.distanceM <= MAX_ACCESS_WALK_M
+    ? { text: t('routes.match.walk', values), icon: 'walk' }
+    : { text: t('routes.match.distant', values), icon: 'location' };
+}
+
 /** Returns why the row passed the search and the near-me filter. */
 function listReasons(t: Translate, { matchedFeatures, distanceM }: RouteListItem): RouteFact[] {
-  const reasons = matchedFeatures.map(({ kind, name }): RouteFact => ({
-    text: t(`routes.match.${kind}`, { name }),
-    icon: kind === 'street' ? 'trail-sign' : 'location',
+  const reasons = matchedFeatures.map((feature): RouteFact => ({
+    ...describeFeature(t, feature),
     color: 'accent',
   }));
   if (distanceM === null) return reasons;
@@ -50,6 +63,7 @@ export function RouteRow({ item }: { item: RouteListItem }): ReactElement {
   const name = formatFullName(route);
   const facts = listRouteFacts(t, areas, route);
   const notes = listReasons(t, item);
+  if (route.isUnconfirmed) notes.push({ text: t('routes.unconfirmed.title'), icon: 'help-circle' });
   if (isAvoided) notes.push({ text: t('routes.avoided'), icon: 'ban', color: 'warning' });
   const description = [...facts, ...notes].map(({ text }) => text).join(', ');
 

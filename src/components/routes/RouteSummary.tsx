@@ -53,7 +53,7 @@ export function RouteSummary({ route }: { route: RouteLine }): ReactElement {
 
   return (
     <View style={styles.summary}>
-      <Signboard route={route} size="large" />
+      <Signboard route={route} />
       <View style={styles.hints}>
         {names !== '' && <Hint icon="flag-outline" text={t('routes.terminals', { names })} />}
         <Hint
@@ -61,6 +61,17 @@ export function RouteSummary({ route }: { route: RouteLine }): ReactElement {
           text={t(`routes.length.${route.direction}`, { distance })}
         />
       </View>
+      {route.isUnconfirmed && (
+        <Notice icon="help-circle" tone="accent" title={t('routes.unconfirmed.title')} message={t('routes.unconfirmed.hint')} />
+      )}
+      {route.unmappedEnd && (
+        <Notice
+          icon="information-circle"
+          tone="accent"
+          title={t('routes.unmappedEnd.title', { name: route.unmappedEnd })}
+          message={t('routes.unmappedEnd.hint', { name: route.unmappedEnd })}
+        />
+      )}
       {route.pathQuality === 'estimated' && (
         <Notice
           icon="information-circle"

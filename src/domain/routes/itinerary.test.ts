@@ -21,13 +21,13 @@ test('lists streets in driving order with their lengths', () => {
   expect(describeItinerary({ streets })).toBe('Lacson 2500 > Hilado 500');
 });
 
-test('omits an unnamed street', () => {
+test('lists an unnamed stretch with its length', () => {
   const streets = [
     { name: null, startIndex: 0 },
     { name: 'Hilado', startIndex: 3 },
   ];
 
-  expect(describeItinerary({ streets })).toBe('Hilado 500');
+  expect(describeItinerary({ streets })).toBe('null 2500 > Hilado 500');
 });
 
 test('splits a street at a terminal', () => {

@@ -1,3 +1,4 @@
+import type { RouteLine } from '@/domain/dataset/types';
 import { runToCompletion } from '@/domain/incrementalTask';
 import {
   createDataset,
@@ -17,17 +18,20 @@ const LANDMARKS = [
   createLandmark('Doña Juliana', 420, 0),
   createLandmark('Granada Bakery', 0, 7000),
   createLandmark('7-Eleven', 0, 7500),
+  createLandmark('Lacson Mall', 0, 6000, { aliases: ['Lacson'] }),
+  createLandmark('Highland Resort', -3000, 6000),
 ];
 
-function listItems(filter: Partial<RouteFilter>) {
-  const routes = sortActiveRoutes(createDataset().routes);
-  const index = runToCompletion(buildRouteSearchIndex(routes, LANDMARKS));
+function listItems(filter: Partial<RouteFilter>, extraRoutes: RouteLine[] = []) {
+  const dataset = createDataset({ landmarks: LANDMARKS });
+  const routes = sortActiveRoutes([...dataset.routes, ...extraRoutes]);
+  const index = runToCompletion(buildRouteSearchIndex(routes, dataset));
   return listRoutes(routes, index, { ...EMPTY_ROUTE_FILTER, ...filter });
 }
 
 /** Returns a string such as "18, 12B (Granada Bakery)". */
-function describeList(filter: Partial<RouteFilter>) {
-  return listItems(filter)
+function describeList(filter: Partial<RouteFilter>, extraRoutes: RouteLine[] = []) {
+  return listItems(filter, extraRoutes)
     .map(({ route, matchedFeatures }) =>
       [route.code, ...matchedFeatures.map(({ name }) => `(${name})`)].join(' '),
     )
@@ -44,7 +48,7 @@ describe('search', () => {
     ['a route name in either order', 'downtown - bata', '12B'],
     ['a misspelt name', 'shoping', '7'],
     ['an abbreviated street', 'lacson st', '12B (Lacson Street)'],
-    ["a landmark's alias", 'SM', '12B (SM City Bacolod), 18 (SM City Bacolod)'],
+    ["a landmark's alias", 'SM', '18 (SM City Bacolod), 12B (SM City Bacolod)'],
     ['a name without its accent', 'dona juliana', '7 (Doña Juliana)'],
     ['a campus whose centre is far from the road', 'usls', '12B (University of St. La Salle)'],
     ['a route name before a landmark', 'granada', '18, 12B (Granada Bakery)'],
@@ -53,8 +57,32 @@ describe('search', () => {
     expect(describeList({ query })).toBe(expectedList);
   });
 
-  test('does not match a small landmark that is blocks from the route', () => {
-    expect(describeList({ query: 'corner cafe' })).toBe('');
+  test.each([
+    ['Corner Cafe', 420],
+    ['Highland Resort', 3000],
+  ])('lists the route nearest to %s with its distance', (name, distanceM) => {
+    expect(listItems({ query: name })).toMatchObject([
+      { route: { code: '12B' }, matchedFeatures: [{ distanceM: expect.closeTo(distanceM, -1) as number }] },
+    ]);
+  });
+
+  test('explains a street query by the street, not by a landmark named after it', () => {
+    expect(describeList({ query: 'lacson' })).toBe('12B (Lacson Street)');
+  });
+
+  test("matches a street's other name", () => {
+    const streets = [{ name: 'Carlos Hilado Highway', startIndex: 0 }];
+    const route = createRoute({ code: '4', path: createPath([0, 0], [0, 1000]), streets });
+
+    expect(describeList({ query: 'circumferential' }, [route])).toBe(
+      '4 (Carlos Hilado Highway (Circumferential Road))',
+    );
+  });
+
+  test('puts an exact code before a better match of a name', () => {
+    const route = createRoute({ code: '2', name: 'Sil', path: createPath([0, 0], [0, 1000]) });
+
+    expect(describeList({ query: 'sil' }, [route])).toBe('SIL, 2');
   });
 
   test('finds nothing for an unknown place', () => {
@@ -69,6 +97,12 @@ describe('search', () => {
 describe('filters', () => {
   test('keeps the routes of an area', () => {
     expect(describeList({ areaId: 'silay' })).toBe('SIL');
+  });
+
+  test("keeps a city route that passes through the town", () => {
+    const { path } = createDataset().routes.find(({ code }) => code === 'SIL')!;
+
+    expect(describeList({ areaId: 'silay' }, [createRoute({ code: '2', path })])).toBe('2, SIL');
   });
 
   test('keeps the routes with aircon', () => {

@@ -7,6 +7,7 @@ import { searchRoutes } from './searchRoutes';
 
 export interface RouteFilter {
   query: string;
+  /** Keeps the routes of this area and, for a town, the routes that pass through it. */
   areaId: AreaId | null;
   isAirconOnly: boolean;
   /** Keeps the routes within walking distance of this point. */
@@ -54,7 +55,7 @@ export function listRoutes(
   const getDistanceM = (route: RouteLine): number => distancesM?.get(route) ?? 0;
 
   return routes
-    .filter((route) => areaId === null || route.area === areaId)
+    .filter((route) => areaId === null || route.area === areaId || index?.townIdsByRoute.get(route)?.has(areaId))
     .filter((route) => !isAirconOnly || route.vehicleKinds.includes('modern'))
     .filter((route) => !matches || matches.has(route))
     .filter((route) => !distancesM || distancesM.has(route))

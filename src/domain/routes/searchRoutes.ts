@@ -10,8 +10,17 @@ const FILLER_WORDS = new Set(['route', 'ruta', 'jeep', 'to', 'papuntang', 'pakad
 /** Drops the misspelt readings of a query that also has an exact one. */
 const MAX_SIMILARITY_GAP = 0.2;
 
+/** Added to a match's score, so that equally good matches rank in this order. */
+const BONUSES: Record<SearchEntry['kind'], number> = { route: 0.8, street: 0.5, majorLandmark: 0.2, landmark: 0 };
+
 /** The score for matching a whole name rather than a small part of it. */
 const COVERAGE_WEIGHT = 0.2;
+
+/** Ranks the route that passes nearer to a matched landmark first. */
+const DISTANCE_WEIGHT_PER_KM = 0.2;
+
+/** A short prefix matches hundreds of landmarks; only those ranked above this are measured. */
+const MAX_LANDMARK_RANK = 30;
 
 export interface RouteMatch {
   score: number;
@@ -34,6 +43,10 @@ function matchEntries(index: RouteSearchIndex, queryWord: string): EntrySimilari
   return similarities;
 }
 
+function getDistanceKm(feature: RouteFeature | null): number {
+  return feature?.kind === 'landmark' ? feature.distanceM / 1000 : 0;
+}
+
 /** Finds the routes of the entries that match every word of a phrase. */
 function matchPhrase(phrase: EntrySimilarities[]): RouteMatches {
   const candidates: { entry: SearchEntry; similarity: number }[] = [];
@@ -44,14 +57,22 @@ function matchPhrase(phrase: EntrySimilarities[]): RouteMatches {
     bestSimilarity = Math.max(bestSimilarity, similarity);
   });
 
+  const bestEntries = candidates
+    .filter(({ similarity }) => similarity >= bestSimilarity - MAX_SIMILARITY_GAP)
+    .map(({ entry, similarity }) => {
+      const coverage = Math.min(1, phrase.length / entry.wordCount);
+      return { entry, nameScore: similarity + BONUSES[entry.kind] + COVERAGE_WEIGHT * coverage };
+    })
+    .sort((first, second) => second.nameScore - first.nameScore)
+    .filter(({ entry }, rank) => ['route', 'street'].includes(entry.kind) || rank < MAX_LANDMARK_RANK);
+
   const matches: RouteMatches = new Map();
-  for (const { entry, similarity } of candidates) {
-    if (similarity < bestSimilarity - MAX_SIMILARITY_GAP) continue;
-    const coverage = Math.min(1, phrase.length / entry.wordCount);
-    const score = similarity + entry.bonus + COVERAGE_WEIGHT * coverage;
-    const match = { score, features: entry.feature ? [entry.feature] : [] };
-    for (const route of entry.routes) {
-      if (score > (matches.get(route)?.score ?? 0)) matches.set(route, match);
+  for (const { entry, nameScore } of bestEntries) {
+    for (const { route, feature } of entry.listRoutes()) {
+      const score = nameScore / (1 + DISTANCE_WEIGHT_PER_KM * getDistanceKm(feature));
+      if (score > (matches.get(route)?.score ?? 0)) {
+        matches.set(route, { score, features: feature ? [feature] : [] });
+      }
     }
   }
   return matches;
@@ -82,6 +103,12 @@ function matchCodes(routes: RouteLine[], text: string): RouteMatches {
   );
 }
 
+function matchNames(index: RouteSearchIndex, queryWords: string[]): RouteMatches {
+  const words = queryWords.map((word) => matchEntries(index, word));
+  const matches = matchPhrase(words);
+  return matches.size > 0 ? matches : matchPhrasePair(words);
+}
+
 /** Returns the routes that match `query`, or null if the query has no word to search for. */
 export function searchRoutes(index: RouteSearchIndex, query: string): RouteMatches | null {
   const queryWords = tokenizeQuery(query)
@@ -89,10 +116,10 @@ export function searchRoutes(index: RouteSearchIndex, query: string): RouteMatch
     .slice(0, MAX_QUERY_WORD_COUNT);
   if (queryWords.length === 0) return null;
 
-  const codeMatches = matchCodes(index.routes, queryWords.join(''));
-  if (codeMatches.size > 0) return codeMatches;
-
-  const words = queryWords.map((word) => matchEntries(index, word));
-  const matches = matchPhrase(words);
-  return matches.size > 0 ? matches : matchPhrasePair(words);
+  const code = queryWords.join('');
+  const codeMatches = matchCodes(index.routes, code);
+  const matches = codeMatches.size > 0 ? codeMatches : matchNames(index, queryWords);
+  const exactRoute = index.routes.find((route) => route.code.toLowerCase() === code);
+  if (exactRoute) matches.set(exactRoute, { score: Number.MAX_VALUE, features: [] });
+  return matches;
 }
