@@ -40,7 +40,7 @@ export default defineConfig<PhoneOptions>({
         viewport: { width: 320, height: 568 },
         safeAreaInsets: { top: 20, bottom: 0 },
         language: 'hil',
-        fontScale: 1.5,
+        fontScale: 2,
       },
     },
   ],

@@ -1,67 +1,71 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ArrivalSummary } from '@/components/guidance/ArrivalSummary';
 import { DriverCard } from '@/components/guidance/DriverCard';
 import { GuidanceLayout } from '@/components/guidance/GuidanceLayout';
 import { GuidanceWarning } from '@/components/guidance/GuidanceWarning';
+import { StepList } from '@/components/guidance/StepList';
 import { TripControls } from '@/components/guidance/TripControls';
 import { useGuidanceCues } from '@/components/guidance/useGuidanceCues';
 import {
   useGuidanceTracking,
   useLocationAccess,
+  useStoredTripRefresh,
   useWakeLock,
 } from '@/components/guidance/useGuidanceTracking';
 import { LocationAccessSheet } from '@/components/location/LocationAccessSheet';
 import { SavePlaceSheet } from '@/components/saved/SavePlaceSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import type { Cue } from '@/domain/guidance/cues';
 import { getCurrentStep } from '@/domain/guidance/session';
-import { isRideStep } from '@/domain/guidance/steps';
+import { getActivity, isRideStep } from '@/domain/guidance/steps';
+import { isDropOffNear } from '@/domain/guidance/tripProgress';
 import type { Guidance } from '@/domain/guidance/types';
+import { isFeederLeg } from '@/domain/planner/tripOption';
 import { useStores } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useIsInForeground } from '@/hooks/useIsInForeground';
 import { useTranslate } from '@/hooks/useTranslate';
 
-type ModalName = 'driverCard' | 'confirmEnd' | 'savePlace' | 'locationAccess';
+type ModalName = 'driverCard' | 'confirmEnd' | 'savePlace' | 'locationAccess' | 'stepList';
 
 function ActiveGuidance({ guidance }: { guidance: Guidance }): ReactElement {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const [modalName, setModalName] = useState<ModalName | null>(null);
-  const [driverCardLegIndex, setDriverCardLegIndex] = useState(0);
-  const closeModal = (): void => setModalName(null);
+  const closeModal = useCallback(() => setModalName(null), []);
+  const showDriverCard = useCallback(() => setModalName('driverCard'), []);
 
   const destination = guidance.itinerary.option.to;
   const hasEnded = guidance.session.state === 'ended';
   const step = getCurrentStep(guidance);
-  const dropOff = isRideStep(step) ? step.leg.to : null;
+  const hasDriver = isRideStep(step) || getActivity(step) === 'takingFeeder';
 
   const isFocused = useIsFocused();
   const isVisible = useIsInForeground() && isFocused;
   const access = useLocationAccess(isVisible);
   const accessProblem = access === 'granted' || hasEnded ? null : access;
   useGuidanceTracking(isVisible && access === 'granted');
-  useGuidanceCues(guidance, isFocused);
+  useGuidanceCues(guidance, isFocused, revealAlert);
   useWakeLock(isFocused && !hasEnded);
+  useStoredTripRefresh(isVisible);
 
-  // A modal closes with its subject: the driver card must not hide the instruction to get off.
-  if (modalName === 'driverCard' && (!dropOff || step.legIndex !== driverCardLegIndex))
-    closeModal();
+  // A modal closes with its subject.
+  if (modalName === 'driverCard' && !hasDriver) closeModal();
   if (modalName === 'locationAccess' && !accessProblem) closeModal();
 
-  // A swipe in a crowded jeep can trigger Back, so it asks before ending the alerts.
   useHardwareBack(
     () => (hasEnded ? navigation.popToTop() : setModalName('confirmEnd')),
     isFocused && modalName === null,
   );
 
-  function showDriverCard(): void {
-    setDriverCardLegIndex(step.legIndex);
-    setModalName('driverCard');
+  /** No modal may hide an alert. The driver card shows "Get ready" itself. */
+  function revealAlert(alert: Cue): void {
+    if (modalName !== 'driverCard' || alert !== 'getReady') closeModal();
   }
 
   function endGuidance(): void {
@@ -75,7 +79,7 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }): ReactElement {
         <GuidanceLayout
           guidance={guidance}
           hasLocationAccess={access === 'granted'}
-          onShowDriverCard={dropOff ? showDriverCard : undefined}
+          onShowDriverCard={hasDriver ? showDriverCard : undefined}
           warning={
             <GuidanceWarning
               guidance={guidance}
@@ -91,13 +95,21 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }): ReactElement {
               onDone={() => navigation.popToTop()}
             />
           ) : (
-            <TripControls guidance={guidance} onEnd={endGuidance} />
+            <TripControls guidance={guidance} onOpenModal={setModalName} />
           )}
         </GuidanceLayout>
       </View>
 
-      {modalName === 'driverCard' && dropOff && (
-        <DriverCard dropOff={dropOff} onClose={closeModal} />
+      {modalName === 'driverCard' && (
+        <DriverCard
+          dropOff={step.leg.to}
+          isHired={isFeederLeg(step.leg) && step.leg.mode === 'tricycle'}
+          isDropOffNear={isDropOffNear(step, guidance.session)}
+          onClose={closeModal}
+        />
+      )}
+      {modalName === 'stepList' && (
+        <StepList itinerary={guidance.itinerary} shownStepIndex={step.index} onClose={closeModal} />
       )}
       {modalName === 'savePlace' && <SavePlaceSheet place={destination} onClose={closeModal} />}
       {modalName === 'locationAccess' && accessProblem && (
@@ -107,7 +119,7 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }): ReactElement {
         <ConfirmSheet
           title={t('guidance.confirmEnd.title')}
           message={t('guidance.confirmEnd.message')}
-          confirmLabel={t('guidance.end')}
+          confirmLabel={t('guidance.confirmEnd.confirm')}
           cancelLabel={t('guidance.confirmEnd.cancel')}
           onConfirm={endGuidance}
           onCancel={closeModal}

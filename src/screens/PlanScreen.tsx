@@ -2,6 +2,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { InterruptedTrip } from '@/components/guidance/InterruptedTrip';
 import { Wordmark } from '@/components/illustrations/Wordmark';
 import { NetworkMap } from '@/components/map/NetworkMap';
 import { ServiceNotices } from '@/components/notices/TravelNotices';
@@ -35,6 +36,7 @@ function PlanForm(): ReactElement {
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.panelContent}>
       <View style={styles.form}>
+        <InterruptedTrip />
         <View style={layoutStyles.tightRow}>
           <AppText
             role="heading"

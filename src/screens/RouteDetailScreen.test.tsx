@@ -80,7 +80,9 @@ test('says so when an update removes the open route', async () => {
 });
 
 function changeRoute18(fields: Partial<RouteLine>) {
-  const routes = createDataset().routes.map((route) => (route.code === '18' ? { ...route, ...fields } : route));
+  const routes = createDataset().routes.map((route) =>
+    route.code === '18' ? { ...route, ...fields } : route,
+  );
   return { bundledDataset: createDataset({ routes }) };
 }
 
@@ -138,10 +140,15 @@ describe('Report a mistake', () => {
   });
 
   test('shows the address on a phone without a mail app', async () => {
-    await openRoute('18', { contactEmail, openUrl: () => Promise.reject(new Error('No handler.')) });
+    await openRoute('18', {
+      contactEmail,
+      openUrl: () => Promise.reject(new Error('No handler.')),
+    });
 
     await pressButton('Report a mistake');
 
-    expect(await screen.findByText(`No mail app found. Write to ${contactEmail}.`)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(`No mail app found. Write to ${contactEmail}.`),
+    ).toBeOnTheScreen();
   });
 });

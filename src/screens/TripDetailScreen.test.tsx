@@ -153,6 +153,7 @@ test('an Undo during guidance does not replace the trip that End returns to', as
 
   await pressButton('Undo');
   await pressButton('End');
+  await pressButton('End guidance');
 
   expect(await screen.findByRole('button', { name: 'Avoid this route: 7' })).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import { openRecordStorage } from '@/services/storage/recordStorage';
 import { createRecordWriter } from '@/services/storage/recordWriter';
 import { openReleases } from '@/services/updater/releaseManager';
 
+import { createGuidanceStore, type GuidanceState } from './guidanceStore';
 import { createPreferencesStore, type PreferencesState } from './preferencesStore';
 import { createSavedStore, type SavedState } from './savedStore';
 import type { ToastState } from './toastStore';
@@ -14,6 +15,7 @@ import { createUpdateStore, type UpdateState } from './updateStore';
 
 interface PersistedStores {
   dataset: StoreApi<ActiveData>;
+  guidance: StoreApi<GuidanceState>;
   preferences: StoreApi<PreferencesState>;
   saved: StoreApi<SavedState>;
   update: StoreApi<UpdateState>;
@@ -39,6 +41,7 @@ export async function loadPersistedStores(
 
   return {
     dataset: releases.activeData,
+    guidance: createGuidanceStore(records),
     preferences,
     saved: createSavedStore(records, saveRecord),
     update: createUpdateStore(records, {

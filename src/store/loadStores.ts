@@ -4,7 +4,7 @@ import type { ActiveData } from '@/domain/indexes/activation';
 import type { AppServices } from '@/services/appServices';
 
 import { createBaseMapStore, type BaseMapState } from './baseMapStore';
-import { createGuidanceStore, type GuidanceState } from './guidanceStore';
+import type { GuidanceState } from './guidanceStore';
 import { loadPersistedStores } from './loadPersistedStores';
 import { createLocationRequestStore, type LocationRequestState } from './locationRequestStore';
 import { createPlaceSelectionStore, type PlaceSelectionState } from './placeSelectionStore';
@@ -37,7 +37,6 @@ export async function loadStores(services: AppServices): Promise<AppStores> {
   return {
     ...persistedStores,
     baseMap: createBaseMapStore(persistedStores.dataset, services.writeMapSource),
-    guidance: createGuidanceStore(),
     locationRequest,
     placeSelection: createPlaceSelectionStore(locationRequest),
     toast,

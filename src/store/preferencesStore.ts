@@ -14,6 +14,8 @@ interface Preferences {
   passengerType: PassengerType;
   language: Language;
   isVoiceMuted: boolean;
+  /** Whether the rider has been told that alerts need the app open. */
+  hasSeenForegroundHint: boolean;
 }
 
 export interface PreferencesState extends Preferences {
@@ -24,6 +26,7 @@ export interface PreferencesState extends Preferences {
   setPassengerType: (passengerType: PassengerType) => void;
   setLanguage: (language: Language) => void;
   setVoiceMuted: (isVoiceMuted: boolean) => void;
+  dismissForegroundHint: () => void;
 }
 
 type PreferenceName = keyof Preferences;
@@ -36,6 +39,7 @@ const SCHEMAS: { [Name in PreferenceName]: z.ZodType<Preferences[Name]> } = {
   passengerType: z.enum(['regular', 'discounted']),
   language: z.enum(LANGUAGES),
   isVoiceMuted: z.boolean(),
+  hasSeenForegroundHint: z.boolean(),
 };
 
 /** Only the user's choices are stored, so the language follows the phone until one is chosen. */
@@ -49,6 +53,7 @@ function readPreferences(records: RecordStorage, deviceLanguage: Language): Pref
     passengerType: readChoice('passengerType') ?? 'regular',
     language: readChoice('language') ?? deviceLanguage,
     isVoiceMuted: readChoice('isVoiceMuted') ?? false,
+    hasSeenForegroundHint: readChoice('hasSeenForegroundHint') ?? false,
   };
 }
 
@@ -80,6 +85,7 @@ export function createPreferencesStore(
       },
       setPassengerType: (passengerType) => setPreference('passengerType', passengerType),
       setLanguage: (language) => setPreference('language', language),
+      dismissForegroundHint: () => setPreference('hasSeenForegroundHint', true),
       setVoiceMuted: (isVoiceMuted) => setPreference('isVoiceMuted', isVoiceMuted),
     };
   });

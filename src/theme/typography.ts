@@ -8,6 +8,8 @@ export const fontFamilies = {
 };
 
 export const textStyles = {
+  /** Legible from the driver's seat. */
+  placard: { fontFamily: fontFamilies.bold, fontSize: 38, lineHeight: 44, letterSpacing: -0.6 },
   hero: { fontFamily: fontFamilies.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
   title: { fontFamily: fontFamilies.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
   header: { fontFamily: fontFamilies.semibold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },

@@ -10,6 +10,25 @@ import { openTrip, pressButton } from '@test/userActions';
 
 type Overrides = Partial<Omit<AppServices, 'location'>> & { location?: FakeLocation };
 
+/** The fix filter believes a sudden move once this many fixes agree. */
+const AGREEING_FIX_COUNT = 5;
+
+export function moveRider(
+  location: FakeLocation,
+  eastM: number,
+  northM: number,
+  fields: Partial<LocationFix> = {},
+) {
+  for (let fixIndex = 0; fixIndex < AGREEING_FIX_COUNT; fixIndex++) {
+    act(() => location.emitFix(createFix(createPoint(eastM, northM), fields)));
+  }
+}
+
+export async function endGuidance() {
+  await pressButton('End');
+  await pressButton('End guidance');
+}
+
 /**
  * Starts guidance in the real App: a walk from (-220, 0) to (0, 0), route 12B north to (0, 4000),
  * and a walk to Capitol Park at (-60, 4000).
@@ -23,9 +42,7 @@ export async function startGuidance({
   await pressButton('Start guidance');
   await waitFor(() => expect(location.getWatchCount()).toBe(location.access === 'granted' ? 1 : 0));
 
-  function moveTo(eastM: number, northM: number, fields: Partial<LocationFix> = {}) {
-    act(() => location.emitFix(createFix(createPoint(eastM, northM), fields)));
-  }
+  const moveTo = moveRider.bind(null, location);
 
   function boardJeep() {
     moveTo(0, 0);

@@ -8,7 +8,7 @@ import { DRIVING_NORTH } from '@test/fixtures/guidedTrip';
 import { advanceTime, emitAppState, pressHardwareBack } from '@test/systemEvents';
 import { pressButton } from '@test/userActions';
 
-import { startGuidance } from './startGuidance';
+import { endGuidance, startGuidance } from './startGuidance';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -19,10 +19,26 @@ test('End releases the location watch and the wake lock', async () => {
   expect(location.getWatchCount()).toBe(1);
   expect(releaseWakeLock).not.toHaveBeenCalled();
 
-  await pressButton('End');
+  await endGuidance();
 
   expect(location.getWatchCount()).toBe(0);
   expect(releaseWakeLock).toHaveBeenCalledTimes(1);
+});
+
+test('End asks before it ends guidance', async () => {
+  const { location } = await startGuidance();
+  await pressButton('End');
+  await pressButton('Keep going');
+  expect(location.getWatchCount()).toBe(1);
+});
+
+test('fixes too poor to use raise a banner of their own', async () => {
+  const { moveTo } = await startGuidance();
+  for (const elapsedMs of [15_000, 16_000]) {
+    moveTo(-220, 0, { accuracyM: 900 });
+    await advanceTime(elapsedMs);
+  }
+  expect(screen.getByText('Weak GPS signal')).toBeOnTheScreen();
 });
 
 test('arrival lets the screen sleep', async () => {

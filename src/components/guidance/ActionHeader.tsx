@@ -1,13 +1,35 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { createStylesHook } from '@/hooks/useTheme';
 import { radii, spacing } from '@/theme/metrics';
 
-export const ACTION_ICON_SIZE = 32;
+export const ACTION_ICON_SIZE = 30;
+
+const MIN_REGULAR_HEIGHT = 700;
+
+/** True when the map leaves room for essentials only. The list of all steps has the rest. */
+export function useIsCondensed(): boolean {
+  const isShort = useSafeAreaFrame().height < MIN_REGULAR_HEIGHT;
+  return useIsCompactLayout() || isShort;
+}
+
+/** A line of the step card, below the action. */
+export function AdviceLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <View style={layoutStyles.row}>
+      <Icon name={icon} color="accent" />
+      <AppText variant={useIsCondensed() ? 'secondary' : 'row'} isTabular style={layoutStyles.fill}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
 
 interface ActionHeaderProps {
   /** Drawn in `onAccent`, or in `accent` when `isUrgent`. */
@@ -32,15 +54,18 @@ export function ActionHeader({
   children,
 }: ActionHeaderProps): ReactElement {
   const styles = useStyles();
-  const isCompact = useIsCompactLayout();
+  const isCondensed = useIsCondensed();
   const color = isUrgent ? 'onAccent' : 'text';
   const description = (
     <View style={styles.lines}>
-      <AppText role="heading" variant="header" color={color} maxFontSizeMultiplier={1.5}>
+      <AppText role="heading" variant={isCondensed ? 'button' : 'header'} color={color}>
         {action}
       </AppText>
       {detail ? (
-        <AppText color={isUrgent ? color : 'secondaryText'} maxFontSizeMultiplier={1.5}>
+        <AppText
+          variant={isCondensed ? 'secondary' : 'row'}
+          color={isUrgent ? color : 'secondaryText'}
+        >
           {detail}
         </AppText>
       ) : null}
@@ -48,22 +73,36 @@ export function ActionHeader({
   );
 
   return (
-    <View style={[styles.header, isUrgent && styles.urgentHeader]}>
+    <View
+      style={[
+        isCondensed ? styles.condensedHeader : styles.header,
+        isUrgent && styles.urgentHeader,
+      ]}
+    >
       <View accessible style={styles.action}>
         <View style={layoutStyles.row}>
           <View
-            style={[styles.tile, isCompact && styles.compactTile, isUrgent && styles.urgentTile]}
+            style={[
+              styles.tile,
+              isCondensed && styles.condensedTile,
+              isUrgent && styles.urgentTile,
+            ]}
           >
             {icon}
           </View>
           <View style={[layoutStyles.fill, styles.lines]}>
-            <AppText variant="hero" color={color} isTabular maxFontSizeMultiplier={1.15}>
+            <AppText
+              variant={isCondensed ? 'title' : 'hero'}
+              color={color}
+              isTabular
+              maxFontSizeMultiplier={1.3}
+            >
               {headline}
             </AppText>
-            {!isCompact && description}
+            {!isCondensed && description}
           </View>
         </View>
-        {isCompact && description}
+        {isCondensed && description}
       </View>
       {children}
     </View>
@@ -72,6 +111,7 @@ export function ActionHeader({
 
 const useStyles = createStylesHook((colors) => ({
   header: { gap: spacing.sm, padding: spacing.gutter },
+  condensedHeader: { gap: spacing.xs, padding: spacing.sm },
   urgentHeader: { backgroundColor: colors.accent },
   action: { gap: spacing.xs },
   tile: {
@@ -84,7 +124,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.card,
     backgroundColor: colors.accent,
   },
-  compactTile: { width: 44, height: 44, borderRadius: radii.tile },
+  condensedTile: { width: 38, height: 38, borderRadius: radii.tile },
   urgentTile: { backgroundColor: colors.onAccent },
   lines: { gap: spacing.xxs },
 }));

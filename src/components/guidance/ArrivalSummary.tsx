@@ -11,7 +11,10 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import type { PlaceRef } from '@/domain/places/types';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useTranslate } from '@/hooks/useTranslate';
+import { formatPlaceLabel } from '@/i18n/describePlace';
 import { spacing } from '@/theme/metrics';
+
+import { useIsCondensed } from './ActionHeader';
 
 interface ArrivalSummaryProps {
   destination: PlaceRef;
@@ -21,12 +24,13 @@ interface ArrivalSummaryProps {
 
 export function ArrivalSummary({ destination, onSave, onDone }: ArrivalSummaryProps): ReactElement {
   const t = useTranslate();
+  const isCondensed = useIsCondensed();
   const isSaved = useIsPlaceSaved(destination);
   const dispatchEvent = useAppStore('guidance', (state) => state.dispatchEvent);
   return (
     <>
       <View style={styles.summary}>
-        <Illustration name="arrived" width={150} />
+        {!isCondensed && <Illustration name="arrived" width={130} />}
         <View style={layoutStyles.tightRow}>
           <Icon name="checkmark-circle" color="success" />
           <AppText
@@ -40,7 +44,7 @@ export function ArrivalSummary({ destination, onSave, onDone }: ArrivalSummaryPr
           </AppText>
         </View>
         <AppText variant="title" isCentered maxFontSizeMultiplier={1.2} numberOfLines={2}>
-          {destination.label}
+          {formatPlaceLabel(t, destination)}
         </AppText>
         <IconButton
           icon="arrow-undo-outline"

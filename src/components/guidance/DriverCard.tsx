@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Hint } from '@/components/ui/Hint';
+import { Icon } from '@/components/ui/Icon';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Screen } from '@/components/ui/Screen';
 import type { Waypoint } from '@/domain/planner/types';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
@@ -18,35 +20,53 @@ const translateForDriver = translators.hil;
 
 interface DriverCardProps {
   dropOff: Waypoint;
+  /** A tricycle is hired to a place, whereas a jeep or a shuttle is asked to stop there. */
+  isHired: boolean;
+  /** Repeats the alert of the step card, which this card covers. */
+  isDropOffNear: boolean;
   onClose: () => void;
 }
 
 /** Fills the screen with a request in Hiligaynon, for the rider to hold up to the driver. */
-export function DriverCard({ dropOff, onClose }: DriverCardProps): ReactElement {
+export function DriverCard({
+  dropOff,
+  isHired,
+  isDropOffNear,
+  onClose,
+}: DriverCardProps): ReactElement {
   const t = useTranslate();
   const styles = useStyles();
   const marginBottom = useSafeAreaInsets().bottom + spacing.md;
   const { title: name, detail } = describeWaypoint(translateForDriver, dropOff);
-  const translation = `${t('guidance.driver.request')} ${describeWaypoint(t, dropOff).title}. ${t('guidance.driver.thanks')}`;
+  const requestKey = isHired ? 'guidance.driver.hireRequest' : 'guidance.driver.request';
+  const closingKey = isHired ? 'guidance.driver.fareQuestion' : 'guidance.driver.thanks';
+  const translation = `${t(requestKey)}: ${describeWaypoint(t, dropOff).title}. ${t(closingKey)}`;
   useHardwareBack(onClose);
 
   return (
     <View style={StyleSheet.absoluteFill}>
       <Screen>
+        {isDropOffNear && (
+          <View role="alert" style={[layoutStyles.row, styles.alert]}>
+            <Icon name="megaphone" size={28} color="onAccent" />
+            <AppText
+              variant="title"
+              color="onAccent"
+              maxFontSizeMultiplier={1.1}
+              style={layoutStyles.fill}
+            >
+              {t('guidance.getReady')}
+            </AppText>
+          </View>
+        )}
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <View accessible style={styles.request}>
             <AppText variant="hero" isCentered maxFontSizeMultiplier={1.2}>
-              {translateForDriver('guidance.driver.request')}
+              {translateForDriver(requestKey)}
             </AppText>
             <View style={styles.plate}>
               <View style={styles.pinstripe}>
-                <AppText
-                  variant="hero"
-                  color="onSignboard"
-                  isCentered
-                  maxFontSizeMultiplier={1}
-                  style={styles.name}
-                >
+                <AppText variant="placard" color="onSignboard" isCentered maxFontSizeMultiplier={1}>
                   {name}
                 </AppText>
                 {detail !== null && (
@@ -62,7 +82,7 @@ export function DriverCard({ dropOff, onClose }: DriverCardProps): ReactElement 
               </View>
             </View>
             <AppText variant="title" isCentered maxFontSizeMultiplier={1.2}>
-              {translateForDriver('guidance.driver.thanks')}
+              {translateForDriver(closingKey)}
             </AppText>
           </View>
           {t !== translateForDriver && (
@@ -98,7 +118,12 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.brand,
     borderRadius: radii.tile,
   },
-  // Legible from the driver's seat.
-  name: { fontSize: 38, lineHeight: 44 },
+  alert: {
+    marginTop: spacing.xs,
+    marginHorizontal: spacing.md,
+    padding: spacing.gutter,
+    borderRadius: radii.banner,
+    backgroundColor: colors.accent,
+  },
   closeButton: { marginTop: spacing.xs, marginHorizontal: spacing.gutter },
 }));

@@ -1,19 +1,25 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GuidanceMap } from '@/components/map/GuidanceMap';
+import { MaxFontScaleContext } from '@/components/ui/AppText';
 import { BottomPanel } from '@/components/ui/BottomPanel';
 import { findRejoinPoint } from '@/domain/guidance/direction';
 import { getCurrentStep } from '@/domain/guidance/session';
+import { isPreviewing } from '@/domain/guidance/tripProgress';
 import type { Guidance } from '@/domain/guidance/types';
 import { useLayoutHeight } from '@/hooks/useLayoutHeight';
 import { spacing } from '@/theme/metrics';
 
+import { useIsCondensed } from './ActionHeader';
 import { MapControls } from './MapControls';
 import { StepCard } from './StepCard';
 
 const ESTIMATED_OVERLAY_HEIGHT = 190;
+
+/** The screen height on which the condensed card and panel just fit at the default text size. */
+const MIN_SCREEN_HEIGHT = 460;
 
 interface GuidanceLayoutProps {
   guidance: Guidance;
@@ -34,19 +40,23 @@ export function GuidanceLayout({
   children,
 }: GuidanceLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const maxFontScale = Math.max(1, useSafeAreaFrame().height / MIN_SCREEN_HEIGHT);
+  const panelStyle = useIsCondensed() ? styles.condensedPanel : styles.panel;
   const [topHeight, measureTop] = useLayoutHeight(ESTIMATED_OVERLAY_HEIGHT);
   const [bottomHeight, measureBottom] = useLayoutHeight(ESTIMATED_OVERLAY_HEIGHT);
   const [isFollowing, setIsFollowing] = useState(true);
+  const startFollowing = useCallback(() => setIsFollowing(true), []);
   const stopFollowing = useCallback(() => setIsFollowing(false), []);
 
   const { option } = guidance.itinerary;
   const { state, deviation, isAlighting } = guidance.session;
-  const fix = hasLocationAccess ? guidance.session.fix : null;
+  // Without a position, the map frames the step that is shown.
+  const fix = hasLocationAccess && !isPreviewing(guidance.session) ? guidance.session.fix : null;
   const { leg, legIndex } = getCurrentStep(guidance);
   const hasEnded = state === 'ended';
 
   return (
-    <>
+    <MaxFontScaleContext value={maxFontScale}>
       <GuidanceMap
         option={option}
         currentLegIndex={hasEnded ? option.legs.length : legIndex}
@@ -59,29 +69,28 @@ export function GuidanceLayout({
       <View onLayout={measureTop} style={[styles.top, { paddingTop: insets.top + spacing.xs }]}>
         {(!hasEnded || isAlighting) && <StepCard guidance={guidance} />}
       </View>
-      {!hasEnded && (
-        <MapControls
-          isFollowing={isFollowing}
-          onRecentre={() => setIsFollowing(true)}
-          onShowDriverCard={onShowDriverCard}
-        />
-      )}
-      <View onLayout={measureBottom} style={styles.bottom}>
+      <View style={styles.visibleMap}>
+        {!hasEnded && (
+          <MapControls
+            isFollowing={isFollowing}
+            onRecentre={startFollowing}
+            onShowDriverCard={onShowDriverCard}
+          />
+        )}
+      </View>
+      <View onLayout={measureBottom}>
         {warning}
-        <BottomPanel style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+        <BottomPanel style={[panelStyle, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
           {children}
         </BottomPanel>
       </View>
-    </>
+    </MaxFontScaleContext>
   );
 }
 
 const styles = StyleSheet.create({
   top: { flexShrink: 1, paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
-  bottom: { marginTop: 'auto', pointerEvents: 'box-none' },
-  panel: {
-    gap: spacing.sm,
-    paddingTop: spacing.gutter,
-    paddingHorizontal: spacing.sheetGutter,
-  },
+  visibleMap: { flexGrow: 1, minHeight: '35%', pointerEvents: 'box-none' },
+  panel: { gap: spacing.sm, paddingTop: spacing.gutter, paddingHorizontal: spacing.sheetGutter },
+  condensedPanel: { gap: spacing.xs, paddingTop: spacing.sm, paddingHorizontal: spacing.gutter },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useGpsPlace } from '@/components/location/useCurrentLocation';
@@ -12,24 +12,28 @@ import type { Guidance } from '@/domain/guidance/types';
 import { validateEndpoints } from '@/domain/planner/validateEndpoints';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useColors } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useTripSearch } from '@/hooks/useTripSearch';
 import type { AccessProblem } from '@/services/location/types';
-import { radii, shadows, spacing } from '@/theme/metrics';
+import { iconSizes, radii, shadows, spacing } from '@/theme/metrics';
+
+import { useIsCondensed } from './ActionHeader';
 
 const COLOR_NAMES_BY_SEVERITY = {
   error: { foreground: 'onAccent', background: 'warning' },
   notice: { foreground: 'onToast', background: 'toast' },
 } as const;
 
+const FOREGROUND_HINT_DURATION_MS = 30_000;
+
 interface WarningBannerProps {
   severity: keyof typeof COLOR_NAMES_BY_SEVERITY;
   icon: IconName;
   title: string;
   advice: string;
-  action?: { label: string; onPress: () => void };
+  /** A condensed banner shows only the action's icon. */
+  action?: { label: string; shortLabel?: string; icon: IconName; onPress: () => void };
 }
 
 /** A solid banner: a tinted one does not stand out from the map in sunlight. */
@@ -41,37 +45,75 @@ function WarningBanner({
   action,
 }: WarningBannerProps): ReactElement {
   const { foreground, background } = COLOR_NAMES_BY_SEVERITY[severity];
-  // A notice may stay for the whole trip, so it leaves a compact layout's room to the step card.
-  const isCondensed = useIsCompactLayout() && severity === 'notice';
+  const isCondensed = useIsCondensed();
+  // A notice may stay for the whole trip, so it leaves a small screen's room to the step card.
+  const hasAdvice = !isCondensed || severity === 'error';
   return (
-    <View style={[styles.banner, { backgroundColor: useColors()[background] }]}>
-      <View style={layoutStyles.row}>
-        <Icon name={icon} size={28} color={foreground} />
-        <View accessible style={layoutStyles.fill}>
-          <AppText
-            variant={isCondensed ? 'label' : 'header'}
-            color={foreground}
-            maxFontSizeMultiplier={1.3}
-          >
-            {title}
+    <View
+      style={[
+        layoutStyles.row,
+        styles.banner,
+        isCondensed && styles.condensedBanner,
+        { backgroundColor: useColors()[background] },
+      ]}
+    >
+      {!(isCondensed && action) && <Icon name={icon} size={iconSizes.control} color={foreground} />}
+      <View accessible style={layoutStyles.fill}>
+        <AppText variant={isCondensed ? 'label' : 'button'} color={foreground}>
+          {title}
+        </AppText>
+        {hasAdvice && (
+          <AppText variant={isCondensed ? 'caption' : 'secondary'} color={foreground}>
+            {advice}
           </AppText>
-          {!isCondensed && (
-            <AppText variant="secondary" color={foreground} maxFontSizeMultiplier={1.3}>
-              {advice}
-            </AppText>
-          )}
-        </View>
-        {action && isCondensed && (
-          <IconButton
-            variant="inset"
-            icon="settings-outline"
-            accessibilityLabel={action.label}
-            onPress={action.onPress}
-          />
         )}
       </View>
-      {action && !isCondensed && <Button isCompact variant="neutral" {...action} />}
+      {action && isCondensed && (
+        <IconButton
+          variant="inset"
+          icon={action.icon}
+          accessibilityLabel={action.label}
+          onPress={action.onPress}
+        />
+      )}
+      {action && !isCondensed && (
+        <Button
+          isCompact
+          variant="neutral"
+          label={action.shortLabel ?? action.label}
+          accessibilityLabel={action.label}
+          onPress={action.onPress}
+        />
+      )}
     </View>
+  );
+}
+
+/** Tells the rider, on their first guided trip, that alerts need the app open. */
+function ForegroundHint(): ReactElement | null {
+  const t = useTranslate();
+  const hasSeenHint = useAppStore('preferences', (state) => state.hasSeenForegroundHint);
+  const dismissHint = useAppStore('preferences', (state) => state.dismissForegroundHint);
+
+  useEffect(() => {
+    if (hasSeenHint) return;
+    const timer = setTimeout(dismissHint, FOREGROUND_HINT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [hasSeenHint, dismissHint]);
+
+  if (hasSeenHint) return null;
+  return (
+    <WarningBanner
+      severity="notice"
+      icon="phone-portrait-outline"
+      title={t('guidance.foregroundHint.title')}
+      advice={t('guidance.foregroundHint.advice')}
+      action={{
+        label: t('guidance.foregroundHint.dismiss'),
+        icon: 'checkmark',
+        onPress: dismissHint,
+      }}
+    />
   );
 }
 
@@ -115,7 +157,12 @@ export function GuidanceWarning({
         icon="location-outline"
         title={t('guidance.noAccess')}
         advice={t('guidance.manualHint')}
-        action={{ label: t(`location.${accessProblem}.title`), onPress: onResolveAccess }}
+        action={{
+          label: t(`location.${accessProblem}.title`),
+          shortLabel: t('guidance.turnOnLocation'),
+          icon: 'settings-outline',
+          onPress: onResolveAccess,
+        }}
       />
     );
   }
@@ -124,12 +171,13 @@ export function GuidanceWarning({
       <WarningBanner
         severity="notice"
         icon="locate-outline"
-        title={t('guidance.signalLost')}
+        title={t(session.signalProblem === 'weak' ? 'guidance.weakSignal' : 'guidance.signalLost')}
         advice={t('guidance.manualHint')}
       />
     );
   }
-  if (!deviation || !fix) return null;
+  if (state === 'ended') return null;
+  if (!deviation || !fix) return <ForegroundHint />;
   return (
     <WarningBanner
       severity="error"
@@ -138,6 +186,8 @@ export function GuidanceWarning({
       advice={t(`guidance.${deviation}.advice`)}
       action={{
         label: t('guidance.planAgain'),
+        shortLabel: t('guidance.planAgainShort'),
+        icon: 'refresh',
         onPress: () => planFromPoint(fix.point),
       }}
     />
@@ -146,7 +196,6 @@ export function GuidanceWarning({
 
 const styles = StyleSheet.create({
   banner: {
-    gap: spacing.sm,
     // The bottom panel's rounded corners overlap the banner.
     marginBottom: -radii.sheet,
     paddingTop: spacing.md,
@@ -155,5 +204,10 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     boxShadow: shadows.overMap,
+  },
+  condensedBanner: {
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: radii.sheet + spacing.xs,
   },
 });

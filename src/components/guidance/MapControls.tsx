@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -31,7 +31,7 @@ function DriverCardButton({ onPress }: { onPress: () => void }): ReactElement {
 }
 
 /** The buttons that float along the bottom of the visible map. */
-export function MapControls({
+export const MapControls = memo(function MapControls({
   isFollowing,
   onRecentre,
   onShowDriverCard,
@@ -66,7 +66,7 @@ export function MapControls({
       />
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   row: {

@@ -9,13 +9,23 @@ import { describeCues } from '@/i18n/describeCues';
 import { translators } from '@/i18n/translate';
 import type { HapticKind } from '@/services/haptics';
 
+function isAlert(cue: Cue): boolean {
+  return cue !== 'step' && cue !== 'maneuver';
+}
+
 function selectHaptic(cues: Cue[], session: GuidanceSession): HapticKind {
-  if (cues.some((cue) => cue !== 'step' && cue !== 'maneuver')) return 'warning';
+  if (cues.includes('getOff')) return 'getOff';
+  if (cues.includes('getReady')) return 'getReady';
+  if (cues.some(isAlert)) return 'warning';
   return session.state === 'ended' ? 'success' : 'selection';
 }
 
 /** Tells the rider of each change by vibration, voice and screen reader, while `isEnabled`. */
-export function useGuidanceCues(guidance: Guidance, isEnabled: boolean): void {
+export function useGuidanceCues(
+  guidance: Guidance,
+  isEnabled: boolean,
+  onAlert: (alert: Cue) => void,
+): void {
   const { playHaptic, speech } = useServices();
   const language = useAppStore('preferences', (state) => state.language);
   const isVoiceMuted = useAppStore('preferences', (state) => state.isVoiceMuted);
@@ -24,6 +34,7 @@ export function useGuidanceCues(guidance: Guidance, isEnabled: boolean): void {
 
   const playCues = useEffectEvent((cues: Cue[]) => {
     const text = describeCues(translators[language], cues, guidance, passengerType);
+    cues.filter(isAlert).forEach(onAlert);
     playHaptic(selectHaptic(cues, guidance.session));
     AccessibilityInfo.announceForAccessibility(text);
     if (isVoiceMuted) return;

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useAppStore, useServices } from '@/hooks/useAppContext';
+import { useCurrentMinuteMs } from '@/hooks/useClock';
 import type { LocationAccess } from '@/services/location/types';
 
 /** Android's quick settings switch location services without any event to the app. */
@@ -37,6 +38,13 @@ export function useLocationAccess(isEnabled: boolean): LocationAccess | null {
 export function useWakeLock(isEnabled: boolean): void {
   const { acquireWakeLock } = useServices();
   useEffect(() => (isEnabled ? acquireWakeLock() : undefined), [isEnabled, acquireWakeLock]);
+}
+
+/** Dates the stored trip each minute, and as the app leaves the screen, after which it may be killed. */
+export function useStoredTripRefresh(isVisible: boolean): void {
+  const refreshStoredTrip = useAppStore('guidance', (state) => state.refreshStoredTrip);
+  const currentMinuteMs = useCurrentMinuteMs();
+  useEffect(() => refreshStoredTrip(), [refreshStoredTrip, currentMinuteMs, isVisible]);
 }
 
 const TICK_INTERVAL_MS = 1000;

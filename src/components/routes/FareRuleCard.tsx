@@ -5,15 +5,15 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { Notice } from '@/components/ui/Notice';
+import { findFareRule } from '@/domain/dataset/fareRules';
 import type { FareRule, RouteLine } from '@/domain/dataset/types';
 import { listFareExamples } from '@/domain/routes/fareExamples';
+import { useAppStore } from '@/hooks/useAppContext';
 import { useColors } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatDate, formatFare } from '@/i18n/format';
 import { translators, type Translate } from '@/i18n/translate';
-import { Notice } from '@/components/ui/Notice';
-import { findFareRule } from '@/domain/dataset/fareRules';
-import { useAppStore } from '@/hooks/useAppContext';
 import { radii, spacing } from '@/theme/metrics';
 
 import { FareExampleTable } from './FareExampleTable';
@@ -41,7 +41,9 @@ function translateSource(t: Translate, source: string): string {
 function UpcomingFare({ rule }: { rule: FareRule }): ReactElement | null {
   const t = useTranslate();
   const upcomingRules = useAppStore('dataset', (state) => state.dataset.upcomingFareRules) ?? [];
-  const laterRules = upcomingRules.filter(({ effectiveDate }) => effectiveDate > rule.effectiveDate);
+  const laterRules = upcomingRules.filter(
+    ({ effectiveDate }) => effectiveDate > rule.effectiveDate,
+  );
   const nextRule = findFareRule(laterRules, rule.zoneId, rule.vehicleKind);
   if (!nextRule) return null;
   return (
@@ -72,7 +74,10 @@ export function FareRuleCard({ route, rule }: { route: RouteLine; rule: FareRule
       <AppText variant="body">{describeFareRule(t, rule)}</AppText>
       <FareExampleTable examples={listFareExamples(route, rule)} />
       <AppText variant="secondary" color="secondaryText">
-        {t('routes.fareSource', { source: translateSource(t, rule.source), date: formatDate(t, rule.effectiveDate) })}
+        {t('routes.fareSource', {
+          source: translateSource(t, rule.source),
+          date: formatDate(t, rule.effectiveDate),
+        })}
       </AppText>
       <UpcomingFare rule={rule} />
     </View>

@@ -23,13 +23,24 @@ export function ReportMistake({ route }: { route: RouteLine }): ReactElement | n
 
   function openDraft(address: string): void {
     const values = { route: formatRouteName(route), version };
-    const url = buildMailtoUrl(address, t('routes.report.subject', values), t('routes.report.body', values));
-    openUrl(url).catch(() => showToast({ kind: 'error', message: t('routes.report.failed', { address }) }));
+    const url = buildMailtoUrl(
+      address,
+      t('routes.report.subject', values),
+      t('routes.report.body', values),
+    );
+    openUrl(url).catch(() =>
+      showToast({ kind: 'error', message: t('routes.report.failed', { address }) }),
+    );
   }
 
   return (
     <>
-      <Button variant="neutral" icon="mail-outline" label={t('routes.report.button')} onPress={() => openDraft(contactEmail)} />
+      <Button
+        variant="neutral"
+        icon="mail-outline"
+        label={t('routes.report.button')}
+        onPress={() => openDraft(contactEmail)}
+      />
       <AppText variant="secondary" color="secondaryText" isCentered>
         {t('routes.report.hint')}
       </AppText>

@@ -1,9 +1,9 @@
-import { GuardedFlashList } from '@/components/ui/GuardedFlashList';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Divider } from '@/components/ui/Divider';
+import { GuardedFlashList } from '@/components/ui/GuardedFlashList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { RouteListItem } from '@/domain/routes/listRoutes';
 import { useAnnouncement } from '@/hooks/useAnnouncement';

@@ -5,8 +5,8 @@ import { RouteChip } from '@/components/trip/RouteChip';
 import { AppText } from '@/components/ui/AppText';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Touchable } from '@/components/ui/Touchable';
-import type { RouteListItem } from '@/domain/routes/listRoutes';
 import { MAX_ACCESS_WALK_M } from '@/domain/planner/limits';
+import type { RouteListItem } from '@/domain/routes/listRoutes';
 import { MAX_PASSING_DISTANCE_M, type RouteFeature } from '@/domain/routes/routeSearchIndex';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -28,7 +28,8 @@ export const ROUTE_TITLE_INSET = spacing.gutter + CHIP_COLUMN_WIDTH + spacing.sm
 
 function describeFeature(t: Translate, feature: RouteFeature): RouteFact {
   const { name } = feature;
-  if (feature.kind === 'street') return { text: t('routes.match.street', { name }), icon: 'trail-sign' };
+  if (feature.kind === 'street')
+    return { text: t('routes.match.street', { name }), icon: 'trail-sign' };
   if (feature.distanceM <= MAX_PASSING_DISTANCE_M) {
     return { text: t('routes.match.landmark', { name }), icon: 'location' };
   }

@@ -62,7 +62,12 @@ export function RouteSummary({ route }: { route: RouteLine }): ReactElement {
         />
       </View>
       {route.isUnconfirmed && (
-        <Notice icon="help-circle" tone="accent" title={t('routes.unconfirmed.title')} message={t('routes.unconfirmed.hint')} />
+        <Notice
+          icon="help-circle"
+          tone="accent"
+          title={t('routes.unconfirmed.title')}
+          message={t('routes.unconfirmed.hint')}
+        />
       )}
       {route.unmappedEnd && (
         <Notice

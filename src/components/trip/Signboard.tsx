@@ -8,7 +8,7 @@ import { formatSignboard } from '@/i18n/format';
 import { radii, spacing } from '@/theme/metrics';
 
 /** The plate in the jeep's windscreen, which is how a rider recognises the route. */
-export function Signboard({ route }: { route: RouteLine; size?: 'large' }): ReactElement {
+export function Signboard({ route }: { route: RouteLine }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.plate}>

@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useColors } from '@/hooks/useTheme';
 import type { ColorName } from '@/theme/colors';
 import { textStyles, type TextVariant } from '@/theme/typography';
+
+/** Limits the system's text size setting for a layout that cannot grow or scroll. */
+export const MaxFontScaleContext = createContext(2);
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -18,13 +21,15 @@ export function AppText({
   color = 'text',
   isTabular,
   isCentered,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const colors = useColors();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.min(maxFontSizeMultiplier ?? Infinity, maxFontScale)}
       style={[
         textStyles[variant],
         { color: colors[color] },

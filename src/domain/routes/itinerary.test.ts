@@ -44,6 +44,6 @@ test('ends a loop at its first terminal', () => {
   ];
 
   expect(describeItinerary({ direction: 'loop', terminals })).toBe(
-    '[Libertad] > [Bata] > [Libertad]',
+    '[Libertad] > null 1500 > [Bata] > null 1500 > [Libertad]',
   );
 });

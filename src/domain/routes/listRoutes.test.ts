@@ -62,7 +62,10 @@ describe('search', () => {
     ['Highland Resort', 3000],
   ])('lists the route nearest to %s with its distance', (name, distanceM) => {
     expect(listItems({ query: name })).toMatchObject([
-      { route: { code: '12B' }, matchedFeatures: [{ distanceM: expect.closeTo(distanceM, -1) as number }] },
+      {
+        route: { code: '12B' },
+        matchedFeatures: [{ distanceM: expect.closeTo(distanceM, -1) as number }],
+      },
     ]);
   });
 
@@ -99,7 +102,7 @@ describe('filters', () => {
     expect(describeList({ areaId: 'silay' })).toBe('SIL');
   });
 
-  test("keeps a city route that passes through the town", () => {
+  test('keeps a city route that passes through the town', () => {
     const { path } = createDataset().routes.find(({ code }) => code === 'SIL')!;
 
     expect(describeList({ areaId: 'silay' }, [createRoute({ code: '2', path })])).toBe('2, SIL');

@@ -55,7 +55,10 @@ export function listRoutes(
   const getDistanceM = (route: RouteLine): number => distancesM?.get(route) ?? 0;
 
   return routes
-    .filter((route) => areaId === null || route.area === areaId || index?.townIdsByRoute.get(route)?.has(areaId))
+    .filter(
+      (route) =>
+        areaId === null || route.area === areaId || index?.townIdsByRoute.get(route)?.has(areaId),
+    )
     .filter((route) => !isAirconOnly || route.vehicleKinds.includes('modern'))
     .filter((route) => !matches || matches.has(route))
     .filter((route) => !distancesM || distancesM.has(route))

@@ -51,8 +51,7 @@ const SEARCH_RADII_M = [300, 1500, 20_000];
 
 /** Why a route matches a name that is not its own. */
 export type RouteFeature =
-  | { kind: 'street'; name: string }
-  | { kind: 'landmark'; name: string; distanceM: number };
+  { kind: 'street'; name: string } | { kind: 'landmark'; name: string; distanceM: number };
 
 interface ServingRoute {
   route: RouteLine;
@@ -112,7 +111,11 @@ export function* buildRouteSearchIndex(
   const townIdsByRoute = new Map<RouteLine, Set<AreaId>>();
   const entriesByWord = new Map<string, SearchEntry[]>();
 
-  function addEntry(text: string, kind: SearchEntry['kind'], listRoutes: SearchEntry['listRoutes']): void {
+  function addEntry(
+    text: string,
+    kind: SearchEntry['kind'],
+    listRoutes: SearchEntry['listRoutes'],
+  ): void {
     const words = tokenizeName(text);
     const entry = { kind, wordCount: words.length, listRoutes };
     for (const word of words.concat(listCompounds(words))) appendValue(entriesByWord, word, entry);

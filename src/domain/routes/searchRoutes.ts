@@ -11,7 +11,12 @@ const FILLER_WORDS = new Set(['route', 'ruta', 'jeep', 'to', 'papuntang', 'pakad
 const MAX_SIMILARITY_GAP = 0.2;
 
 /** Added to a match's score, so that equally good matches rank in this order. */
-const BONUSES: Record<SearchEntry['kind'], number> = { route: 0.8, street: 0.5, majorLandmark: 0.2, landmark: 0 };
+const BONUSES: Record<SearchEntry['kind'], number> = {
+  route: 0.8,
+  street: 0.5,
+  majorLandmark: 0.2,
+  landmark: 0,
+};
 
 /** The score for matching a whole name rather than a small part of it. */
 const COVERAGE_WEIGHT = 0.2;
@@ -64,7 +69,9 @@ function matchPhrase(phrase: EntrySimilarities[]): RouteMatches {
       return { entry, nameScore: similarity + BONUSES[entry.kind] + COVERAGE_WEIGHT * coverage };
     })
     .sort((first, second) => second.nameScore - first.nameScore)
-    .filter(({ entry }, rank) => ['route', 'street'].includes(entry.kind) || rank < MAX_LANDMARK_RANK);
+    .filter(
+      ({ entry }, rank) => ['route', 'street'].includes(entry.kind) || rank < MAX_LANDMARK_RANK,
+    );
 
   const matches: RouteMatches = new Map();
   for (const { entry, nameScore } of bestEntries) {

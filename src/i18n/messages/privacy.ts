@@ -9,7 +9,7 @@ export const privacyMessages = defineMessages({
     },
     device: {
       title: 'Your trips stay on this phone',
-      text: 'Your location, searches and saved places are never sent to us. Location is used only while the app is open.',
+      text: 'Your location, searches and saved places are never sent to us. Location is used only while the app is open. So that you can continue a trip, its two places and its jeeps are kept until it ends, or for three hours. Where you have been is never saved.',
     },
     updates: {
       title: 'Route updates',
@@ -28,7 +28,7 @@ export const privacyMessages = defineMessages({
     },
     device: {
       title: 'Nasa telepono lang ang biyahe mo',
-      text: 'Hindi ipinapadala sa amin ang lokasyon mo, mga hinanap at naka-save na lugar. Ginagamit lang ang lokasyon habang bukas ang app.',
+      text: 'Hindi ipinapadala sa amin ang lokasyon mo, mga hinanap at naka-save na lugar. Ginagamit lang ang lokasyon habang bukas ang app. Para maituloy ang biyahe, itinatabi ang dalawang lugar at mga jeep nito hanggang matapos ito, o nang tatlong oras. Hindi sine-save ang mga dinaanan mo.',
     },
     updates: {
       title: 'Mga update sa ruta',
@@ -47,7 +47,7 @@ export const privacyMessages = defineMessages({
     },
     device: {
       title: 'Sa telepono lang ang imo biyahe',
-      text: 'Wala ginapadala sa amon ang imo lokasyon, mga ginpangita kag natago nga lugar. Ginagamit lang ang lokasyon samtang bukas ang app.',
+      text: 'Wala ginapadala sa amon ang imo lokasyon, mga ginpangita kag natago nga lugar. Ginagamit lang ang lokasyon samtang bukas ang app. Para mapadayon ang biyahe, ginatago ang duha ka lugar kag mga jeep sini tubtob matapos ini, ukon sa sulod sang tatlo ka oras. Wala ginatago ang imo mga gin-agyan.',
     },
     updates: {
       title: 'Mga update sa ruta',
