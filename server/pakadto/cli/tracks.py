@@ -28,6 +28,13 @@ def import_track(
             "--loop/--no-loop", help="Close the path. Default: if it ends near its start."
         ),
     ] = None,
+    is_recording: Annotated[
+        bool | None,
+        typer.Option(
+            "--recording/--drawing",
+            help="Remove GPS errors, or keep the line as it is. Default: by the line's points.",
+        ),
+    ] = None,
     allows_overwrite: Annotated[
         bool, typer.Option("--overwrite", help="Replace an existing path file.")
     ] = False,
@@ -39,7 +46,7 @@ def import_track(
         raise PakadtoError(f"--id {route_id!r} {error}") from error
     if output_file.exists() and not allows_overwrite:
         raise PakadtoError(f"{output_file} exists; pass --overwrite to replace it")
-    path = import_path(file, selectors or [], directory, is_loop)
+    path = import_path(file, selectors or [], directory, is_loop, is_recording)
     write_atomically(output_file, path.format_csv().encode())
     print_import_report(path, output_file)
 
@@ -47,6 +54,8 @@ def import_track(
 def print_import_report(path: ImportedPath, output_file: Path) -> None:
     shape = "loop" if path.is_loop else "open path"
     named_count = sum(street is not None for street in path.streets)
+    for note in path.notes:
+        typer.echo(note)
     typer.echo(
         f"Wrote {output_file}: {shape} of {path.length_m / 1000:.1f} km, "
         f"{len(path.points)} points, starting at {path.points[0]}.\n"

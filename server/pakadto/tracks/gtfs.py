@@ -7,9 +7,11 @@ from pathlib import Path, PurePosixPath
 
 from pakadto.schemas.dataset import LatLng
 from pakadto.tracks.layers import read_features
-from pakadto.tracks.track import Track
+from pakadto.tracks.track import Track, TrackKind
 
 SHAPE_COLUMNS = ["shape_id", "shape_pt_sequence", "shape_pt_lat", "shape_pt_lon"]
+NO_SHAPE_PROBLEM = "has no shape: none of its trips has a shape_id that shapes.txt defines"
+ONE_SHAPE_WARNING = "One direction of the route has no shape in the feed, and is not in the path."
 
 
 def read_gtfs_tracks(feed: Path) -> Iterator[Track]:
@@ -19,18 +21,27 @@ def read_gtfs_tracks(feed: Path) -> Iterator[Track]:
     shapes = read_shapes(f"{prefix}/shapes.txt")
     # Route id -> shape id -> direction id, in the order of the feed's trips.
     directions: dict[str | None, dict[str, str | None]] = defaultdict(dict)
+    all_directions: dict[str | None, set[str | None]] = defaultdict(set)
     for trip in read_features(f"{prefix}/trips.txt", 0):
+        route_id, direction_id = trip.fields.get("route_id"), trip.fields.get("direction_id")
+        all_directions[route_id].add(direction_id)
         if (shape_id := trip.fields.get("shape_id", "")) in shapes:
-            directions[trip.fields.get("route_id")][shape_id] = trip.fields.get("direction_id")
+            directions[route_id][shape_id] = direction_id
 
     for route in read_features(f"{prefix}/routes.txt", 0):
         names = route.get_values("route_id", "route_short_name", "route_long_name")
-        direction_by_shape = directions[route.fields.get("route_id")]
-        if len(set(direction_by_shape.values())) == len(direction_by_shape):
-            yield Track(names, [shapes[shape_id] for shape_id in direction_by_shape])
+        route_id = route.fields.get("route_id")
+        shape_ids = list(directions[route_id])
+        shaped_directions = set(directions[route_id].values())
+        if not shape_ids:
+            yield Track(names, TrackKind.PLANNED, [], problem=NO_SHAPE_PROBLEM)
+        elif len(shaped_directions) < len(shape_ids):
+            for shape_id in shape_ids:
+                yield Track([shape_id, *names], TrackKind.PLANNED, [shapes[shape_id]])
         else:
-            for shape_id in direction_by_shape:
-                yield Track([shape_id, *names], [shapes[shape_id]])
+            warning = None if shaped_directions == all_directions[route_id] else ONE_SHAPE_WARNING
+            parts = [shapes[shape_id] for shape_id in shape_ids]
+            yield Track(names, TrackKind.PLANNED, parts, warning=warning)
 
 
 def read_shapes(dataset: str) -> dict[str, list[LatLng]]:

@@ -10,14 +10,24 @@ from pathlib import Path
 
 import shapely
 
-from pakadto.geometry import measure_distance_m, project_points
+from pakadto.geometry import measure_distance_m, project_points, unproject_points
 from pakadto.schemas.dataset import LatLng
 from pakadto.source.directory import read_source
 from pakadto.source.rows import PathRow
 from pakadto.source.table import Table
+from pakadto.tracks.cleaning import trace_track
+from pakadto.tracks.lines import (
+    MAX_GAP_M,
+    SIMPLIFICATION_TOLERANCE_M,
+    Line,
+    join_lines,
+    measure_length_m,
+    simplify_line,
+)
+from pakadto.tracks.loops import close_loop, is_round_trip, trim_overrun
 from pakadto.tracks.reader import read_tracks
-from pakadto.tracks.simplify import close_loop, find_turning_points, is_round_trip, join_parts
-from pakadto.tracks.track import select_tracks
+from pakadto.tracks.track import Track, select_tracks
+from pakadto.validation.paths import MAX_SEGMENT_LENGTH_M
 
 MAX_STREET_OFFSET_M = 25
 
@@ -27,6 +37,8 @@ class ImportedPath:
     points: list[LatLng]
     streets: list[str | None]
     """One per segment."""
+    notes: list[str]
+    """One sentence for each correction."""
 
     @property
     def is_loop(self) -> bool:
@@ -45,16 +57,42 @@ class ImportedPath:
 
 
 def import_path(
-    file: Path, selectors: list[str], source_directory: Path, is_loop: bool | None = None
+    file: Path,
+    selectors: list[str],
+    source_directory: Path,
+    is_loop: bool | None = None,
+    is_recording: bool | None = None,
 ) -> ImportedPath:
-    """If `is_loop` is None, the path is closed when it ends near its start."""
-    tracks = select_tracks(read_tracks(file), selectors)
-    points = join_parts([part for track in tracks for part in track.parts])
-    if is_loop is None:
-        is_loop = is_round_trip(points)
-    turning_points = find_turning_points(close_loop(points) if is_loop else points)
+    points, notes = trace_path(select_tracks(read_tracks(file), selectors), is_loop, is_recording)
     known_paths = read_source(source_directory).paths.values()
-    return ImportedPath(turning_points, find_street_names(turning_points, known_paths))
+    return ImportedPath(points, find_street_names(points, known_paths), notes)
+
+
+def trace_path(
+    tracks: list[Track], is_loop: bool | None = None, is_recording: bool | None = None
+) -> tuple[list[LatLng], list[str]]:
+    """Return the turning points of the joined `tracks`, and a note for each correction.
+
+    If `is_loop` is None, the path is closed when it ends near its start.
+    """
+    traces = [trace_track(track, is_recording) for track in tracks]
+    notes = [track.warning for track in tracks if track.warning]
+    notes += [note for _, track_notes in traces for note in track_notes]
+    line = simplify_line(join_lines([track_line for track_line, _ in traces], MAX_GAP_M))
+    if is_loop is not False:
+        lap = trim_overrun(line)
+        overrun_m = measure_length_m(line) - measure_length_m(lap)
+        if overrun_m > SIMPLIFICATION_TOLERANCE_M:
+            notes.append(f"Removed an overrun of {overrun_m:,.0f} m beyond one lap of the loop.")
+        if is_loop or is_round_trip(lap):
+            line = close_loop(lap)
+    return split_long_segments(line), notes
+
+
+def split_long_segments(line: Line) -> list[LatLng]:
+    """Split a long straight road, which `validate` would otherwise report as a jump."""
+    split_line = shapely.LineString(line).segmentize(0.9 * MAX_SEGMENT_LENGTH_M)
+    return unproject_points(shapely.get_coordinates(split_line))
 
 
 def find_street_names(points: list[LatLng], paths: Iterable[Table[PathRow]]) -> list[str | None]:

@@ -7,7 +7,6 @@ import pyogrio.raw
 import shapely
 
 from pakadto.errors import PakadtoError
-from pakadto.schemas.dataset import LatLng
 from pakadto.source.cells import normalize_cell
 
 WGS84_NAMES = (None, "EPSG:4326", "EPSG:4979", "OGC:CRS84")
@@ -46,13 +45,3 @@ def read_features(dataset: Path | str, layer: int | str, **read_options: object)
         )
         for index, geometry in enumerate(geometries)
     ]
-
-
-def list_points(geometry: shapely.Geometry) -> list[LatLng]:
-    """Convert from the [lng, lat] order of vector files."""
-    return [(lat, lng) for lng, lat in shapely.get_coordinates(geometry).tolist()]
-
-
-def list_line_parts(geometry: shapely.Geometry | None) -> list[list[LatLng]]:
-    lines = (part for part in shapely.get_parts(geometry) if isinstance(part, shapely.LineString))
-    return [list_points(line) for line in lines if not line.is_empty]

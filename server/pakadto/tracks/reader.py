@@ -1,50 +1,78 @@
 """Lists the lines in a GPX, KML, KMZ, GeoJSON or GTFS file."""
 
+import io
+import json
 import zipfile
-from collections import defaultdict
 from collections.abc import Iterator
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from typing import Any
 
-import pyogrio
+import pyogrio.raw
 from pyogrio.errors import DataLayerError, DataSourceError
-from shapely.errors import GEOSException
 
 from pakadto.errors import PakadtoError
 from pakadto.schemas.dataset import LatLng
+from pakadto.tracks.gpx import read_gpx_tracks
 from pakadto.tracks.gtfs import read_gtfs_tracks
-from pakadto.tracks.layers import list_line_parts, list_points, read_features
-from pakadto.tracks.track import Track
+from pakadto.tracks.layers import WGS84_NAMES, read_features
+from pakadto.tracks.track import Track, TrackKind
 
 MAX_UNCOMPRESSED_BYTES = 100_000_000
-READ_ERRORS = (DataLayerError, DataSourceError, GEOSException, ValueError, zipfile.BadZipFile)
+READ_ERRORS = (DataLayerError, DataSourceError, ValueError, zipfile.BadZipFile)
+
+GeoJsonGeometry = dict[str, Any] | None
 
 
-def read_drawn_tracks(file: Path) -> Iterator[Track]:
+def read_geometry_tracks(file: Path) -> Iterator[Track]:
     for layer_index in range(len(pyogrio.list_layers(file))):
-        for feature in read_features(file, layer_index):
-            yield Track(feature.get_values("id", "name"), list_line_parts(feature.geometry))
+        features = read_features(file, layer_index, read_geometry=False)
+        for feature, geometry in zip(features, read_geometries(file, layer_index), strict=True):
+            if parts := list_line_parts(geometry):
+                yield Track(feature.get_values("id", "name"), TrackKind.GEOMETRY, parts)
 
 
-def read_gpx_tracks(file: Path) -> Iterator[Track]:
-    """Read the point layers, because recorders write one-point segments, which are not lines."""
-    for element in ("track", "route"):
-        # Line index -> segment index -> points.
-        segments: dict[int, dict[str | None, list[LatLng]]] = defaultdict(lambda: defaultdict(list))
-        columns = [f"{element}_fid", "track_seg_id"]
-        for point in read_features(file, f"{element}_points", columns=columns):
-            line_index = int(point.fields[f"{element}_fid"])
-            segments[line_index][point.fields.get("track_seg_id")] += list_points(point.geometry)
-        for line_index, line in enumerate(read_features(file, f"{element}s", read_geometry=False)):
-            yield Track(line.get_values("name"), list(segments[line_index].values()))
+def read_geometries(file: Path, layer_index: int) -> list[GeoJsonGeometry]:
+    """Have GDAL convert a layer to GeoJSON in WGS 84.
+
+    Shapely can neither reproject, nor load a line that has a one-point part among its others.
+    """
+    metadata, _, wkb, _ = pyogrio.raw.read(file, layer=layer_index, columns=[], force_2d=True)
+    output = io.BytesIO()
+    pyogrio.raw.write(
+        output,
+        wkb,
+        field_data=[],
+        fields=[],
+        driver="GeoJSON",
+        geometry_type="Unknown",
+        crs=metadata["crs"] or "EPSG:4326",
+        layer_options={"RFC7946": metadata["crs"] not in WGS84_NAMES},
+    )
+    return [feature["geometry"] for feature in json.loads(output.getvalue())["features"]]
+
+
+def list_line_parts(geometry: GeoJsonGeometry) -> list[list[LatLng]]:
+    """Skip points, polygons, and the one-point line that a stray click leaves."""
+    match geometry:
+        case {"type": "GeometryCollection", "geometries": members}:
+            return [part for member in members for part in list_line_parts(member)]
+        case {"type": "MultiLineString", "coordinates": coordinates}:
+            lines = coordinates
+        case {"type": "LineString", "coordinates": coordinates}:
+            lines = [coordinates]
+        case _:
+            lines = []
+    parts = ([(lat, lng) for lng, lat in line] for line in lines)
+    return [part for part in parts if len(set(part)) > 1]
 
 
 READERS_BY_SUFFIX = {
     ".gpx": read_gpx_tracks,
-    ".kml": read_drawn_tracks,
-    ".kmz": read_drawn_tracks,
-    ".geojson": read_drawn_tracks,
-    ".json": read_drawn_tracks,
+    ".kml": read_geometry_tracks,
+    ".kmz": read_geometry_tracks,
+    ".geojson": read_geometry_tracks,
+    ".json": read_geometry_tracks,
     ".zip": read_gtfs_tracks,
 }
 
@@ -61,7 +89,7 @@ def read_tracks(path: Path) -> list[Track]:
         link = Path(directory) / f"track{path.suffix.lower()}"
         link.symlink_to(path.resolve())
         try:
-            tracks = [track for track in reader(link) if track.parts]
+            tracks = list(reader(link))
         except READ_ERRORS as error:
             # After the semicolon, pyogrio gives advice on its own API.
             cause = str(error).replace(str(link), path.name).partition(";")[0]

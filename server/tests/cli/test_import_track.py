@@ -3,7 +3,7 @@ import pytest
 from pakadto.source.rows import PathRow
 from pakadto.source.table import read_table
 from tests.support import compile_content
-from tests.tracks.track_files import write_geojson
+from tests.tracks.track_files import write_geojson, write_timed_gpx
 
 # The two halves of the fixture's square loop. The second ends 109 m before the first starts.
 OUTBOUND = [(10.66, 122.95), (10.67, 122.95), (10.67, 122.96)]
@@ -69,3 +69,21 @@ def test_id_must_be_a_plain_file_name(run_import):
 def test_missing_file_is_named(run_cli, source, tmp_path):
     result = run_cli("import-track", tmp_path / "missing.gpx", source, "--id", "new")
     assert "missing.gpx" in result.stderr
+
+
+@pytest.fixture
+def run_spike_import(run_cli, source, tmp_path):
+    """Import a straight ride of 1.1 km with a spike of 550 m."""
+    fixes = {second: (10.66 + second / 20_000, 122.95) for second in range(201)}
+    write_timed_gpx(tmp_path / "ride.gpx", fixes | {100: (10.665, 122.955)})
+    return lambda *options: run_cli(
+        "import-track", tmp_path / "ride.gpx", source, "--id", "new", *options
+    )
+
+
+def test_removed_spike_is_reported(run_spike_import):
+    assert "Removed 1 GPS spike(s) of 1 fix(es), up to 547 m from" in run_spike_import().stdout
+
+
+def test_drawing_option_keeps_every_point(run_spike_import):
+    assert "open path of 2.2 km" in run_spike_import("--drawing").stdout

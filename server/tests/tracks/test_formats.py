@@ -1,3 +1,4 @@
+import json
 import zipfile
 from functools import partial
 
@@ -8,8 +9,9 @@ from pakadto.errors import PakadtoError
 from pakadto.files import SERVER_DIRECTORY
 from pakadto.geometry import project_points
 from pakadto.tracks import reader
+from pakadto.tracks.importer import trace_path
 from pakadto.tracks.reader import READERS_BY_SUFFIX, read_tracks
-from pakadto.tracks.simplify import find_turning_points, join_parts
+from pakadto.tracks.track import select_tracks
 from tests.tracks import track_files
 
 OUTBOUND = [(10.66, 122.95), (10.67, 122.95), (10.67, 122.96)]
@@ -70,6 +72,61 @@ def test_paused_recording_keeps_a_one_point_segment(tmp_path):
     assert read_tracks(tmp_path / "ride.gpx")[0].parts == [OUTBOUND[:1], OUTBOUND]
 
 
+def test_segments_are_sorted_by_time(tmp_path):
+    track_files.write_timed_gpx(tmp_path / "ride.gpx", {60: OUTBOUND[1]}, {0: OUTBOUND[0]})
+    assert read_tracks(tmp_path / "ride.gpx")[0].parts == [OUTBOUND[:1], OUTBOUND[1:2]]
+
+
+def test_missing_time_is_interpolated(tmp_path):
+    track_files.write_timed_gpx(
+        tmp_path / "ride.gpx", dict(zip([0, None, 60], OUTBOUND, strict=True))
+    )
+    assert read_tracks(tmp_path / "ride.gpx")[0].times_s == [0, 30, 60]
+
+
+def test_garmin_route_is_refused_by_its_cause(tmp_path):
+    (tmp_path / "route.gpx").write_text("""<?xml version="1.0"?>
+        <gpx version="1.1" xmlns:gpxx="http://www.garmin.com/xmlschemas/GpxExtensions/v3"><rte>
+        <rtept lat="10.66" lon="122.95"><extensions><gpxx:RoutePointExtension>
+        <gpxx:rpt lat="10.67" lon="122.95"/></gpxx:RoutePointExtension></extensions></rtept>
+        <rtept lat="10.67" lon="122.96"/></rte></gpx>""")
+    with pytest.raises(PakadtoError, match="convert the route to a track"):
+        select_tracks(read_tracks(tmp_path / "route.gpx"), [])
+
+
+def test_nested_multigeometry_gives_every_line_but_a_stray_click(tmp_path):
+    outbound, click, inbound = map(track_files.format_kml_line, [OUTBOUND, OUTBOUND[:1], INBOUND])
+    (tmp_path / "drawn.kml").write_text(f"""<kml xmlns="http://www.opengis.net/kml/2.2"><Document>
+        <Placemark><MultiGeometry>{outbound}<MultiGeometry>{click}{inbound}</MultiGeometry>
+        </MultiGeometry></Placemark><Placemark>{click}</Placemark></Document></kml>""")
+    assert [track.parts for track in read_tracks(tmp_path / "drawn.kml")] == [[OUTBOUND, INBOUND]]
+
+
+def test_projected_line_is_converted_to_degrees(tmp_path):
+    line = {"type": "LineString", "coordinates": [[500_000, 1_180_000], [500_000, 1_181_000]]}
+    layer = {
+        "type": "FeatureCollection",
+        "crs": {"type": "name", "properties": {"name": "EPSG:32651"}},
+        "features": [{"type": "Feature", "properties": {}, "geometry": line}],
+    }
+    (tmp_path / "utm.geojson").write_text(json.dumps(layer))
+    [[start, _]] = read_tracks(tmp_path / "utm.geojson")[0].parts
+    # An easting of 500 km is the zone's central meridian.
+    assert start == pytest.approx((10.675, 123), abs=0.001)
+
+
+def test_gtfs_route_without_a_shape_says_so(tmp_path):
+    track_files.write_gtfs(tmp_path / "feed.zip", [])
+    with pytest.raises(PakadtoError, match="route R1, Test Route has no shape"):
+        select_tracks(read_tracks(tmp_path / "feed.zip"), ["R1"])
+
+
+def test_gtfs_direction_without_a_shape_is_reported(tmp_path):
+    track_files.write_gtfs(tmp_path / "feed.zip", OUTBOUND, [])
+    _, [note] = trace_path(read_tracks(tmp_path / "feed.zip"))
+    assert "One direction of the route has no shape" in note
+
+
 def test_gtfs_directions_form_one_track(tmp_path):
     track_files.write_gtfs(tmp_path / "feed.zip", OUTBOUND, INBOUND)
     assert [track.parts for track in read_tracks(tmp_path / "feed.zip")] == [[OUTBOUND, INBOUND]]
@@ -99,6 +156,6 @@ def test_every_route_of_the_public_feed_imports_within_15_m():
     tracks = read_tracks(PUBLIC_FEED)
     assert len(tracks) == 32
     for track in tracks:
-        points = join_parts(track.parts)
-        path = shapely.LineString(project_points(find_turning_points(points)))
+        points = [point for part in track.parts for point in part]
+        path = shapely.LineString(project_points(trace_path([track], is_loop=False)[0]))
         assert shapely.distance(shapely.points(project_points(points)), path).max() < 15

@@ -2,6 +2,7 @@
 
 import json
 import zipfile
+from datetime import UTC, datetime
 
 
 def write_gpx(file, *segments):
@@ -14,18 +15,38 @@ def write_gpx(file, *segments):
     file.write_text(f'<?xml version="1.0"?><gpx version="1.1"><trk>{body}</trk></gpx>')
 
 
+def write_timed_gpx(file, *segments):
+    """Each segment maps a Unix time, or None, to a point."""
+
+    def format_fix(time_s, point):
+        time = (
+            "" if time_s is None else f"<time>{datetime.fromtimestamp(time_s, UTC):%FT%TZ}</time>"
+        )
+        return f'<trkpt lat="{point[0]}" lon="{point[1]}">{time}</trkpt>'
+
+    body = "".join(
+        f"<trkseg>{''.join(format_fix(*fix) for fix in fixes.items())}</trkseg>"
+        for fixes in segments
+    )
+    file.write_text(f'<?xml version="1.0"?><gpx version="1.1"><trk>{body}</trk></gpx>')
+
+
 def write_gpx_route(file, points):
     body = "".join(f'<rtept lat="{lat}" lon="{lng}"/>' for lat, lng in points)
     file.write_text(f'<?xml version="1.0"?><gpx version="1.1"><rte>{body}</rte></gpx>')
 
 
-def format_kml(points):
+def format_kml_line(points):
     coordinates = " ".join(f"{lng},{lat},0" for lat, lng in points)
+    return f"<LineString><coordinates>{coordinates}</coordinates></LineString>"
+
+
+def format_kml(points):
     return f"""<?xml version="1.0"?>
         <kml xmlns="http://www.opengis.net/kml/2.2"><Document>
         <Folder><Placemark><Point><coordinates>122.9,10.6</coordinates></Point></Placemark></Folder>
         <Folder><Placemark><name>Route</name>
-        <LineString><coordinates>{coordinates}</coordinates></LineString>
+        {format_kml_line(points)}
         </Placemark></Folder></Document></kml>"""
 
 
