@@ -52,6 +52,8 @@ CATEGORY_BY_VALUE = {
     value: category for category, values in PLACE_VALUES.items() for value in values.split()
 }
 
+# These carry the name of their owner or of the place that they serve.
+FIXTURE_VALUES = frozenset({"atm", "bench", "information", "parking", "parking_entrance", "shelter", "toilets", "vending_machine"})
 # Values of `place` for a purok, sitio or hacienda.
 LOCALITY_VALUES = frozenset(
     {
@@ -105,11 +107,14 @@ def classify_place(tags: Mapping[str, str]) -> LandmarkCategory | None:
         return LandmarkCategory.SUBDIVISION
     if tags.get("place") == "square":
         return LandmarkCategory.PARK
-    if tags.get("building", "no") == "no":
+    if tags.get("amenity") in FIXTURE_VALUES or tags.get("tourism") in FIXTURE_VALUES:
         return None
-    if tags["building"] == "residential":
-        return LandmarkCategory.BUSINESS
-    return CATEGORY_BY_VALUE.get(tags["building"], LandmarkCategory.BUSINESS)
+    if "tourism" in tags or "historic" in tags:
+        return LandmarkCategory.ATTRACTION
+    building_category = CATEGORY_BY_VALUE.get(tags.get("building", ""))
+    if building_category not in {None, LandmarkCategory.SUBDIVISION}:
+        return building_category
+    return LandmarkCategory.BUSINESS if tags.keys() & {"amenity", "leisure", "building"} else None
 
 
 def classify_use(tags: Mapping[str, str]) -> LandmarkCategory | None:
