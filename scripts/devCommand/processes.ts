@@ -2,7 +2,8 @@ import type { ConcurrentlyCommandInput } from 'concurrently';
 
 import { LOOPBACK_ADDRESS } from './network';
 import { EXPO_ENVIRONMENT } from '../support/expoCli';
-import { PYTHON_PATH, SERVER_DIRECTORY } from '../support/paths';
+import { DEV_DATABASE_PATH, PYTHON_PATH, SERVER_DIRECTORY } from '../support/paths';
+import { createDatabaseEnvironment } from '../support/serverCli';
 
 export interface Endpoints {
   /** This computer's address as the phone sees it. */
@@ -21,6 +22,7 @@ export function defineProcesses(endpoints: Endpoints): ConcurrentlyCommandInput[
       name: 'server',
       command: `"${PYTHON_PATH}" -m pakadto serve --host ${listenAddress} --port ${serverPort}`,
       cwd: SERVER_DIRECTORY,
+      env: createDatabaseEnvironment(DEV_DATABASE_PATH),
     },
     {
       name: 'preview',

@@ -2,33 +2,37 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { ensureMapPack } from '../support/mapPack';
-import { SHARED_MAP_DIRECTORY } from '../support/paths';
+import { DEV_DATABASE_PATH, SHARED_MAP_DIRECTORY } from '../support/paths';
 import { runServerCommand } from '../support/serverCli';
 
-/** Migrates the database and publishes server/data, unless it is the current release. */
+/** Publishes server/data to the development database, unless it is the current release. */
 export async function seedDataset(): Promise<void> {
-  process.stdout.write(await runServerCommand(['publish', 'data', '--yes']));
-}
-
-function findMapDirectory(): string | undefined {
-  const configuredDirectory = process.env.PAKADTO_MAP_DIRECTORY;
-  if (configuredDirectory) return path.resolve(configuredDirectory);
-  return existsSync(SHARED_MAP_DIRECTORY) ? SHARED_MAP_DIRECTORY : undefined;
+  await publishRelease(['publish', 'data']);
 }
 
 /** Builds and publishes the map pack. The app works without one, so a failure is only reported. */
 export async function seedMapPack(signal: AbortSignal): Promise<void> {
-  const mapDirectory = findMapDirectory();
-  if (!mapDirectory) {
-    console.log(
-      'No map pack: PAKADTO_MAP_DIRECTORY is not set. Walks are straight-line estimates.',
-    );
+  const mapSource = findMapSource();
+  if (!mapSource) {
+    console.log('No map pack: PAKADTO_MAP_FILE is not set. Walks are straight-line estimates.');
     return;
   }
   try {
-    const packPath = await ensureMapPack(mapDirectory, signal);
-    process.stdout.write(await runServerCommand(['publish-map', packPath, '--yes'], { signal }));
+    console.log(`Preparing the map pack from ${mapSource}.`);
+    await publishRelease(['publish-map', await ensureMapPack(mapSource, signal)], signal);
   } catch (error) {
-    if (!signal.aborted) console.error(`No map pack from ${mapDirectory}. ${String(error)}`);
+    if (!signal.aborted) console.error(`No map pack from ${mapSource}. ${String(error)}`);
   }
+}
+
+function findMapSource(): string | undefined {
+  const configuredPath = process.env.PAKADTO_MAP_FILE || process.env.PAKADTO_MAP_DIRECTORY;
+  if (configuredPath) return path.resolve(process.env.INIT_CWD ?? '.', configuredPath);
+  return existsSync(SHARED_MAP_DIRECTORY) ? SHARED_MAP_DIRECTORY : undefined;
+}
+
+/** No rider receives these releases, so a suspicious change needs no confirmation. */
+async function publishRelease(args: string[], signal?: AbortSignal): Promise<void> {
+  const options = { databasePath: DEV_DATABASE_PATH, signal };
+  process.stdout.write(await runServerCommand([...args, '--yes'], options));
 }

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readdirSync, readFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import type { MapPack } from '@/domain/mapPack/types';
@@ -17,26 +17,30 @@ function listFiles(directory: string): string[] {
 }
 
 /** Hashes what determines a pack's content: the extract, the dataset's source and the builder. */
-function computeCacheKey(mapDirectory: string): string {
+function computeCacheKey(mapSource: string): string {
   const inputPaths = [
-    ...listFiles(mapDirectory),
     ...listFiles(path.join(SERVER_DIRECTORY, 'data')),
     ...listFiles(path.join(SERVER_DIRECTORY, 'pakadto')),
   ];
   const hash = createHash('sha256');
   for (const inputPath of inputPaths) hash.update(readFileSync(inputPath));
+  // A country's extract is too large to read at each start, so its metadata stands for it.
+  for (const mapPath of statSync(mapSource).isDirectory() ? listFiles(mapSource) : [mapSource]) {
+    const { size, mtimeMs } = statSync(mapPath);
+    hash.update(`${mapPath} ${size} ${mtimeMs}`);
+  }
   return hash.digest('hex').slice(0, 16);
 }
 
-/** Builds the map pack of `mapDirectory`, unless it is cached, and returns the file's path. */
+/** Builds the map pack of a file or directory, unless it is cached, and returns its path. */
 export async function ensureMapPack(
-  mapDirectory = SHARED_MAP_DIRECTORY,
+  mapSource = SHARED_MAP_DIRECTORY,
   signal?: AbortSignal,
 ): Promise<string> {
-  const packPath = path.join(CACHE_DIRECTORY, `${computeCacheKey(mapDirectory)}.json`);
+  const packPath = path.join(CACHE_DIRECTORY, `${computeCacheKey(mapSource)}.json`);
   if (!existsSync(packPath)) {
     mkdirSync(CACHE_DIRECTORY, { recursive: true });
-    await runServerCommand(['build-map', mapDirectory, '--output', packPath], { signal });
+    await runServerCommand(['build-map', mapSource, '--output', packPath], { signal });
   }
   return packPath;
 }

@@ -4,6 +4,8 @@ import path from 'node:path';
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
 export const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
+/** `npm run dev` publishes unfinished edits, so it never opens the database of real releases. */
+export const DEV_DATABASE_PATH = path.join(SERVER_DIRECTORY, 'dev.sqlite3');
 
 /** Generated output, ignored by git. */
 export const BUILD_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build');

@@ -15,12 +15,16 @@ interface ServerOptions {
   signal?: AbortSignal;
 }
 
+export function createDatabaseEnvironment(databasePath: string): Record<string, string> {
+  return { PAKADTO_DATABASE_URL: `sqlite:///${databasePath}` };
+}
+
 function createProcessOptions({ databasePath, signal }: ServerOptions): {
   cwd: string;
   env: NodeJS.ProcessEnv;
   signal?: AbortSignal;
 } {
-  const overrides = databasePath ? { PAKADTO_DATABASE_URL: `sqlite:///${databasePath}` } : {};
+  const overrides = databasePath ? createDatabaseEnvironment(databasePath) : {};
   return { cwd: SERVER_DIRECTORY, env: { ...process.env, ...overrides }, signal };
 }
 

@@ -53,7 +53,18 @@ CATEGORY_BY_VALUE = {
 }
 
 # These carry the name of their owner or of the place that they serve.
-FIXTURE_VALUES = frozenset({"atm", "bench", "information", "parking", "parking_entrance", "shelter", "toilets", "vending_machine"})
+FIXTURE_VALUES = frozenset(
+    {
+        "atm",
+        "bench",
+        "information",
+        "parking",
+        "parking_entrance",
+        "shelter",
+        "toilets",
+        "vending_machine",
+    }
+)
 # Values of `place` for a purok, sitio or hacienda.
 LOCALITY_VALUES = frozenset(
     {
