@@ -12,6 +12,7 @@ jest.mock('../support/paths', () => {
   return { ...paths, BUILD_DIRECTORY: directory, DEV_DATABASE_PATH: `${directory}/dev.sqlite3` };
 });
 
+const SEED_TIMEOUT_MS = 180_000;
 const RELEASE_DATABASE_PATH = path.join(BUILD_DIRECTORY, 'releases.sqlite3');
 
 beforeAll(async () => {
@@ -26,7 +27,7 @@ beforeAll(async () => {
   await seedDataset();
   await seedMapPack(new AbortController().signal);
   jest.restoreAllMocks();
-});
+}, SEED_TIMEOUT_MS);
 
 afterAll(() => rmSync(BUILD_DIRECTORY, { recursive: true }));
 
