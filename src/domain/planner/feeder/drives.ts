@@ -15,7 +15,7 @@ import type { RouteIndex } from '../routeIndex';
 import type { FeederLeg } from '../types';
 import { isOnRoad, searchRoads, snapToRoad } from './roadSearch';
 
-/** The typical length of a road relative to the straight line. */
+/** Road length over the straight line. The median to remote places around Bacolod is 1.27. */
 const ROAD_DETOUR_RATIO = 1.3;
 
 /** A pin this near a road is at its door: the pin of a school or a mall is in its middle. */
@@ -45,6 +45,10 @@ interface DriveTreeRequest {
 
 export function measureDriveM({ geometry, isStraightLine }: Drive): number {
   return measurePathLengthM(geometry) * (isStraightLine ? ROAD_DETOUR_RATIO : 1);
+}
+
+export function reverseDrive(drive: Drive | null): Drive | null {
+  return drive && { ...drive, geometry: [...drive.geometry].reverse() };
 }
 
 function estimateDrive(from: LatLng, to: LatLng): Drive {

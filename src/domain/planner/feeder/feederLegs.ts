@@ -1,4 +1,4 @@
-import type { Landmark } from '@/domain/dataset/types';
+import type { Connection, Landmark } from '@/domain/dataset/types';
 import { toLatLng, type LatLng } from '@/domain/geo/coordinates';
 import { measureBearingDeg, measureDistanceM } from '@/domain/geo/distance';
 import { getShortName } from '@/domain/places/landmarkIndex';
@@ -24,7 +24,7 @@ const STAND_NAME_PATTERN = /tricycle|traysikel|trike|trisikad|pedicab|toda\b/i;
 /** A mapped path between a road and a pin is used up to this multiple of the straight line. */
 const MAX_APPROACH_DETOUR_RATIO = 2;
 
-export type DriveDetails = Pick<FeederLeg, 'from' | 'to' | 'purpose' | 'connection'>;
+export type LegEnds = Pick<FeederLeg, 'from' | 'to' | 'purpose'>;
 
 function isTricycleStand({ category, name }: Landmark): boolean {
   return category === 'terminal' && STAND_NAME_PATTERN.test(name);
@@ -79,12 +79,17 @@ function resolveDriveEnd(
 }
 
 /** Returns the feeder leg of `drive`, with a walk at each end that lies off the road. */
-export function buildDriveLegs(index: RouteIndex, drive: Drive, details: DriveDetails): Leg[] {
+export function buildDriveLegs(
+  index: RouteIndex,
+  drive: Drive,
+  ends: LegEnds,
+  connection: Connection | null = null,
+): Leg[] {
   const { geometry, isStraightLine } = drive;
-  const { purpose, connection } = details;
+  const { purpose } = ends;
   const mode = connection?.mode ?? 'tricycle';
-  const from = resolveDriveEnd(index, details.from, geometry);
-  const to = resolveDriveEnd(index, details.to, geometry.slice(-2).reverse());
+  const from = resolveDriveEnd(index, ends.from, geometry);
+  const to = resolveDriveEnd(index, ends.to, geometry.slice(-2).reverse());
   const distanceM = Math.round(measureDriveM(drive));
   const leg: FeederLeg = {
     kind: 'feeder',
@@ -102,8 +107,8 @@ export function buildDriveLegs(index: RouteIndex, drive: Drive, details: DriveDe
       mode === 'tricycle' && purpose !== 'access' && distanceM > RETURN_ARRANGEMENT_DISTANCE_M,
   };
   return [
-    ...buildApproachLegs(index, details.from, from, 'access'),
+    ...buildApproachLegs(index, ends.from, from, 'access'),
     leg,
-    ...buildApproachLegs(index, to, details.to, 'egress'),
+    ...buildApproachLegs(index, to, ends.to, 'egress'),
   ];
 }

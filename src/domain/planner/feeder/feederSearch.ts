@@ -1,28 +1,26 @@
-/**
- * A tricycle costs the same per metre as a walk, plus a constant. It therefore enters the planner's
- * search as a walk that is `TRICYCLE_BOARDING_M` longer than its road.
- */
 import { toLatLng } from '@/domain/geo/coordinates';
 import { measureDistanceM } from '@/domain/geo/distance';
 import { measurePlanarDistanceM } from '@/domain/geo/projection';
-import type { Walk, WalkTree } from '@/domain/walking/walkModel';
 
-import { WALK_COST_PER_M } from '../cost';
-import { MIN_WALK_M } from '../limits';
+import { UNREACHABLE_COST, WALK_COST_PER_M } from '../cost';
+import { MAX_ACCESS_WALK_M, MIN_WALK_M } from '../limits';
 import { buildLegs, buildWalkLeg } from '../options/buildOption';
 import { buildEndpointWaypoint } from '../options/waypoints';
-import { createQueryEndpoint, resolveEndpoint, type Query, type QueryEndpoint } from '../query';
-import { findTrips } from '../selection/findTrips';
+import { resolveEndpoint, type Query, type QueryEndpoint } from '../query';
+import { ALTERNATIVE_MARGIN, findTrips } from '../selection/findTrips';
 import type { Trip } from '../selection/trip';
 import { isRideLeg } from '../tripOption';
 import type { FeederLeg, Leg, Waypoint } from '../types';
-import { buildDriveTree, findDrive, type Drive } from './drives';
-import { buildDriveLegs } from './feederLegs';
+import { findDrive, reverseDrive } from './drives';
+import { buildDriveLegs, type LegEnds } from './feederLegs';
+import {
+  addTricycle,
+  canWalkToRoute,
+  isTricycleAccess,
+  TRICYCLE_BOARDING_M,
+} from './tricycleEndpoint';
 
 const MAX_FEEDER_WALK_M = 1500;
-
-/** The walk that costs as much as one more jeep ride at the base fare: 23 points. */
-const TRICYCLE_BOARDING_M = 2300;
 
 /** A tricycle ride up to this long is worth offering beside a trip of lower cost. */
 export const MAX_SHORT_TRICYCLE_M = 3000;
@@ -33,75 +31,6 @@ export interface FeederTrip {
   cost: number;
 }
 
-interface TricycleAccess extends Walk {
-  drive: Drive;
-}
-
-function isTricycleAccess(walk: Walk): walk is TricycleAccess {
-  return 'drive' in walk;
-}
-
-function toTricycleAccess(drive: Drive | null): TricycleAccess | null {
-  return (
-    drive && {
-      ...drive,
-      drive,
-      distanceM: TRICYCLE_BOARDING_M + drive.costM,
-      getManeuvers: () => [],
-    }
-  );
-}
-
-function reverseDrive(drive: Drive | null): Drive | null {
-  return drive && { ...drive, geometry: [...drive.geometry].reverse() };
-}
-
-function isStopUsable({ index, avoidedRouteIds }: Query, stopIndex: number): boolean {
-  return index.stops[stopIndex].patternStops.some(
-    ({ patternIndex }) => !avoidedRouteIds.includes(index.patterns[patternIndex].route.id),
-  );
-}
-
-function canWalkToRoute(query: Query, { walkTree, maxWalkM }: QueryEndpoint): boolean {
-  const { stopIndexes, distancesM } = walkTree.nearbyStops;
-  return stopIndexes.some(
-    (stopIndex, index) => distancesM[index] <= maxWalkM && isStopUsable(query, stopIndex),
-  );
-}
-
-/** Extends `endpoint` by tricycle to stops up to `slackM` further by road than the nearest. */
-function addTricycle(query: Query, endpoint: QueryEndpoint, slackM: number): QueryEndpoint {
-  const { place, walkTree, maxWalkM } = endpoint;
-  const { costsByStop, findDriveTo } = buildDriveTree(query.index, {
-    root: toLatLng(place),
-    isStopUsable: (stopIndex) => isStopUsable(query, stopIndex),
-    slackM,
-  });
-
-  const distancesByStop = new Map<number, number>();
-  costsByStop.forEach((costM, stopIndex) => {
-    distancesByStop.set(stopIndex, Math.round(TRICYCLE_BOARDING_M + costM));
-  });
-  walkTree.nearbyStops.distancesM.forEach((walkM, index) => {
-    if (walkM <= maxWalkM) distancesByStop.set(walkTree.nearbyStops.stopIndexes[index], walkM);
-  });
-
-  const limitWalk = (walk: Walk | null): Walk | null =>
-    walk && walk.distanceM <= maxWalkM ? walk : null;
-  const tree: WalkTree = {
-    ...walkTree,
-    nearbyStops: {
-      stopIndexes: [...distancesByStop.keys()],
-      distancesM: [...distancesByStop.values()],
-    },
-    findWalkTo: (point) =>
-      limitWalk(walkTree.findWalkTo(point)) ?? toTricycleAccess(findDriveTo(point)),
-    findWalkFrom: (point) =>
-      limitWalk(walkTree.findWalkFrom(point)) ?? toTricycleAccess(reverseDrive(findDriveTo(point))),
-  };
-  return createQueryEndpoint(query.index, place, tree, Infinity);
-}
-
 function toFeederTrip(query: Query, trip: Trip): FeederTrip {
   const legs = buildLegs(query, trip).flatMap((leg, index, { length }) => {
     const isFirst = index === 0;
@@ -109,7 +38,7 @@ function toFeederTrip(query: Query, trip: Trip): FeederTrip {
     if ((!isFirst && index < length - 1) || !isTricycleAccess(walk)) return leg;
     const { from, to } = leg;
     const purpose = isFirst ? 'access' : 'egress';
-    return buildDriveLegs(query.index, walk.drive, { from, to, purpose, connection: null });
+    return buildDriveLegs(query.index, walk.drive, { from, to, purpose });
   });
   return { legs, cost: trip.metrics.cost };
 }
@@ -122,71 +51,89 @@ function hasWalkableRide(trip: FeederTrip, { place }: QueryEndpoint): boolean {
   return rides.filter((ride) => isNear(ride.from) || isNear(ride.to)).length > 1;
 }
 
-function findJeepTrips(query: Query): FeederTrip[] {
-  const endpoints = [query.from, query.to];
-  // A tricycle that went over half the way further might as well go all the way.
-  const maxSlackM = measurePlanarDistanceM(query.from.position, query.to.position) / 2;
+function getLowestCost(trips: FeederTrip[]): number {
+  return Math.min(...trips.map((trip) => trip.cost));
+}
 
-  function searchBetween([from, to]: QueryEndpoint[]): FeederTrip[] {
-    const extendedQuery = { ...query, from, to };
-    return findTrips(extendedQuery).map((trip) => toFeederTrip(extendedQuery, trip));
-  }
+/** Returns the trips between two extended endpoints that can compete with `knownTrips`. */
+function findJeepTrips(
+  query: Query,
+  [from, to]: QueryEndpoint[],
+  knownTrips: FeederTrip[],
+): FeederTrip[] {
+  const extendedQuery = { ...query, from, to };
+  const costLimit = Math.min(getLowestCost(knownTrips) + ALTERNATIVE_MARGIN, UNREACHABLE_COST);
+  return findTrips(extendedQuery, costLimit).map((trip) => toFeederTrip(extendedQuery, trip));
+}
 
-  function allowLongWalk({ place }: QueryEndpoint): QueryEndpoint {
-    return resolveEndpoint(query.index, place, MAX_FEEDER_WALK_M);
-  }
-
-  const tricycleEndpoints = endpoints.map((endpoint) =>
-    canWalkToRoute(query, endpoint)
-      ? endpoint
-      : addTricycle(query, endpoint, Math.min(TRICYCLE_BOARDING_M, maxSlackM)),
-  );
-  const trips = searchBetween(tricycleEndpoints);
-
-  const walkEndpoints = endpoints.map((endpoint, index) => {
-    const mayGain =
-      trips.length === 0 || !canWalkToRoute(query, endpoint) || hasWalkableRide(trips[0], endpoint);
-    const extended = mayGain && allowLongWalk(endpoint);
-    return extended && canWalkToRoute(query, extended) ? extended : tricycleEndpoints[index];
+/** Replaces each of `endpoints` by a long walk, where that could beat the cheapest of `knownTrips`. */
+function findLongWalkTrips(
+  query: Query,
+  endpoints: QueryEndpoint[],
+  knownTrips: FeederTrip[],
+): FeederTrip[] {
+  const walkEndpoints = endpoints.map((endpoint) => {
+    const hasTricycle = endpoint !== query.from && endpoint !== query.to;
+    if (!hasTricycle && knownTrips.length > 0 && !hasWalkableRide(knownTrips[0], endpoint))
+      return endpoint;
+    const walkEndpoint = resolveEndpoint(query.index, endpoint.place, MAX_FEEDER_WALK_M);
+    return canWalkToRoute(query, walkEndpoint) ? walkEndpoint : endpoint;
   });
-  if (walkEndpoints.some((endpoint) => !tricycleEndpoints.includes(endpoint))) {
-    trips.push(...searchBetween(walkEndpoints));
-  }
-  if (trips.length > 0) return trips;
+  const hasLongWalk = walkEndpoints.some((endpoint) => !endpoints.includes(endpoint));
+  return hasLongWalk ? findJeepTrips(query, walkEndpoints, knownTrips) : [];
+}
 
-  // The nearest routes do not connect in three rides.
-  return searchBetween(endpoints.map((endpoint) => addTricycle(query, endpoint, maxSlackM)));
+function findDirectWalk({ index }: Query, ends: LegEnds): FeederTrip[] {
+  const [from, to] = [ends.from, ends.to].map(toLatLng);
+  if (measureDistanceM(from, to) > MAX_FEEDER_WALK_M) return [];
+  const walk = index.walkRouter.buildWalkTree(from, MAX_FEEDER_WALK_M).findDirectWalk(to);
+  if (!walk) return [];
+  return [{ legs: [buildWalkLeg(walk, ends)], cost: walk.distanceM * WALK_COST_PER_M }];
+}
+
+/** Returns a tricycle for the whole way, if it is short or costs less than `knownTrips`. */
+function findDirectTricycle(query: Query, ends: LegEnds, knownTrips: FeederTrip[]): FeederTrip[] {
+  const { index } = query;
+  const [from, to] = [ends.from, ends.to].map(toLatLng);
+  const breakEvenM = getLowestCost(knownTrips) / WALK_COST_PER_M - TRICYCLE_BOARDING_M;
+  const maxCostM = Math.max(breakEvenM, MAX_SHORT_TRICYCLE_M);
+  // A search that starts in the countryside reaches its limit before the dense streets.
+  const drive = canWalkToRoute(query, query.from)
+    ? reverseDrive(findDrive(index, 'tricycle', [to, from], maxCostM))
+    : findDrive(index, 'tricycle', [from, to], maxCostM);
+  if (!drive) return [];
+  const cost = (TRICYCLE_BOARDING_M + drive.costM) * WALK_COST_PER_M;
+  return [{ legs: buildDriveLegs(index, drive, ends), cost }];
 }
 
 /**
  * Returns trips between the endpoints of `query` by jeep, tricycle and longer walks, in no
- * particular order. A leg that covers the whole way gets `purpose`.
+ * particular order. `purpose` is `direct` unless a connection covers the other part of the way.
  */
 export function findFeederTrips(query: Query, purpose: FeederLeg['purpose']): FeederTrip[] {
-  const { index } = query;
   const distanceM = measurePlanarDistanceM(query.from.position, query.to.position);
   if (distanceM < MIN_WALK_M) return [{ legs: [], cost: 0 }];
 
-  const trips = findJeepTrips(query);
-  const from = buildEndpointWaypoint(query.from.place);
-  const to = buildEndpointWaypoint(query.to.place);
-  const points = [from, to].map(toLatLng);
+  const endpoints = [query.from, query.to];
+  const [from, to] = endpoints.map(({ place }) => buildEndpointWaypoint(place));
+  const walks = findDirectWalk(query, { from, to, purpose });
+  if (getLowestCost(walks) <= MAX_ACCESS_WALK_M * WALK_COST_PER_M) return walks;
 
-  const walk =
-    distanceM <= MAX_FEEDER_WALK_M &&
-    index.walkRouter.buildWalkTree(points[0], MAX_FEEDER_WALK_M).findDirectWalk(points[1]);
-  if (walk) {
-    const legs = [buildWalkLeg(walk, { from, to, purpose })];
-    trips.push({ legs, cost: walk.distanceM * WALK_COST_PER_M });
-    if (walk.distanceM <= query.from.maxWalkM) return trips;
-  }
+  // A tricycle that went over half the way further might as well go all the way.
+  const maxSlackM = distanceM / 2;
+  const nearestEndpoints = endpoints.map((endpoint) =>
+    canWalkToRoute(query, endpoint)
+      ? endpoint
+      : addTricycle(query, endpoint, Math.min(TRICYCLE_BOARDING_M, maxSlackM)),
+  );
+  const repeatsFailedSearch =
+    purpose === 'direct' && nearestEndpoints.every((endpoint) => endpoints.includes(endpoint));
+  const trips = repeatsFailedSearch ? [] : findJeepTrips(query, nearestEndpoints, walks);
+  trips.push(...findLongWalkTrips(query, nearestEndpoints, [...trips, ...walks]), ...walks);
+  const directTricycles = findDirectTricycle(query, { from, to, purpose }, trips);
+  if (trips.length > 0) return [...trips, ...directTricycles];
 
-  const breakEvenM =
-    Math.min(...trips.map((trip) => trip.cost)) / WALK_COST_PER_M - TRICYCLE_BOARDING_M;
-  const drive = findDrive(index, 'tricycle', points, Math.max(breakEvenM, MAX_SHORT_TRICYCLE_M));
-  if (drive) {
-    const legs = buildDriveLegs(index, drive, { from, to, purpose, connection: null });
-    trips.push({ legs, cost: (TRICYCLE_BOARDING_M + drive.costM) * WALK_COST_PER_M });
-  }
-  return trips;
+  // The nearest routes do not connect, so a tricycle may reach others at either end.
+  const distantEndpoints = endpoints.map((endpoint) => addTricycle(query, endpoint, maxSlackM));
+  return [...findJeepTrips(query, distantEndpoints, directTricycles), ...directTricycles];
 }

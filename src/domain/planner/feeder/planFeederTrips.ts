@@ -53,7 +53,7 @@ function buildConnectionEnd(query: Query, side: Endpoint, connection: Connection
   if (!drive) return [];
 
   const purpose = side === 'from' ? 'access' : 'egress';
-  const driveLegs = buildDriveLegs(index, drive, { from, to, purpose, connection });
+  const driveLegs = buildDriveLegs(index, drive, { from, to, purpose }, connection);
   const legs =
     side === 'from'
       ? [...buildApproachLegs(index, pin, terminus, purpose), ...driveLegs]

@@ -38,6 +38,9 @@ const SNAP_RADII_M = [100, 400, 1500];
 /** A road that leads to this many junctions is taken as connected without a further search. */
 const MIN_CONNECTED_NODE_COUNT = 100;
 
+/** Speeds up A* severalfold. A path can be longer than the shortest by at most this factor. */
+const HEURISTIC_WEIGHT = 1.15;
+
 interface RoadLabel extends PathLabel {
   /** True if the path may continue only on main roads. */
   keepsToMainRoads: boolean;
@@ -95,7 +98,7 @@ export function searchRoads(
     const remainingM = target ? measurePlanarDistanceM(getArcEnd(context, arc), target) : 0;
     queue.push(
       { distanceM, arc, previous, sourceAnchor, keepsToMainRoads },
-      distanceM + remainingM,
+      distanceM + HEURISTIC_WEIGHT * remainingM,
     );
   }
 
