@@ -128,7 +128,7 @@ export function findFeederTrips(query: Query, purpose: FeederLeg['purpose']): Fe
   );
   const repeatsFailedSearch =
     purpose === 'direct' && nearestEndpoints.every((endpoint) => endpoints.includes(endpoint));
-  const trips = repeatsFailedSearch ? [] : findJeepTrips(query, nearestEndpoints, walks);
+  const trips = repeatsFailedSearch ? [] : findJeepTrips(query, nearestEndpoints, []);
   trips.push(...findLongWalkTrips(query, nearestEndpoints, [...trips, ...walks]), ...walks);
   const directTricycles = findDirectTricycle(query, { from, to, purpose }, trips);
   if (trips.length > 0) return [...trips, ...directTricycles];

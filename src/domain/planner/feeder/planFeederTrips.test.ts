@@ -81,6 +81,11 @@ test('one more jeep is taken to save a long tricycle ride', () => {
   expect(listVehicles({ routes, to: [7000, 8000] })).toEqual(['A > B > tricycle']);
 });
 
+test('a lone trip gets a backup on another jeep', () => {
+  const routes = [...REMOTE_TRIP.routes, createTwoWay('B', [-150, 0], [0, 8000])];
+  expect(listVehicles({ routes, to: [0, 10_000] })).toEqual(['A > tricycle', 'B > tricycle']);
+});
+
 describe('the jeep rides obey the ordinary rules', () => {
   test('a tricycle passes an avoided route, however far the next one is', () => {
     const routes = [...REMOTE_TRIP.routes, createTwoWay('B', [0, 8000], [0, 14_000])];
@@ -170,6 +175,12 @@ describe('a connection', () => {
     expect(listFeederTrips({ ...REMOTE_TRIP, connections })).toEqual([
       'A (0,0)→(0,7000) 7000 m ₱18.5 ~ tricycle (0,7000)→(2000,8000) 2905 m',
     ]);
+  });
+
+  test('replaces a long walk that only a straight line supports', () => {
+    const routes = [createTwoWay('A', [0, 0], [0, 8000], [800, 8000])];
+    const trips = listVehicles({ routes, connections: [createConnection('tricycle', 7000)] });
+    expect(trips).toEqual(['A > tricycle']);
   });
 
   test('does not apply a kilometre from its place', () => {

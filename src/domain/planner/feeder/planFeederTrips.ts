@@ -8,13 +8,12 @@ import { COST_PER_POINT, WALK_COST_PER_M } from '../cost';
 import { MAX_ACCESS_WALK_M, MAX_DETOUR_RATIO } from '../limits';
 import { buildEndpointWaypoint } from '../options/waypoints';
 import { resolveEndpoint, type Query, type QueryEndpoint } from '../query';
-import { isFeederLeg, isRideLeg, isWalkLeg } from '../tripOption';
+import { isRideLeg } from '../tripOption';
 import type { Endpoint, Leg, TripOption, Waypoint } from '../types';
 import { findDrive } from './drives';
 import { buildApproachLegs, buildDriveLegs } from './feederLegs';
-import { findFeederTrips, MAX_SHORT_TRICYCLE_M, type FeederTrip } from './feederSearch';
-
-const MAX_FEEDER_OPTION_COUNT = 3;
+import { findFeederTrips, type FeederTrip } from './feederSearch';
+import { measureWalkM, selectFeederTrips, sumDistancesM } from './selectFeederTrips';
 
 /** An endpoint this near a connection's place is on its grounds. */
 const CONNECTION_RADIUS_M = 600;
@@ -27,10 +26,6 @@ const CONNECTION_COST_PER_M: Record<Connection['mode'], number> = {
   tricycle: WALK_COST_PER_M,
   shuttle: 0.6 * WALK_COST_PER_M,
 };
-
-/** Smaller differences than these are not a reason to choose a trip. */
-const MIN_WALK_GAIN_M = 500;
-const MIN_TRICYCLE_GAIN_M = 1500;
 
 /** The legs of a connection, if one is used, and the point from which the rest is planned. */
 interface TripEnd extends FeederTrip {
@@ -91,56 +86,6 @@ function joinTripEnds(query: Query, start: TripEnd, end: TripEnd): FeederTrip[] 
     }));
 }
 
-function sumDistancesM(legs: Leg[]): number {
-  return sumBy(legs, (leg) => leg.distanceM);
-}
-
-function listConnections({ legs }: FeederTrip): Connection[] {
-  return legs.filter(isFeederLeg).flatMap((leg) => leg.connection ?? []);
-}
-
-function measureWalkM({ legs }: FeederTrip): number {
-  return sumDistancesM(legs.filter(isWalkLeg));
-}
-
-function measureTricycleM({ legs }: FeederTrip): number {
-  return sumDistancesM(legs.filter(isFeederLeg).filter(({ mode }) => mode === 'tricycle'));
-}
-
-function countVehicles({ legs }: FeederTrip): number {
-  return legs.filter((leg) => !isWalkLeg(leg)).length;
-}
-
-function hasShuttle(trip: FeederTrip): boolean {
-  return listConnections(trip).some(({ mode }) => mode === 'shuttle');
-}
-
-/** Checks whether a rider could prefer `trip` to `other`. A shorter tricycle ride is cheaper. */
-function hasGain(trip: FeederTrip, other: FeederTrip): boolean {
-  const extraTricycleM = measureTricycleM(trip) - measureTricycleM(other);
-  const extraVehicleCount = countVehicles(trip) - countVehicles(other);
-  if (-extraTricycleM >= MIN_TRICYCLE_GAIN_M * Math.max(1, extraVehicleCount)) return true;
-  const walksLess = measureWalkM(other) - measureWalkM(trip) >= MIN_WALK_GAIN_M;
-  return (walksLess || extraVehicleCount < 0) && extraTricycleM <= MAX_SHORT_TRICYCLE_M;
-}
-
-/** Returns the trips that are worth comparing. `trips` and the result are ordered by cost. */
-function selectFeederTrips(trips: FeederTrip[]): FeederTrip[] {
-  const cheapestByConnection = trips
-    .flatMap(listConnections)
-    .map((connection) => trips.find((trip) => listConnections(trip).includes(connection)));
-  // The account of a shuttle may be out of date.
-  const cheapestWithoutShuttle = trips.find((trip) => !hasShuttle(trip));
-  const selectedTrips = [
-    ...new Set([trips.at(0), ...cheapestByConnection, cheapestWithoutShuttle]),
-  ].filter((trip) => trip !== undefined);
-
-  for (const trip of trips) {
-    if (selectedTrips.every((other) => hasGain(trip, other))) selectedTrips.push(trip);
-  }
-  return selectedTrips.slice(0, MAX_FEEDER_OPTION_COUNT).sort((a, b) => a.cost - b.cost);
-}
-
 function getLegId(leg: Leg): string {
   switch (leg.kind) {
     case 'walk':
@@ -176,8 +121,8 @@ function buildFeederOption(query: Query, trip: FeederTrip, rank: number): TripOp
 export function planFeederTrips(request: Query): TripOption[] {
   const query = { ...request, allowsDetour: false };
   const ends = listTripEnds(query, 'to');
-  const trips = listTripEnds(query, 'from')
-    .flatMap((start) => ends.flatMap((end) => joinTripEnds(query, start, end)))
-    .sort((a, b) => a.cost - b.cost);
+  const trips = listTripEnds(query, 'from').flatMap((start) =>
+    ends.flatMap((end) => joinTripEnds(query, start, end)),
+  );
   return selectFeederTrips(trips).map((trip, rank) => buildFeederOption(query, trip, rank));
 }
