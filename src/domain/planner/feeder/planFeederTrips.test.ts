@@ -82,7 +82,7 @@ test('one more jeep is taken to save a long tricycle ride', () => {
 });
 
 test('a lone trip gets a backup on another jeep', () => {
-  const routes = [...REMOTE_TRIP.routes, createTwoWay('B', [-150, 0], [0, 8000])];
+  const routes = [...REMOTE_TRIP.routes, createTwoWay('B', [-200, 0], [0, 8000])];
   expect(listVehicles({ routes, to: [0, 10_000] })).toEqual(['A > tricycle', 'B > tricycle']);
 });
 
