@@ -11,7 +11,7 @@ import type { PlaceTarget } from '@/store/placeSelectionStore';
 export interface PlacePicker {
   /** The trip's other end, if set. */
   otherEndpoint: PlaceRef | null;
-  /** Where distances count from: `otherEndpoint`, or else the phone's last known position. */
+  /** Where distances count from: `otherEndpoint` or the phone's last known position. */
   origin: GeoPoint | null;
   selectPlace: (place: PlaceRef) => void;
   selectCurrentLocation: () => void;
@@ -53,7 +53,9 @@ export function usePlacePicker(target: PlaceTarget): PlacePicker {
 
   return {
     otherEndpoint,
-    origin: otherEndpoint ?? lastKnownPoint,
+    // A trip usually starts near the rider, wherever it ends.
+    origin:
+      target === 'from' ? (lastKnownPoint ?? otherEndpoint) : (otherEndpoint ?? lastKnownPoint),
     selectPlace(place) {
       setPlace(target, place);
       returnToOpener();

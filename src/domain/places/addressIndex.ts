@@ -3,7 +3,7 @@ import type { IncrementalTask } from '@/domain/incrementalTask';
 import type { StreetMap } from '@/domain/mapPack/types';
 
 import { createRegionLookup, findArea } from './coverage';
-import { buildLandmarkIndex, MAX_LANDMARK_DISTANCE_M } from './landmarkIndex';
+import { buildLandmarkIndex, getShortName, MAX_LANDMARK_DISTANCE_M } from './landmarkIndex';
 import { createStreetLookup } from './streetSections';
 import type { AddressIndex } from './types';
 
@@ -32,7 +32,7 @@ export function* buildAddressIndex(
         mapPackPlaces.findLandmark(point, MAX_MAP_PACK_PLACE_DISTANCE_M);
       return {
         streetName: findStreet(point, MAX_STREET_DISTANCE_M)?.name ?? null,
-        landmarkName: landmark?.shortName ?? landmark?.name ?? null,
+        landmarkName: landmark && getShortName(landmark),
         barangay: findBarangay(point)?.name ?? null,
         areaName: area.name,
       };

@@ -1,11 +1,10 @@
 import { forEachInBatches } from '@/domain/collections';
 import type { Dataset } from '@/domain/dataset/types';
 import { computeBounds, getBoundsCenter, type Bounds } from '@/domain/geo/bounds';
-import { toGeoPoint, toLatLng } from '@/domain/geo/coordinates';
+import { toGeoPoint } from '@/domain/geo/coordinates';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 import type { Barangay, StreetMap } from '@/domain/mapPack/types';
 
-import { buildLandmarkIndex, MAX_LANDMARK_DISTANCE_M } from './landmarkIndex';
 import { toPlaceMatch, type NamedPlace } from './placeMatch';
 import { listStreetPlaces } from './streetPlaces';
 import type { PlaceMatch } from './types';
@@ -15,6 +14,8 @@ export interface GazetteerEntry {
   aliases: string[];
   /** Ranking bonus that orders places whose names match a query equally well. */
   prominence: number;
+  /** Whether the place is too long or too little known to be located by its name alone. */
+  needsLandmark: boolean;
   /** The extent of a street. Null for any other place. */
   streetBounds: Bounds | null;
 }
@@ -27,26 +28,20 @@ export function* listGazetteerEntries(
   dataset: Dataset,
   streetMap: StreetMap | null,
 ): IncrementalTask<GazetteerEntry[]> {
-  const { findLandmark } = buildLandmarkIndex(dataset.landmarks);
   const entries: GazetteerEntry[] = [];
 
   function addEntry(
     place: NamedPlace,
     prominence: number,
-    landmarkName?: string,
     streetBounds: Bounds | null = null,
   ): void {
-    const match = toPlaceMatch(place, dataset.areas, landmarkName);
+    const match = toPlaceMatch(place, dataset.areas);
     const bonus = place.area === 'city' ? CITY_PROMINENCE_BONUS : 0;
     if (!match) return;
     const { shortName } = place;
     const aliases = shortName ? [...new Set([...place.aliases, shortName])] : place.aliases;
-    entries.push({ match, aliases, prominence: prominence + bonus, streetBounds });
-  }
-
-  function findLandmarkName(place: NamedPlace): string | undefined {
-    const landmark = findLandmark(toLatLng(place), MAX_LANDMARK_DISTANCE_M);
-    return landmark?.shortName ?? landmark?.name;
+    const needsLandmark = place.category === 'street' || prominence === PROMINENCE.other;
+    entries.push({ match, aliases, needsLandmark, prominence: prominence + bonus, streetBounds });
   }
 
   yield* forEachInBatches(dataset.landmarks, (landmark) =>
@@ -54,11 +49,9 @@ export function* listGazetteerEntries(
   );
   yield* forEachInBatches(yield* listStreetPlaces(dataset, streetMap), (street) => {
     const prominence = street.isOnRoute ? PROMINENCE.routeStreet : PROMINENCE.other;
-    addEntry(street, prominence, findLandmarkName(street), street.bounds);
+    addEntry(street, prominence, street.bounds);
   });
-  yield* forEachInBatches(streetMap?.places ?? [], (place) =>
-    addEntry(place, PROMINENCE.other, findLandmarkName(place)),
-  );
+  yield* forEachInBatches(streetMap?.places ?? [], (place) => addEntry(place, PROMINENCE.other));
   for (const barangay of listMissingBarangays(dataset, streetMap?.barangays ?? [])) {
     addEntry(barangay, PROMINENCE.landmark);
   }

@@ -10,11 +10,7 @@ export interface NamedPlace extends Omit<Landmark, 'category' | 'isMajor'> {
 }
 
 /** Returns null outside `areas`: a map pack has its own version and may cover a dropped area. */
-export function toPlaceMatch(
-  place: NamedPlace,
-  areas: Area[],
-  landmarkName: string | null = null,
-): PlaceMatch | null {
+export function toPlaceMatch(place: NamedPlace, areas: Area[]): PlaceMatch | null {
   const { name: label, lat, lng, category, barangay } = place;
   const areaName = areas.find(({ id }) => id === place.area)?.name;
   if (areaName === undefined) return null;
@@ -25,7 +21,7 @@ export function toPlaceMatch(
     source: 'search',
     category,
     streetName: null,
-    landmarkName,
+    landmarkName: null,
     barangay,
     areaName,
   };

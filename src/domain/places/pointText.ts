@@ -9,7 +9,7 @@ const DECIMAL_PAIR = new RegExp(
   'i',
 );
 
-const DEGREES_AND_MINUTES = String.raw`\d{1,3}\s?[°º]\s?[\d.]+\s?['′’]?(?:\s?[\d.]+\s?(?:["″”]|['′’]{2})?)?`;
+const DEGREES_AND_MINUTES = String.raw`\d{1,3}\s?[°º]\s?[\d.]{1,12}\s?['′’]?(?:\s?[\d.]{1,12}\s?(?:["″”]|['′’]{2})?)?`;
 const SEXAGESIMAL_PAIR = new RegExp(
   String.raw`(?:\b[NS]\s?|-)?${DEGREES_AND_MINUTES}\s?[NS]?[\s,;]*(?:[EW]\s?|-)?(?<!\d)${DEGREES_AND_MINUTES}(?:\s?[EW]\b)?`,
   'i',

@@ -30,6 +30,7 @@ const MAX_BRANCH_SCORE_GAP = 0.2;
 export interface SearchRequest {
   index: NameIndex;
   findStreet: FindStreet;
+  findLandmarkName: (point: GeoPoint) => string | null;
   origin: GeoPoint | null;
   /** Whether to accept a name that accounts for only part of the query, or only loosely. */
   allowsWeakMatches: boolean;
@@ -46,7 +47,7 @@ interface Candidate {
 
 /** Returns the places that the first of `parts` names, best first. The other parts qualify it. */
 export function rankMatches(request: SearchRequest, parts: string[][]): PlaceMatch[] {
-  const { index, findStreet, origin } = request;
+  const { index, findStreet, findLandmarkName, origin } = request;
   const [nameWords = [], ...qualifierParts] = parts;
   const qualifiers = qualifierParts.map((words) => createPhrase(index, findStreet, words));
   let candidates = listCandidates(request, joinSplitWords(index, nameWords), qualifiers);
@@ -60,9 +61,11 @@ export function rankMatches(request: SearchRequest, parts: string[][]): PlaceMat
   const branches = origin ? listBranches(candidates, bestCandidates[0]) : [];
   const matchesByEntry = new Map<GazetteerEntry, PlaceMatch>();
   for (const { entry, streetName } of [...branches, ...bestCandidates]) {
-    if (!matchesByEntry.has(entry)) matchesByEntry.set(entry, { ...entry.match, streetName });
+    if (matchesByEntry.has(entry) || matchesByEntry.size === MAX_MATCH_COUNT) continue;
+    const landmarkName = entry.needsLandmark ? findLandmarkName(entry.match) : null;
+    matchesByEntry.set(entry, { ...entry.match, streetName, landmarkName });
   }
-  return [...matchesByEntry.values()].slice(0, MAX_MATCH_COUNT);
+  return [...matchesByEntry.values()];
 }
 
 /** Rewrites "city mall" as "citymall" where a name has the two as one word. */

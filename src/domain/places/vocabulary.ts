@@ -33,7 +33,7 @@ const FUSE_OPTIONS = { includeScore: true, isCaseSensitive: true, threshold: 0.3
 export function* buildVocabulary(words: string[]): IncrementalTask<Vocabulary> {
   const vocabulary: Vocabulary = new Map();
   yield* forEachInBatches(words, (word) => {
-    for (const bigram of new Set(listBigrams(word))) appendValue(vocabulary, bigram, word);
+    forEachBigram(word, (bigram) => appendValue(vocabulary, bigram, word));
   });
   return vocabulary;
 }
@@ -81,13 +81,13 @@ function findTypoCandidates(vocabulary: Vocabulary, queryWord: string): string[]
   const sharedCounts = new Map<string, number>();
   const minSharedCount = Math.floor(queryWord.length / 2);
   const candidates: string[] = [];
-  for (const bigram of listBigrams(queryWord)) {
+  forEachBigram(queryWord, (bigram) => {
     for (const word of vocabulary.get(bigram) ?? []) {
       const sharedCount = (sharedCounts.get(word) ?? 0) + 1;
       sharedCounts.set(word, sharedCount);
       if (sharedCount === minSharedCount) candidates.push(word);
     }
-  }
+  });
   return candidates
     .map((word) => ({ word, sharedCount: sharedCounts.get(word) ?? 0 }))
     .sort((a, b) => b.sharedCount - a.sharedCount || a.word.length - b.word.length)
@@ -95,9 +95,13 @@ function findTypoCandidates(vocabulary: Vocabulary, queryWord: string): string[]
     .map(({ word }) => word);
 }
 
-function listBigrams(word: string): string[] {
+/** Visits each distinct bigram without allocating a list: the build calls this for every word. */
+function forEachBigram(word: string, visitBigram: (bigram: string) => void): void {
   const paddedWord = ` ${word}`;
-  return word.split('').map((letter, index) => paddedWord[index] + letter);
+  for (let index = 0; index < word.length; index++) {
+    const bigram = paddedWord.slice(index, index + 2);
+    if (paddedWord.indexOf(bigram) === index) visitBigram(bigram);
+  }
 }
 
 function listTranspositions(word: string): string[] {
