@@ -11,31 +11,32 @@ export interface ReplayFrame<Fix> {
   cues: Cue[];
 }
 
-interface ReplayOptions<Fix> {
+export interface ReplayOptions {
   startSession?: typeof createSession;
-  /** Returns the buttons that the rider presses just before `fix`. */
-  getButtonEvents?: (fix: Fix) => GuidanceEvent[];
+  /** Returns the buttons that the rider presses before the next fix. */
+  getButtonEvents?: () => GuidanceEvent[];
 }
 
 /** Runs guidance over `fixes`, each at its own timestamp, and returns the state after each. */
 export function replayFixes<Fix extends LocationFix>(
   itinerary: Itinerary,
   fixes: Fix[],
-  { startSession = createSession, getButtonEvents }: ReplayOptions<Fix> = {},
+  { startSession = createSession, getButtonEvents }: ReplayOptions = {},
 ): ReplayFrame<Fix>[] {
   let session = startSession(itinerary, fixes[0].timestampMs);
+
+  function dispatchEvent(event: GuidanceEvent): Cue[] {
+    const previousSession = session;
+    session = reduceSession(itinerary, session, event);
+    return session === previousSession ? [] : findCues(itinerary, previousSession, session);
+  }
+
   return fixes.map((fix) => {
     const nowMs = fix.timestampMs;
-    const events: GuidanceEvent[] = [
-      ...(getButtonEvents?.(fix) ?? []),
-      { type: 'tick', nowMs },
-      { type: 'fix', fix, nowMs },
-    ];
-    const cues = events.flatMap((event) => {
-      const previousSession = session;
-      session = reduceSession(itinerary, session, event);
-      return findCues(itinerary, previousSession, session);
-    });
+    const cues = (getButtonEvents?.().flatMap(dispatchEvent) ?? []).concat(
+      dispatchEvent({ type: 'tick', nowMs }),
+      dispatchEvent({ type: 'fix', fix, nowMs }),
+    );
     return { fix, session, step: itinerary.steps[session.trackedStepIndex], cues };
   });
 }

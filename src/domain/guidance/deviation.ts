@@ -3,7 +3,7 @@ import { measureBearingDeg, measureDistanceM } from '@/domain/geo/distance';
 
 import { findNearestDropOff, mayHaveAlighted } from './dropOff';
 import { isBacktracking, isNearPath, isOnPath } from './matchPath';
-import { compareHeading, MIN_VEHICLE_SPEED_MPS, type Position } from './position';
+import { compareHeading, type Position } from './position';
 import { getReturnTarget } from './steps';
 import { LONG_STOP_S, OFF_PATH_DISTANCE_M, OFF_ROUTE_DISTANCE_M } from './thresholds';
 import type { Deviation, GuidanceSession, Step } from './types';
@@ -14,8 +14,13 @@ const REJOIN_DISTANCE_M = 100;
 /** A rider has left the wrong jeep once they walk or, without a speed, have come some way back. */
 const RETURN = { walkingS: 20, distanceM: 40 };
 
-/** A shorter stop at the drop-off is more often traffic than a wait for the next jeep. */
-const TYPICAL_TRANSFER_S = 25;
+/**
+ * A shorter stop at the drop-off is more often traffic than a wait for the next jeep. Without a
+ * speed, the time spent driving past the drop-off counts as a stop too.
+ */
+const TYPICAL_TRANSFER_S = { withSpeed: 25, withoutSpeed: 55 };
+
+const MAX_WALKING_SPEED_MPS = 1.7;
 
 /** A jeep that carries the rider away from the trip. */
 interface Overrun {
@@ -88,7 +93,8 @@ function isPreviousJeepLikelier(
 ): boolean {
   if (isOverrun(deviation) || !dropOff) return deviation === 'pastDropOff';
   if (!mayHaveAlighted(dropOff)) return true;
-  return dropOff.stopDurationS < TYPICAL_TRANSFER_S && !isNearPath(dropOff.ride.path, position);
+  const transferS = TYPICAL_TRANSFER_S[position.speedMps ? 'withSpeed' : 'withoutSpeed'];
+  return dropOff.stopDurationS < transferS && !isNearPath(dropOff.ride.path, position);
 }
 
 /** Returns the overrun that would explain a vehicle at `position`. */
@@ -106,22 +112,35 @@ function findOverrun(step: Step, session: GuidanceSession, position: Position): 
 }
 
 /** Without a speed, a rider who goes off route along a jeep's road is taken to be on the jeep. */
-function isInVehicle(overrun: Overrun, session: GuidanceSession, position: Position): boolean {
+function isInVehicle(
+  { origin }: Overrun,
+  step: Step,
+  session: GuidanceSession,
+  position: Position,
+): boolean {
   if (position.motion !== 'unknown') return position.motion === 'vehicle';
   const { progress, deviation, dropOff } = session;
   if (progress.matches.length > 0 || deviation === 'offLeg') return false;
-  if (overrun.deviation === 'wrongWay' || !dropOff) return true;
-  const distanceM = measureDistanceM(overrun.origin, position.point);
-  return distanceM / (position.timeS - dropOff.timeS) >= MIN_VEHICLE_SPEED_MPS;
+  if (!dropOff || isOffLeg(step, session, position)) return true;
+  // A rider who has arrived is free to walk on.
+  const meanSpeedMps = measureDistanceM(origin, position.point) / (position.timeS - dropOff.timeS);
+  return meanSpeedMps > MAX_WALKING_SPEED_MPS;
 }
 
-function hasOverrunBegun(overrun: Overrun, session: GuidanceSession, position: Position): boolean {
+function hasOverrunBegun(
+  overrun: Overrun,
+  step: Step,
+  session: GuidanceSession,
+  position: Position,
+): boolean {
   const [match] = session.progress.matches;
   const isFollowingLeg =
-    isOnPath(match, position) && match.direction !== 'against' && mayHaveAlighted(session.dropOff);
+    isOnPath(match, position, OFF_PATH_DISTANCE_M) &&
+    match.direction !== 'against' &&
+    mayHaveAlighted(session.dropOff);
   return (
     !isFollowingLeg &&
-    isInVehicle(overrun, session, position) &&
+    isInVehicle(overrun, step, session, position) &&
     measureDistanceM(overrun.origin, position.point) > OFF_PATH_DISTANCE_M + position.toleranceM &&
     compareHeading(position, measureBearingDeg(position.point, overrun.origin)) !== 'along'
   );
@@ -147,7 +166,7 @@ export function updateDeviation(
     overrun &&
     (overrun.deviation === session.deviation
       ? !hasOverrunEnded(overrun, session, position)
-      : hasOverrunBegun(overrun, session, position));
+      : hasOverrunBegun(overrun, step, session, position));
   if (!isOngoing) {
     return { deviation: isOffLeg(step, session, position) ? 'offLeg' : null, overrunM: 0 };
   }

@@ -68,10 +68,11 @@ export function updateDropOff(dropOff: DropOff, position: Position): DropOff | n
   return { ...dropOff, stopDurationS: Math.max(stopDurationS, longStopS) };
 }
 
-/** A rider who was not seen reaching the drop-off is assumed to have got off there. */
+/** A rider who reached the drop-off unseen, or without a known speed, may have got off already. */
 export function createDropOff(ride: RideStep, position: Position, isSeen: boolean): DropOff | null {
   if (!isNearPath(ride.routePaths, position, OFF_JEEP.distanceM)) return null;
-  const stopDurationS = isSeen ? estimateSlowDurationS(position) : Infinity;
+  const minStopS = position.motion === 'unknown' ? MIN_TRANSFER_S : 0;
+  const stopDurationS = isSeen ? Math.max(minStopS, estimateSlowDurationS(position)) : Infinity;
   return { ride, timeS: position.timeS, stopDurationS };
 }
 

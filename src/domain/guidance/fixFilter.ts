@@ -85,17 +85,17 @@ function continuesTrack(track: TimedFix[], fix: TimedFix): boolean {
   if (!last) return true;
 
   const elapsedS = fix.timeS - last.timeS;
-  const ruler = createRuler(last.point);
-  const point = toLngLat(fix.point);
-  const course = [last.point, predictPoint(track, elapsedS)].map(toLngLat);
-  const residualM = ruler.distance(point, ruler.pointOnLine(course, point).point);
-
   // The gate does not grow through a dropout, because the first fix after one is often wrong.
   const intervalS = Math.min(elapsedS, Math.max(MIN_DROPOUT_S, measureFixIntervalS(track)));
   const isSpeedKnown = track.length > 1 || last.headingDeg !== null;
   const growthM = intervalS * (isSpeedKnown ? GATE.growthMps : MAX_SPEED_MPS);
-  const toleranceM = Math.max(computeToleranceM(last), computeToleranceM(fix));
-  return residualM <= GATE.baseM + growthM + toleranceM;
+  const gateM = GATE.baseM + growthM + Math.max(computeToleranceM(last), computeToleranceM(fix));
+
+  const ruler = createRuler(last.point);
+  const point = toLngLat(fix.point);
+  if (ruler.distance(point, toLngLat(last.point)) <= gateM) return true;
+  const course = [last.point, predictPoint(track, elapsedS)].map(toLngLat);
+  return ruler.distance(point, ruler.pointOnLine(course, point).point) <= gateM;
 }
 
 /** Averages an inaccurate `fix` with the previous one. A good fix is left as it is. */

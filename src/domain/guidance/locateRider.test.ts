@@ -6,6 +6,7 @@ import {
   GuidedTrip,
   ON_FOOT,
   startRiding,
+  startWaiting,
   WEAK_FIX,
 } from '@test/fixtures/guidedTrip';
 import type { Offset } from '@test/fixtures/mapPack';
@@ -14,6 +15,11 @@ describe('a later leg', () => {
   test('becomes current on return from the background', () => {
     const trip = new GuidedTrip().moveTo(-300, 0).resumeAfter(900);
     expect(trip.moveTo(120, 3000, ON_FOOT).stepName).toBe('walk 2');
+  });
+
+  test('becomes current, without an alert, when the whole ride passed in the background', () => {
+    const trip = startWaiting().resumeAfter(900).moveTo(20, 3000, ON_FOOT);
+    expect([trip.stepName, trip.alerts]).toEqual(['walk 2', []]);
   });
 
   test('becomes current when guidance starts on board', () => {

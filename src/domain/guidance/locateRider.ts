@@ -39,7 +39,7 @@ function fitsActivity(
 ): boolean {
   const { motion, toleranceM } = position;
   const isWaitingAtStart = motion !== 'vehicle' && match.offsetM <= STEP_END_RADIUS_M + toleranceM;
-  // A rider who was followed to a standstill is not on a jeep that nothing has shown them to board.
+  // A stationary rider on a confirmed step has not boarded another ride.
   const isOnFoot =
     motion === 'walking' ||
     (motion === 'stopped' && searchRange.isStepConfirmed && step.index !== trackedStepIndex);

@@ -8,7 +8,7 @@ export const GOOD_ACCURACY_M = 25;
 const MIN_WALKING_SPEED_MPS = 0.7;
 
 /** Faster than a brisk walk, and slower than a jeep that crawls through traffic. */
-export const MIN_VEHICLE_SPEED_MPS = 2.1;
+const MIN_VEHICLE_SPEED_MPS = 2.1;
 
 const SPEED_WINDOW_S = 3;
 

@@ -106,7 +106,8 @@ function showStep(
   session: GuidanceSession,
   stepIndex: number,
 ): GuidanceSession {
-  if (!steps[stepIndex] || stepIndex === session.stepIndex) return session;
+  const hasArrived = session.state === 'ended' && session.stepIndex === session.trackedStepIndex;
+  if (hasArrived || !steps[stepIndex] || stepIndex === session.stepIndex) return session;
   return { ...session, stepIndex, previewOrigin: null, isAlighting: false, isLocating: false };
 }
 

@@ -2,7 +2,7 @@
 import { measureTravelledM } from './legProgress';
 import { isBacktracking, isNearPath, isOnPath } from './matchPath';
 import { isSlow, type Position } from './position';
-import { isRidingStep, measureDistanceFromStartM } from './steps';
+import { getActivity, isRidingStep, measureDistanceFromStartM } from './steps';
 import {
   LEVEL_DISTANCE_M,
   LONG_GAP_S,
@@ -57,6 +57,7 @@ export function narrowSearchRange(
   const isStepConfirmed =
     searchRange.isStepConfirmed ||
     measureTravelledM(progress) >= STEP_CONFIRMED_M + position.toleranceM ||
+    (position.slowDurationS >= LONG_STOP_S && getActivity(step) === 'waiting') ||
     isAtOrigin(step, position);
   if (!isStepConfirmed) return searchRange;
 
@@ -81,8 +82,9 @@ export function isStepInDoubt(step: Step, session: GuidanceSession, position: Po
     case 'walk':
     case 'wait':
       if (isAfterGap || (isGuess && motion === 'vehicle')) return true;
+      if (isGuess) return !isOnPath(match, position, OFF_PATH_DISTANCE_M);
       // A pedestrian may stray as far as the off-route distance.
-      return isSlow(motion) && !isGuess ? !match : !isOnPath(match, position);
+      return isSlow(motion) ? !match : !isOnPath(match, position);
     case 'ride':
       if (isAfterGap || !isOnPath(match, position, OFF_PATH_DISTANCE_M)) return true;
       if (motion === 'walking') return isGuess || !isOnPath(match, position);

@@ -104,7 +104,11 @@ function updateStep(
   position: Position,
 ): GuidanceSession {
   const step = itinerary.steps[session.trackedStepIndex];
-  if (!isStepComplete(step, session, position)) return correctStep(itinerary, session, position);
+  // After a long gap, a position along the awaited ride may as well belong to a later leg.
+  const isStale = getActivity(step) === 'waiting' && position.elapsedS >= LONG_GAP_S;
+  if (isStale || !isStepComplete(step, session, position)) {
+    return correctStep(itinerary, session, position);
+  }
   if (!isRidingStep(step)) return enterStep(itinerary, session, step.index + 1, position);
 
   const afterRide = commitStep(itinerary, session, position);
@@ -115,7 +119,11 @@ function updateStep(
   return { ...afterRide, dropOff, alightedAt: session.lastFixAt, isAlighting: true };
 }
 
-function followLeg(step: Step, session: GuidanceSession, position: Position): LegProgress {
+function updateTrackedProgress(
+  step: Step,
+  session: GuidanceSession,
+  position: Position,
+): LegProgress {
   const progress = updateProgress(step, session.progress, position);
   // Moving along a ride's path on foot, or on the wrong jeep, is no evidence of boarding.
   const isOnFoot = position.motion === 'walking' && progress.remainingM > GET_READY_DISTANCE_M;
@@ -131,7 +139,7 @@ export function trackPosition(
   position: Position,
 ): GuidanceSession {
   const previousStep = itinerary.steps[previous.trackedStepIndex];
-  const progress = followLeg(previousStep, previous, position);
+  const progress = updateTrackedProgress(previousStep, previous, position);
   const dropOff = previous.dropOff && updateDropOff(previous.dropOff, position);
   const searchRange = widenSearchRange(previous.searchRange, progress, position);
   const session = updateStep(itinerary, { ...previous, progress, dropOff, searchRange }, position);
