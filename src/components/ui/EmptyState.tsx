@@ -37,6 +37,6 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: spacing.xs, padding: spacing.sheetGutter },
-  title: { marginTop: spacing.xs },
+  title: { alignSelf: 'stretch', marginTop: spacing.xs },
   actions: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.sm },
 });
