@@ -100,8 +100,8 @@ function addVertices(network: StreetNetwork, street: StreetRecord): void {
     if (index === 0) continue;
     const lengthM = measurePlanarDistanceM(points[index - 1], points[index]);
     offsetsM[vertex] = offsetsM[vertex - 1] + lengthM;
-    network.segmentGrid.addSegment(vertex - 1, points[index - 1], points[index]);
   }
+  network.segmentGrid.addPath(firstVertex, points);
 }
 
 /** Adds the edges that cover `street`, from `firstEdge` on, and returns the next edge's index. */

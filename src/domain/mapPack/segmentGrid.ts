@@ -1,5 +1,5 @@
 import { appendValue } from '@/domain/collections';
-import { measurePlanarDistanceM, type PlanarPoint } from '@/domain/geo/projection';
+import type { PlanarPoint } from '@/domain/geo/projection';
 
 const CELL_SIZE_M = 128;
 /** Rows beyond this count share cells, which costs time but never a wrong result. */
@@ -17,7 +17,7 @@ export interface SegmentMatch {
 }
 
 /**
- * A spatial hash of line segments, whose build can be interrupted after any segment. Flatbush's
+ * A spatial hash of line segments, whose build can be interrupted after any path. Flatbush's
  * cannot: over a map pack's 78,000 segments without a JIT, its `finish()` blocks start-up for
  * 170 ms, or fourteen slices, and its whole build takes about 1.8 times as long as this one.
  */
@@ -31,20 +31,43 @@ export class SegmentGrid {
     this.coordinates = new Float32Array(capacity * VALUES_PER_SEGMENT);
   }
 
-  addSegment(segmentIndex: number, start: PlanarPoint, end: PlanarPoint): void {
-    const lengthM = measurePlanarDistanceM(start, end);
-    if (lengthM > MAX_SEGMENT_LENGTH_M) {
-      throw new Error(
-        `Map pack segment ${segmentIndex} is ${Math.round(lengthM)} m long; the limit is ${MAX_SEGMENT_LENGTH_M} m`,
-      );
-    }
+  /** Adds the segments between consecutive `points`, with indexes from `firstSegmentIndex`. */
+  addPath(firstSegmentIndex: number, points: PlanarPoint[]): void {
     const { cells, coordinates } = this;
-    const offset = segmentIndex * VALUES_PER_SEGMENT;
-    coordinates[offset] = start.x;
-    coordinates[offset + 1] = start.y;
-    coordinates[offset + 2] = end.x - start.x;
-    coordinates[offset + 3] = end.y - start.y;
-    forEachCellKey(start, end, (key) => appendValue(cells, key, segmentIndex));
+    let startColumn = Math.floor(points[0].x / CELL_SIZE_M);
+    let startRow = Math.floor(points[0].y / CELL_SIZE_M);
+    for (let index = 1; index < points.length; index++) {
+      const { x: startX, y: startY } = points[index - 1];
+      const { x, y } = points[index];
+      const segmentIndex = firstSegmentIndex + index - 1;
+      const deltaX = x - startX;
+      const deltaY = y - startY;
+      if (deltaX * deltaX + deltaY * deltaY > MAX_SEGMENT_LENGTH_M * MAX_SEGMENT_LENGTH_M) {
+        throw new Error(
+          `Map pack segment ${segmentIndex} is ${Math.round(Math.hypot(deltaX, deltaY))} m long; the limit is ${MAX_SEGMENT_LENGTH_M} m`,
+        );
+      }
+      const offset = segmentIndex * VALUES_PER_SEGMENT;
+      coordinates[offset] = startX;
+      coordinates[offset + 1] = startY;
+      coordinates[offset + 2] = deltaX;
+      coordinates[offset + 3] = deltaY;
+
+      // Written out, because `forEachCellKey` here makes decoding a map pack a quarter slower.
+      const endColumn = Math.floor(x / CELL_SIZE_M);
+      const endRow = Math.floor(y / CELL_SIZE_M);
+      const firstColumn = startColumn < endColumn ? startColumn : endColumn;
+      const lastColumn = startColumn < endColumn ? endColumn : startColumn;
+      const firstRow = startRow < endRow ? startRow : endRow;
+      const lastRow = startRow < endRow ? endRow : startRow;
+      for (let column = firstColumn; column <= lastColumn; column++) {
+        for (let row = firstRow; row <= lastRow; row++) {
+          appendValue(cells, column * ROW_COUNT + row, segmentIndex);
+        }
+      }
+      startColumn = endColumn;
+      startRow = endRow;
+    }
   }
 
   /** Returns matches in no particular order. A segment that spans cells may be repeated. */

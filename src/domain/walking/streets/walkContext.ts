@@ -27,10 +27,8 @@ export function* buildShoreline({ waterPolygons, network }: StreetMap): Incremen
   const grid = new SegmentGrid(sumBy(rings, (ring) => ring.length));
   let segmentIndex = 0;
   for (const ring of rings) {
-    const points = ring.map(network.projection.project);
-    for (let index = 1; index < points.length; index++) {
-      grid.addSegment(segmentIndex++, points[index - 1], points[index]);
-    }
+    grid.addPath(segmentIndex, ring.map(network.projection.project));
+    segmentIndex += ring.length;
     yield;
   }
   // A single crossing is allowed, so that a pin that was dropped on the water reaches the bank.
