@@ -20,7 +20,7 @@ interface PointGrid {
 /**
  * Creates a spatial hash over whole metres. Flatbush accepts no point after its first query, and
  * without a JIT it takes 47 ms to this grid's 13 ms to merge the bundled routes' 4,000 samples into
- * stops and list their transfers, which would make the whole route index 70% slower to build.
+ * stops and find each stop's neighbours.
  */
 export function createPointGrid(cellSizeM: number): PointGrid {
   const indexesByCell = new Map<number, number[]>();

@@ -33,3 +33,6 @@ export interface WalkTolerance {
 
 /** A route can be within a limit at a point between two stops that both exceed it. */
 export const RELAXED_WALK_TOLERANCE: WalkTolerance = { accessM: 80, transferM: 30 };
+
+/** The longest walk between two stops that the search measures. */
+export const MAX_STOP_WALK_M = MAX_TRANSFER_WALK_M + RELAXED_WALK_TOLERANCE.transferM;

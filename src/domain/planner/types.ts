@@ -60,10 +60,6 @@ export interface RideLeg extends LegBase, RouteRide {
   passedLandmarks: PassedLandmark[];
   /** Rides on other routes from the same spot. They may take other streets between the ends. */
   interchangeableRides: RouteRide[];
-  /** Other routes that serve the same ride. */
-  interchangeableRoutes: RouteLine[];
-  /** The path of each interchangeable route, which may take other streets between the ends. */
-  interchangeableGeometries: LatLng[][];
   vehicleKind: VehicleKind;
   /** The regular fare of `vehicleKind`, in pesos. */
   fare: number;

@@ -5,15 +5,15 @@ import type { PlanarPoint, Projection } from '@/domain/geo/projection';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 
 import { WALK_COST_PER_M } from '../cost';
-import { MAX_TRANSFER_WALK_M, RELAXED_WALK_TOLERANCE } from '../limits';
+import { MAX_STOP_WALK_M } from '../limits';
 import type { Cell, Stop } from './types';
 
 /** Wide enough for both carriageways of a divided road to share a stop. */
 export const STOP_RADIUS_M = 25;
 
-const POINT_GRID_SIZE_M = 100;
+const POINT_GRID_SIZE_M = 64;
 
-const CELL_SIZE_M = MAX_TRANSFER_WALK_M + RELAXED_WALK_TOLERANCE.transferM;
+const CELL_SIZE_M = MAX_STOP_WALK_M;
 
 /** No stop is further than this from the centre of its cell. */
 export const CELL_RADIUS_M = Math.ceil(CELL_SIZE_M * Math.SQRT1_2);
@@ -45,10 +45,9 @@ export function createStopRegistry(): StopRegistry {
   function registerSample(sample: PlanarPoint): number {
     const stopIndex =
       stopGrid.findPointsWithin(sample, STOP_RADIUS_M).indexes[0] ?? stopGrid.addPoint(sample);
-    // Whole metres keep the search's distance arithmetic in integers.
     stops[stopIndex] ??= {
-      x: Math.round(sample.x) | 0,
-      y: Math.round(sample.y) | 0,
+      x: sample.x,
+      y: sample.y,
       cellIndex: registerCell(sample),
       patternStops: [],
     };

@@ -21,7 +21,9 @@ test('an interchangeable route comes with its own path', () => {
     createOneWay('B', [0, 0], [1500, 400], [3000, 0]),
   ];
 
-  const { interchangeableGeometries } = planFirstRide({ routes, from: [0, 0], to: [3000, 0] });
+  const { interchangeableRides } = planFirstRide({ routes, from: [0, 0], to: [3000, 0] });
 
-  expect(interchangeableGeometries).toEqual([expect.arrayContaining([createPoint(1500, 400)])]);
+  expect(interchangeableRides.map((ride) => ride.geometry)).toEqual([
+    expect.arrayContaining([createPoint(1500, 400)]),
+  ]);
 });

@@ -40,8 +40,6 @@ function buildRideLeg(query: Query, ride: Ride, substitutes: Ride[]): RideLeg {
     to: buildDropOffWaypoint(query.index, ride, routeRide.geometry, query.to.place),
     durationMin: estimateRideDurationMin(distanceM),
     interchangeableRides,
-    interchangeableRoutes: interchangeableRides.map((other) => other.route),
-    interchangeableGeometries: interchangeableRides.map((other) => other.geometry),
     vehicleKind: fareRule.vehicleKind,
     fare: computeFare(fareRule, distanceM, 'regular'),
     // Each vehicle kind is priced by the first route that offers it.

@@ -1,68 +1,25 @@
-import { measurePlanarDistanceM } from '@/domain/geo/projection';
-
-import { computeRideCost, RIDE_COST_PER_M, UNREACHABLE_COST, type CostCurve } from '../cost';
-import { CELL_RADIUS_M } from '../network/stops';
+import { UNREACHABLE_COST } from '../cost';
 import type { Pattern } from '../network/types';
 import type { Query } from '../query';
 import { createRide, measureDetourRatio } from '../ride';
 import { createAccessFrontier, createTransferFrontier } from './frontier';
-import { enforceLoopGuard, scanPattern } from './scanPattern';
-import type { Boarding, Candidate, Frontier, SearchRide } from './types';
+import {
+  estimateRemainingCosts,
+  estimateWalkSlackM,
+  listBoardablePatterns,
+  restrictToLastRide,
+} from './lowerBounds';
+import { createScan, enforceLoopGuard, scanPattern } from './scanPattern';
+import type { Boarding, Candidate, Frontier, PatternScan, SearchBounds, SearchRide } from './types';
 
 /** Refinement does not take a trip from under this ratio to over the loop guard. */
 const SAFE_DETOUR_RATIO = 2.3;
 
-export interface SearchBounds {
-  rideCount: number;
-  costLimit: number;
-  /** How much more than the cheapest a candidate may cost. */
-  costMargin: number;
-}
+/** This many candidates usually fill a list of options. */
+const SUFFICIENT_CANDIDATE_COUNT = 6;
 
-/** Returns a curve below the cost of covering any distance in `rideCount` rides. */
-function buildLowestCurve({ fareTable: { lowestCurve } }: Query, rideCount: number): CostCurve {
-  return {
-    baseCost: rideCount * lowestCurve.baseCost,
-    baseDistanceM: rideCount * lowestCurve.baseDistanceM,
-    fareCostPerM: lowestCurve.fareCostPerM,
-  };
-}
-
-/** For each cell, the least that it costs to reach a frontier's endpoint in `rideCount` rides. */
-function estimateRemainingCosts(query: Query, { endpoint }: Frontier, rideCount: number): number[] {
-  const curve = buildLowestCurve(query, rideCount);
-  const { position, shortestWalkM } = endpoint;
-  const walkCost = shortestWalkM * query.walkCostPerM;
-  return query.index.cells.map((cell) => {
-    const rideM =
-      Math.round(measurePlanarDistanceM(cell, position)) - CELL_RADIUS_M - shortestWalkM;
-    return computeRideCost(curve, rideM) + walkCost;
-  });
-}
-
-/**
- * Returns how much further than to the nearest stop a trip can walk at either end and still meet
- * the bounds. It is negative if no such trip exists.
- */
-function estimateWalkSlackM(query: Query, { rideCount, costLimit }: SearchBounds): number {
-  const { from, to, walkCostPerM, maxTotalWalkM } = query;
-  const walkM = from.shortestWalkM + to.shortestWalkM;
-  if (walkM === Infinity) return -Infinity;
-
-  const curve = buildLowestCurve(query, rideCount);
-  const rideM = measurePlanarDistanceM(from.position, to.position) - walkM;
-  const costSlack = costLimit - computeRideCost(curve, rideM) - walkM * walkCostPerM;
-  // A metre walked can save a metre ridden.
-  const netWalkCostPerM = Math.max(1, walkCostPerM - RIDE_COST_PER_M - curve.fareCostPerM);
-  return Math.min(costSlack / netWalkCostPerM, maxTotalWalkM - walkM);
-}
-
-function listBoardablePatterns({ index, avoidedRouteIds }: Query, frontier: Frontier): Pattern[] {
-  return index.patterns.filter(
-    ({ route, patternIndex }) =>
-      frontier.patternCosts[patternIndex] < UNREACHABLE_COST && !avoidedRouteIds.includes(route.id),
-  );
-}
+/** The best patterns at one end, to which the other end's alternatives connect. */
+const RESCANNED_PATTERN_COUNT = 3;
 
 /** Returns the rides that lead to `lastRide`, in search order. */
 function traceRides(lastRide: SearchRide | undefined): SearchRide[] {
@@ -128,14 +85,33 @@ function advanceFrontiers(query: Query, bounds: SearchBounds, walkSlackM: number
   );
   for (let rideCount = 1; rideCount < bounds.rideCount; rideCount++) {
     const remainingRideCount = bounds.rideCount - smaller.rideCount - 1;
-    const remainingCosts = estimateRemainingCosts(query, larger, remainingRideCount);
-    const ridesByPattern = listBoardablePatterns(query, smaller).map((pattern) =>
-      scanPattern(query, smaller, pattern, { remainingCosts, costLimit: bounds.costLimit }),
+    const straightLineCosts = estimateRemainingCosts(query, larger, remainingRideCount);
+    const remainingCosts =
+      rideCount === bounds.rideCount - 1
+        ? restrictToLastRide(query, larger, straightLineCosts)
+        : straightLineCosts;
+    const scanBounds = { remainingCosts, costLimit: bounds.costLimit };
+    const { patternCosts } = smaller;
+    const scans = listBoardablePatterns(query, smaller)
+      .sort((a, b) => patternCosts[a.patternIndex] - patternCosts[b.patternIndex])
+      .flatMap((pattern) => createScan(query, smaller, pattern, scanBounds) ?? []);
+    [smaller, larger] = sortBySize(
+      createTransferFrontier(query, smaller, scans, scanBounds),
+      larger,
     );
-    [smaller, larger] = sortBySize(createTransferFrontier(query, smaller, ridesByPattern), larger);
   }
   // A scan is quickest from an endpoint, whose boardings need no transfer.
   return smaller.rideCount > 0 && larger.rideCount === 0 ? [larger, smaller] : [smaller, larger];
+}
+
+/** Where there are many trips to choose from, a third of the margin holds enough of them. */
+function computeCostLimit(costs: number[], { costMargin }: SearchBounds): number {
+  costs.sort((a, b) => a - b);
+  const lastNeededCost = costs[SUFFICIENT_CANDIDATE_COUNT - 1] ?? UNREACHABLE_COST;
+  return Math.min(
+    costs[0] + costMargin,
+    Math.max(costs[0] + Math.round(costMargin / 3), lastNeededCost),
+  );
 }
 
 /** Returns the cheapest trip through each pattern that has one within `bounds`, cheapest first. */
@@ -144,17 +120,19 @@ export function findCandidates(query: Query, bounds: SearchBounds): Candidate[] 
   if (walkSlackM < 0) return [];
 
   const [frontier, opposite] = advanceFrontiers(query, bounds, walkSlackM);
-  const candidates: Candidate[] = [];
+  const candidates = new Map<PatternScan, Candidate>();
+  /** The costs of the candidates that will pass the loop guard. Only these lower the limit. */
+  const safeCosts: number[] = [];
   let { costLimit } = bounds;
 
-  function addCandidate(rides: SearchRide[], target: Frontier): boolean {
+  function joinScan(scan: PatternScan, target: Frontier): void {
+    const rides = scanPattern(scan, { remainingCosts: target.cellCosts, costLimit });
     const candidate = joinRides(rides, target, costLimit);
-    if (!candidate) return false;
-    candidates.push(candidate);
-    if (query.allowsDetour || measureDetourRatio(candidate.rides) < SAFE_DETOUR_RATIO) {
-      costLimit = Math.min(costLimit, candidate.cost + bounds.costMargin);
-    }
-    return true;
+    if (!candidate) return;
+    candidates.set(scan, candidate);
+    if (!query.allowsDetour && measureDetourRatio(candidate.rides) > SAFE_DETOUR_RATIO) return;
+    safeCosts.push(candidate.cost);
+    costLimit = Math.min(costLimit, computeCostLimit(safeCosts, bounds));
   }
 
   // The most promising patterns come first, so that the limit falls early.
@@ -163,18 +141,26 @@ export function findCandidates(query: Query, bounds: SearchBounds): Candidate[] 
   const patterns = listBoardablePatterns(query, frontier)
     .filter((pattern) => estimateCost(pattern) < costLimit)
     .sort((a, b) => estimateCost(a) - estimateCost(b));
-  const ridesByPattern: SearchRide[][] = [];
   for (const pattern of patterns) {
     if (estimateCost(pattern) + query.fareTable.lowestCurve.baseCost >= costLimit) break;
-    const remainingCosts = opposite.cellCosts;
-    const rides = scanPattern(query, frontier, pattern, { remainingCosts, costLimit });
-    if (addCandidate(rides, opposite)) ridesByPattern.push(rides);
+    const scan = createScan(query, frontier, pattern, {
+      remainingCosts: opposite.cellCosts,
+      costLimit,
+    });
+    if (scan) joinScan(scan, opposite);
   }
 
-  // The trips above differ in one ride. These differ in the ride beside it.
-  if (opposite.ridesByPattern.length > 1 && ridesByPattern.length > 0) {
-    const transfers = createTransferFrontier(query, frontier, ridesByPattern);
-    opposite.ridesByPattern.forEach((rides) => addCandidate(rides, transfers));
+  // The trips above differ in their ride at one end. These differ at the other.
+  if (bounds.rideCount === 2 && bounds.costMargin > 0 && opposite.scans.length > 1) {
+    const scans = [...candidates]
+      .sort(([, a], [, b]) => a.cost - b.cost)
+      .slice(0, RESCANNED_PATTERN_COUNT)
+      .map(([scan]) => scan);
+    const scanBounds = { remainingCosts: opposite.cellCosts, costLimit };
+    const transfers = createTransferFrontier(query, frontier, scans, scanBounds);
+    opposite.scans.forEach((scan) => joinScan(scan, transfers));
   }
-  return candidates.filter(({ cost }) => cost <= costLimit).sort((a, b) => a.cost - b.cost);
+  return [...candidates.values()]
+    .filter(({ cost }) => cost <= costLimit)
+    .sort((a, b) => a.cost - b.cost);
 }

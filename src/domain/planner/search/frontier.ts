@@ -1,12 +1,13 @@
 import type { RouteLine } from '@/domain/dataset/types';
 
-import { UNREACHABLE_COST } from '../cost';
-import { MAX_TRANSFER_WALK_M } from '../limits';
+import { MAX_STOP_WALK_M, MAX_TRANSFER_WALK_M } from '../limits';
+import { SAMPLE_SPACING_M } from '../network/buildTracks';
 import type { PatternStop } from '../network/types';
 import type { Query } from '../query';
 import type { RouteIndex } from '../routeIndex';
-import { enforceLoopGuard, findMinCellCost } from './scanPattern';
-import type { Boarding, Frontier, SearchDirection, SearchRide } from './types';
+import { createCosts, findMinCost, lowerCosts } from './lowerBounds';
+import { enforceLoopGuard, passesLoopGuard, scanPattern, type ScanBounds } from './scanPattern';
+import type { Boarding, Frontier, PatternScan, SearchDirection, SearchRide } from './types';
 
 /** A ride that ends at a stop, from which a transfer walk can start. */
 interface Arrival {
@@ -15,10 +16,6 @@ interface Arrival {
   cost: number;
   x: number;
   y: number;
-}
-
-function createCosts(length: number): number[] {
-  return new Array<number>(length).fill(UNREACHABLE_COST);
 }
 
 /** Returns the stops that are at most `walkSlackM` further from an endpoint than its nearest. */
@@ -56,25 +53,31 @@ export function createAccessFrontier(
   }
 
   const costs = { stopCosts, cellCosts, patternCosts };
-  return { endpoint, direction, rideCount: 0, ridesByPattern: [], ...costs, findBoarding };
+  return { endpoint, direction, rideCount: 0, scans: [], ...costs, findBoarding };
 }
 
 /**
  * Returns the two cheapest rides to each stop whose routes differ. A trip never uses a route twice,
  * so the runner-up connects to the route of the best.
  */
-function selectBestRides(ridesByPattern: SearchRide[][], stopCount: number): SearchRide[] {
+function selectBestRides(
+  scans: PatternScan[],
+  bounds: ScanBounds,
+  stopCount: number,
+): SearchRide[] {
   const stopIndexes: number[] = [];
   const bestRides = new Array<SearchRide | undefined>(stopCount);
   const runnerUpRides = new Array<SearchRide | undefined>(stopCount);
   const runnerUpCosts = createCosts(stopCount);
 
-  function insertRide(unguardedRide: SearchRide): void {
-    const { stopIndex } = unguardedRide.end;
+  function getMaxCost({ end: { stopIndex }, route }: SearchRide): number {
     const best = bestRides[stopIndex];
-    const maxCost = best?.route === unguardedRide.route ? best.cost : runnerUpCosts[stopIndex];
-    const ride = unguardedRide.cost < maxCost && enforceLoopGuard(unguardedRide, maxCost);
-    if (!ride) return;
+    return best?.route === route ? best.cost : runnerUpCosts[stopIndex];
+  }
+
+  function insertRide(ride: SearchRide): void {
+    const { stopIndex } = ride.end;
+    const best = bestRides[stopIndex];
     if (!best || ride.cost < best.cost) bestRides[stopIndex] = ride;
     if (!best) {
       stopIndexes.push(stopIndex);
@@ -87,15 +90,18 @@ function selectBestRides(ridesByPattern: SearchRide[][], stopCount: number): Sea
 
   // Allowed rides are inserted first, so that most deferred rides skip `enforceLoopGuard`.
   const deferredRides: SearchRide[] = [];
-  for (const rides of ridesByPattern) {
-    for (let index = 0; index < rides.length; index++) {
-      const ride = rides[index];
-      if (ride.cost >= runnerUpCosts[ride.end.stopIndex]) continue;
-      if (ride.isAllowed) insertRide(ride);
+  for (const scan of scans) {
+    scanPattern(scan, { ...bounds, maxStopCosts: runnerUpCosts }).forEach((ride) => {
+      if (ride.cost >= getMaxCost(ride)) return;
+      if (passesLoopGuard(ride)) insertRide(ride);
       else deferredRides.push(ride);
-    }
+    });
   }
-  deferredRides.forEach(insertRide);
+  deferredRides.forEach((ride) => {
+    const maxCost = getMaxCost(ride);
+    const allowedRide = ride.cost < maxCost && enforceLoopGuard(ride, maxCost);
+    if (allowedRide) insertRide(allowedRide);
+  });
   return stopIndexes
     .map((stopIndex) => bestRides[stopIndex])
     .concat(stopIndexes.map((stopIndex) => runnerUpRides[stopIndex]))
@@ -123,27 +129,29 @@ function indexArrivals(
   const cellCosts = createCosts(cells.length);
   arrivalsByCell.forEach((arrivals, cellIndex) => {
     const { cost } = arrivals.sort((a, b) => a.cost - b.cost)[0];
-    cells[cellIndex].neighborIndexes.forEach((neighborIndex) => {
-      if (cost < cellCosts[neighborIndex]) cellCosts[neighborIndex] = cost;
-    });
+    lowerCosts(cellCosts, cells[cellIndex].neighborIndexes, cost);
   });
 
-  const patternCosts = patterns.map((pattern) => findMinCellCost(pattern, cellCosts));
+  const patternCosts = patterns.map((pattern) => findMinCost(cellCosts, pattern.cellIndexes));
   return { arrivalsByCell, stopCosts, cellCosts, patternCosts };
 }
 
 /**
- * Returns the frontier after one of `ridesByPattern` and a transfer walk. A walk is measured only
+ * Returns the frontier after a ride of `scans` and a transfer walk. A walk is measured only
  * when its straight line could win, so the index needs no table of transfers.
  */
 export function createTransferFrontier(
-  { index, walkCostPerM, walkTolerance }: Query,
+  { index, from, to, walkCostPerM, walkTolerance, maxTotalWalkM }: Query,
   { endpoint, direction, rideCount }: Frontier,
-  ridesByPattern: SearchRide[][],
+  scans: PatternScan[],
+  bounds: ScanBounds,
 ): Frontier {
   const { stops, cells, walkRouter } = index;
-  const maxWalkM = MAX_TRANSFER_WALK_M + walkTolerance.transferM;
-  const bestRides = selectBestRides(ridesByPattern, stops.length);
+  const maxWalkM = Math.min(
+    MAX_TRANSFER_WALK_M + walkTolerance.transferM,
+    maxTotalWalkM - from.shortestWalkM - to.shortestWalkM + SAMPLE_SPACING_M,
+  );
+  const bestRides = selectBestRides(scans, bounds, stops.length);
   const { arrivalsByCell, ...costs } = indexArrivals(index, bestRides);
 
   function findBoarding(
@@ -172,8 +180,12 @@ export function createTransferFrontier(
         const { ride } = arrival;
         if (ride.route === route || ride.route === otherRoute) continue;
         if (ride.start.previous?.route === route) continue;
-        const walkM = walkRouter.measureStopWalkM(ride.end.stopIndex, stop.stopIndex, maxWalkM);
-        if (walkM >= breakEvenM) continue;
+        const walkM = walkRouter.measureStopWalkM(
+          ride.end.stopIndex,
+          stop.stopIndex,
+          MAX_STOP_WALK_M,
+        );
+        if (walkM > maxWalkM || walkM >= breakEvenM) continue;
         bestCost = arrival.cost + walkM * walkCostPerM;
         best = { stop, cost: bestCost, walkM, previous: ride };
       }
@@ -181,5 +193,5 @@ export function createTransferFrontier(
     return best;
   }
 
-  return { endpoint, direction, rideCount: rideCount + 1, ridesByPattern, ...costs, findBoarding };
+  return { endpoint, direction, rideCount: rideCount + 1, scans, ...costs, findBoarding };
 }

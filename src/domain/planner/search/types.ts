@@ -23,8 +23,10 @@ export interface PatternScan {
   pattern: Pattern;
   curve: CostCurve;
   direction: SearchDirection;
-  /** In search order. */
+  /** In search order, like `boardings`. */
+  stops: PatternStop[];
   boardings: Boarding[];
+  cheapestIndex: number;
 }
 
 /** A ride in search order: in a backward search, the rider boards at `end`. */
@@ -33,10 +35,8 @@ export interface SearchRide {
   route: RouteLine;
   start: Boarding;
   end: PatternStop;
-  /** The total from the search's endpoint to `end`. */
+  /** The total from the search's endpoint to `end`; a lower bound if the ride is not allowed. */
   cost: number;
-  /** False if the ride breaks the loop guard. `cost` is then a lower bound. */
-  isAllowed: boolean;
 }
 
 /** The stops at which the search from one endpoint can start its next ride. */
@@ -45,8 +45,8 @@ export interface Frontier {
   direction: SearchDirection;
   /** The number of rides between the endpoint and the frontier. */
   rideCount: number;
-  /** The last of those rides, grouped by pattern. */
-  ridesByPattern: SearchRide[][];
+  /** The scans that gave the last of those rides. */
+  scans: PatternScan[];
   /** For each stop, the cost of reaching it with no transfer walk. */
   stopCosts: number[];
   /** For each cell, a lower bound on the cost of a boarding in it. */
@@ -67,4 +67,11 @@ export interface Candidate {
   rides: Ride<PatternStop>[];
   walkM: number;
   cost: number;
+}
+
+export interface SearchBounds {
+  rideCount: number;
+  costLimit: number;
+  /** How much more than the cheapest a candidate may cost. */
+  costMargin: number;
 }

@@ -2,10 +2,11 @@ import { COST_PER_POINT, UNREACHABLE_COST } from '../cost';
 import { MAX_RIDE_COUNT, type WalkTolerance } from '../limits';
 import { STOP_RADIUS_M } from '../network/stops';
 import type { Query } from '../query';
-import { getRouteSequenceId, isDetour } from '../ride';
+import { getRouteSequenceId, isDetour, measureDetourRatio } from '../ride';
 import { isDuplicate } from './duplicates';
 import { createTripDraft, type Trip, type TripDraft } from './trip';
-import { findCandidates, type SearchBounds } from '../search/findCandidates';
+import { findCandidates } from '../search/findCandidates';
+import type { SearchBounds } from '../search/types';
 
 /** How much more than the best trip an alternative may cost: the equivalent of a 900 m walk. */
 export const ALTERNATIVE_MARGIN = 9 * COST_PER_POINT;
@@ -15,6 +16,9 @@ const EXTRA_RIDE_MARGIN = 3 * COST_PER_POINT;
 
 /** A stop lies up to `STOP_RADIUS_M` from the routes that share it. */
 const STRICT_WALK_TOLERANCE: WalkTolerance = { accessM: -STOP_RADIUS_M, transferM: -STOP_RADIUS_M };
+
+/** Refinement does not take a trip from over this ratio to within the loop guard. */
+const CERTAIN_DETOUR_RATIO = 2.7;
 
 const MAX_FOUND_TRIP_COUNT = 3;
 
@@ -30,6 +34,7 @@ function findDistinctDrafts(query: Query, bounds: SearchBounds): TripDraft[] {
   const sequenceIds = candidates.map((candidate) => getRouteSequenceId(candidate.rides));
   return candidates
     .filter((_, index) => sequenceIds.indexOf(sequenceIds[index]) === index)
+    .filter(({ rides }) => query.allowsDetour || measureDetourRatio(rides) < CERTAIN_DETOUR_RATIO)
     .map((candidate) => createTripDraft(query, candidate));
 }
 

@@ -1,7 +1,7 @@
-import { appendValue, findMinBy } from '@/domain/collections';
 import { computeFare } from '@/domain/fares/computeFare';
 import { measurePlanarDistanceM, type PlanarPoint } from '@/domain/geo/projection';
 
+import { MAX_STOP_WALK_M } from '../limits';
 import { SAMPLE_SPACING_M } from '../network/buildTracks';
 import { projectOntoTrack } from '../network/trackGeometry';
 import type { PatternStop } from '../network/types';
@@ -19,37 +19,56 @@ const SAMPLE_RADIUS_M = 130;
 const HEADING_BASELINE_M = 20;
 const MIN_HEADING_COSINE = Math.cos(Math.PI / 4);
 
-function groupSamplesByPattern({ index }: Query, center: PlanarPoint): Map<number, PatternStop[]> {
-  const samplesByPattern = new Map<number, PatternStop[]>();
-  index.findStopIndexes(center, SAMPLE_RADIUS_M).forEach((stopIndex) => {
-    index.stops[stopIndex].patternStops.forEach((sample) =>
-      appendValue(samplesByPattern, sample.patternIndex, sample),
-    );
-  });
-  return samplesByPattern;
+interface NearbySample {
+  sample: PatternStop;
+  gapM: number;
+}
+
+/** Between two samples of one pass, a track turns one corner at most and does not double back. */
+function isSamePass(first: PatternStop, second: PatternStop): boolean {
+  return (
+    Math.abs(first.offsetM - second.offsetM) <= Math.SQRT2 * measurePlanarDistanceM(first, second)
+  );
+}
+
+/** Returns the nearest sample of each pass that a pattern makes by `center`, by pattern index. */
+function findPasses({ index }: Query, center: PlanarPoint): NearbySample[][] {
+  const passesByPattern: NearbySample[][] = [];
+  index
+    .findStopIndexes(center, SAMPLE_RADIUS_M)
+    .map((stopIndex) => index.stops[stopIndex])
+    .map((stop) => ({ stop, gapM: measurePlanarDistanceM(stop, center) }))
+    .sort((a, b) => a.gapM - b.gapM)
+    .forEach(({ stop, gapM }) => {
+      stop.patternStops.forEach((sample) => {
+        const passes = (passesByPattern[sample.patternIndex] ??= []);
+        if (!passes.some((pass) => isSamePass(pass.sample, sample))) passes.push({ sample, gapM });
+      });
+    });
+  return passesByPattern;
 }
 
 /** Returns the ride between samples that is most like `ride`, on each pattern near both its ends. */
 function findSimilarRides(query: Query, ride: Ride): Ride<PatternStop>[] {
-  const measureMismatchM = (other: Ride): number =>
-    measurePlanarDistanceM(other.board, ride.board) +
-    measurePlanarDistanceM(other.alight, ride.alight) +
-    Math.abs(other.distanceM - ride.distanceM) / 2;
-
-  const alightingsByPattern = groupSamplesByPattern(query, ride.alight);
-  const similarRides: Ride<PatternStop>[] = [];
-  groupSamplesByPattern(query, ride.board).forEach((boardings, patternIndex) => {
+  const alightingsByPattern = findPasses(query, ride.alight);
+  return findPasses(query, ride.board).flatMap((boardings, patternIndex) => {
     const pattern = query.index.patterns[patternIndex];
-    const alightings = alightingsByPattern.get(patternIndex);
-    if (!alightings || pattern.route === ride.pattern.route) return;
-    const rides = boardings.flatMap((board) =>
-      alightings.map((alight) => createRide(pattern, board, alight)),
+    const alightings = alightingsByPattern[patternIndex];
+    if (!alightings || pattern.route === ride.pattern.route) return [];
+
+    let best: { ride: Ride<PatternStop>; mismatchM: number } | undefined;
+    boardings.forEach((board) =>
+      alightings.forEach((alight) => {
+        const other = createRide(pattern, board.sample, alight.sample);
+        const differenceM = Math.abs(other.distanceM - ride.distanceM);
+        const mismatchM = board.gapM + alight.gapM + differenceM / 2;
+        if (differenceM <= MAX_LENGTH_DIFFERENCE_M && mismatchM < (best?.mismatchM ?? Infinity)) {
+          best = { ride: other, mismatchM };
+        }
+      }),
     );
-    similarRides.push(findMinBy(rides, measureMismatchM));
+    return best?.ride ?? [];
   });
-  return similarRides
-    .filter((other) => Math.abs(other.distanceM - ride.distanceM) <= MAX_LENGTH_DIFFERENCE_M)
-    .sort((a, b) => a.pattern.patternIndex - b.pattern.patternIndex);
 }
 
 /** Returns the direction in which a vehicle leaves the boarding point, in radians. */
@@ -100,8 +119,11 @@ function findSubstitutes(query: Query, ride: Ride, { alight }: Ride<PatternStop>
       hasSimilarFare(query, ride, other) &&
       // A drop-off on another street may be across a river.
       (gapM <= MAX_BOARDING_GAP_M ||
-        walkRouter.measureStopWalkM(alight.stopIndex, similarRide.alight.stopIndex, maxStopWalkM) <
-          Infinity);
+        walkRouter.measureStopWalkM(
+          alight.stopIndex,
+          similarRide.alight.stopIndex,
+          MAX_STOP_WALK_M,
+        ) <= maxStopWalkM);
     return isInterchangeable ? other : [];
   });
 }

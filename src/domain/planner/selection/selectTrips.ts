@@ -23,6 +23,9 @@ import {
 /** At this rate, walking 400 m less pays for one more ride. */
 const LOW_WALK_COST_PER_M = 6 * WALK_COST_PER_M;
 
+/** How much further than to the nearest stop the first low-walk search walks at each end. */
+const NARROW_WALK_SLACK_M = 100;
+
 /** Beyond `MAX_EXTRA_DURATION_MIN`, each further minute must save this much walking. */
 const WALK_SAVING_M_PER_MIN = 50;
 
@@ -64,6 +67,17 @@ function findMatchingDraft(
   });
 }
 
+/** A search among the routes nearest to each endpoint is quick and mostly succeeds, so it is first. */
+function listLowWalkQueries(query: Query, maxTotalWalkM: number): Query[] {
+  const narrowWalkM = query.from.shortestWalkM + query.to.shortestWalkM + NARROW_WALK_SLACK_M;
+  const isMuchNarrower = narrowWalkM + NARROW_WALK_SLACK_M < maxTotalWalkM;
+  return (isMuchNarrower ? [narrowWalkM, maxTotalWalkM] : [maxTotalWalkM]).map((walkM) => ({
+    ...query,
+    walkCostPerM: LOW_WALK_COST_PER_M,
+    maxTotalWalkM: walkM,
+  }));
+}
+
 /**
  * Returns a trip that walks much less than `best`, with at most one more ride. If `drafts` have
  * none, it searches again with walking weighted more.
@@ -85,18 +99,24 @@ function findEasierDraft(
   const computeLowWalkCost = ({ cost, walkM }: TripMetrics): number =>
     cost + walkM * (LOW_WALK_COST_PER_M - WALK_COST_PER_M);
 
-  const lowWalkQuery = { ...query, walkCostPerM: LOW_WALK_COST_PER_M, maxTotalWalkM };
   const costLimit = computeLowWalkCost(best) + ALTERNATIVE_MARGIN;
   const easierDrafts = drafts.filter((draft) => isEasier(draft.metrics));
-  for (let rideCount = Math.max(1, best.rideCount); ; rideCount++) {
+  const findBestMatch = (isMatch: (metrics: TripMetrics) => boolean): TripDraft | undefined => {
     easierDrafts.sort((a, b) => computeLowWalkCost(a.metrics) - computeLowWalkCost(b.metrics));
-    const quickDraft = findMatchingDraft(query, easierDrafts, isEasierAndQuick);
-    if (quickDraft) return quickDraft;
-    if (rideCount > maxRideCount) return findMatchingDraft(query, easierDrafts, isEasier);
-    easierDrafts.push(
-      ...findDrafts(lowWalkQuery, { rideCount, costLimit, costMargin: ALTERNATIVE_MARGIN }),
-    );
+    return findMatchingDraft(query, easierDrafts, isMatch);
+  };
+
+  let quickDraft = findBestMatch(isEasierAndQuick);
+  for (let rideCount = Math.max(1, best.rideCount); rideCount <= maxRideCount; rideCount++) {
+    for (const lowWalkQuery of listLowWalkQueries(query, maxTotalWalkM)) {
+      if (quickDraft) return quickDraft;
+      // The runners-up matter only once the lowest-cost trip has proved too slow.
+      const costMargin = easierDrafts.length > 0 ? ALTERNATIVE_MARGIN : 0;
+      easierDrafts.push(...findDrafts(lowWalkQuery, { rideCount, costLimit, costMargin }));
+      quickDraft = findBestMatch(isEasierAndQuick);
+    }
   }
+  return quickDraft ?? findBestMatch(isEasier);
 }
 
 function findConfirmedDraft(query: Query, drafts: TripDraft[]): TripDraft | undefined {
