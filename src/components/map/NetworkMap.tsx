@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
+import { usePlaceResolver } from '@/components/saved/useRecents';
 import { toLatLng, type LatLng } from '@/domain/geo/coordinates';
 import { createPointFeature } from '@/domain/map/geoJson';
 import { resolveMapPress, type MapSelection } from '@/domain/map/mapPress';
@@ -42,7 +43,11 @@ export function NetworkMap({
     () => [from, to].filter((place) => place !== null).map(toLatLng),
     [from, to],
   );
-  const markers = useMemo(() => createMarkerFeatures(from, to, [], () => false), [from, to]);
+  const resolvePlace = usePlaceResolver();
+  const markers = useMemo(
+    () => createMarkerFeatures(from && resolvePlace(from), to && resolvePlace(to), [], () => false),
+    [from, to, resolvePlace],
+  );
   const selections = useMemo(
     () => (selection ? [createPointFeature(selection.point, {})] : []),
     [selection],

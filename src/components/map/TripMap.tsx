@@ -9,6 +9,7 @@ import type { PlaceRef } from '@/domain/places/types';
 import type { Leg, TripOption } from '@/domain/planner/types';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useTranslate } from '@/hooks/useTranslate';
+import { formatPlaceLabel } from '@/i18n/describePlace';
 import { createAlternativeLayers } from '@/services/map/layers/legLayers';
 
 import { MapCanvas } from './MapCanvas';
@@ -65,7 +66,10 @@ export function TripMap({
   const tripPoints = [toLatLng(from), toLatLng(to), ...legs.flatMap((leg) => leg.geometry)];
   return (
     <MapCanvas
-      accessibilityLabel={t('map.tripMap', { from: from.label, to: to.label })}
+      accessibilityLabel={t('map.tripMap', {
+        from: formatPlaceLabel(t, from),
+        to: formatPlaceLabel(t, to),
+      })}
       overlays={overlays}
       target={{ points: tripPoints, maxZoom: MAX_FIT_ZOOM }}
       padding={padding}

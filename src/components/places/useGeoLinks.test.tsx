@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { SubscribeToLinks } from '@/services/links';
 import { createPoint } from '@test/fixtures/dataset';
-import { startGuidance } from '@test/guidance/startGuidance';
+import { endGuidance, startGuidance } from '@test/guidance/startGuidance';
 import { renderApp } from '@test/renderApp';
 import { openTab, pressButton } from '@test/userActions';
 
@@ -49,7 +49,9 @@ test('a link opened during guidance waits until the rider is back on Plan', asyn
 
   await openLink(POINT_LINK);
   expect(screen.getByText(/^Your trip continues/)).toBeOnTheScreen();
-  for (const name of ['End', 'Back', 'Back']) await pressButton(name);
+  await endGuidance();
+  await pressButton('Back');
+  await pressButton('Back');
 
   expect(await screen.findByRole('button', DESTINATION)).toBeOnTheScreen();
 });
