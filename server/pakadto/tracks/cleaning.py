@@ -42,8 +42,12 @@ MIN_JITTER_TURN_DEG = 20
 MIN_DRIFT_REVERSAL_COUNT = 5
 # Lines along mapped roads have an evenness of about 0.45, and recordings of about 0.7.
 MIN_EVENNESS = {TrackKind.LOGGED: 0.55, TrackKind.GEOMETRY: 0.62}
-MAX_EXACT_STEP_M = 50
-MAX_CORNER_LOSS_RATIO = 0.025
+SHORT_LOG_FIX_COUNTS = range(12, MIN_FIX_COUNT)
+MIN_SHORT_LOG_EVENNESS = 0.8
+MAX_EXACT_STEP_M = 75
+# Longer steps skip whole blocks without a trace, so they are allowed less visible loss.
+LONG_STEPS_M = (170, 230)
+MAX_CORNER_LOSS_RATIOS = (0.014, 0.004)
 MIN_NEEDLE_LENGTH_M = 200
 MAX_NEEDLE_BASE_RATIO = 0.2
 
@@ -89,6 +93,9 @@ def resembles_recording(recording: Recording, kind: TrackKind) -> bool:
     if recording.has_times:
         return True
     line = recording.line
+    if kind is TrackKind.LOGGED and len(line) in SHORT_LOG_FIX_COUNTS:
+        ride, _ = remove_jumps(recording)
+        return measure_evenness(ride.line) >= MIN_SHORT_LOG_EVENNESS
     if kind is TrackKind.PLANNED or len(line) < MIN_FIX_COUNT:
         return False
     turns_deg = np.abs(measure_turns_deg(line))
@@ -120,7 +127,8 @@ def check_spacing(line: Line) -> None:
     # A sharp turn between long steps can hide a stretch of road as long as those steps.
     unseen_m = np.maximum((steps_m[:-1] + steps_m[1:]) / 2 - MAX_EXACT_STEP_M, 0)
     corner_losses_m = unseen_m * (1 - np.cos(half_turns))
-    if len(line) >= MIN_FIX_COUNT and corner_losses_m.sum() > MAX_CORNER_LOSS_RATIO * steps_m.sum():
+    max_loss_ratio = np.interp(np.percentile(steps_m, 90), LONG_STEPS_M, MAX_CORNER_LOSS_RATIOS)
+    if len(line) >= MIN_FIX_COUNT and corner_losses_m.sum() > max_loss_ratio * steps_m.sum():
         raise PakadtoError(
             f"the fixes are {steps_m.mean():,.0f} m apart, too far to measure a route with this "
             "many turns; record it again with a fix every few seconds. "

@@ -160,7 +160,8 @@ def find_stale_fixes(recording: Recording) -> Mask:
     """Flag the fixes at either end that a gap separates from the ride, such as a cached one."""
     line = recording.line
     is_slow = recording.steps_m < MAX_STALE_SPEED_RATIO * recording.cruising_steps_m
-    is_gap = recording.is_jump | (recording.is_outage & is_slow)
+    max_steps_m = MAX_STRAIGHT_SPEED_RATIO * recording.cruising_steps_m + NOISE_MARGIN_M
+    is_gap = (recording.steps_m > max_steps_m) | (recording.is_outage & is_slow)
     usual_step_m = float(np.median(recording.cruising_steps_m))
     leading_count = count_stale_fixes(line, is_gap, usual_step_m)
     trailing_count = count_stale_fixes(line[::-1], is_gap[::-1], usual_step_m)

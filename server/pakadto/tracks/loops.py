@@ -12,7 +12,8 @@ MIN_LAP_LENGTH_M = 600
 # Two passes of one road differ by GPS error, and by the corners that sparse fixes cut.
 MAX_PASS_SEPARATION_M = 100
 # A short overrun must match more closely, or a turn around a terminal would pass for one.
-MIN_PASS_SEPARATION_M = 40
+OVERRUN_LENGTHS_M = (0, 300, 800)
+OVERRUN_TOLERANCES_M = (40, 70, 200)
 # A recording can begin and end with a walk of this length between a door and the route.
 MAX_APPROACH_M = 250
 SAMPLE_SPACING_M = 5
@@ -56,7 +57,7 @@ def is_repetition(path: shapely.LineString, lap_m: float) -> bool:
     earliest_m = max(0, overrun.length - slack_m)
     end_range = substring(path, earliest_m, overrun.length + slack_m)
     end_m = earliest_m + end_range.project(path.interpolate(path.length))
-    tolerance_m = min(MIN_PASS_SEPARATION_M + 0.1 * overrun.length, MAX_PASS_SEPARATION_M)
+    tolerance_m = np.interp(overrun.length, OVERRUN_LENGTHS_M, OVERRUN_TOLERANCES_M)
     passes = shapely.segmentize([substring(path, 0, end_m), overrun], tolerance_m / 2)
     return bool(shapely.frechet_distance(*passes) <= tolerance_m)
 

@@ -1,6 +1,7 @@
 """Corrects the small errors that change a recording's length: drift, jitter and cut corners."""
 
 import math
+from collections.abc import Iterator
 from itertools import pairwise
 
 import numpy as np
@@ -22,6 +23,8 @@ MIN_DRIFT_SAMPLE_COUNT = 5
 # for a spur or a ride around a block. Only drift is more compact.
 MAX_DRIFT_RADIUS_RATIO = 0.1
 MAX_DRIFT_RADIUS_M = 60
+MIN_TANGLE_TURN_DEG = 100
+MAX_TANGLE_RADIUS_M = 40
 MIN_REVERSAL_DEG = 135
 MAX_ZIGZAG_LEG_M = 100
 MAX_JITTER_M = 10
@@ -30,6 +33,8 @@ GROUP_RADIUS_SIGMAS = 5
 TOLERANCE_SIGMAS = 3
 MIN_CORNER_DEG = 50
 MAX_CORNER_DEG = 120
+# A longer step is more likely a street of its own than a cut corner.
+MAX_CORNER_STEP_M = 200
 
 
 def remove_drift(line: Line) -> tuple[Line, list[Line]]:
@@ -53,7 +58,7 @@ def find_wait(line: Line, start: int, end: int) -> NDArray[np.bool_]:
     # The vehicle can leave, turn at a terminal and pass again, which makes two visits.
     for visit_start, visit_end in list_runs(radii_m <= core_radius_m + MAX_DRIFT_RADIUS_M):
         core_indexes = visit_start + np.flatnonzero(radii_m[visit_start:visit_end] <= core_radius_m)
-        if visit_start < end and visit_end > start and len(core_indexes) >= MIN_DRIFT_SAMPLE_COUNT:
+        if visit_start < end and visit_end > start and len(core_indexes) > 2:
             is_waiting[core_indexes[0] : core_indexes[-1] + 1] = True
     return is_waiting
 
@@ -62,17 +67,29 @@ def find_compact_stretches(line: Line) -> NDArray[np.bool_]:
     """Flag the fixes of each stretch that is too tangled for a vehicle to have driven."""
     sample_indexes = sample_line(line, DRIFT_SAMPLE_SPACING_M)
     samples = line[sample_indexes]
-    offsets_m = measure_offsets_m(samples)
     fix_indexes = [*sample_indexes, len(line)]
     is_compact = np.zeros(len(line), dtype=bool)
+    for first, last, max_radius_m in list_drift_windows(samples):
+        window = samples[first : last + 1]
+        is_complete = last < len(samples) and len(window) >= MIN_DRIFT_SAMPLE_COUNT
+        if is_complete and math.sqrt(window.var(axis=0).sum()) <= max_radius_m:
+            is_compact[fix_indexes[first] : fix_indexes[last + 1]] = True
+    return is_compact
+
+
+def list_drift_windows(samples: Line) -> Iterator[tuple[int, int, float]]:
+    """Yield each stretch's first and last sample, and the radius below which it is drift."""
+    offsets_m = measure_offsets_m(samples)
     for window_m in DRIFT_WINDOW_LENGTHS_M:
         max_radius_m = min(MAX_DRIFT_RADIUS_RATIO * window_m, MAX_DRIFT_RADIUS_M)
         for first, last in enumerate(np.searchsorted(offsets_m, offsets_m + window_m)):
-            window = samples[first : last + 1]
-            is_complete = last < len(samples) and len(window) >= MIN_DRIFT_SAMPLE_COUNT
-            if is_complete and math.sqrt(window.var(axis=0).sum()) <= max_radius_m:
-                is_compact[fix_indexes[first] : fix_indexes[last + 1]] = True
-    return is_compact
+            yield first, int(last), max_radius_m
+    # A wait of few fixes is too short for those windows, but turns sharply at most of them.
+    is_sharp = np.abs(measure_turns_deg(samples)) > MIN_TANGLE_TURN_DEG
+    for first in range(len(samples)):
+        end = first + MIN_DRIFT_SAMPLE_COUNT
+        if is_sharp[first:end].sum() > MIN_DRIFT_SAMPLE_COUNT / 2:
+            yield first, end - 1, MAX_TANGLE_RADIUS_M
 
 
 def remove_zigzags(line: Line) -> Line:
@@ -121,8 +138,9 @@ def restore_corners(line: Line) -> Line:
     padded_deg = np.pad(np.abs(before_deg + after_deg), 1)
     is_sharpest = corners_deg > np.maximum(padded_deg[:-2], padded_deg[2:])
     is_corner = (corners_deg >= MIN_CORNER_DEG) & (corners_deg <= MAX_CORNER_DEG)
-    steps = np.flatnonzero(is_sharpest & is_corner)
     steps_m = measure_steps_m(line)
+    steps = np.flatnonzero(is_sharpest & is_corner & (steps_m <= MAX_CORNER_STEP_M))
+    # A much shorter neighbour does not show its street's heading.
     steps = steps[np.minimum(steps_m[steps - 1], steps_m[steps + 1]) >= steps_m[steps] / 3]
     # The law of sines gives the distance from the step's start to the corner.
     sines = np.sin(np.radians([np.abs(after_deg[steps]), corners_deg[steps]]))

@@ -2,6 +2,7 @@
 
 import io
 import json
+import re
 import zipfile
 from collections.abc import Iterator
 from pathlib import Path
@@ -22,6 +23,20 @@ MAX_UNCOMPRESSED_BYTES = 100_000_000
 READ_ERRORS = (DataLayerError, DataSourceError, ValueError, zipfile.BadZipFile)
 
 GeoJsonGeometry = dict[str, Any] | None
+
+
+def read_geojson_tracks(file: Path) -> Iterator[Track]:
+    json.loads(file.read_text("utf-8-sig", errors="replace"), object_hook=check_coordinates)
+    return read_geometry_tracks(file)
+
+
+def check_coordinates(member: dict[str, Any]) -> dict[str, Any]:
+    """GDAL silently drops a part of a MultiLineString that has an invalid coordinate."""
+    if member.get("type") == "MultiLineString":
+        text = json.dumps(member.get("coordinates"))
+        if match := re.search(r'null|NaN|"[^"]*"', text):
+            raise ValueError(f"coordinate {match[0]} is not a number")
+    return member
 
 
 def read_geometry_tracks(file: Path) -> Iterator[Track]:
@@ -71,8 +86,8 @@ READERS_BY_SUFFIX = {
     ".gpx": read_gpx_tracks,
     ".kml": read_geometry_tracks,
     ".kmz": read_geometry_tracks,
-    ".geojson": read_geometry_tracks,
-    ".json": read_geometry_tracks,
+    ".geojson": read_geojson_tracks,
+    ".json": read_geojson_tracks,
     ".zip": read_gtfs_tracks,
 }
 

@@ -115,6 +115,15 @@ def test_projected_line_is_converted_to_degrees(tmp_path):
     assert start == pytest.approx((10.675, 123), abs=0.001)
 
 
+def test_part_with_a_null_coordinate_is_refused(tmp_path):
+    parts = [[[122.95, 10.66], [122.95, 10.67]], [[122.95, 10.67], [None, 10.68]]]
+    (tmp_path / "drawn.geojson").write_text(
+        json.dumps({"type": "MultiLineString", "coordinates": parts})
+    )
+    with pytest.raises(PakadtoError, match="coordinate null is not a number"):
+        read_tracks(tmp_path / "drawn.geojson")
+
+
 def test_gtfs_route_without_a_shape_says_so(tmp_path):
     track_files.write_gtfs(tmp_path / "feed.zip", [])
     with pytest.raises(PakadtoError, match="route R1, Test Route has no shape"):

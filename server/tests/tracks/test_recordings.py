@@ -102,6 +102,11 @@ def test_recording_saved_as_geojson_is_cleaned():
     assert measure_import_m(create_track(fixes)) == ROUTE_LENGTH_M
 
 
+def test_spike_is_removed_from_a_short_even_track_without_times():
+    fixes = [(600 * (index == 9), 100 * index) for index in range(21)]
+    assert measure_import_m(create_recording(fixes, has_times=False)) == 2000
+
+
 def test_point_that_can_be_a_spike_or_a_spur_is_refused():
     track = create_track([(0, 0), (0, 1000), (600, 1000), (0, 1010), (0, 2000)])
     with pytest.raises(PakadtoError, match="no times that tell a GPS spike from a spur"):
