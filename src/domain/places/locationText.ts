@@ -12,7 +12,7 @@ import type { PlaceMatch } from './types';
 export const MAX_LOCATION_TEXT_LENGTH = 2000;
 const MAX_LABEL_LENGTH = 80;
 
-export type LocationText =
+type LocationText =
   | { kind: 'point'; match: PlaceMatch }
   /** `words` is what to look up: for an unreadable link, the message around it. */
   | { kind: 'typed' | 'address' | 'unreadableLink'; words: string }

@@ -47,7 +47,7 @@ interface Vicinity {
   streetName: string | null;
 }
 
-export interface PhraseMatch {
+interface PhraseMatch {
   /** The weighted mean similarity of the terms, from 0 to 1. */
   relevance: number;
   /** The share of the phrase's weight in required terms that nothing accounts for. */
