@@ -44,6 +44,15 @@ describe('the landmark', () => {
 
     expect(describeDropOff({ landmarks, to: [250, 5000] }).location).toBe('near Stadium');
   });
+
+  test('is the one that the destination is named after', () => {
+    const landmarks = [
+      createLandmark('Terminal', 30, 5000),
+      createLandmark('Destination', 60, 5000),
+    ];
+
+    expect(describeDropOff({ landmarks }).location).toBe('at Destination');
+  });
 });
 
 describe('the cross street', () => {

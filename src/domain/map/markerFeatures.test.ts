@@ -1,6 +1,7 @@
 import type { Leg } from '@/domain/planner/types';
-import { createPlace } from '@test/fixtures/dataset';
+import { createLandmark, createPlace } from '@test/fixtures/dataset';
 import { createRideLeg } from '@test/fixtures/guidedTrip';
+import { createOneWay, planScenario } from '@test/planner/tinyNetwork';
 
 import { createMarkerFeatures } from './markerFeatures';
 
@@ -21,6 +22,14 @@ test('shows a name once', () => {
   const to = createPlace('Capitol Park', 50, 3000);
 
   expect(listValues('label', [RIDE], { to })).toEqual(['Start', 'Capitol Park', 'Home', '']);
+});
+
+test('does not repeat a stop’s short name in full at the endpoint', () => {
+  const routes = [createOneWay('A', [0, 0], [0, 3000])];
+  const landmarks = [createLandmark('School', 50, 3000, { shortName: 'NOHS' })];
+  const [{ legs }] = planScenario({ routes, landmarks, from: [0, 0], to: [50, 3000] }).options;
+
+  expect(listValues('label', legs).slice(1)).toEqual(['NOHS', 'Home', '']);
 });
 
 test('does not label the stops of a faded ride', () => {

@@ -4,8 +4,9 @@ import { computeBounds } from '@/domain/geo/bounds';
 import { toLatLng, type LatLng } from '@/domain/geo/coordinates';
 import { measureDistanceM } from '@/domain/geo/distance';
 import type { PlaceRef } from '@/domain/places/types';
+import { getFullLabel } from '@/domain/planner/options/waypoints';
 import { isRideLeg } from '@/domain/planner/tripOption';
-import type { Leg } from '@/domain/planner/types';
+import type { Leg, Waypoint } from '@/domain/planner/types';
 
 import { computeMetresPerDp, computeZoom, MAX_ZOOM } from './camera';
 import { createPointFeature } from './geoJson';
@@ -17,7 +18,7 @@ const MIN_LABEL_SEPARATION = 40;
 
 interface Marker {
   kind: 'origin' | 'destination' | 'stop';
-  place: PlaceRef;
+  place: PlaceRef | Waypoint;
   isFaded: boolean;
   color?: string;
 }
@@ -52,6 +53,10 @@ function listStops(legs: Leg[], isLegFaded: IsLegFaded): Marker[] {
   });
 }
 
+function getMarkerName({ place }: Marker): string {
+  return 'roadside' in place ? getFullLabel(place) : place.label;
+}
+
 /** An endpoint is named once it is clear of every stop: the rider already knows its name. */
 function computeLabelMinZoom({ kind, place }: Marker, stops: Marker[]): number {
   if (kind === 'stop' || stops.length === 0) return 0;
@@ -78,9 +83,9 @@ export function createMarkerFeatures(
   ]);
   return markers.map((marker) => {
     const { place, ...properties } = marker;
-    // The two stops of a transfer often share a name.
+    // The two stops of a transfer often share a name, as do an endpoint and its stop.
     const labelledMarker = markers.find(
-      (other) => !other.isFaded && other.place.label === place.label,
+      (other) => !other.isFaded && getMarkerName(other) === getMarkerName(marker),
     );
     return createPointFeature(toLatLng(place), {
       ...properties,

@@ -34,7 +34,7 @@ export const stepsMessages = defineMessages({
       beside: 'Wait on the %{landmark} side',
       opposite: 'Wait opposite %{landmark}',
       onSide: 'Wait on the %{side} side, where traffic heads %{heading}',
-      atStand: 'Get on at the stand: jeeps wait there and leave full',
+      atStand: 'Get on at the stand: jeeps leave it full',
     },
     heading: {
       north: 'north',

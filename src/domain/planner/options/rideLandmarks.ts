@@ -38,12 +38,12 @@ function relateToLandmark(
   bearingDeg: number,
   { landmark, distanceM }: LandmarkMatch,
 ): RoadsideLandmark {
-  const name = getShortName(landmark);
-  if (distanceM > MAX_AT_DISTANCE_M) return { relation: 'near', name };
+  const names = { name: getShortName(landmark), fullName: landmark.name };
+  if (distanceM > MAX_AT_DISTANCE_M) return { relation: 'near', ...names };
   const side = SIDELESS_CATEGORIES.includes(landmark.category)
     ? null
     : findSideOfRoad(point, bearingDeg, toLatLng(landmark));
-  return { relation: 'at', name, side };
+  return { relation: 'at', ...names, side };
 }
 
 /** Returns the landmark that a rider would name for a point of a road that runs on `bearingDeg`. */

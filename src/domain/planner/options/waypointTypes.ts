@@ -5,8 +5,8 @@ import type { StreetNames } from '@/domain/places/vicinityIndex';
 
 /** How a point relates to the landmark that locates it. `name` is the landmark's short name. */
 export type RoadsideLandmark =
-  | { relation: 'at'; name: string; side: Side | null }
-  | { relation: 'near'; name: string }
+  | { relation: 'at'; name: string; fullName: string; side: Side | null }
+  | { relation: 'near'; name: string; fullName: string }
   | { relation: 'past'; name: string; distanceM: number }
   | { relation: 'away'; name: string; distanceM: number; direction: CompassDirection };
 

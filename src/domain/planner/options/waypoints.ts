@@ -1,6 +1,6 @@
 import { createLazyValue } from '@/domain/collections';
 import type { Landmark } from '@/domain/dataset/types';
-import { toLatLng, type GeoPoint, type LatLng } from '@/domain/geo/coordinates';
+import { toLatLng, type LatLng } from '@/domain/geo/coordinates';
 import { measureBearingDeg, measureDistanceM } from '@/domain/geo/distance';
 import type { PlaceRef } from '@/domain/places/types';
 
@@ -75,6 +75,12 @@ export function hasNearbyLandmark({ landmark }: Roadside): boolean {
   return landmark?.relation === 'at' || landmark?.relation === 'near';
 }
 
+/** Returns the waypoint's label, with a landmark's short name written out. */
+export function getFullLabel({ label, roadside }: Waypoint): string {
+  const landmark = roadside?.landmark;
+  return landmark && 'fullName' in landmark ? landmark.fullName : label;
+}
+
 /** Coordinates, the last resort, can at least be pasted into a map. */
 function getLabel(roadside: Roadside, point: LatLng): string {
   const { landmark, streetName, crossStreetName, barangayName } = roadside;
@@ -124,11 +130,12 @@ export function buildDropOffWaypoint(
   index: RouteIndex,
   ride: Ride,
   geometry: LatLng[],
-  destination: GeoPoint,
+  destination: PlaceRef,
 ): RoadsideWaypoint {
   return createLazyWaypoint(index.projection.unproject(ride.alight), () => {
     const roadPoint = toRoadPoint(index, ride.pattern.track, ride.alight, -CORNER_CLEARANCE_M);
     const isDestination = (landmark: Landmark): boolean =>
+      [landmark.name, landmark.shortName].includes(destination.label) ||
       measureDistanceM(toLatLng(landmark), toLatLng(destination)) <= SAME_PLACE_RADIUS_M;
     const roadside = findRoadside(index, roadPoint, isDestination);
     if (hasNearbyLandmark(roadside)) return roadside;
