@@ -170,6 +170,7 @@ export function MapboxMap({
       // A new native map discards the pending style request. Once a style has loaded, it is
       // replaced in place, which keeps the user's camera and gesture.
       key={status === 'styleUnavailable' ? 'local' : 'hosted'}
+      ref={mapRef}
       {...styleProps}
       style={StyleSheet.absoluteFill}
       // A SurfaceView ignores the opacity and transforms of the stack's transitions.
