@@ -39,8 +39,8 @@ test('Plan with a point outside the covered area @main', async ({ app, t, page, 
   await capture('plan-outside-area');
 });
 
-/** San Sebastian Cathedral, in dp from the Public Plaza. */
-const CATHEDRAL_OFFSET = { x: 31, y: -48 };
+/** La Consolacion College, in dp from the Public Plaza. */
+const COLLEGE_OFFSET = { x: 49, y: -59 };
 
 /** Returns the screen position of a lone endpoint, which the map centres above the panel. */
 async function locateEndpoint(page: Page, topInset: number) {
@@ -64,7 +64,7 @@ test('Plan with a tapped landmark and a held point @main', async ({
   await app.pickPlace('from', 'Bacolod Public Plaza');
   const { x, y } = await locateEndpoint(page, safeAreaInsets.top);
 
-  await page.mouse.click(x + CATHEDRAL_OFFSET.x, y + CATHEDRAL_OFFSET.y);
+  await page.mouse.click(x + COLLEGE_OFFSET.x, y + COLLEGE_OFFSET.y);
   await app.getButton(t('plan.toHere')).waitFor();
   await capture('plan-landmark-tapped');
 
@@ -76,7 +76,7 @@ test('Plan with a tapped landmark and a held point @main', async ({
 test('Plan with tapped routes, and a held point far from them', async ({ app, page, capture }) => {
   await app.open();
   await waitUntilIdle(page);
-  await page.mouse.click(100, 285);
+  await page.mouse.click(107, 272);
   await page.getByText(/jeeps pass here/).waitFor();
   await capture('plan-routes-tapped');
 

@@ -8,7 +8,7 @@ import { test } from '../support/fixtures';
 
 test('Results with alternatives @main', async ({ app, page, t, capture, sharedServer }) => {
   await app.open(sharedServer);
-  await app.searchTrip('Libertad Market', 'Colegio San Agustin');
+  await app.searchTrip('Libertad Market', 'SM City Bacolod');
   await capture('results-options');
 
   await app.expandSheet();

@@ -9,8 +9,8 @@ import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Touchable } from '@/components/ui/Touchable';
 import { compareOptions } from '@/domain/planner/compareOptions';
-import { getOfferedRouteIds, getRideLegs } from '@/domain/planner/tripOption';
-import type { TripOption } from '@/domain/planner/types';
+import { getFeederLegs, getOfferedRouteIds, getRideLegs } from '@/domain/planner/tripOption';
+import type { RideLeg, TripOption } from '@/domain/planner/types';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useCurrentMinuteMs } from '@/hooks/useClock';
 import { usePassengerType } from '@/hooks/usePassengerType';
@@ -18,7 +18,7 @@ import { createStylesHook } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { describeHeadline, describeTradeOffs, describeVehicles } from '@/i18n/describeOption';
 import { formatFareParts, summarizeTrip } from '@/i18n/describeTrip';
-import { capitalizeText, formatArrivalTime } from '@/i18n/format';
+import { formatArrivalTime, formatDuration } from '@/i18n/format';
 import { iconSizes, radii, spacing } from '@/theme/metrics';
 
 import { OptionLegs } from './OptionLegs';
@@ -39,6 +39,24 @@ function Detail({ text }: { text: string }): ReactElement {
   );
 }
 
+/** The only part of a card that follows the clock. */
+function Timing({
+  option,
+  showsDuration = false,
+}: {
+  option: TripOption;
+  showsDuration?: boolean;
+}): ReactElement {
+  const t = useTranslate();
+  const time = formatArrivalTime(t, useCurrentMinuteMs(), option.durationMin);
+  const duration = formatDuration(t, option.durationMin);
+  return (
+    <Detail
+      text={t(showsDuration ? 'results.durationAndArrival' : 'results.arrival', { time, duration })}
+    />
+  );
+}
+
 function OptionSummary({
   option,
   options,
@@ -47,14 +65,10 @@ function OptionSummary({
   const t = useTranslate();
   const styles = useStyles();
   const passengerType = usePassengerType();
-  const time = formatArrivalTime(t, useCurrentMinuteMs(), option.durationMin);
-  const arrival = t('results.arrival', { time });
   const { knownFare, unknownFare } = formatFareParts(t, option, passengerType);
   const headline = describeHeadline(t, option, options, passengerType);
   const { fare, duration, totals } = summarizeTrip(t, option, passengerType);
-  const label = [headline, ...describeVehicles(t, option), fare, duration, totals, arrival].join(
-    ', ',
-  );
+  const label = [headline, ...describeVehicles(t, option), fare, duration, totals].join(', ');
 
   return (
     <Touchable accessibilityLabel={label} onPress={onPress}>
@@ -72,14 +86,16 @@ function OptionSummary({
             </AppText>
           )}
           {unknownFare !== null && (
-            <AppText variant="label">{knownFare ? `+ ${unknownFare}` : fare}</AppText>
+            <AppText variant="label">
+              {knownFare ? `+ ${unknownFare}` : t('results.askFare')}
+            </AppText>
           )}
         </View>
       </View>
       <OptionLegs legs={option.legs} />
       <View style={styles.line}>
         <Detail text={totals} />
-        <Detail text={unknownFare ? `${capitalizeText(duration)} · ${arrival}` : arrival} />
+        {unknownFare === null && <Timing option={option} />}
       </View>
     </Touchable>
   );
@@ -103,23 +119,20 @@ function TradeOffs({ option, options: [recommended] }: OptionProps): ReactElemen
   );
 }
 
-function VehicleChoices({ option }: { option: TripOption }): (ReactElement | null)[] {
+function RideVehicleChoice({ option, ride }: { option: TripOption; ride: RideLeg }): ReactElement {
   const t = useTranslate();
   const styles = useStyles();
-  const prefersAircon = useAppStore('preferences', (state) => state.ridePreference === 'aircon');
-  return getRideLegs(option).map((ride, rideIndex) =>
-    ride.faresByVehicle.modern || prefersAircon ? (
-      <View key={ride.route.id} style={[layoutStyles.tightRow, styles.vehicleChoice]}>
-        {option.rides > 1 && (
-          <AppText variant="compactLabel" color="secondaryText" style={styles.ordinal}>
-            {t(`results.rideOrdinal.${RIDE_ORDINALS[rideIndex]}`)}
-          </AppText>
-        )}
-        <View style={layoutStyles.shrink}>
-          <VehicleChoice option={option} ride={ride} isCompact />
-        </View>
+  return (
+    <View style={styles.vehicleChoice}>
+      {option.rides > 1 && (
+        <AppText variant="compactLabel" color="secondaryText" style={styles.ordinal}>
+          {t(`results.rideOrdinal.${RIDE_ORDINALS[getRideLegs(option).indexOf(ride)]}`)}
+        </AppText>
+      )}
+      <View style={layoutStyles.shrink}>
+        <VehicleChoice option={option} ride={ride} isCompact />
       </View>
-    ) : null,
+    </View>
   );
 }
 
@@ -147,7 +160,7 @@ function MapButton({
           color={color}
         />
         <AppText variant="compactLabel" color={color}>
-          {t(isSelected ? 'results.onMap' : 'results.map')}
+          {t('results.map')}
         </AppText>
       </View>
     </Touchable>
@@ -169,8 +182,18 @@ export const OptionCard = memo(function OptionCard({
   onShowOnMap,
 }: OptionCardProps): ReactElement {
   const styles = useStyles();
-  const isCompared = option.reason !== null && !option.isRecommended;
+  const prefersAircon = useAppStore('preferences', (state) => state.ridePreference === 'aircon');
   const openOption = (): void => onOpen(option.id);
+
+  // The last row shares its line with the map button.
+  const rows = getRideLegs(option)
+    .filter((ride) => prefersAircon || ride.faresByVehicle.modern)
+    .map((ride) => <RideVehicleChoice key={ride.route.id} option={option} ride={ride} />);
+  if (getFeederLegs(option).length > 0) {
+    rows.unshift(<Timing key="timing" option={option} showsDuration />);
+  } else if (option.reason !== null && !option.isRecommended) {
+    rows.unshift(<TradeOffs key="trade-offs" option={option} options={options} />);
+  }
 
   return (
     // The whole card opens the trip; a screen reader gets that action once, from the summary.
@@ -184,9 +207,9 @@ export const OptionCard = memo(function OptionCard({
     >
       <OptionSummary option={option} options={options} onPress={openOption} />
       <ServiceNotices routeIds={getOfferedRouteIds(option)} style={styles.notices} />
+      {rows.slice(0, -1)}
       <View style={[styles.line, styles.footer]}>
-        {isCompared && <TradeOffs option={option} options={options} />}
-        <VehicleChoices option={option} />
+        {rows.at(-1)}
         {options.length > 1 && (
           <MapButton isSelected={isSelected} onPress={() => onShowOnMap(option.id)} />
         )}
@@ -220,18 +243,21 @@ const useStyles = createStylesHook((colors) => ({
     columnGap: spacing.xs,
   },
   notices: { marginTop: spacing.xs, marginBottom: spacing.xxs },
-  footer: { minHeight: 8 },
-  vehicleChoice: { maxWidth: '100%' },
+  footer: { minHeight: spacing.sm, marginTop: -spacing.xxs },
+  vehicleChoice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    maxWidth: '100%',
+    minHeight: 28,
+  },
   ordinal: { minWidth: 24 },
   mapButton: { justifyContent: 'center', marginLeft: 'auto' },
-  // The width holds either label, so that selecting a card does not rewrap it.
   mapPill: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 4,
-    minWidth: 80,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 9,
     paddingVertical: 7,
     borderRadius: radii.pill,
     backgroundColor: colors.accentTint,

@@ -43,6 +43,10 @@ function FeederSummary({ feeder }: { feeder: FeederLeg }): ReactElement {
   const t = useTranslate();
   const styles = useStyles();
   const { mode, connection } = feeder;
+  const captions = [
+    feeder.isStraightLine && t('results.estimatedDistance'),
+    connection && t('results.connectionYear', { year: connection.year }),
+  ].filter(Boolean);
   return (
     <>
       <View style={styles.plate}>
@@ -53,8 +57,7 @@ function FeederSummary({ feeder }: { feeder: FeederLeg }): ReactElement {
           {t(`results.leg.${mode}`, { distance: formatDistance(feeder.distanceM) })}
         </AppText>
       </View>
-      {feeder.isStraightLine && <Caption text={t('results.estimatedDistance')} />}
-      {connection && <Caption text={t('results.connectionYear', { year: connection.year })} />}
+      {captions.length > 0 && <Caption text={captions.join(' · ')} />}
     </>
   );
 }

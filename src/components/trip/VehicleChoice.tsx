@@ -49,7 +49,10 @@ export function VehicleChoice({
   }
 
   const { traditional, modern } = ride.faresByVehicle;
-  if (!modern) return ridePreference === 'aircon' ? <Hint text={t('trip.noAircon')} /> : null;
+  if (!modern)
+    return ridePreference === 'aircon' ? (
+      <Hint text={t(isCompact ? 'results.noAircon' : 'trip.noAircon')} />
+    ) : null;
   if (!traditional) return <Hint icon="snow" text={formatVehicleFare('modern')} />;
 
   return (

@@ -98,7 +98,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   compactTrack: { top: 7, bottom: 7 },
   compactTarget: { paddingHorizontal: 2, paddingVertical: 9 },
-  compactSegment: { paddingHorizontal: 9 },
+  compactSegment: { paddingHorizontal: 8 },
   target: { flexGrow: 1, maxWidth: '100%', padding: 3 },
   segment: {
     flexGrow: 1,
