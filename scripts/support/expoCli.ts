@@ -11,9 +11,9 @@ export const EXPO_ENVIRONMENT = {
 };
 
 /** Runs `expo` and returns its stdout. A failure's message includes its stderr. */
-export async function runExpoCommand(args: string[]): Promise<string> {
+export async function runExpoCommand(args: string[], projectDirectory = PROJECT_DIRECTORY): Promise<string> {
   const { stdout } = await promisify(execFile)('npx', ['expo', ...args], {
-    cwd: PROJECT_DIRECTORY,
+    cwd: projectDirectory,
     env: { ...process.env, ...EXPO_ENVIRONMENT },
     maxBuffer: Infinity,
   });

@@ -5,11 +5,18 @@ import { runExpoCommand } from './expoCli';
 import { PROJECT_DIRECTORY } from './paths';
 import { waitUntilListening, type RunningServer } from './serverProcess';
 
-/** Builds the browser preview for production and serves it on a free loopback port. */
+/** Builds the browser preview for production, and returns the output directory. */
+export async function exportPreview(projectDirectory: string): Promise<string> {
+  await runExpoCommand(['export', 'dev', '--platform', 'web'], projectDirectory);
+  return path.join(projectDirectory, 'dev/dist');
+}
+
+/** Serves static files on a free loopback port. */
+export function serveDirectory(directory: string): Promise<RunningServer> {
+  const args = ['-u', '-m', 'http.server', '0', '--bind', '127.0.0.1'];
+  return waitUntilListening(spawn('python3', args, { cwd: directory }));
+}
+
 export async function startExportedPreview(): Promise<RunningServer> {
-  await runExpoCommand(['export', 'dev', '--platform', 'web']);
-  const child = spawn('python3', ['-u', '-m', 'http.server', '0', '--bind', '127.0.0.1'], {
-    cwd: path.join(PROJECT_DIRECTORY, 'dev/dist'),
-  });
-  return waitUntilListening(child);
+  return serveDirectory(await exportPreview(PROJECT_DIRECTORY));
 }
