@@ -26,5 +26,7 @@ export async function waitUntilIdle(page: Page): Promise<void> {
   }
   await session.detach();
 
-  await expect(page.locator('[data-rendering="true"]:visible')).toHaveCount(0, { timeout: RENDER_TIMEOUT_MS });
+  await expect(page.locator('[data-rendering="true"]:visible')).toHaveCount(0, {
+    timeout: RENDER_TIMEOUT_MS,
+  });
 }

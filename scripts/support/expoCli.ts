@@ -11,7 +11,10 @@ export const EXPO_ENVIRONMENT = {
 };
 
 /** Runs `expo` and returns its stdout. A failure's message includes its stderr. */
-export async function runExpoCommand(args: string[], projectDirectory = PROJECT_DIRECTORY): Promise<string> {
+export async function runExpoCommand(
+  args: string[],
+  projectDirectory = PROJECT_DIRECTORY,
+): Promise<string> {
   const { stdout } = await promisify(execFile)('npx', ['expo', ...args], {
     cwd: projectDirectory,
     env: { ...process.env, ...EXPO_ENVIRONMENT },

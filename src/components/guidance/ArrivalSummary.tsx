@@ -12,7 +12,7 @@ import type { PlaceRef } from '@/domain/places/types';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatPlaceLabel } from '@/i18n/describePlace';
-import { spacing } from '@/theme/metrics';
+import { MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
 
 import { useIsCondensed } from './ActionHeader';
 
@@ -67,6 +67,11 @@ export function ArrivalSummary({ destination, onSave, onDone }: ArrivalSummaryPr
 }
 
 const styles = StyleSheet.create({
-  summary: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.xs },
+  summary: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginBottom: spacing.xs,
+    paddingHorizontal: MIN_TARGET_SIZE,
+  },
   previousButton: { position: 'absolute', top: 0, left: 0 },
 });

@@ -16,6 +16,8 @@ import { describeWaypoint } from '@/i18n/describeWaypoint';
 import { translators } from '@/i18n/translate';
 import { radii, spacing } from '@/theme/metrics';
 
+import { useIsCondensed } from './ActionHeader';
+
 const translateForDriver = translators.hil;
 
 interface DriverCardProps {
@@ -36,6 +38,7 @@ export function DriverCard({
 }: DriverCardProps): ReactElement {
   const t = useTranslate();
   const styles = useStyles();
+  const isCondensed = useIsCondensed();
   const marginBottom = useSafeAreaInsets().bottom + spacing.md;
   const { title: name, detail } = describeWaypoint(translateForDriver, dropOff);
   const requestKey = isHired ? 'guidance.driver.hireRequest' : 'guidance.driver.request';
@@ -50,7 +53,7 @@ export function DriverCard({
           <View role="alert" style={[layoutStyles.row, styles.alert]}>
             <Icon name="megaphone" size={28} color="onAccent" />
             <AppText
-              variant="title"
+              variant={isCondensed ? 'button' : 'title'}
               color="onAccent"
               maxFontSizeMultiplier={1.1}
               style={layoutStyles.fill}
@@ -66,7 +69,12 @@ export function DriverCard({
             </AppText>
             <View style={styles.plate}>
               <View style={styles.pinstripe}>
-                <AppText variant="placard" color="onSignboard" isCentered maxFontSizeMultiplier={1}>
+                <AppText
+                  variant={isCondensed ? 'hero' : 'placard'}
+                  color="onSignboard"
+                  isCentered
+                  maxFontSizeMultiplier={1}
+                >
                   {name}
                 </AppText>
                 {detail !== null && (
@@ -81,7 +89,11 @@ export function DriverCard({
                 )}
               </View>
             </View>
-            <AppText variant="title" isCentered maxFontSizeMultiplier={1.2}>
+            <AppText
+              variant={isCondensed ? 'header' : 'title'}
+              isCentered
+              maxFontSizeMultiplier={1.2}
+            >
               {translateForDriver(closingKey)}
             </AppText>
           </View>

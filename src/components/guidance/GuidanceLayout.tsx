@@ -41,7 +41,9 @@ export function GuidanceLayout({
 }: GuidanceLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   const maxFontScale = Math.max(1, useSafeAreaFrame().height / MIN_SCREEN_HEIGHT);
-  const panelStyle = useIsCondensed() ? styles.condensedPanel : styles.panel;
+  const isCondensed = useIsCondensed();
+  const panelStyle = isCondensed ? styles.condensedPanel : styles.panel;
+  const [hasWarning, setHasWarning] = useState(false);
   const [topHeight, measureTop] = useLayoutHeight(ESTIMATED_OVERLAY_HEIGHT);
   const [bottomHeight, measureBottom] = useLayoutHeight(ESTIMATED_OVERLAY_HEIGHT);
   const [isFollowing, setIsFollowing] = useState(true);
@@ -67,7 +69,9 @@ export function GuidanceLayout({
         padding={{ top: topHeight, bottom: bottomHeight, left: 0, right: 0 }}
       />
       <View onLayout={measureTop} style={[styles.top, { paddingTop: insets.top + spacing.xs }]}>
-        {(!hasEnded || isAlighting) && <StepCard guidance={guidance} />}
+        {(!hasEnded || isAlighting) && (
+          <StepCard guidance={guidance} showsNextStep={!(isCondensed && hasWarning)} />
+        )}
       </View>
       <View style={styles.visibleMap}>
         {!hasEnded && (
@@ -79,7 +83,9 @@ export function GuidanceLayout({
         )}
       </View>
       <View onLayout={measureBottom}>
-        {warning}
+        <View onLayout={({ nativeEvent }) => setHasWarning(nativeEvent.layout.height > 0)}>
+          {warning}
+        </View>
         <BottomPanel style={[panelStyle, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
           {children}
         </BottomPanel>

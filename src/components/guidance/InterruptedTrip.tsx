@@ -10,6 +10,7 @@ import { isStoredTripExpired, restoreOption, type StoredTrip } from '@/domain/gu
 import { useAppStore, useStores } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCurrentMinuteMs } from '@/hooks/useClock';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { createStylesHook } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useTripSearch } from '@/hooks/useTripSearch';
@@ -19,6 +20,7 @@ import { radii, spacing } from '@/theme/metrics';
 function ContinueTripCard({ trip }: { trip: StoredTrip }): ReactElement | null {
   const t = useTranslate();
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const navigation = useAppNavigation();
   const searchTrip = useTripSearch();
   const { guidance, preferences, toast } = useStores();
@@ -63,7 +65,10 @@ function ContinueTripCard({ trip }: { trip: StoredTrip }): ReactElement | null {
       <Button
         isCompact
         icon="navigate"
-        label={t('guidance.interrupted.continue')}
+        label={t(
+          isCompact ? 'guidance.interrupted.continueShort' : 'guidance.interrupted.continue',
+        )}
+        accessibilityLabel={t('guidance.interrupted.continue')}
         isBusy={!routeIndex}
         onPress={continueTrip}
       />

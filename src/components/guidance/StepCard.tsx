@@ -28,9 +28,11 @@ import { DirectWalkInstruction, WalkInstruction } from './WalkInstruction';
 
 interface StepCardProps {
   guidance: Guidance;
+  /** False where a warning takes the room of the "Then" line. */
+  showsNextStep: boolean;
 }
 
-function CurrentInstruction({ guidance }: StepCardProps): ReactElement {
+function CurrentInstruction({ guidance }: { guidance: Guidance }): ReactElement {
   const t = useTranslate();
   const { session, itinerary } = guidance;
   const step = getCurrentStep(guidance);
@@ -105,7 +107,7 @@ function ReturnButton({ stepIndex }: { stepIndex: number }): ReactElement {
   );
 }
 
-function StepCardContent({ guidance }: StepCardProps): ReactElement {
+function StepCardContent({ guidance, showsNextStep }: StepCardProps): ReactElement {
   const t = useTranslate();
   const colors = useColors();
   const { itinerary, session } = guidance;
@@ -146,6 +148,7 @@ function StepCardContent({ guidance }: StepCardProps): ReactElement {
       ) : (
         nextStep &&
         isNextStepUseful &&
+        showsNextStep &&
         !session.deviation && <UpcomingStep step={nextStep} option={itinerary.option} />
       )}
     </>
@@ -153,7 +156,7 @@ function StepCardContent({ guidance }: StepCardProps): ReactElement {
 }
 
 /** The card above the map. It scrolls if long names outgrow the room that the map leaves it. */
-export function StepCard({ guidance }: StepCardProps): ReactElement {
+export function StepCard({ guidance, showsNextStep }: StepCardProps): ReactElement {
   return (
     <Card variant="floating" style={layoutStyles.shrink}>
       <ScrollView
@@ -162,7 +165,7 @@ export function StepCard({ guidance }: StepCardProps): ReactElement {
         persistentScrollbar
         style={useStyles().scrollView}
       >
-        <StepCardContent guidance={guidance} />
+        <StepCardContent guidance={guidance} showsNextStep={showsNextStep} />
       </ScrollView>
     </Card>
   );

@@ -29,7 +29,7 @@ import {
   describeRideDirection,
   describeWhereToWait,
 } from '@/i18n/describeStep';
-import { formatDistance, formatFare } from '@/i18n/format';
+import { capitalizeText, formatDistance, formatFare } from '@/i18n/format';
 import type { Translate } from '@/i18n/translate';
 import type { ColorName } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
@@ -108,7 +108,7 @@ function StepDetails({ step, option }: { step: Step; option: TripOption }): Reac
       ))}
       {details.map((detail) => (
         <AppText key={detail} variant="secondary" color="secondaryText">
-          {detail}
+          {capitalizeText(detail)}
         </AppText>
       ))}
       {getManeuvers(step).map((maneuver, index) => (
@@ -158,7 +158,7 @@ export const StepList = memo(function StepList({
               accessibilityLabel={summary}
               aria-selected={isShown}
               onPress={() => showStep(step.index)}
-              style={layoutStyles.row}
+              style={[layoutStyles.row, styles.summary]}
             >
               <View style={[styles.tile, isShown && styles.shownTile]}>
                 <StepIcon step={step} color={isShown ? 'onAccent' : 'secondaryText'} />
@@ -185,5 +185,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.inset,
   },
   shownTile: { backgroundColor: colors.accent },
-  details: { gap: spacing.xs, marginLeft: TILE_SIZE + spacing.sm },
+  summary: { paddingVertical: spacing.xs },
+  details: { gap: spacing.xs, marginTop: -spacing.xs, marginLeft: TILE_SIZE + spacing.sm },
 }));
