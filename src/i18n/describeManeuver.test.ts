@@ -66,6 +66,19 @@ describe('the first instruction', () => {
     expect(listInstructions(map, [0, 100], [0, 400])[0]).toBe(expectedText);
   });
 
+  test('from far off the road is followed by one at the road', () => {
+    expect(listInstructions({ streets: [ROAD] }, [0, -60], [0, 400])).toEqual([
+      'Walk out to the road, to the north',
+      'Continue straight when you reach the road',
+    ]);
+  });
+
+  test('does not put the road ahead when the walk doubles back from it', () => {
+    const streets = [createStreet('-100,0 > 15,0'), createStreet('15,0 > 15,-10 > 60,-200')];
+
+    expect(listInstructions({ streets }, [0, -7], [60, -200])[0]).not.toMatch(/to the road/);
+  });
+
   test('from a door is left or right', () => {
     expect(listInstructions({ streets: [ROAD] }, [20, 50], [0, 400])).toEqual([
       'Facing the road, go right',

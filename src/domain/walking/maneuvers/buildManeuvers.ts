@@ -88,7 +88,8 @@ function listTurns(streetMap: StreetMap, steps: ManeuverStep[], junctions: Junct
     const hasNewName = step.streetName !== null && step.streetName !== lastTurnStep.streetName;
     const isSlight = kind === 'slightLeft' || kind === 'slightRight';
     const isBend = isSlight && (!junction || step.streetIndex === previous.streetIndex);
-    if (!hasNewName && (kind === 'straight' || isBend)) continue;
+    const joinsRoad = previous.streetIndex === null && step.streetIndex !== null;
+    if (!hasNewName && !joinsRoad && (kind === 'straight' || isBend)) continue;
 
     const approach = { previous, junction, junctions, startM: lastTurnStep.startM };
     turns.push({ kind, step, reference: findTurnReference(streetMap, kind, step, approach) });

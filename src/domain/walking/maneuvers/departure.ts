@@ -94,7 +94,9 @@ function relateToVehicle({ step, vehicleBearingDeg }: Departure): DepartureRefer
 function relateToRoad({ firstStep, step, reachesRoad }: Departure): DepartureReference | null {
   const isSetBack = firstStep.streetIndex === null && firstStep.distanceM >= MIN_SETBACK_M;
   if (!isSetBack || !reachesRoad) return null;
-  const side = step === firstStep ? null : getTurnSide(classifyTurn(firstStep.points, step.points));
+  const turn = step === firstStep ? 'straight' : classifyTurn(firstStep.points, step.points);
+  if (turn === 'uTurn') return null;
+  const side = getTurnSide(turn);
   return side ? { kind: 'facingRoad', side } : { kind: 'towardRoad' };
 }
 
