@@ -19,8 +19,27 @@ const LOCATION_PROMPTS: Record<Language, string> = {
   hil: 'Ginagamit sang Pakadto ang imo lokasyon para mangita sang lapit nga jeep kag isugid kung san-o ka manaog. Nagapabilin lang ini sa sini nga telepono.',
 };
 
+/** Never shown, but Apple rejects an upload without it, because expo-location links CoreMotion. */
+const MOTION_PROMPTS: Record<Language, string> = {
+  en: 'Pakadto’s location library can read motion activity. Pakadto does not use it, and works without it.',
+  fil: 'Kayang basahin ng location library ng Pakadto ang galaw ng telepono. Hindi ito ginagamit ng Pakadto, at gumagana ang app kahit wala ito.',
+  hil: 'Makabasa ang location library sang Pakadto sang hulag sang telepono. Wala ini ginagamit sang Pakadto, kag nagagana ang app bisan wala ini.',
+};
+
+function createLocale(language: Language): { ios: Record<string, string> } {
+  return {
+    ios: {
+      NSLocationWhenInUseUsageDescription: LOCATION_PROMPTS[language],
+      NSMotionUsageDescription: MOTION_PROMPTS[language],
+    },
+  };
+}
+
 function readMapboxToken(): string | undefined {
   const token = process.env.PAKADTO_MAPBOX_TOKEN?.trim() || undefined;
+  if (!token && process.env.EAS_BUILD_PROFILE === 'production') {
+    throw new Error('PAKADTO_MAPBOX_TOKEN must be set for the production profile.');
+  }
   if (token && !token.startsWith('pk.')) {
     throw new Error('PAKADTO_MAPBOX_TOKEN must be a public token ("pk.…"): the app embeds it.');
   }
@@ -48,7 +67,7 @@ function readContactEmail(): string | undefined {
   return address;
 }
 
-const staticConfig: ExpoConfig = {
+export const staticConfig: ExpoConfig = {
   name: 'Pakadto',
   slug: 'pakadto',
   version,
@@ -58,12 +77,9 @@ const staticConfig: ExpoConfig = {
   primaryColor: BRAND_COLOR,
   icon: './assets/brand/icon.png',
   updates: { enabled: false },
-  locales: Object.fromEntries(
-    Object.entries(LOCATION_PROMPTS).map(([language, prompt]) => [
-      language,
-      { ios: { NSLocationWhenInUseUsageDescription: prompt } },
-    ]),
-  ),
+  locales: { en: createLocale('en'), fil: createLocale('fil'), hil: createLocale('hil') },
+  // Add `eas: { projectId }` here after `eas init`.
+  extra: {},
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
@@ -97,13 +113,15 @@ const staticConfig: ExpoConfig = {
     'expo-font',
     'expo-localization',
     'expo-status-bar',
+    // A build with Xcode 27 crashes at launch without a scene manifest.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-location',
       {
         locationWhenInUsePermission: LOCATION_PROMPTS.en,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_PROMPTS.en,
       },
     ],
     [
@@ -119,10 +137,10 @@ const staticConfig: ExpoConfig = {
 };
 
 export default function createConfig(): ExpoConfig {
-  const extra: BuildSettings = {
+  const settings: BuildSettings = {
     mapboxToken: readMapboxToken(),
     datasetBaseUrl: readDatasetBaseUrl(),
     contactEmail: readContactEmail(),
   };
-  return { ...staticConfig, extra };
+  return { ...staticConfig, extra: { ...staticConfig.extra, ...settings } };
 }
