@@ -1,6 +1,6 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
-import { Map as MapLibreMap, type MapMouseEvent } from 'maplibre-gl';
+import { Map as MapLibreMap, prewarm, type MapMouseEvent } from 'maplibre-gl';
 import {
   useEffect,
   useEffectEvent,
@@ -22,6 +22,8 @@ const LONG_PRESS_DELAY_MS = 500;
 const PRESS_END_EVENT_NAMES = ['mouseup', 'touchend', 'touchcancel', 'movestart'];
 
 function createMap(container: HTMLElement): MapLibreMap {
+  // Keeps the workers while no map is mounted.
+  prewarm();
   const map = new MapLibreMap({
     container,
     style: { version: 8, sources: {}, layers: [] },
@@ -45,18 +47,29 @@ function createMap(container: HTMLElement): MapLibreMap {
   return map;
 }
 
+/** The phone's map is also created after its screen's first frame, on a layout event. */
+function useHasPainted(): boolean {
+  const [hasPainted, setHasPainted] = useState(false);
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => setHasPainted(true));
+    return () => cancelAnimationFrame(frameId);
+  }, []);
+  return hasPainted;
+}
+
 /** Creates an empty map in the container. Returns null until the map has its images. */
 function useMapLibreMap(containerRef: RefObject<HTMLElement | null>): MapLibreMap | null {
   const [loadedMap, setLoadedMap] = useState<MapLibreMap | null>(null);
+  const hasPainted = useHasPainted();
 
   useEffect(() => {
-    if (!containerRef.current) return;
+    if (!containerRef.current || !hasPainted) return;
     const map = createMap(containerRef.current);
     const loading = Promise.resolve(map.once('style.load'))
       .then(() => addMapImages(map))
       .then(() => setLoadedMap(map));
     return () => void loading.then(() => map.remove());
-  }, [containerRef]);
+  }, [containerRef, hasPainted]);
 
   return loadedMap;
 }
@@ -138,7 +151,11 @@ export function MapLibreMapView({
 
   useEffect(() => {
     const subscription = map?.on('move', ({ originalEvent }) =>
-      onCameraChange?.({ center: toLatLng(map.getCenter()), isGesture: Boolean(originalEvent) }),
+      onCameraChange?.({
+        center: toLatLng(map.getCenter()),
+        zoom: map.getZoom(),
+        isGesture: Boolean(originalEvent),
+      }),
     );
     return () => subscription?.unsubscribe();
   }, [map, onCameraChange]);

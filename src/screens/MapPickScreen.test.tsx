@@ -15,7 +15,11 @@ async function openMapPick() {
 
 function panTo(eastM: number, northM: number) {
   act(() =>
-    getMapProps().onCameraChange?.({ center: createPoint(eastM, northM), isGesture: true }),
+    getMapProps().onCameraChange?.({
+      center: createPoint(eastM, northM),
+      zoom: 15,
+      isGesture: true,
+    }),
   );
 }
 

@@ -91,7 +91,9 @@ describe('the map', () => {
   async function panThenMove() {
     const { moveTo } = await startGuidance();
     moveTo(-200, 0);
-    act(() => getMapProps().onCameraChange?.({ center: createPoint(500, 500), isGesture: true }));
+    act(() =>
+      getMapProps().onCameraChange?.({ center: createPoint(500, 500), zoom: 15, isGesture: true }),
+    );
     const { camera } = getMapProps();
     moveTo(-100, 0);
     return camera;

@@ -2,8 +2,9 @@ import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/rea
 import type { Feature } from 'geojson';
 import { NativeModules, Platform } from 'react-native';
 
-import type { LatLng } from '@/domain/geo/coordinates';
+import { toLngLat, type LatLng } from '@/domain/geo/coordinates';
 import { createFeatureCollection, createPointFeature } from '@/domain/map/geoJson';
+import type { AppServices } from '@/services/appServices';
 import { createMapboxMapView } from '@/services/map/mapbox/createMapboxMapView';
 import { createMapSourceWriter } from '@/services/map/mapbox/mapFiles';
 
@@ -19,6 +20,7 @@ export const cameraModule = NativeModules.RNMBXCameraModule as { updateCameraSto
 
 export const mapViewModule = NativeModules.RNMBXMapViewModule as {
   queryRenderedFeaturesInRect: jest.Mock;
+  takeSnap: jest.Mock;
 };
 
 // Both native modules export these constants; the library's Jest setup omits them.
@@ -26,6 +28,10 @@ Object.assign(mapboxModule.EventTypes, {
   CameraChanged: 'CameraChanged',
   MapLoadingError: 'MapLoadingError',
 });
+
+export const SNAPSHOT_URI = 'data:image/png;base64,';
+
+mapViewModule.takeSnap.mockResolvedValue({ uri: SNAPSHOT_URI });
 
 function getMapCanvas() {
   return screen.getByRole('img', { name: /^Map/ });
@@ -53,8 +59,19 @@ export async function layOutMap() {
   fireEvent(container, 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } });
 }
 
-export function emitMapEvent(type: 'DidFinishLoadingStyle' | 'MapLoadingError') {
+export function emitMapEvent(
+  type: 'DidFinishLoadingStyle' | 'DidFinishLoadingMap' | 'MapIdle' | 'MapLoadingError',
+) {
+  if (type === 'MapLoadingError' && Platform.OS === 'android') {
+    throw new Error('@rnmapbox/maps never sends MapLoadingError on Android.');
+  }
   fireEvent(getNativeMap(), 'mapChange', { nativeEvent: { type, payload: '{}' } });
+}
+
+export function emitCameraChange(center: LatLng, isGestureActive: boolean) {
+  const properties = { center: toLngLat(center), zoom: 15 };
+  const payload = { properties, gestures: { isGestureActive } };
+  fireEvent(getNativeMap(), 'cameraChanged', { nativeEvent: { payload } });
 }
 
 /** Emits a press at (100, 200) dp. Android passes payloads and query results as JSON text. */
@@ -72,10 +89,14 @@ export async function emitPress(
 }
 
 /** Renders the real App on the phone's map component and map files. */
-export async function renderAppOnMapbox(accessToken?: string) {
+export async function renderAppOnMapbox(
+  accessToken?: string,
+  overrides: Partial<AppServices> = {},
+) {
   await renderApp({
     MapView: createMapboxMapView(accessToken),
     writeMapSource: createMapSourceWriter(),
+    ...overrides,
   });
   await layOutMap();
 }

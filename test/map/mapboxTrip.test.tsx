@@ -1,10 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { FeatureCollection } from 'geojson';
 
+import { SETTLE_DELAY_MS } from '@/components/map/PinAddressPanel';
+import { FOCUS_DELAY_MS, RELEASE_DELAY_MS } from '@/components/map/useMapLifecycle';
+import { STYLE_TIMEOUT_MS } from '@/services/map/mapbox/useHostedStyle';
+
 import { createPoint } from '../fixtures/dataset';
+import { advanceTime } from '../systemEvents';
 import { openTrip, pressButton, searchTrip } from '../userActions';
 import {
   cameraModule,
+  emitCameraChange,
   emitMapEvent,
   emitPress,
   getNativeMap,
@@ -13,6 +19,7 @@ import {
   layOutMap,
   mapViewModule,
   renderAppOnMapbox,
+  SNAPSHOT_URI,
 } from './mapbox';
 
 function getSource(sourceId: string) {
@@ -38,15 +45,12 @@ async function pressFirstAlternative() {
   await emitPress('press', createPoint(400, 0), getFeatures('alternatives').slice(0, 1));
 }
 
-function emitCameraChange(isGestureActive: boolean) {
-  const payload = { properties: { center: [122.95, 10.66] }, gestures: { isGestureActive } };
-  fireEvent(getNativeMap(), 'cameraChanged', { nativeEvent: { payload } });
-}
+jest.useFakeTimers();
 
 test('the first launch in airplane mode draws the legs', async () => {
   await showResults('pk.test');
 
-  emitMapEvent('MapLoadingError');
+  await advanceTime(STYLE_TIMEOUT_MS);
   await layOutMap();
 
   expect(getNativeStyle()).not.toContain('mapbox://');
@@ -71,6 +75,46 @@ describe('Plan', () => {
     await emitPress('longPress', createPoint(0, 4000));
 
     expect(await screen.findByText(/near Capitol Park/)).toBeOnTheScreen();
+  });
+});
+
+test("Map pick ignores Android's first camera event, at latitude 0", async () => {
+  await renderAppOnMapbox();
+  await pressButton(/^To:/);
+  await pressButton(/map/i);
+  await layOutMap();
+
+  emitCameraChange([0, 122.95], false);
+  await advanceTime(SETTLE_DELAY_MS);
+
+  expect(screen.queryByText(/^Outside/)).toBeNull();
+});
+
+describe('a map that was released under another', () => {
+  beforeEach(async () => {
+    await showResults();
+    await pressButton(/^Recommended/);
+    await layOutMap();
+    await advanceTime(RELEASE_DELAY_MS);
+    mapViewModule.takeSnap.mockClear();
+    await pressButton('Back');
+    await layOutMap();
+  });
+
+  test('returns behind its snapshot', () => {
+    expect(screen.getByTestId('map-snapshot')).toHaveProp('source', { uri: SNAPSHOT_URI });
+  });
+
+  test('drops its snapshot once it is drawn', () => {
+    emitMapEvent('DidFinishLoadingMap');
+
+    expect(screen.queryByTestId('map-snapshot')).toBeNull();
+  });
+
+  test('the popped map takes no snapshot', async () => {
+    await advanceTime(FOCUS_DELAY_MS);
+
+    expect(mapViewModule.takeSnap).not.toHaveBeenCalled();
   });
 });
 
@@ -124,7 +168,7 @@ describe('Guidance', () => {
     ['follows the next step after its own movement', false, 1],
     ['ignores the next step after a gesture', true, 0],
   ])('the camera %s', async (_, isGestureActive, expectedMoveCount) => {
-    emitCameraChange(isGestureActive);
+    emitCameraChange(createPoint(0, 0), isGestureActive);
     cameraModule.updateCameraStop.mockClear();
 
     await pressButton(/^Next/);
@@ -133,7 +177,7 @@ describe('Guidance', () => {
   });
 
   test('Recentre moves the camera back although its target has not changed', async () => {
-    emitCameraChange(true);
+    emitCameraChange(createPoint(0, 0), true);
     cameraModule.updateCameraStop.mockClear();
 
     await pressButton(/^Recentre/);

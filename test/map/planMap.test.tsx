@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { featureGeneratorsBySource } from '@/domain/map/baseFeatures';
 import { getMapOverlay, getMapProps, longPressMap, pressMap } from '@test/fakes/map';
@@ -116,10 +116,10 @@ test('a tap where routes overlap offers each of them', async () => {
 });
 
 test('after a pan, a new endpoint moves the camera again', async () => {
-  act(() => getMapProps().onCameraChange?.({ center: CROSSING, isGesture: true }));
+  act(() => getMapProps().onCameraChange?.({ center: CROSSING, zoom: 15, isGesture: true }));
   const { camera } = getMapProps();
 
   await pickPlace('To', 'Bata Church');
 
-  expect(getMapProps().camera).not.toEqual(camera);
+  await waitFor(() => expect(getMapProps().camera).not.toEqual(camera));
 });

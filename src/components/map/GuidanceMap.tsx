@@ -65,6 +65,7 @@ export function GuidanceMap({
         maxZoom: FOLLOW_ZOOM_BY_LEG_KIND[leg?.kind ?? 'walk'],
       }}
       padding={padding}
+      followsRider
       isCameraPaused={!isFollowing}
       onCameraChange={isFollowing ? detectPan : undefined}
     />

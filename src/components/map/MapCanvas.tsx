@@ -1,7 +1,6 @@
 import { transparentize } from 'color2k';
-import { useId, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useId, useRef, useState, type ReactElement } from 'react';
+import { Image, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
@@ -10,32 +9,16 @@ import {
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
-import { fitCamera, type CameraTarget, type Viewport } from '@/domain/map/camera';
+import type { CameraTarget } from '@/domain/map/camera';
 import { useAppStore, useServices } from '@/hooks/useAppContext';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useScheme } from '@/hooks/useTheme';
-import type { MapCamera, MapViewProps } from '@/services/map/types';
+import type { MapViewHandle, MapViewProps } from '@/services/map/types';
 import { mapColorsByScheme } from '@/theme/mapColors';
 import { radii, spacing } from '@/theme/metrics';
 
-const TRANSITION_MS = 600;
-
-/**
- * Returns a new camera only when the fitted position changes or `isPaused` ends, so that a render
- * with equal values never undoes the user's pan.
- */
-function useMapCamera(target: CameraTarget, viewport: Viewport, isPaused: boolean): MapCamera {
-  const transitionMs = useReducedMotion() ? 0 : TRANSITION_MS;
-  const { center, zoom } = fitCamera(target, viewport);
-  const [lat, lng] = center;
-  const activeCamera = useMemo<MapCamera | null>(
-    () => (isPaused ? null : { center: [lat, lng], zoom, transitionMs }),
-    [isPaused, lat, lng, zoom, transitionMs],
-  );
-
-  const [lastCamera, setLastCamera] = useState(activeCamera ?? { center, zoom, transitionMs });
-  if (activeCamera && activeCamera !== lastCamera) setLastCamera(activeCamera);
-  return activeCamera ?? lastCamera;
-}
+import { useMapCamera, usePanMemory } from './useMapCamera';
+import { useMapLifecycle, useMapSnapshot } from './useMapLifecycle';
 
 /** Fades the top of the map, so that its labels and lines do not cross the status bar's text. */
 function StatusBarScrim(): ReactElement {
@@ -80,6 +63,8 @@ interface MapCanvasProps extends Pick<
   padding: EdgeInsets;
   /** While true, the camera ignores changes of `target` and `padding`. */
   isCameraPaused?: boolean;
+  /** Tile requests would then tell Mapbox where the rider is. */
+  followsRider?: boolean;
 }
 
 /** Fills its parent with the base map, `overlays` and the attribution. */
@@ -88,13 +73,29 @@ export function MapCanvas({
   target,
   padding,
   isCameraPaused = false,
+  followsRider = false,
+  onCameraChange,
   ...mapViewProps
 }: MapCanvasProps): ReactElement {
   const { MapView } = useServices();
   const scheme = useScheme();
   const baseMap = useAppStore('baseMap', (state) => state.baseMap);
   const [{ width, height }, setSize] = useState(useSafeAreaFrame());
-  const camera = useMapCamera(target, { width, height, padding }, isCameraPaused);
+  const hasMapPack = useAppStore('dataset', (state) => state.mapPackInfo !== null);
+  const prefersLocalStyle = !useIsOnline() || followsRider;
+
+  const mapRef = useRef<MapViewHandle>(null);
+  const { status, isVisible } = useMapLifecycle();
+  const isMounted = status !== 'released';
+  const [snapshotUri, clearSnapshot] = useMapSnapshot(mapRef, status);
+
+  // iOS drops a camera move that is sent to a hidden map.
+  const fittedCamera = useMapCamera(
+    target,
+    { width, height, padding },
+    { isPaused: isCameraPaused, isDeferred: isMounted && !isVisible },
+  );
+  const [camera, recordCameraChange] = usePanMemory(fittedCamera, isMounted, onCameraChange);
 
   function measureSize({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A hidden screen measures zero; its last visible size still applies.
@@ -107,13 +108,26 @@ export function MapCanvas({
       style={[StyleSheet.absoluteFill, { backgroundColor: mapColorsByScheme[scheme].land }]}
     >
       <View accessible role="img" aria-label={accessibilityLabel} style={StyleSheet.absoluteFill}>
-        {baseMap && (
+        {baseMap && isMounted && (
           <MapView
             {...mapViewProps}
+            ref={mapRef}
             scheme={scheme}
             baseMap={baseMap}
+            allowsTiles={!(hasMapPack && prefersLocalStyle)}
+            isVisible={isVisible}
             camera={camera}
             bottomInset={padding.bottom}
+            onCameraChange={recordCameraChange}
+            onLoad={clearSnapshot}
+          />
+        )}
+        {snapshotUri && (
+          <Image
+            testID="map-snapshot"
+            source={{ uri: snapshotUri }}
+            fadeDuration={0}
+            style={StyleSheet.absoluteFill}
           />
         )}
       </View>

@@ -17,7 +17,7 @@ export const privacyMessages = defineMessages({
     },
     tiles: {
       title: 'The online map',
-      text: 'Map images come from Mapbox, which sees your internet address and the area on your screen. During guidance, that is roughly where you are. Its location tracking is off, but it gets an ID and your phone model to count users.',
+      text: 'Map images come from Mapbox, which sees your internet address and the area on your screen. Once the street map is downloaded, guidance asks Mapbox for no images. Until then, Mapbox sees roughly where you are. Its location tracking is off, but it gets an ID and your phone model to count users.',
     },
   },
   fil: {
@@ -36,7 +36,7 @@ export const privacyMessages = defineMessages({
     },
     tiles: {
       title: 'Ang online na mapa',
-      text: 'Galing sa Mapbox ang larawan ng mapa. Nakikita nito ang internet address mo at ang lugar sa screen. Habang may gabay, halos iyon na ang kinaroroonan mo. Naka-off ang pagsubaybay nito sa lokasyon, pero nakakakuha ito ng ID at modelo ng telepono para bilangin ang mga user.',
+      text: 'Galing sa Mapbox ang larawan ng mapa. Nakikita nito ang internet address mo at ang lugar sa screen. Kapag na-download na ang mapa ng kalye, hindi na humihingi ng larawan sa Mapbox ang gabay. Bago iyon, halos nakikita ng Mapbox kung nasaan ka. Naka-off ang pagsubaybay nito sa lokasyon, pero nakakakuha ito ng ID at modelo ng telepono para bilangin ang mga user.',
     },
   },
   hil: {
@@ -55,7 +55,7 @@ export const privacyMessages = defineMessages({
     },
     tiles: {
       title: 'Ang online nga mapa',
-      text: 'Halin sa Mapbox ang laragway sang mapa. Makita sini ang imo internet address kag ang lugar sa screen. Samtang may giya, halos amo na ina ang imo nahamtangan. Naka-off ang pagsunod sini sa lokasyon, pero nagabaton ini sang ID kag modelo sang telepono para isipon ang mga user.',
+      text: 'Halin sa Mapbox ang laragway sang mapa. Makita sini ang imo internet address kag ang lugar sa screen. Kung na-download na ang mapa sang dalan, wala na nagapangayo sang laragway sa Mapbox ang giya. Antes sina, halos makita sang Mapbox kung diin ka. Naka-off ang pagsunod sini sa lokasyon, pero nagabaton ini sang ID kag modelo sang telepono para isipon ang mga user.',
     },
   },
 });

@@ -4,7 +4,7 @@ import type {
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 import type { FeatureCollection } from 'geojson';
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
 
 import type { LatLng } from '@/domain/geo/coordinates';
 import type { IncrementalTask } from '@/domain/incrementalTask';
@@ -39,14 +39,22 @@ export interface MapCamera extends CameraPosition {
   transitionMs: number;
 }
 
-export interface CameraChange {
-  center: LatLng;
+export interface CameraChange extends CameraPosition {
   isGesture: boolean;
+}
+
+export interface MapViewHandle {
+  /** Resolves with the data URI of what the map shows. */
+  takeSnapshot: () => Promise<string | undefined>;
 }
 
 export interface MapViewProps {
   scheme: ColorScheme;
   baseMap: BaseMap;
+  /** While false, the map uses the local style and requests nothing. */
+  allowsTiles: boolean;
+  /** False under another screen and in the background, where a native map does not render. */
+  isVisible: boolean;
   /** From bottom to top. The list of ids must not change while the map is mounted. */
   overlays: MapOverlay[];
   /** The camera moves when this object's identity changes. */
@@ -55,8 +63,11 @@ export interface MapViewProps {
   bottomInset: number;
   /** Called on every frame in which the camera moves. */
   onCameraChange?: (change: CameraChange) => void;
+  /** Called when the map is first fully drawn. */
+  onLoad?: () => void;
   onPress?: (press: MapPress) => void;
   onLongPress?: (point: LatLng) => void;
+  ref?: Ref<MapViewHandle>;
 }
 
 export type MapViewComponent = ComponentType<MapViewProps>;

@@ -7,7 +7,15 @@ import {
   type ScreenPointPayload,
 } from '@rnmapbox/maps';
 import type { Feature, Point } from 'geojson';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet } from 'react-native';
 
 import { fromLngLat, toLngLat, type LngLat } from '@/domain/geo/coordinates';
@@ -21,48 +29,7 @@ import { mapAssets } from '../mapAssets';
 import type { MapCamera, MapViewProps } from '../types';
 import { MapboxOverlay } from './MapboxOverlay';
 import { getGlyphDirectory } from './mapFiles';
-
-/** No layer is drawn until a style has loaded, so a slow style must not be awaited for long. */
-export const STYLE_TIMEOUT_MS = 2500;
-
-type HostedStyleStatus = 'loading' | 'loaded' | 'styleUnavailable' | 'tilesUnavailable';
-
-interface HostedStyle {
-  status: HostedStyleStatus;
-  onStyleLoad: () => void;
-  onLoadError: () => void;
-}
-
-const STATUS_AFTER_ERROR: Partial<Record<HostedStyleStatus, HostedStyleStatus>> = {
-  loading: 'styleUnavailable',
-  loaded: 'tilesUnavailable',
-};
-
-/**
- * Tracks whether Mapbox's style can be shown. It is tried offline too, because Mapbox's cache
- * serves the style and the tiles that were viewed before.
- */
-function useHostedStyle(hasAccessToken: boolean): HostedStyle {
-  const [status, setStatus] = useState<HostedStyleStatus>(
-    hasAccessToken ? 'loading' : 'styleUnavailable',
-  );
-
-  useEffect(() => {
-    if (status !== 'loading') return;
-    const timer = setTimeout(() => setStatus('styleUnavailable'), STYLE_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [status]);
-
-  const onStyleLoad = useCallback(
-    () => setStatus((current) => (current === 'loading' ? 'loaded' : current)),
-    [],
-  );
-  const onLoadError = useCallback(
-    () => setStatus((current) => STATUS_AFTER_ERROR[current] ?? current),
-    [],
-  );
-  return { status, onStyleLoad, onLoadError };
-}
+import { useHostedStyle, type TileAvailability } from './useHostedStyle';
 
 function toCameraStop({ center, zoom, transitionMs }: MapCamera): CameraStop {
   return {
@@ -73,18 +40,24 @@ function toCameraStop({ center, zoom, transitionMs }: MapCamera): CameraStop {
   };
 }
 
+interface MapboxCameraProps {
+  camera: MapCamera;
+  /** On a cold cache, Android leaves a camera that was set before the style at latitude 0. */
+  hasStyle: boolean;
+}
+
 /**
  * Moves the camera by command. As a prop, an unchanged position would not reach the native view,
  * so the map could not return to it after a pan.
  */
-function MapboxCamera({ camera }: { camera: MapCamera }): ReactElement {
+function MapboxCamera({ camera, hasStyle }: MapboxCameraProps): ReactElement {
   const cameraRef = useRef<Camera>(null);
   const [initialCamera] = useState(camera);
   const [initialStop] = useState(() => toCameraStop({ ...camera, transitionMs: 0 }));
 
   useEffect(() => {
     cameraRef.current?.setCamera(camera === initialCamera ? initialStop : toCameraStop(camera));
-  }, [camera, initialCamera, initialStop]);
+  }, [camera, hasStyle, initialCamera, initialStop]);
 
   return (
     <Camera
@@ -108,6 +81,9 @@ const IMAGES = Object.fromEntries(
   ]),
 );
 
+/** Android reports latitude 0 until it has applied the first camera. */
+const UNSET_LATITUDE_TOLERANCE = 0.001;
+
 const ORNAMENT_MARGIN = 8;
 const LOGO_WIDTH = 88;
 
@@ -115,22 +91,31 @@ type PressEvent = Feature<Point, ScreenPointPayload>;
 type QueryFilter = Parameters<MapView['queryRenderedFeaturesInRect']>[1];
 
 interface MapboxMapProps extends MapViewProps {
-  hasAccessToken: boolean;
+  tileAvailability: TileAvailability;
 }
 
 export function MapboxMap({
-  hasAccessToken,
+  tileAvailability,
   scheme,
   baseMap,
+  allowsTiles,
+  isVisible,
   overlays,
   camera,
   bottomInset,
   onCameraChange,
+  onLoad,
   onPress,
   onLongPress,
+  ref,
 }: MapboxMapProps): ReactElement {
   const mapRef = useRef<MapView>(null);
-  const { status, onStyleLoad, onLoadError } = useHostedStyle(hasAccessToken);
+  useImperativeHandle(ref, () => ({ takeSnapshot: async () => mapRef.current?.takeSnap() }), []);
+
+  const { status, hasStyle, onStyleLoad, onLoadError, onMove, onIdle } = useHostedStyle(
+    tileAvailability,
+    { allowsTiles, isVisible },
+  );
   const isHosted = status === 'loading' || status === 'loaded';
   const styleProps = useMemo(
     () =>
@@ -141,12 +126,13 @@ export function MapboxMap({
   );
 
   const reportCameraChange = useCallback(
-    ({ properties, gestures }: MapState) =>
-      onCameraChange?.({
-        center: fromLngLat(properties.center as LngLat),
-        isGesture: gestures.isGestureActive,
-      }),
-    [onCameraChange],
+    ({ properties, gestures: { isGestureActive: isGesture } }: MapState) => {
+      const center = fromLngLat(properties.center as LngLat);
+      if (Math.abs(center[0]) < UNSET_LATITUDE_TOLERANCE) return;
+      onMove(isGesture);
+      onCameraChange?.({ center, zoom: properties.zoom, isGesture });
+    },
+    [onMove, onCameraChange],
   );
 
   // A source's own `onPress` cannot reach the base style's layers, and Android reads its hitbox in
@@ -180,13 +166,15 @@ export function MapboxMap({
       scaleBarEnabled={false}
       logoPosition={{ bottom: ornamentBottom, left: ORNAMENT_MARGIN }}
       attributionPosition={{ bottom: ornamentBottom, left: ORNAMENT_MARGIN + LOGO_WIDTH }}
-      onCameraChanged={onCameraChange && reportCameraChange}
+      onCameraChanged={reportCameraChange}
       onPress={onPress && ((event) => void reportPress(event).catch(console.warn))}
       onLongPress={({ geometry }) => onLongPress?.(fromLngLat(geometry.coordinates as LngLat))}
       onDidFinishLoadingStyle={onStyleLoad}
+      onDidFinishLoadingMap={onLoad}
+      onMapIdle={onIdle}
       onMapLoadingError={onLoadError}
     >
-      <MapboxCamera camera={camera} />
+      <MapboxCamera camera={camera} hasStyle={hasStyle} />
       <Images images={IMAGES} />
       {overlays.map((overlay) => (
         <MapboxOverlay key={`${overlay.id}-${isHosted}`} {...overlay} isOnHostedStyle={isHosted} />
