@@ -127,7 +127,9 @@ describe('editing', () => {
 
     await pressButton('Back');
 
-    expect(await screen.findByRole('button', { name: /^South School/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'South School, From North School' }),
+    ).toBeOnTheScreen();
   });
 
   test('a destination at the start is refused without leaving Results', async () => {

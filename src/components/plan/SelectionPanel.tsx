@@ -9,7 +9,6 @@ import { RouteLabel } from '@/components/trip/RouteLabel';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { Hint } from '@/components/ui/Hint';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
@@ -94,19 +93,12 @@ function SelectionRoutes({ selection }: { selection: MapSelection }): ReactEleme
   const routes = useAppStore('dataset', (state) => state.dataset.routes);
   const nearbyRoutes = useMemo(() => listSelectionRoutes(routes, selection), [routes, selection]);
   const isPlace = selection.kind === 'place';
-  if (nearbyRoutes.length === 0) {
-    return (
-      <Hint
-        icon="bus-outline"
-        text={t('plan.noJeepNearby', { distance: formatDistance(NEARBY_RADIUS_M) })}
-      />
-    );
-  }
+  const isRemote = nearbyRoutes.every(({ distanceM }) => distanceM > NEARBY_RADIUS_M);
   return (
     <View>
       {isPlace && (
         <AppText role="heading" variant="label" color="secondaryText" style={styles.routesTitle}>
-          {t('plan.jeepsNearby')}
+          {t(isRemote ? 'plan.noJeepNearby' : 'plan.jeepsNearby')}
         </AppText>
       )}
       {nearbyRoutes.map(({ route, distanceM }) => (

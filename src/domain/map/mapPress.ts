@@ -8,6 +8,8 @@ import { createRuler, measureDistanceM } from '@/domain/geo/distance';
 /** A five-minute walk. */
 export const NEARBY_RADIUS_M = 400;
 
+const DISTANT_ROUTE_COUNT = 3;
+
 export interface MapPress {
   point: LatLng;
   /** The pressable features that are drawn within a finger's width of `point`. */
@@ -71,7 +73,10 @@ interface NearbyRoute {
   distanceM: number;
 }
 
-/** Returns the pressed routes, or the active routes near a place, nearest first. */
+/**
+ * Returns the pressed routes. For a place, returns the active routes within `NEARBY_RADIUS_M`,
+ * nearest first, or the nearest few if there are none.
+ */
 export function listSelectionRoutes(routes: RouteLine[], selection: MapSelection): NearbyRoute[] {
   if (selection.kind === 'routes') {
     return routes
@@ -80,12 +85,13 @@ export function listSelectionRoutes(routes: RouteLine[], selection: MapSelection
   }
   const ruler = createRuler(selection.point);
   const center = toLngLat(selection.point);
-  return routes
+  const sortedRoutes = routes
     .filter((route) => route.active)
     .map((route) => {
       const { point } = ruler.pointOnLine(route.path.map(toLngLat), center);
       return { route, distanceM: ruler.distance(center, point) };
     })
-    .filter(({ distanceM }) => distanceM <= NEARBY_RADIUS_M)
     .sort((a, b) => a.distanceM - b.distanceM);
+  const nearbyRoutes = sortedRoutes.filter(({ distanceM }) => distanceM <= NEARBY_RADIUS_M);
+  return nearbyRoutes.length > 0 ? nearbyRoutes : sortedRoutes.slice(0, DISTANT_ROUTE_COUNT);
 }

@@ -17,7 +17,7 @@ export const IS_PRESSABLE: ExpressionSpecification = [
   'any',
   ['has', 'routeId'],
   ['has', 'optionId'],
-  ['all', ['has', 'name'], ['==', ['geometry-type'], 'Point']],
+  ['all', ['has', 'name'], ['==', ['geometry-type'], 'Point'], ['!=', ['get', 'kind'], 'town']],
 ];
 
 export function interpolateByZoom(...stops: ZoomStop[]): ExpressionSpecification {
