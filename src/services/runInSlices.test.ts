@@ -1,8 +1,9 @@
-import { AbortError, ignoreAbortError, runInSlices } from './runInSlices';
+import { AbortError, ignoreAbortError, runInSlices, runUrgently } from './runInSlices';
 
 const STEP_MS = 5;
 
 let stepCount: number;
+let renderingMs: number;
 
 /** Each step advances the mocked clock by `STEP_MS`. */
 function* countSteps(totalStepCount: number) {
@@ -19,7 +20,8 @@ function waitForNextTurn() {
 
 beforeEach(() => {
   stepCount = 0;
-  jest.spyOn(performance, 'now').mockImplementation(() => stepCount * STEP_MS);
+  renderingMs = 0;
+  jest.spyOn(performance, 'now').mockImplementation(() => stepCount * STEP_MS + renderingMs);
 });
 
 afterEach(() => jest.restoreAllMocks());
@@ -54,3 +56,19 @@ test('rejects when the signal aborts', async () => {
 
   await expect(run).rejects.toThrow(AbortError);
 });
+
+test.each([
+  { frameMs: 2, expectedSliceMs: 20 },
+  { frameMs: 47, expectedSliceMs: 200 },
+  { frameMs: 1000, expectedSliceMs: 400 },
+])(
+  'an urgent task runs for $expectedSliceMs ms after a frame of $frameMs ms',
+  async ({ frameMs, expectedSliceMs }) => {
+    const run = runUrgently(countSteps(100));
+    renderingMs = frameMs;
+    await waitForNextTurn();
+
+    expect(stepCount * STEP_MS).toBe(expectedSliceMs);
+    await run;
+  },
+);

@@ -62,6 +62,28 @@ test('the stored pack loads after the first screen', async () => {
   expect(restartedApp.dataset.getState().streetMap?.streetCount).toBeGreaterThan(0);
 });
 
+test('at launch, the planner gets the streets before place search is built', async () => {
+  const restartedApp = await device.launchApp();
+  const onChange = jest.fn();
+  restartedApp.dataset.subscribe(({ streetMap, routeIndex, gazetteer }) => {
+    onChange([streetMap, routeIndex, gazetteer].map(Boolean));
+  });
+
+  await restartedApp.finishLoading();
+
+  expect(onChange.mock.calls).toEqual([[[true, true, false]], [[true, true, true]]]);
+});
+
+test('a new pack and its indexes replace the old ones in one write', async () => {
+  device.server.publishMapPack(createMapPack({ version: 2 }));
+  const onChange = jest.fn();
+  app.dataset.subscribe(onChange);
+
+  await app.checkForUpdates();
+
+  expect(onChange).toHaveBeenCalledTimes(1);
+});
+
 test('a pack that cannot be decoded leaves the installed one in place', async () => {
   device.server.publishMapPack(createMapPack({ version: 2, nodeCount: 1 }));
   expect(await app.checkForUpdates()).toEqual({ mapPackFailure: 'invalidContent' });

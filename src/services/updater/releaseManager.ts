@@ -1,10 +1,11 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Dataset } from '@/domain/dataset/types';
+import type { IncrementalTask } from '@/domain/incrementalTask';
 import { createActiveData, decodeStreetData, type ActiveData } from '@/domain/indexes/activation';
 import { buildPlaceIndexes, buildPlannerIndexes } from '@/domain/indexes/buildIndexes';
 import type { MapPack } from '@/domain/mapPack/types';
-import { runInSlices } from '@/services/runInSlices';
+import { runUrgently } from '@/services/runInSlices';
 import type { FileStorage } from '@/services/storage/fileStorage';
 import type { RecordStorage } from '@/services/storage/recordStorage';
 
@@ -19,6 +20,8 @@ export interface Releases {
   downloadLog: DownloadLog;
   /** The artifacts whose installed release failed to load, so that a fallback is in use. */
   corruptKinds: Set<ArtifactKind>;
+  /** Read and hashed natively while the first screen renders, and released once it is decoded. */
+  pendingMapPackText: Promise<string | null> | null;
   /** The app's `dataset` store. Only the updater writes it. */
   activeData: StoreApi<ActiveData>;
 }
@@ -32,31 +35,54 @@ export async function openReleases(
   const datasets = createReleaseRepository(datasetArtifact, records, files);
   const mapPacks = createReleaseRepository(mapPackArtifact, records, files);
   const corruptKinds = new Set<ArtifactKind>();
-  const installedDataset = await datasets.loadRelease(bundledDataset.version).catch(() => {
-    corruptKinds.add('dataset');
+
+  function markCorrupt(kind: ArtifactKind): null {
+    corruptKinds.add(kind);
     return null;
-  });
-  const activeData = createStore(() => createActiveData(installedDataset ?? bundledDataset));
-  return { datasets, mapPacks, downloadLog: createDownloadLog(records), corruptKinds, activeData };
+  }
+
+  const installedDataset = await datasets
+    .readInstalledText(bundledDataset.version)
+    .then((text) => (text === null ? null : datasets.parseInstalledText(text)))
+    .catch(() => markCorrupt('dataset'));
+  return {
+    datasets,
+    mapPacks,
+    downloadLog: createDownloadLog(records),
+    corruptKinds,
+    pendingMapPackText: mapPacks.readInstalledText().catch(() => markCorrupt('mapPack')),
+    activeData: createStore(() => createActiveData(installedDataset ?? bundledDataset)),
+  };
 }
 
-async function loadStreetData({ mapPacks, corruptKinds }: Releases): Promise<Partial<ActiveData>> {
+function* decodeInstalledMapPack(
+  { mapPacks, corruptKinds }: Releases,
+  text: string | null,
+): IncrementalTask<Partial<ActiveData>> {
   try {
-    const mapPack = await mapPacks.loadRelease();
-    return mapPack ? await runInSlices(decodeStreetData(mapPack)) : {};
+    return text === null ? {} : yield* decodeStreetData(mapPacks.parseInstalledText(text));
   } catch {
     corruptKinds.add('mapPack');
     return {};
   }
 }
 
-/** Performs the start-up work that the first screen does not wait for. */
+/** The planner waits for the pack, so that an early search gives the same trips as a later one. */
+function* preparePlanner(
+  releases: Releases,
+  mapPackText: string | null,
+): IncrementalTask<ActiveData> {
+  const streetData = yield* decodeInstalledMapPack(releases, mapPackText);
+  const sources = { ...releases.activeData.getState(), ...streetData };
+  return { ...sources, ...(yield* buildPlannerIndexes(sources)) };
+}
+
+/** Performs the start-up work that the first screen does not wait for. Call it once. */
 export async function loadMapPackAndIndexes(releases: Releases): Promise<void> {
   const { activeData } = releases;
-  // The indexes wait for the pack, so an early search gives the same trips as a later one.
-  const streetData = await loadStreetData(releases);
-  const sources = { ...activeData.getState(), ...streetData };
+  const mapPackText = await releases.pendingMapPackText;
+  releases.pendingMapPackText = null;
   // A recent trip is one tap away, while a place search needs the keyboard and some typing.
-  activeData.setState({ ...streetData, ...(await runInSlices(buildPlannerIndexes(sources))) });
-  activeData.setState(await runInSlices(buildPlaceIndexes(sources)));
+  activeData.setState(await runUrgently(preparePlanner(releases, mapPackText)));
+  activeData.setState(await runUrgently(buildPlaceIndexes(activeData.getState())));
 }

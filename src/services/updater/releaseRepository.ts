@@ -16,10 +16,11 @@ import { UpdateError } from './updateError';
 export interface ReleaseRepository<Content> {
   artifact: Artifact<Content>;
   /**
-   * Deletes leftover files, and returns the installed release if it is newer than `bundledVersion`.
+   * Deletes leftover files, and reads the installed release if it is newer than `bundledVersion`.
    * Rejects if its file is corrupt. Call it once, at launch.
    */
-  loadRelease: (bundledVersion?: number) => Promise<Content | null>;
+  readInstalledText: (bundledVersion?: number) => Promise<string | null>;
+  parseInstalledText: (text: string) => Content;
   /** Verifies `bytes`, writes them beside the installed file, and returns the text read back. */
   stageRelease: (release: ReleaseInfo, bytes: Uint8Array<ArrayBuffer>) => Promise<string>;
   discardRelease: (release: ReleaseInfo) => Promise<void>;
@@ -79,25 +80,22 @@ export function createReleaseRepository<Content>(
     throw new UpdateError('storageError', `Storing the ${kind} release failed.`, cause);
   }
 
-  async function readContent(record: ReleaseRecord): Promise<Content> {
-    const json: unknown = JSON.parse(
-      await readVerifiedText(files, getFileName(record), record.checksum),
-    );
-    z.object({ schemaVersion: z.literal(artifact.schemaVersion) }).parse(json);
-    // The checksum proves that these bytes passed full validation when they were installed.
-    return json as Content;
-  }
-
   return {
     artifact,
-    loadRelease: async (bundledVersion = 0) => {
+    readInstalledText: async (bundledVersion = 0) => {
       const record = records.getRecord(recordKey, releaseRecordSchema);
       const isInUse = record && record.version > bundledVersion;
       // An unreadable record may still point to a file.
       if (record || !records.hasUnreadableRecords) {
         await deleteFilesExcept(isInUse ? getFileName(record) : null);
       }
-      return isInUse ? readContent(record) : null;
+      return isInUse ? readVerifiedText(files, getFileName(record), record.checksum) : null;
+    },
+    parseInstalledText: (text) => {
+      const json: unknown = JSON.parse(text);
+      z.object({ schemaVersion: z.literal(artifact.schemaVersion) }).parse(json);
+      // The checksum proves that this text passed full validation when it was installed.
+      return json as Content;
     },
     stageRelease: async (release, bytes) => {
       await verifyChecksum(bytes, release.checksum);
