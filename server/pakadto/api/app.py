@@ -20,7 +20,7 @@ def create_app(engine: Engine) -> FastAPI:
     app = FastAPI(
         title="Pakadto",
         summary="Read-only releases of the route dataset and the map pack.",
-        version="1.0.0",
+        version="1.1.0",
         generate_unique_id_function=lambda route: route.name,
         exception_handlers={
             DBAPIError: handle_database_error,
