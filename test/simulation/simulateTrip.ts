@@ -75,7 +75,7 @@ function simulateMotion(
   return motions;
 }
 
-export function simulateWalk(path: LatLng[], traffic = CITY_TRAFFIC): Motion[] {
+function simulateWalk(path: LatLng[], traffic: Traffic): Motion[] {
   return simulateMotion('walking', path, () => traffic.walkSpeedMps);
 }
 

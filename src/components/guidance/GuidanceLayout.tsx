@@ -5,8 +5,8 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { GuidanceMap } from '@/components/map/GuidanceMap';
 import { MaxFontScaleContext } from '@/components/ui/AppText';
 import { BottomPanel } from '@/components/ui/BottomPanel';
-import { findRejoinPoint } from '@/domain/guidance/direction';
 import { getCurrentStep } from '@/domain/guidance/session';
+import { findRejoinPoint } from '@/domain/guidance/steps';
 import { isPreviewing } from '@/domain/guidance/tripProgress';
 import type { Guidance } from '@/domain/guidance/types';
 import { useLayoutHeight } from '@/hooks/useLayoutHeight';

@@ -1,3 +1,5 @@
+import { ROAD_DETOUR_RATIO } from '@/domain/planner/feeder/drives';
+
 import { isOnPath, matchPath, type PathMatch } from './matchPath';
 import type { Position } from './position';
 import { getManeuvers, isRidingStep, measureDistanceToEndM } from './steps';
@@ -12,9 +14,6 @@ const MANEUVER_REENTRY_M = 50;
 
 /** A get-ready alert was premature if the drop-off is this far again, and it will be repeated. */
 const GET_READY_RESET_M = 600;
-
-/** The typical ratio of a distance by road to the direct distance. */
-const ROAD_DISTANCE_RATIO = 1.3;
 
 type LegPosition = Pick<LegProgress, 'offsetM' | 'remainingM'>;
 
@@ -48,7 +47,7 @@ function estimateFeederPosition(
   position: Position,
 ): LegPosition {
   if (match && isOnPath(match, position) && !step.leg.isStraightLine) return match;
-  const remainingM = measureDistanceToEndM(step, position) * ROAD_DISTANCE_RATIO;
+  const remainingM = measureDistanceToEndM(step, position) * ROAD_DETOUR_RATIO;
   return { remainingM, offsetM: Math.max(0, step.leg.distanceM - remainingM) };
 }
 

@@ -24,8 +24,6 @@ export interface PathPass {
 export interface PathIndex {
   /** The last point of each path. */
   endPoints: LatLng[];
-  /** The length of the first path. */
-  lengthM: number;
   findPasses: (point: LatLng, radiusM: number) => PathPass[];
 }
 
@@ -111,5 +109,5 @@ export function buildPathIndex(paths: LatLng[][]): PathIndex {
   }
 
   const endPoints = paths.map((path) => path[path.length - 1]);
-  return { endPoints, lengthM: lengthsM[0], findPasses };
+  return { endPoints, findPasses };
 }

@@ -1,4 +1,5 @@
 import { sumBy } from '@/domain/collections';
+import { measureTurnDeg } from '@/domain/geo/compass';
 import { measureBearingDeg, measureDistanceM } from '@/domain/geo/distance';
 import type { LocationFix } from '@/domain/geo/locationFix';
 
@@ -108,7 +109,7 @@ export type RelativeDirection = 'along' | 'across' | 'against' | 'unknown';
 /** Compares the heading of a vehicle with `bearingDeg`. */
 export function compareHeading(position: Position, bearingDeg: number): RelativeDirection {
   if (position.motion !== 'vehicle' || position.headingDeg === null) return 'unknown';
-  const angleDeg = Math.abs(((position.headingDeg - bearingDeg + 540) % 360) - 180);
+  const angleDeg = Math.abs(measureTurnDeg(bearingDeg, position.headingDeg));
   if (angleDeg <= 60) return 'along';
   return angleDeg < 120 ? 'across' : 'against';
 }

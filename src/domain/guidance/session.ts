@@ -49,11 +49,6 @@ export function getCurrentStep({ itinerary, session }: Guidance): Step {
   return itinerary.steps[session.stepIndex];
 }
 
-/** Returns the step that the rider is on. */
-export function getTrackedStep({ itinerary, session }: Guidance): Step {
-  return itinerary.steps[session.trackedStepIndex];
-}
-
 function hasRideAhead({ steps }: Itinerary, session: GuidanceSession): boolean {
   return steps.slice(session.trackedStepIndex).some(isRideStep);
 }

@@ -14,7 +14,7 @@ import {
 } from './stepConfidence';
 import { getActivity, isRideStep, isRidingStep } from './steps';
 import { GET_READY_DISTANCE_M, LONG_GAP_S, SIGNAL_TIMEOUT_S } from './thresholds';
-import type { GuidanceSession, Itinerary, LegProgress, Step } from './types';
+import type { GuidanceSession, Itinerary, LegProgress, RideStep, Step } from './types';
 
 /** A rider who reappears this far along a later ride may be on its vehicle. */
 const NEXT_RIDE_STARTED_M = 30;
@@ -76,9 +76,10 @@ function commitStep(
   return enterStep(itinerary, { ...session, searchRange }, minStepIndex, position);
 }
 
-/** Checks whether the rider, now at the end of the tracked ride, has left its jeep before. */
+/** Checks whether the rider, now at the end of `ride`, has left its jeep before. */
 function hasAlreadyAlighted(
   { steps }: Itinerary,
+  ride: RideStep,
   session: GuidanceSession,
   position: Position,
 ): boolean {
@@ -87,8 +88,9 @@ function hasAlreadyAlighted(
   if (elapsedS < SIGNAL_TIMEOUT_S) return false;
   const isApproaching = motion === 'vehicle' && session.progress.remainingM > 0;
   if (elapsedS >= LONG_GAP_S && !isApproaching) return true;
+  if (motion !== 'vehicle' && !isNearPath(ride.routePaths, position)) return true;
 
-  return steps.slice(session.trackedStepIndex + 1, -1).some((step) => {
+  return steps.slice(ride.index + 1, -1).some((step) => {
     const [match] = getActivity(step) === 'walking' ? [] : matchPath(step.path, position);
     return (
       isOnPath(match, position) &&
@@ -112,7 +114,7 @@ function updateStep(
   if (!isRidingStep(step)) return enterStep(itinerary, session, step.index + 1, position);
 
   const afterRide = commitStep(itinerary, session, position);
-  if (hasAlreadyAlighted(itinerary, session, position)) {
+  if (hasAlreadyAlighted(itinerary, step, session, position)) {
     return correctStep(itinerary, afterRide, position);
   }
   const dropOff = createDropOff(step, position, true);

@@ -16,7 +16,7 @@ import type { FeederLeg } from '../types';
 import { isOnRoad, searchRoads, snapToRoad } from './roadSearch';
 
 /** Road length over the straight line. The median to remote places around Bacolod is 1.27. */
-const ROAD_DETOUR_RATIO = 1.3;
+export const ROAD_DETOUR_RATIO = 1.3;
 
 /** A pin this near a road is at its door: the pin of a school or a mall is in its middle. */
 const MAX_DOOR_GAP_M = 80;
