@@ -86,6 +86,14 @@ test('a lone trip gets a backup on another jeep', () => {
   expect(listVehicles({ routes, to: [0, 10_000] })).toEqual(['A > tricycle', 'B > tricycle']);
 });
 
+test('a trip on an unconfirmed route gets a confirmed alternative', () => {
+  const routes = [
+    { ...REMOTE_TRIP.routes[0], isUnconfirmed: true },
+    createTwoWay('B', [-500, 0], [-500, 6000]),
+  ];
+  expect(listVehicles({ routes, to: [0, 10_000] })).toEqual(['A > tricycle', 'B > tricycle']);
+});
+
 describe('the jeep rides obey the ordinary rules', () => {
   test('a tricycle passes an avoided route, however far the next one is', () => {
     const routes = [...REMOTE_TRIP.routes, createTwoWay('B', [0, 8000], [0, 14_000])];

@@ -13,7 +13,7 @@ import type { Endpoint, Leg, TripOption, Waypoint } from '../types';
 import { findDrive } from './drives';
 import { buildApproachLegs, buildDriveLegs } from './feederLegs';
 import { findFeederTrips, type FeederTrip } from './feederSearch';
-import { measureWalkM, selectFeederTrips, sumDistancesM } from './selectFeederTrips';
+import { isConfirmed, measureWalkM, selectFeederTrips, sumDistancesM } from './selectFeederTrips';
 
 /** An endpoint this near a connection's place is on its grounds. */
 const CONNECTION_RADIUS_M = 600;
@@ -86,6 +86,13 @@ function joinTripEnds(query: Query, start: TripEnd, end: TripEnd): FeederTrip[] 
     }));
 }
 
+function findAllTrips(query: Query): FeederTrip[] {
+  const ends = listTripEnds(query, 'to');
+  return listTripEnds(query, 'from').flatMap((start) =>
+    ends.flatMap((end) => joinTripEnds(query, start, end)),
+  );
+}
+
 function getLegId(leg: Leg): string {
   switch (leg.kind) {
     case 'walk':
@@ -120,9 +127,11 @@ function buildFeederOption(query: Query, trip: FeederTrip, rank: number): TripOp
 /** Plans up to three trips that exceed the ordinary limits at their ends, cheapest first. */
 export function planFeederTrips(request: Query): TripOption[] {
   const query = { ...request, allowsDetour: false };
-  const ends = listTripEnds(query, 'to');
-  const trips = listTripEnds(query, 'from').flatMap((start) =>
-    ends.flatMap((end) => joinTripEnds(query, start, end)),
-  );
+  const trips = findAllTrips(query);
+  if (!trips.some(isConfirmed)) {
+    const unconfirmedRoutes = query.index.dataset.routes.filter((route) => route.isUnconfirmed);
+    const avoidedRouteIds = [...query.avoidedRouteIds, ...unconfirmedRoutes.map(({ id }) => id)];
+    trips.push(...findAllTrips({ ...query, avoidedRouteIds }));
+  }
   return selectFeederTrips(trips).map((trip, rank) => buildFeederOption(query, trip, rank));
 }

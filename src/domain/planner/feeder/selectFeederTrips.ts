@@ -54,11 +54,16 @@ function listRouteIds({ legs }: FeederTrip): string[] {
   return rides.map(({ route }) => route.id);
 }
 
+export function isConfirmed({ legs }: FeederTrip): boolean {
+  return legs.filter(isRideLeg).every(({ route }) => !route.isUnconfirmed);
+}
+
 function isBackup(trip: FeederTrip, best: FeederTrip): boolean {
   const routeIds = listRouteIds(trip);
   return (
     trip.cost <= best.cost + BACKUP_MARGIN &&
     routeIds.length > 0 &&
+    isConfirmed(trip) &&
     !listRouteIds(best).some((routeId) => routeIds.includes(routeId))
   );
 }
@@ -87,8 +92,9 @@ export function selectFeederTrips(candidates: FeederTrip[]): FeederTrip[] {
     .map((connection) => trips.find((trip) => listConnections(trip).includes(connection)));
   // The account of a shuttle may be out of date.
   const cheapestWithoutShuttle = trips.find((trip) => !hasShuttle(trip));
+  const cheapestConfirmed = trips.find(isConfirmed);
   const selectedTrips = [
-    ...new Set([trips.at(0), ...cheapestByConnection, cheapestWithoutShuttle]),
+    ...new Set([trips.at(0), ...cheapestByConnection, cheapestConfirmed, cheapestWithoutShuttle]),
   ].filter((trip) => trip !== undefined);
 
   for (const trip of trips) {
