@@ -69,3 +69,12 @@ export function addLazyProperty<Target extends object, Key extends string, Value
   const descriptor = { get: createLazyValue(computeValue), enumerable: true };
   return Object.defineProperty(object, key, descriptor) as Target & Record<Key, Value>;
 }
+
+/** Like a spread of both arguments, but leaves the lazy properties of `object` uncomputed. */
+export function copyWithChanges<Target extends object>(
+  object: Target,
+  changes: Partial<Target>,
+): Target {
+  const copy = Object.defineProperties({}, Object.getOwnPropertyDescriptors(object)) as Target;
+  return Object.assign(copy, changes);
+}

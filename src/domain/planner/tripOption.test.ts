@@ -76,6 +76,12 @@ describe('selectVehicle', () => {
     expect(airconOption.legs[0].geometry).toBe(option.legs[0].geometry);
   });
 
+  test('leaves the passed landmarks to be computed on demand', () => {
+    const descriptor = Object.getOwnPropertyDescriptor(airconOption.legs[0], 'passedLandmarks');
+
+    expect(descriptor).toHaveProperty('get');
+  });
+
   test('hides the interchangeable routes that lack the vehicle', () => {
     expect(getInterchangeableRoutes(getRideLegs(option)[0])).toMatchObject([{ code: 'A2' }]);
     expect(getInterchangeableRoutes(getRideLegs(airconOption)[0])).toEqual([]);

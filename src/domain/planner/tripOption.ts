@@ -1,4 +1,4 @@
-import { sumBy } from '@/domain/collections';
+import { copyWithChanges, sumBy } from '@/domain/collections';
 import type { RouteLine, VehicleKind } from '@/domain/dataset/types';
 import type { PassengerType } from '@/domain/fares/types';
 import { roundDistanceM } from '@/domain/geo/distance';
@@ -119,7 +119,7 @@ export function selectVehicle(
 ): TripOption {
   const legs = option.legs.map((leg, index) =>
     index === legIndex && isRideLeg(leg) && leg.faresByVehicle[vehicleKind]
-      ? { ...leg, vehicleKind, fare: getRideFare(leg, 'regular', vehicleKind) }
+      ? copyWithChanges(leg, { vehicleKind, fare: getRideFare(leg, 'regular', vehicleKind) })
       : leg,
   );
   return { ...option, legs, fare: getTripFare({ ...option, legs }, 'regular') };
