@@ -84,14 +84,14 @@ export function* buildRouteIndex(
   yield;
   const transferPenalties = yield* computeTransferPenalties(dataset, projection, registry);
 
-  const { stops, findStopIndexes } = registry;
+  const { stops, cells, findStopIndexes } = registry;
   const walkRouter = yield* walkModel.buildRouter(stops.map(projection.unproject));
   return {
     dataset,
     projection,
     patterns,
     stops,
-    cells: registry.listCells(),
+    cells,
     findStopIndexes,
     transferPenalties,
     walkRouter,

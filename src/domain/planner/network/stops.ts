@@ -13,58 +13,64 @@ export const STOP_RADIUS_M = 25;
 
 const POINT_GRID_SIZE_M = 64;
 
-const CELL_SIZE_M = MAX_STOP_WALK_M;
+export const CELL_SIZE_M = MAX_STOP_WALK_M;
 
 /** No stop is further than this from the centre of its cell. */
 export const CELL_RADIUS_M = Math.ceil(CELL_SIZE_M * Math.SQRT1_2);
 
 export interface StopRegistry {
   stops: Stop[];
+  cells: Cell[];
   /** Returns the index of the stop at `sample`, which is created if there is none. */
   registerSample: (sample: PlanarPoint) => number;
   findStopIndexes: (center: PlanarPoint, radiusM: number) => number[];
-  listCells: () => Cell[];
+}
+
+/** More rows than fit around the earth, so that no two cells share a key. */
+const ROW_COUNT = 2 ** 17;
+
+function getCellKey(column: number, row: number): number {
+  return column * ROW_COUNT + row;
 }
 
 export function createStopRegistry(): StopRegistry {
   const stops: Stop[] = [];
   const stopGrid = createPointGrid(POINT_GRID_SIZE_M);
-  const cellCenters: PlanarPoint[] = [];
-  const cellGrid = createPointGrid(CELL_SIZE_M);
+  const cells: Cell[] = [];
+  const cellIndexesByKey = new Map<number, number>();
 
-  function registerCell({ x, y }: PlanarPoint): number {
-    const center = {
-      x: Math.round(x / CELL_SIZE_M) * CELL_SIZE_M,
-      y: Math.round(y / CELL_SIZE_M) * CELL_SIZE_M,
-    };
-    const cellIndex = cellGrid.findPointsWithin(center, 0).indexes[0] ?? cellGrid.addPoint(center);
-    cellCenters[cellIndex] = center;
+  function addCell(column: number, row: number): number {
+    const cellIndex = cells.length;
+    const neighborIndexes = [cellIndex];
+    for (let otherColumn = column - 1; otherColumn <= column + 1; otherColumn++) {
+      for (let otherRow = row - 1; otherRow <= row + 1; otherRow++) {
+        const neighborIndex = cellIndexesByKey.get(getCellKey(otherColumn, otherRow));
+        if (neighborIndex === undefined) continue;
+        neighborIndexes.push(neighborIndex);
+        cells[neighborIndex].neighborIndexes.push(cellIndex);
+      }
+    }
+    cells.push({ neighborIndexes, x: (column + 0.5) * CELL_SIZE_M, y: (row + 0.5) * CELL_SIZE_M });
+    cellIndexesByKey.set(getCellKey(column, row), cellIndex);
     return cellIndex;
   }
 
-  function registerSample(sample: PlanarPoint): number {
-    const stopIndex =
-      stopGrid.findPointsWithin(sample, STOP_RADIUS_M).indexes[0] ?? stopGrid.addPoint(sample);
-    stops[stopIndex] ??= {
-      x: sample.x,
-      y: sample.y,
-      cellIndex: registerCell(sample),
-      patternStops: [],
-    };
-    return stopIndex;
-  }
-
-  function buildCell(center: PlanarPoint, cellIndex: number): Cell {
-    const { indexes } = cellGrid.findPointsWithin(center, 2 * CELL_RADIUS_M);
-    const neighborIndexes = [cellIndex].concat(indexes.filter((index) => index !== cellIndex));
-    return { x: center.x, y: center.y, neighborIndexes };
+  function addStop(sample: PlanarPoint): number {
+    const x = Math.floor(sample.x);
+    const y = Math.floor(sample.y);
+    const column = Math.floor(x / CELL_SIZE_M);
+    const row = Math.floor(y / CELL_SIZE_M);
+    const cellIndex = cellIndexesByKey.get(getCellKey(column, row)) ?? addCell(column, row);
+    stops.push({ cellIndex, x, y, patternStops: [] });
+    return stopGrid.addPoint(sample);
   }
 
   return {
     stops,
-    registerSample,
+    cells,
+    registerSample: (sample) =>
+      stopGrid.findPointsWithin(sample, STOP_RADIUS_M).indexes[0] ?? addStop(sample),
     findStopIndexes: (center, radiusM) => stopGrid.findPointsWithin(center, radiusM).indexes,
-    listCells: () => cellCenters.map(buildCell),
   };
 }
 

@@ -9,7 +9,7 @@ import {
   listBoardablePatterns,
   restrictToLastRide,
 } from './lowerBounds';
-import { createScan, enforceLoopGuard, scanPattern } from './scanPattern';
+import { createScan, enforceLoopGuard, scanPattern, type ScanBounds } from './scanPattern';
 import type { Boarding, Candidate, Frontier, PatternScan, SearchBounds, SearchRide } from './types';
 
 /** Refinement does not take a trip from under this ratio to over the loop guard. */
@@ -72,36 +72,34 @@ function joinRides(rides: SearchRide[], opposite: Frontier, costLimit: number): 
   return best ? buildCandidate(best.ride, best.boarding) : null;
 }
 
-/** Advances the searches from both endpoints until one ride is left between them. */
-function advanceFrontiers(query: Query, bounds: SearchBounds, walkSlackM: number): Frontier[] {
-  const sortBySize = (first: Frontier, second: Frontier): Frontier[] =>
-    listBoardablePatterns(query, first).length <= listBoardablePatterns(query, second).length
-      ? [first, second]
-      : [second, first];
+/** Returns the frontier one ride and one transfer beyond `frontier`. */
+function advanceFrontier(query: Query, frontier: Frontier, bounds: ScanBounds): Frontier {
+  const { patternCosts } = frontier;
+  const scans = listBoardablePatterns(query, frontier)
+    .sort((a, b) => patternCosts[a.patternIndex] - patternCosts[b.patternIndex])
+    .flatMap((pattern) => createScan(query, frontier, pattern, bounds) ?? []);
+  return createTransferFrontier(query, frontier, scans, bounds);
+}
 
-  let [smaller, larger] = sortBySize(
+/** Returns two frontiers with one ride left between them. The first is the quicker to scan. */
+function buildFrontiers(query: Query, bounds: SearchBounds, walkSlackM: number): Frontier[] {
+  const { rideCount, costLimit } = bounds;
+  const [smaller, larger] = [
     createAccessFrontier(query, 1, walkSlackM),
     createAccessFrontier(query, -1, walkSlackM),
-  );
-  for (let rideCount = 1; rideCount < bounds.rideCount; rideCount++) {
-    const remainingRideCount = bounds.rideCount - smaller.rideCount - 1;
-    const straightLineCosts = estimateRemainingCosts(query, larger, remainingRideCount);
-    const remainingCosts =
-      rideCount === bounds.rideCount - 1
-        ? restrictToLastRide(query, larger, straightLineCosts)
-        : straightLineCosts;
-    const scanBounds = { remainingCosts, costLimit: bounds.costLimit };
-    const { patternCosts } = smaller;
-    const scans = listBoardablePatterns(query, smaller)
-      .sort((a, b) => patternCosts[a.patternIndex] - patternCosts[b.patternIndex])
-      .flatMap((pattern) => createScan(query, smaller, pattern, scanBounds) ?? []);
-    [smaller, larger] = sortBySize(
-      createTransferFrontier(query, smaller, scans, scanBounds),
-      larger,
-    );
+  ].sort((a, b) => listBoardablePatterns(query, a).length - listBoardablePatterns(query, b).length);
+  if (rideCount === 1) return [smaller, larger];
+
+  function advanceToLastRide(frontier: Frontier, opposite: Frontier): Frontier {
+    const straightLineCosts = estimateRemainingCosts(query, opposite, rideCount - 1);
+    const remainingCosts = restrictToLastRide(query, opposite, straightLineCosts);
+    return advanceFrontier(query, frontier, { remainingCosts, costLimit });
   }
-  // A scan is quickest from an endpoint, whose boardings need no transfer.
-  return smaller.rideCount > 0 && larger.rideCount === 0 ? [larger, smaller] : [smaller, larger];
+  if (rideCount === 2) return [larger, advanceToLastRide(smaller, larger)];
+
+  const remainingCosts = estimateRemainingCosts(query, larger, rideCount - 1);
+  const advanced = advanceFrontier(query, smaller, { remainingCosts, costLimit });
+  return [advanced, advanceToLastRide(larger, advanced)];
 }
 
 /** Where there are many trips to choose from, a third of the margin holds enough of them. */
@@ -119,7 +117,7 @@ export function findCandidates(query: Query, bounds: SearchBounds): Candidate[] 
   const walkSlackM = estimateWalkSlackM(query, bounds);
   if (walkSlackM < 0) return [];
 
-  const [frontier, opposite] = advanceFrontiers(query, bounds, walkSlackM);
+  const [frontier, opposite] = buildFrontiers(query, bounds, walkSlackM);
   const candidates = new Map<PatternScan, Candidate>();
   /** The costs of the candidates that will pass the loop guard. Only these lower the limit. */
   const safeCosts: number[] = [];
@@ -151,7 +149,8 @@ export function findCandidates(query: Query, bounds: SearchBounds): Candidate[] 
   }
 
   // The trips above differ in their ride at one end. These differ at the other.
-  if (bounds.rideCount === 2 && bounds.costMargin > 0 && opposite.scans.length > 1) {
+  const needsAlternatives = bounds.costMargin > 0 && query.maxTotalWalkM === Infinity;
+  if (needsAlternatives && bounds.rideCount === 2 && opposite.scans.length > 1) {
     const scans = [...candidates]
       .sort(([, a], [, b]) => a.cost - b.cost)
       .slice(0, RESCANNED_PATTERN_COUNT)

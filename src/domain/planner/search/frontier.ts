@@ -2,6 +2,7 @@ import type { RouteLine } from '@/domain/dataset/types';
 
 import { MAX_STOP_WALK_M, MAX_TRANSFER_WALK_M } from '../limits';
 import { SAMPLE_SPACING_M } from '../network/buildTracks';
+import { CELL_SIZE_M } from '../network/stops';
 import type { PatternStop } from '../network/types';
 import type { Query } from '../query';
 import type { RouteIndex } from '../routeIndex';
@@ -136,6 +137,10 @@ function indexArrivals(
   return { arrivalsByCell, stopCosts, cellCosts, patternCosts };
 }
 
+function repeatsRoute(ride: SearchRide, route: RouteLine, otherRoute?: RouteLine): boolean {
+  return ride.route === route || ride.route === otherRoute || ride.start.previous?.route === route;
+}
+
 /**
  * Returns the frontier after a ride of `scans` and a transfer walk. A walk is measured only
  * when its straight line could win, so the index needs no table of transfers.
@@ -166,10 +171,14 @@ export function createTransferFrontier(
     let bestCost = maxCost;
     for (let neighbor = 0; neighbor < neighborIndexes.length; neighbor++) {
       const arrivals = arrivalsByCell[neighborIndexes[neighbor]];
-      if (!arrivals) continue;
+      if (!arrivals || arrivals[0].cost >= bestCost) continue;
+      const cell = cells[neighborIndexes[neighbor]];
+      const cellGapM = Math.max(Math.abs(cell.x - x), Math.abs(cell.y - y)) - CELL_SIZE_M / 2;
+      if (cellGapM > maxWalkM) continue;
+      const minWalkCost = cellGapM > 0 ? cellGapM * walkCostPerM : 0;
       for (let arrivalIndex = 0; arrivalIndex < arrivals.length; arrivalIndex++) {
         const arrival = arrivals[arrivalIndex];
-        if (arrival.cost >= bestCost) break;
+        if (arrival.cost + minWalkCost >= bestCost) break;
         const deltaX = arrival.x - x;
         const deltaY = arrival.y - y;
         const squaredDistance = deltaX * deltaX + deltaY * deltaY;
@@ -178,8 +187,7 @@ export function createTransferFrontier(
         if (squaredDistance >= breakEvenM * breakEvenM) continue;
 
         const { ride } = arrival;
-        if (ride.route === route || ride.route === otherRoute) continue;
-        if (ride.start.previous?.route === route) continue;
+        if (repeatsRoute(ride, route, otherRoute)) continue;
         const walkM = walkRouter.measureStopWalkM(
           ride.end.stopIndex,
           stop.stopIndex,

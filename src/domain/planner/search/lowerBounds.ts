@@ -90,7 +90,9 @@ export function restrictToLastRide(
     const cost = frontier.patternCosts[patternIndex] + query.fareTable.lowestCurve.baseCost;
     lowerCosts(rideCosts, cellIndexes, cost);
   }
-  return cells.map(({ neighborIndexes }, cellIndex) =>
-    Math.max(remainingCosts[cellIndex], findMinCost(rideCosts, neighborIndexes)),
-  );
+  const transferCosts = createCosts(cells.length);
+  rideCosts.forEach((cost, cellIndex) => {
+    if (cost < UNREACHABLE_COST) lowerCosts(transferCosts, cells[cellIndex].neighborIndexes, cost);
+  });
+  return transferCosts.map((cost, cellIndex) => Math.max(cost, remainingCosts[cellIndex]));
 }

@@ -23,6 +23,9 @@ import {
 /** At this rate, walking 400 m less pays for one more ride. */
 const LOW_WALK_COST_PER_M = 6 * WALK_COST_PER_M;
 
+/** Keeps the trips that walk about as little as the best, since one of them may be quicker. */
+const LOW_WALK_MARGIN = 50 * LOW_WALK_COST_PER_M;
+
 /** How much further than to the nearest stop the first low-walk search walks at each end. */
 const NARROW_WALK_SLACK_M = 100;
 
@@ -94,29 +97,27 @@ function findEasierDraft(
     walkM <= maxTotalWalkM &&
     rideCount <= maxRideCount &&
     durationMin <= maxDurationMin + (best.walkM - walkM) / WALK_SAVING_M_PER_MIN;
-  const isEasierAndQuick = (metrics: TripMetrics): boolean =>
-    isEasier(metrics) && metrics.durationMin <= maxDurationMin;
   const computeLowWalkCost = ({ cost, walkM }: TripMetrics): number =>
     cost + walkM * (LOW_WALK_COST_PER_M - WALK_COST_PER_M);
 
-  const costLimit = computeLowWalkCost(best) + ALTERNATIVE_MARGIN;
-  const easierDrafts = drafts.filter((draft) => isEasier(draft.metrics));
-  const findBestMatch = (isMatch: (metrics: TripMetrics) => boolean): TripDraft | undefined => {
-    easierDrafts.sort((a, b) => computeLowWalkCost(a.metrics) - computeLowWalkCost(b.metrics));
-    return findMatchingDraft(query, easierDrafts, isMatch);
-  };
+  function findBestMatch(candidates: TripDraft[]): TripDraft | undefined {
+    const sorted = [...candidates].sort(
+      (a, b) => computeLowWalkCost(a.metrics) - computeLowWalkCost(b.metrics),
+    );
+    const quickDrafts = sorted.filter(({ metrics }) => metrics.durationMin <= maxDurationMin);
+    return findMatchingDraft(query, quickDrafts.concat(sorted), isEasier);
+  }
 
-  let quickDraft = findBestMatch(isEasierAndQuick);
-  for (let rideCount = Math.max(1, best.rideCount); rideCount <= maxRideCount; rideCount++) {
-    for (const lowWalkQuery of listLowWalkQueries(query, maxTotalWalkM)) {
-      if (quickDraft) return quickDraft;
-      // The runners-up matter only once the lowest-cost trip has proved too slow.
-      const costMargin = easierDrafts.length > 0 ? ALTERNATIVE_MARGIN : 0;
-      easierDrafts.push(...findDrafts(lowWalkQuery, { rideCount, costLimit, costMargin }));
-      quickDraft = findBestMatch(isEasierAndQuick);
+  const costLimit = computeLowWalkCost(best) + ALTERNATIVE_MARGIN;
+  let easierDraft = findBestMatch(drafts);
+  for (const lowWalkQuery of listLowWalkQueries(query, maxTotalWalkM)) {
+    for (let rideCount = Math.max(1, best.rideCount); rideCount <= maxRideCount; rideCount++) {
+      easierDraft ??= findBestMatch(
+        findDrafts(lowWalkQuery, { rideCount, costLimit, costMargin: LOW_WALK_MARGIN }),
+      );
     }
   }
-  return quickDraft ?? findBestMatch(isEasier);
+  return easierDraft;
 }
 
 function findConfirmedDraft(query: Query, drafts: TripDraft[]): TripDraft | undefined {
