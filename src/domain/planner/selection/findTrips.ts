@@ -63,7 +63,7 @@ export function findAllDrafts(
     if (best) costLimit = Math.min(costLimit, best.metrics.cost + EXTRA_RIDE_MARGIN);
     allDrafts.push(...drafts);
   }
-  return allDrafts.sort((a, b) => a.metrics.cost - b.metrics.cost);
+  return allDrafts.sort((a, b) => a.searchCost - b.searchCost);
 }
 
 /** Returns up to three distinct trips by jeep that cost under `costLimit`, cheapest first. */

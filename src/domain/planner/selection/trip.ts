@@ -45,6 +45,8 @@ export type Trip = RefinedTrip & TripSummary;
 
 /** A candidate with estimated metrics. Most drafts are rejected on those, and never refined. */
 export interface TripDraft extends TripSummary {
+  /** The candidate's cost in the search, with its tie-breakers. */
+  searchCost: number;
   /** Returns null if a walk, measured exactly, exceeds its limit. The result is cached. */
   refine: () => Trip | null;
 }
@@ -119,6 +121,7 @@ export function createTripDraft(query: Query, candidate: Candidate): TripDraft {
       rides.map(() => []),
       [walkM],
     ),
+    searchCost: candidate.cost,
     refine: memoize<void, Trip | null>(() => buildRideTrip(query, candidate)),
   };
 }
