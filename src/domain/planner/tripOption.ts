@@ -104,10 +104,6 @@ export function getOfferedRouteIds(option: TripOption): string[] {
   return getRideLegs(option).flatMap((leg) => getRouteRides(leg).map(({ route }) => route.id));
 }
 
-export function hasUnconfirmedRoute(option: TripOption): boolean {
-  return getRideLegs(option).some((leg) => getRouteRides(leg)[0].route.isUnconfirmed);
-}
-
 /**
  * Reprices `option` with `vehicleKind` on the leg at `legIndex`, if that leg offers it.
  * The id, score and geometry references are kept, so that nothing reorders or redraws.
