@@ -22,7 +22,7 @@ import { applyVehicleOverrides } from '@/store/tripStore';
 import { spacing } from '@/theme/metrics';
 
 /** The collapsed sheet's share of the screen for one, two and three one-ride cards. */
-const SHEET_FRACTIONS = [0.4, 0.5, 0.645];
+const SHEET_FRACTIONS = [0.42, 0.53, 0.645];
 
 function getSheetFraction({ options, feederOptions }: TripResults): number {
   const lastIndex = SHEET_FRACTIONS.length - 1;

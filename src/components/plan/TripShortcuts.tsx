@@ -11,6 +11,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { toPlaceRef } from '@/domain/saved/savedPlace';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useTripSearch } from '@/hooks/useTripSearch';
 import { getNextEndpoint } from '@/store/placeSelectionStore';
@@ -49,12 +50,13 @@ export function ShortcutChips(): ReactElement {
 const MAX_ROW_COUNT = 2;
 
 /** Until the first search, tells the rider that the map answers taps. */
-export function RecentTrips(): ReactElement {
+export function RecentTrips(): ReactElement | null {
   const t = useTranslate();
   const searchTrips = useTripSearch();
   const recents = useRecents(MAX_ROW_COUNT);
+  const isCompact = useIsCompactLayout();
   if (recents.length === 0) {
-    return (
+    return isCompact ? null : (
       <AppText variant="caption" color="secondaryText" isCentered style={styles.mapHint}>
         {t('plan.mapHint')}
       </AppText>

@@ -96,7 +96,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: 22,
     backgroundColor: colors.inset,
   },
-  compactTrack: { top: 7, bottom: 7 },
+  compactTrack: { top: 7, bottom: 7, borderRadius: 15 },
   compactTarget: { paddingHorizontal: 2, paddingVertical: 9 },
   compactSegment: { paddingHorizontal: 8 },
   target: { flexGrow: 1, maxWidth: '100%', padding: 3 },

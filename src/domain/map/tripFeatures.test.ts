@@ -3,7 +3,7 @@ import type { LineString } from 'geojson';
 import { fromLngLat, type LngLat } from '@/domain/geo/coordinates';
 import { measureDistanceM } from '@/domain/geo/distance';
 import type { WalkManeuver } from '@/domain/walking/types';
-import { createPoint } from '@test/fixtures/dataset';
+import { createPoint, createRoute } from '@test/fixtures/dataset';
 import { createRideLeg, createWalkLeg } from '@test/fixtures/guidedTrip';
 
 import { createLegFeatures, createVehicleFeatures, createWalkStreetFeatures } from './tripFeatures';
@@ -42,4 +42,18 @@ test("starts a walked street's label line at the turn onto that street", () => {
 
   const start = fromLngLat((geometry as LineString).coordinates[0] as LngLat);
   expect(measureDistanceM(start, createPoint(-200, 0))).toBeLessThan(1);
+});
+
+test('labels a ride with both codes when its aircon comes from another route', () => {
+  const path = RIDE.geometry;
+  const airconRoute = createRoute({ code: '3', path, vehicleKinds: ['traditional', 'modern'] });
+  const ride = {
+    ...RIDE,
+    route: createRoute({ code: '3B', path }),
+    interchangeableRides: [{ ...RIDE, route: airconRoute }],
+  };
+
+  const [{ properties }] = createVehicleFeatures([ride], () => false);
+
+  expect(properties?.code).toBe('3B/3');
 });
