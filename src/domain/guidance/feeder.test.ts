@@ -92,3 +92,11 @@ test('a planned road that passes beside the end earlier does not end the leg the
   const trip = new GuidedTrip([createFeederLeg([0, 0], [0, 1000], [30, 1000], [30, 500])]);
   expect(trip.standFor(5).driveTo(0, 600).stepName).toBe('feeder 0');
 });
+
+test.each([
+  ['shuttle', ['getReady']],
+  ['tricycle', []],
+] as const)('the alerts at the end of a %s are %j', (mode, expected) => {
+  const trip = new GuidedTrip([{ ...createFeederLeg([0, 0], [0, 2000]), mode }]);
+  expect(trip.standFor(5).driveTo(0, 2000).alerts).toEqual(expected);
+});

@@ -2,7 +2,7 @@ import { ROAD_DETOUR_RATIO } from '@/domain/planner/feeder/drives';
 
 import { isOnPath, matchPath, type PathMatch } from './matchPath';
 import type { Position } from './position';
-import { getManeuvers, isRidingStep, measureDistanceToEndM } from './steps';
+import { getManeuvers, measureDistanceToEndM } from './steps';
 import { GET_READY_DISTANCE_M } from './thresholds';
 import type { FeederStep, LegProgress, Step } from './types';
 
@@ -67,6 +67,20 @@ function findLegPosition(
   }
 }
 
+/** A shared vehicle stops only when the rider calls. A hired tricycle stops by itself. */
+function isSharedVehicle(step: Step): boolean {
+  switch (step.kind) {
+    case 'ride':
+      return true;
+    case 'feeder':
+      return step.leg.mode === 'shuttle';
+    case 'walk':
+    case 'wait':
+    case 'arrival':
+      return false;
+  }
+}
+
 /** Returns the progress of a rider who has not been seen on `step`. */
 export function createProgress({ leg }: Step): LegProgress {
   return {
@@ -99,7 +113,7 @@ export function applyMatches(
     minOffsetM: Math.min(progress.minOffsetM, offsetM),
     minRemainingM: Math.min(progress.minRemainingM, remainingM),
     maneuverIndex: findManeuverIndex(step, progress.maneuverIndex, offsetM, position),
-    isDropOffNear: isRidingStep(step) && remainingM <= nearDistanceM,
+    isDropOffNear: isSharedVehicle(step) && remainingM <= nearDistanceM,
   };
 }
 
