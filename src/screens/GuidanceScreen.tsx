@@ -10,6 +10,7 @@ import { StepList } from '@/components/guidance/StepList';
 import { TripControls } from '@/components/guidance/TripControls';
 import { useGuidanceCues } from '@/components/guidance/useGuidanceCues';
 import {
+  useFirstStepFallback,
   useGuidanceTracking,
   useLocationAccess,
   useStoredTripRefresh,
@@ -50,6 +51,7 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }): ReactElement {
   const access = useLocationAccess(isVisible);
   const accessProblem = access === 'granted' || hasEnded ? null : access;
   useGuidanceTracking(isVisible && access === 'granted');
+  useFirstStepFallback(guidance.session.isLocating && accessProblem !== null);
   useGuidanceCues(guidance, isFocused, revealAlert);
   useWakeLock(isFocused && !hasEnded);
   useStoredTripRefresh(isVisible);

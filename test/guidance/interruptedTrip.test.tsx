@@ -6,7 +6,7 @@ import { createDataset } from '@test/fixtures/dataset';
 import { DRIVING_NORTH } from '@test/fixtures/guidedTrip';
 import { renderApp } from '@test/renderApp';
 import { advanceTime, emitAppState } from '@test/systemEvents';
-import { pressButton, pressRadio } from '@test/userActions';
+import { getRecommendedOption, pressButton, pressRadio } from '@test/userActions';
 
 import { endGuidance, moveRider, startGuidance } from './startGuidance';
 
@@ -55,6 +55,27 @@ test('a continued trip keeps the chosen vehicle', async () => {
   moveRider(location, 0, 0);
 
   expect(screen.getByText('Have ₱15 ready · Aircon')).toBeOnTheScreen();
+});
+
+test('a continued trip without location access starts at the first step', async () => {
+  const location = await relaunchApp(await startGuidance());
+  location.access = 'servicesOff';
+
+  await pressButton('Continue the trip');
+
+  expect(await screen.findByRole('heading', { name: /^Walk to/ })).toBeOnTheScreen();
+});
+
+test('planning again ends a continued trip', async () => {
+  const services = await startGuidance();
+  const location = await relaunchApp(services);
+  await pressButton('Continue the trip');
+  moveRider(location, -600, 0);
+
+  await pressButton('Plan again from here');
+
+  expect(await readStoredTrip(services)).toBeNull();
+  expect(getRecommendedOption()).toBeOnTheScreen();
 });
 
 test('the three hours count from the kill, not from the start', async () => {

@@ -12,6 +12,7 @@ import type { Guidance } from '@/domain/guidance/types';
 import { validateEndpoints } from '@/domain/planner/validateEndpoints';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useColors } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useTripSearch } from '@/hooks/useTripSearch';
@@ -130,6 +131,7 @@ export function GuidanceWarning({
   onResolveAccess,
 }: GuidanceWarningProps): ReactElement | null {
   const t = useTranslate();
+  const navigation = useAppNavigation();
   const searchTrip = useTripSearch();
   const createGpsPlace = useGpsPlace();
   const areas = useAppStore('dataset', ({ dataset }) => dataset.areas);
@@ -146,6 +148,8 @@ export function GuidanceWarning({
       const message = t(error.kind === 'tooClose' ? 'plan.tooClose' : 'common.outsideArea');
       showToast({ kind: 'error', message });
     } else {
+      // A continued trip has no Results below it, so the search alone would not close guidance.
+      navigation.goBack();
       searchTrip(from, to);
     }
   }

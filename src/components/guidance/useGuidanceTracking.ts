@@ -34,6 +34,14 @@ export function useLocationAccess(isEnabled: boolean): LocationAccess | null {
   return access;
 }
 
+/** Shows the first step once `isEnabled`, for a continued trip whose rider cannot be located. */
+export function useFirstStepFallback(isEnabled: boolean): void {
+  const dispatchEvent = useAppStore('guidance', (state) => state.dispatchEvent);
+  useEffect(() => {
+    if (isEnabled) dispatchEvent({ type: 'showStep', stepIndex: 0 });
+  }, [isEnabled, dispatchEvent]);
+}
+
 /** Keeps the screen on while `isEnabled`. */
 export function useWakeLock(isEnabled: boolean): void {
   const { acquireWakeLock } = useServices();

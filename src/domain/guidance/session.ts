@@ -102,7 +102,8 @@ function showStep(
   stepIndex: number,
 ): GuidanceSession {
   const hasArrived = session.state === 'ended' && session.stepIndex === session.trackedStepIndex;
-  if (hasArrived || !steps[stepIndex] || stepIndex === session.stepIndex) return session;
+  const isShown = stepIndex === session.stepIndex && !session.isLocating;
+  if (hasArrived || !steps[stepIndex] || isShown) return session;
   return { ...session, stepIndex, previewOrigin: null, isAlighting: false, isLocating: false };
 }
 
