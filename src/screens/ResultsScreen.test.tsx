@@ -265,20 +265,36 @@ describe('no trip', () => {
     expect(getRecommendedOption()).toHaveTextContent(/12B/);
   });
 
-  test('a detour is shown on request', async () => {
+  async function showDetour() {
     await renderApp({
       bundledDataset: createDataset({
         routes: [
           createRoute({ code: 'A', path: createPath([0, 0], [0, 6000]) }),
           createRoute({ code: 'B', path: createPath([0, 6000], [2500, 6000], [2500, 0]) }),
         ],
-        landmarks: [createLandmark('West School', 0, 0), createLandmark('East School', 2500, 0)],
+        landmarks: [
+          createLandmark('West School', 0, 0),
+          createLandmark('East School', 2500, 0),
+          createLandmark('East Market', 2500, 200),
+        ],
       }),
     });
     await searchTrip('West School', 'East School');
 
     await pressButton('Show the long way round');
+  }
+
+  test('a detour is shown on request', async () => {
+    await showDetour();
 
     expect(getRecommendedOption()).toHaveAccessibleName(/A \(Route A\), B \(Route B\)/);
+  });
+
+  test('the request for a detour does not apply to other endpoints', async () => {
+    await showDetour();
+
+    await pickPlace('To', 'East Market');
+
+    expect(screen.getByRole('button', { name: 'Show the long way round' })).toBeOnTheScreen();
   });
 });

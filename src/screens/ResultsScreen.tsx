@@ -63,18 +63,23 @@ function OptionList({ options, selectedOptionId, ...handlers }: OptionListProps)
   ));
 }
 
-function Results({ from, to }: { from: PlaceRef; to: PlaceRef }): ReactElement {
+interface Endpoints {
+  from: PlaceRef;
+  to: PlaceRef;
+}
+
+function Results({ from, to }: Endpoints): ReactElement {
   const t = useTranslate();
   const colors = useColors();
   const navigation = useAppNavigation();
   const { playHaptic } = useServices();
   const layoutRef = useRef<MapSheetHandle>(null);
   const [isOptionsSheetOpen, setIsOptionsSheetOpen] = useState(false);
-  const [allowsDetour, setAllowsDetour] = useState(false);
+  const [detourEndpoints, setDetourEndpoints] = useState<Endpoints>();
   const [chosenOption, setChosenOption] = useState<TripOption>();
   const openOption = useAppStore('trip', (state) => state.openOption);
 
-  const results = useTripResults(allowsDetour);
+  const results = useTripResults(detourEndpoints?.from === from && detourEndpoints.to === to);
   const { noTripCause } = results;
   const options = noTripCause ? results.feederOptions : results.options;
   // A new search returns new objects, so its selection starts at the recommended option.
@@ -128,7 +133,7 @@ function Results({ from, to }: { from: PlaceRef; to: PlaceRef }): ReactElement {
           <NoTripState
             cause={noTripCause}
             hasFeederOptions={options.length > 0}
-            onAllowDetour={() => setAllowsDetour(true)}
+            onAllowDetour={() => setDetourEndpoints({ from, to })}
             onOpenOptions={openOptionsSheet}
           />
         )}

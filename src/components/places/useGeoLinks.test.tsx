@@ -4,7 +4,7 @@ import type { SubscribeToLinks } from '@/services/links';
 import { createPoint } from '@test/fixtures/dataset';
 import { endGuidance, startGuidance } from '@test/guidance/startGuidance';
 import { renderApp } from '@test/renderApp';
-import { openTab, pressButton } from '@test/userActions';
+import { searchTrip, openTab, pressButton } from '@test/userActions';
 
 const POINT_LINK = `geo:${createPoint(0, 0).join(',')}`;
 const DESTINATION = { name: /^To: Lacson Street/ };
@@ -41,6 +41,15 @@ test('a link opened on another tab shows Plan with To filled', async () => {
   await openLink(POINT_LINK);
 
   expect(await screen.findByRole('button', DESTINATION)).toBeOnTheScreen();
+});
+
+test('a link opened on Results adds no recent trip', async () => {
+  const openLink = await launchApp();
+  await searchTrip('Bata Church', 'Capitol Park');
+
+  await openLink(POINT_LINK);
+
+  expect(await screen.findAllByText('From Bata Church')).toHaveLength(1);
 });
 
 test('a link opened during guidance waits until the rider is back on Plan', async () => {

@@ -4,6 +4,7 @@ import { useSettledPlace } from '@/components/plan/TripForm';
 import { planTrips } from '@/domain/planner/planTrips';
 import type { NoTripCause, PlanResult } from '@/domain/planner/types';
 import { useAppStore } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
 import { useEndpointError } from '@/hooks/useTripSearch';
 
@@ -23,6 +24,7 @@ function hasDetour(cause: NoTripCause | null): boolean {
  * search. `allowsDetour` applies only where no direct trip exists.
  */
 export function useTripResults(allowsDetour: boolean): TripResults {
+  const navigation = useAppNavigation();
   const from = useSettledPlace('from');
   const to = useSettledPlace('to');
   const isValid = useEndpointError() === null;
@@ -33,8 +35,10 @@ export function useTripResults(allowsDetour: boolean): TripResults {
   const travelDate = useToday();
 
   useEffect(() => {
-    if (from && to && isValid) addRecent(from, to);
-  }, [from, to, isValid, addRecent]);
+    // The screen stays mounted while it closes, when a link may already have replaced an endpoint.
+    const isOpen = navigation.getState().routes.some(({ name }) => name === 'Results');
+    if (isOpen && from && to && isValid) addRecent(from, to);
+  }, [navigation, from, to, isValid, addRecent]);
 
   return useMemo(() => {
     if (!routeIndex || !from || !to) return { ...NO_RESULT, status: 'pending' };
