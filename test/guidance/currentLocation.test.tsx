@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { translators } from '@/i18n/translate';
 import { createFakeLocation, createFix, type FakeLocation } from '@test/fakes/location';
 import { createPoint } from '@test/fixtures/dataset';
 import { renderApp } from '@test/renderApp';
 import { advanceTime, emitAppState } from '@test/systemEvents';
-import { pickPlace, pressButton } from '@test/userActions';
+import { pressRadio, openTab, pickPlace, pressButton } from '@test/userActions';
 
 const FIX = createFix(createPoint(0, 4000));
 const FILLED_FIELD_LABEL = 'From: Lacson Street, near Capitol Park, Bacolod';
@@ -77,4 +78,16 @@ test('the request resumes when the user returns from settings with access', asyn
   await emitAppState('active');
 
   expect(await screen.findByLabelText(FILLED_FIELD_LABEL)).toBeOnTheScreen();
+});
+
+test('a fix without an address is labelled in the current language', async () => {
+  location.currentFix = createFix(createPoint(0, -3000));
+  await pressButton('Use current location');
+  await advanceTime(0);
+
+  await openTab('Settings');
+  await pressRadio('Filipino');
+  await openTab(translators.fil('common.tabs.plan'));
+
+  expect(screen.getByText(translators.fil('location.currentLocation'))).toBeOnTheScreen();
 });

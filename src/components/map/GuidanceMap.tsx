@@ -5,6 +5,7 @@ import { toLatLng, type LatLng } from '@/domain/geo/coordinates';
 import { createPositionFeature, type UserPosition } from '@/domain/map/markerFeatures';
 import type { TripOption } from '@/domain/planner/types';
 import { useTranslate } from '@/hooks/useTranslate';
+import { formatPlaceLabel } from '@/i18n/describePlace';
 import { createPositionLayers } from '@/services/map/layers/markerLayers';
 import type { CameraChange } from '@/services/map/types';
 
@@ -58,7 +59,10 @@ export function GuidanceMap({
   const legPoints = leg?.geometry ?? [toLatLng(to)];
   return (
     <MapCanvas
-      accessibilityLabel={t('map.tripMap', { from: from.label, to: to.label })}
+      accessibilityLabel={t('map.tripMap', {
+        from: formatPlaceLabel(t, from),
+        to: formatPlaceLabel(t, to),
+      })}
       overlays={overlays}
       target={{
         points: position ? [position.point, rejoinPoint ?? position.point] : legPoints,

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { usePlaceResolver } from '@/components/saved/useRecents';
 import { createMarkerFeatures } from '@/domain/map/markerFeatures';
 import {
   createLegFeatures,
@@ -29,12 +30,13 @@ export function useTripOverlays(
   legs: Leg[],
   isLegFaded: IsLegFaded = isNeverFaded,
 ): MapOverlay[] {
+  const resolvePlace = usePlaceResolver();
   const lines = useMemo(() => createLegFeatures(legs, isLegFaded), [legs, isLegFaded]);
   const vehicles = useMemo(() => createVehicleFeatures(legs, isLegFaded), [legs, isLegFaded]);
   const walkStreets = useMemo(() => createWalkStreetFeatures(legs), [legs]);
   const markers = useMemo(
-    () => createMarkerFeatures(from, to, legs, isLegFaded),
-    [from, to, legs, isLegFaded],
+    () => createMarkerFeatures(resolvePlace(from), resolvePlace(to), legs, isLegFaded),
+    [resolvePlace, from, to, legs, isLegFaded],
   );
   return [
     ...useOverlays('legs', lines, createLegLayers),

@@ -121,6 +121,7 @@ export function EndpointCard(): ReactElement {
 
 function EndpointErrorNotice({ error }: { error: EndpointError }): ReactElement {
   const t = useTranslate();
+  const resolvePlace = usePlaceResolver();
   const outsidePlace = useAppStore('placeSelection', (state) =>
     error.kind === 'outsideArea' ? state[error.endpoint] : null,
   );
@@ -129,7 +130,11 @@ function EndpointErrorNotice({ error }: { error: EndpointError }): ReactElement 
       tone="warning"
       icon="alert-circle"
       title={t(outsidePlace ? 'common.outsideArea' : 'plan.tooClose')}
-      message={outsidePlace ? t('plan.outsideArea', { place: outsidePlace.label }) : undefined}
+      message={
+        outsidePlace
+          ? t('plan.outsideArea', { place: resolvePlace(outsidePlace).label })
+          : undefined
+      }
     />
   );
 }

@@ -22,7 +22,9 @@ export function usePlaceResolver(): (place: PlaceRef) => PlaceRef {
       if (place.source !== 'pin' && place.source !== 'gps') return place;
       const point = toLatLng(place);
       const address = place.address ?? addressIndex?.findAddress(point);
-      return address ? createAddressedPlace(t, point, place.source, address) : place;
+      if (address) return createAddressedPlace(t, point, place.source, address);
+      const isFixOutsideArea = place.source === 'gps' && addressIndex !== null;
+      return isFixOutsideArea ? { ...place, label: t('location.currentLocation') } : place;
     },
     [t, savedPlaces, addressIndex],
   );
