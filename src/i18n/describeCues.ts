@@ -16,7 +16,7 @@ import {
   describeRideDirection,
   describeWhereToWait,
 } from './describeStep';
-import { toDisplayDistance } from './format';
+import { endSentence, toDisplayDistance } from './format';
 import type { Translate } from './translate';
 
 /** Spells the unit out, because speech engines do not expand "m" in every language. */
@@ -138,5 +138,5 @@ export function describeCues(
   passengerType: PassengerType,
 ): string {
   const sentences = cues.flatMap((cue) => describeCue(t, cue, guidance, passengerType));
-  return sentences.map((sentence) => `${sentence}.`).join(' ');
+  return sentences.map(endSentence).join(' ');
 }

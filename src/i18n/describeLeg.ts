@@ -63,9 +63,9 @@ export function listEstimateLabels(t: Translate, leg: Leg): string[] {
     case 'walk':
       return leg.isStraightLine ? [t('trip.straightLine')] : [];
     case 'ride': {
-      const [{ route }] = getRouteRides(leg);
+      const [{ route, isFareEstimated }] = getRouteRides(leg);
       const pathLabels = route.pathQuality === 'estimated' ? [t('trip.estimatedPath')] : [];
-      return leg.isFareEstimated ? [...pathLabels, t('trip.estimatedFare')] : pathLabels;
+      return isFareEstimated ? [...pathLabels, t('trip.estimatedFare')] : pathLabels;
     }
     case 'feeder':
       return leg.isStraightLine ? [t('feeder.estimatedDistance')] : [];

@@ -1,4 +1,4 @@
-import type { FeederLeg, Leg, TripOption } from '@/domain/planner/types';
+import type { FeederLeg, Leg, RideLeg, TripOption } from '@/domain/planner/types';
 import { createRideLeg, createWalkLeg, GuidedTrip } from '@test/fixtures/guidedTrip';
 
 import { describeTripForSharing, formatTripFare, summarizeTrip } from './describeTrip';
@@ -61,6 +61,28 @@ describe('shared text', () => {
     expect(getSharedText([{ ...RIDE, route, isFareEstimated: true }])).toContain(
       '(3.0 km, ₱13) [estimated path, estimated fare]',
     );
+  });
+
+  test('labels the estimated fare of the interchangeable route that has the aircon', () => {
+    const ride: RideLeg = {
+      ...RIDE,
+      route: { ...RIDE.route, vehicleKinds: ['traditional'] },
+      interchangeableRides: [
+        { ...RIDE, route: { ...RIDE.route, vehicleKinds: ['modern'] }, isFareEstimated: true },
+      ],
+      vehicleKind: 'modern',
+      faresByVehicle: { modern: { regular: 17, discounted: 13.75 } },
+    };
+
+    expect(getSharedText([ride])).toContain('₱17) [estimated fare]');
+  });
+
+  test('adds no full stop after an abbreviation', () => {
+    const feeder = createFeeder({
+      pickupHint: { kind: 'landmark', name: 'Airport Subd.', distanceM: 0 },
+    });
+
+    expect(getSharedText([feeder])).toContain('around Airport Subd.\n');
   });
 
   test('warns of an unconfirmed route', () => {

@@ -12,6 +12,7 @@ import { describeLeg, listEstimateLabels } from './describeLeg';
 import { formatPlaceLabel } from './describePlace';
 import { describeBoarding, describeCrossing, describeWhereToWait } from './describeStep';
 import {
+  endSentence,
   capitalizeText,
   formatDuration,
   formatFare,
@@ -90,16 +91,17 @@ export function summarizeTrip(
 }
 
 function listRideNotes(t: Translate, ride: RideLeg, previousLeg: Leg | undefined): string[] {
-  const [{ route }, ...otherRides] = getRouteRides(ride);
+  const [{ route }, ...interchangeableRides] = getRouteRides(ride);
   const notes = [describeBoarding(t, ride), describeWhereToWait(t, ride, previousLeg)];
   if (route.isUnconfirmed) notes.push(`${t('trip.unconfirmedRoute')}. ${t('trip.mayNotRun')}`);
-  const otherRouteNames = otherRides.map(({ route: otherRoute }) =>
+  const otherRouteNames = interchangeableRides.map(({ route: otherRoute }) =>
     appendLabels(
       formatRouteName(otherRoute),
       otherRoute.isUnconfirmed ? [t('trip.unconfirmedRoute')] : [],
     ),
   );
-  if (otherRides.length > 0) notes.push(`${t('trip.alsoWorks')} ${otherRouteNames.join(', ')}`);
+  if (interchangeableRides.length > 0)
+    notes.push(`${t('trip.alsoWorks')} ${otherRouteNames.join(', ')}`);
   return notes;
 }
 
@@ -131,7 +133,7 @@ export function describeTripForSharing(
   const { fare, duration, totals } = summarizeTrip(t, option, passengerType);
   const stepLines = legs.flatMap((leg, index) => [
     appendLabels(`${index + 1}. ${describeLeg(t, leg, passengerType)}`, listEstimateLabels(t, leg)),
-    ...listLegNotes(t, leg, legs[index - 1]).map((note) => `   ${note}.`),
+    ...listLegNotes(t, leg, legs[index - 1]).map((note) => `   ${endSentence(note)}`),
   ]);
   return [
     t('trip.endpoints', { from: formatPlaceLabel(t, from), to: formatPlaceLabel(t, to) }),

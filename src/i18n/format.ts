@@ -81,3 +81,8 @@ export function formatAddress(t: Translate, address: Address): string {
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Adds a full stop, unless `text` ends in an abbreviation's. */
+export function endSentence(text: string): string {
+  return text.endsWith('.') ? text : `${text}.`;
+}

@@ -122,6 +122,15 @@ describe('the list of all steps', () => {
   });
 });
 
+test('the list of steps warns of an unconfirmed route', async () => {
+  const routes = createDataset().routes.map((route) => ({ ...route, isUnconfirmed: true }));
+  await startGuidance({ bundledDataset: createDataset({ routes }) });
+
+  await pressButton('All steps');
+
+  expect(screen.getByText('Unconfirmed route')).toBeOnTheScreen();
+});
+
 test('a rider who looked ahead can return to their step', async () => {
   const { boardJeep } = await startGuidance();
   boardJeep();

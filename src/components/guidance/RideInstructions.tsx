@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FeederIcon } from '@/components/trip/FeederIcon';
 import { RouteChip } from '@/components/trip/RouteChip';
-import { RouteLabel } from '@/components/trip/RouteLabel';
+import { OfferedRoute, RouteLabel } from '@/components/trip/RouteLabel';
 import { Signboard } from '@/components/trip/Signboard';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -35,7 +35,7 @@ function FareLine({ ride }: { ride: RideLeg }): ReactElement {
   const parts = [t('guidance.fareReady', { fare: formatFare(getRideFare(ride, passengerType)) })];
   if (ride.vehicleKind === 'modern') parts.push(t('common.vehicle.modern'));
   if (passengerType !== 'regular') parts.push(t('trip.discountedFare'));
-  if (ride.isFareEstimated) parts.push(t('trip.estimatedFare'));
+  if (getRouteRides(ride)[0].isFareEstimated) parts.push(t('trip.estimatedFare'));
   return <AdviceLine icon="cash-outline" text={parts.join(' · ')} />;
 }
 
@@ -74,7 +74,7 @@ export function WaitInstruction({ ride, previousLeg }: WaitInstructionProps): Re
             {t('trip.alsoWorks')}
           </AppText>
           {otherRoutes.map((otherRoute) => (
-            <RouteLabel key={otherRoute.id} route={otherRoute} />
+            <OfferedRoute key={otherRoute.id} route={otherRoute} />
           ))}
         </View>
       )}

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { FeederIcon } from '@/components/trip/FeederIcon';
-import { RouteLabel } from '@/components/trip/RouteLabel';
+import { OfferedRoute } from '@/components/trip/RouteLabel';
 import { TurnIcon } from '@/components/trip/TurnIcon';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -104,7 +104,7 @@ function StepDetails({ step, option }: { step: Step; option: TripOption }): Reac
   return (
     <View style={styles.details}>
       {rides.map(({ route }) => (
-        <RouteLabel key={route.id} route={route} />
+        <OfferedRoute key={route.id} route={route} />
       ))}
       {details.map((detail) => (
         <AppText key={detail} variant="secondary" color="secondaryText">

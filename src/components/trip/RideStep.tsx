@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { categoryIcons } from '@/components/places/categoryIcons';
 import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Hint } from '@/components/ui/Hint';
 import { Icon } from '@/components/ui/Icon';
@@ -21,7 +20,7 @@ import { describeWaypoint } from '@/i18n/describeWaypoint';
 import { formatFare, formatKilometres } from '@/i18n/format';
 import { spacing } from '@/theme/metrics';
 
-import { RouteLabel } from './RouteLabel';
+import { OfferedRoute, RouteLabel } from './RouteLabel';
 import { BarTick, Disclosure, EstimateBadges, VehicleRow } from './TimelineRow';
 import { VehicleChoice } from './VehicleChoice';
 
@@ -48,10 +47,7 @@ function InterchangeableRoutes({ routes }: { routes: RouteLine[] }): ReactElemen
         {t('trip.alsoWorks')}
       </AppText>
       {routes.map((route) => (
-        <View key={route.id} accessible style={layoutStyles.wrappingRow}>
-          <RouteLabel route={route} showsAircon />
-          {route.isUnconfirmed && <Badge tone="warning" label={t('trip.unconfirmedRoute')} />}
-        </View>
+        <OfferedRoute key={route.id} route={route} showsAircon />
       ))}
     </View>
   );

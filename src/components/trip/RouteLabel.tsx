@@ -2,9 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import type { RouteLine } from '@/domain/dataset/types';
 import { createStylesHook } from '@/hooks/useTheme';
+import { useTranslate } from '@/hooks/useTranslate';
 import { formatSignboard } from '@/i18n/format';
 import { radii, spacing } from '@/theme/metrics';
 
@@ -30,6 +33,17 @@ export function RouteLabel({ route, showsAircon = false }: RouteLabelProps): Rea
           <Icon name="snow" size={13} color="airconOnSignboard" />
         )}
       </View>
+    </View>
+  );
+}
+
+/** A route in a list of jeeps to take, with a warning if it may not run. */
+export function OfferedRoute(props: RouteLabelProps): ReactElement {
+  const t = useTranslate();
+  return (
+    <View accessible style={[layoutStyles.wrappingRow, layoutStyles.shrink]}>
+      <RouteLabel {...props} />
+      {props.route.isUnconfirmed && <Badge tone="warning" label={t('trip.unconfirmedRoute')} />}
     </View>
   );
 }

@@ -46,6 +46,7 @@ export interface RouteRide {
   /** Ends at this route's own drop-off. */
   geometry: LatLng[];
   faresByVehicle: Partial<Record<VehicleKind, FareQuote>>;
+  isFareEstimated: boolean;
   /** The signboard's end that most of the ride heads for. */
   towardTerminalName: string | null;
   /** Terminals that the ride passes through, in order. */
@@ -65,7 +66,6 @@ export interface RideLeg extends LegBase, RouteRide {
   fare: number;
   /** Includes a vehicle kind that only an interchangeable route offers. */
   faresByVehicle: RouteRide['faresByVehicle'];
-  isFareEstimated: boolean;
 }
 
 /** Where to look for the vehicle of a feeder leg, relative to the leg's start. */

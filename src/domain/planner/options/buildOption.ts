@@ -24,13 +24,14 @@ function buildRouteRide({ index, fareTable }: Query, ride: Ride): RouteRide {
     faresByVehicle: Object.fromEntries(
       fareRules.map((rule) => [rule.vehicleKind, computeFareQuote(rule, distanceM)]),
     ),
+    isFareEstimated: fareRules.some((rule) => rule.isEstimated),
     ...findRideTerminals(ride),
   };
 }
 
 function buildRideLeg(query: Query, ride: Ride, substitutes: Ride[]): RideLeg {
   const { pattern, distanceM } = ride;
-  const { fareRule, fareRules } = query.fareTable.getPricing(pattern.route);
+  const { fareRule } = query.fareTable.getPricing(pattern.route);
   const routeRide = buildRouteRide(query, ride);
   const interchangeableRides = substitutes.map((substitute) => buildRouteRide(query, substitute));
   const leg: Omit<RideLeg, 'passedLandmarks'> = {
@@ -47,7 +48,6 @@ function buildRideLeg(query: Query, ride: Ride, substitutes: Ride[]): RideLeg {
       (fares, other) => ({ ...other.faresByVehicle, ...fares }),
       routeRide.faresByVehicle,
     ),
-    isFareEstimated: fareRules.some((rule) => rule.isEstimated),
   };
   return addLazyProperty(leg, 'passedLandmarks', () =>
     findPassedLandmarks(query.index, leg.geometry, [leg.from.label, leg.to.label]),
