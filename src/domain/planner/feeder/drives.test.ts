@@ -1,3 +1,5 @@
+import type { Connection } from '@/domain/dataset/types';
+import { createLandmark } from '@test/fixtures/dataset';
 import type { Offset, StreetFixture } from '@test/fixtures/mapPack';
 import { createStreet, createWalkModel, formatPath } from '@test/fixtures/streetWalks';
 import {
@@ -76,4 +78,22 @@ test('the rider walks from where the road ends', () => {
 
 test('a pin with no mapped road within walking distance gets an estimate', () => {
   expect(getTricycleLeg(createScenario([], [5000, 9000])).isStraightLine).toBe(true);
+});
+
+test('a tricycle is not hired for a few steps between two walks', () => {
+  const scenario: Scenario = { ...createScenario([], [3100, 8060]), from: [2000, 9200] };
+
+  expect(listFeederTrips(scenario)).toEqual([expect.stringMatching(/^walk \d+ m$/)]);
+});
+
+test('a shuttle that stops short of its place is followed by one walk to the pin', () => {
+  const place = createLandmark('Resort', 2000, 8300);
+  const pickup = createLandmark('Depot', 0, 5000);
+  const connections: Connection[] = [
+    { id: 'shuttle', mode: 'shuttle', place, pickup, year: 2015, source: 'example.org' },
+  ];
+
+  expect(listFeederTrips({ ...createScenario([], [2100, 8400]), connections })).toContainEqual(
+    expect.stringMatching(/shuttle \S+ \d+ m ~ walk 3\d\d m$/),
+  );
 });

@@ -15,6 +15,8 @@ import { measureDriveM, type Drive } from './drives';
 /** Further out than this, a rider cannot count on finding a tricycle for the way back. */
 const RETURN_ARRANGEMENT_DISTANCE_M = 8000;
 
+/** A shorter drive is walked. */
+const MIN_TRICYCLE_M = 150;
 const MAX_STAND_DISTANCE_M = 300;
 const MAX_WAITING_PLACE_DISTANCE_M = 200;
 
@@ -53,7 +55,7 @@ function findPickupHint(index: RouteIndex, point: LatLng): PickupHint {
 }
 
 /** Returns the walk between a vehicle and a pin that it cannot reach; none if that is negligible. */
-export function buildApproachLegs(
+function buildApproachLegs(
   { walkRouter }: RouteIndex,
   from: Waypoint,
   to: Waypoint,
@@ -78,20 +80,19 @@ function resolveDriveEnd(
   return buildRoadWaypoint(index, end, measureBearingDeg(end, next));
 }
 
-/** Returns the feeder leg of `drive`, with a walk at each end that lies off the road. */
-export function buildDriveLegs(
+export function buildFeederLeg(
   index: RouteIndex,
   drive: Drive,
   ends: LegEnds,
-  connection: Connection | null = null,
-): Leg[] {
+  connection: Connection | null,
+): FeederLeg {
   const { geometry, isStraightLine } = drive;
   const { purpose } = ends;
   const mode = connection?.mode ?? 'tricycle';
   const from = resolveDriveEnd(index, ends.from, geometry);
   const to = resolveDriveEnd(index, ends.to, geometry.slice(-2).reverse());
   const distanceM = Math.round(measureDriveM(drive));
-  const leg: FeederLeg = {
+  return {
     kind: 'feeder',
     mode,
     purpose,
@@ -106,9 +107,19 @@ export function buildDriveLegs(
     needsReturnArrangement:
       mode === 'tricycle' && purpose !== 'access' && distanceM > RETURN_ARRANGEMENT_DISTANCE_M,
   };
+}
+
+/** Returns `leg` with a walk at each end that stops short of `from` or `to`. */
+export function addApproachLegs(index: RouteIndex, leg: FeederLeg, [from, to]: Waypoint[]): Leg[] {
   return [
-    ...buildApproachLegs(index, ends.from, from, 'access'),
+    ...buildApproachLegs(index, from, leg.from, 'access'),
     leg,
-    ...buildApproachLegs(index, to, ends.to, 'egress'),
+    ...buildApproachLegs(index, leg.to, to, 'egress'),
   ];
+}
+
+export function buildTricycleLegs(index: RouteIndex, drive: Drive, ends: LegEnds): Leg[] {
+  const { from, to, purpose } = ends;
+  if (measureDriveM(drive) < MIN_TRICYCLE_M) return buildApproachLegs(index, from, to, purpose);
+  return addApproachLegs(index, buildFeederLeg(index, drive, ends, null), [from, to]);
 }

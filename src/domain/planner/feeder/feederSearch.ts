@@ -12,7 +12,7 @@ import type { Trip } from '../selection/trip';
 import { isRideLeg } from '../tripOption';
 import type { FeederLeg, Leg, Waypoint } from '../types';
 import { findDrive, reverseDrive } from './drives';
-import { buildDriveLegs, type LegEnds } from './feederLegs';
+import { buildTricycleLegs, type LegEnds } from './feederLegs';
 import {
   addTricycle,
   canWalkToRoute,
@@ -38,7 +38,7 @@ function toFeederTrip(query: Query, trip: Trip): FeederTrip {
     if ((!isFirst && index < length - 1) || !isTricycleAccess(walk)) return leg;
     const { from, to } = leg;
     const purpose = isFirst ? 'access' : 'egress';
-    return buildDriveLegs(query.index, walk.drive, { from, to, purpose });
+    return buildTricycleLegs(query.index, walk.drive, { from, to, purpose });
   });
   return { legs, cost: trip.metrics.cost };
 }
@@ -103,7 +103,7 @@ function findDirectTricycle(query: Query, ends: LegEnds, knownTrips: FeederTrip[
     : findDrive(index, 'tricycle', [from, to], maxCostM);
   if (!drive) return [];
   const cost = (TRICYCLE_BOARDING_M + drive.costM) * WALK_COST_PER_M;
-  return [{ legs: buildDriveLegs(index, drive, ends), cost }];
+  return [{ legs: buildTricycleLegs(index, drive, ends), cost }];
 }
 
 /**

@@ -11,7 +11,7 @@ import { resolveEndpoint, type Query, type QueryEndpoint } from '../query';
 import { isRideLeg } from '../tripOption';
 import type { Endpoint, Leg, TripOption, Waypoint } from '../types';
 import { findDrive } from './drives';
-import { buildApproachLegs, buildDriveLegs } from './feederLegs';
+import { addApproachLegs, buildFeederLeg } from './feederLegs';
 import { findFeederTrips, type FeederTrip } from './feederSearch';
 import { isConfirmed, measureWalkM, selectFeederTrips, sumDistancesM } from './selectFeederTrips';
 
@@ -48,11 +48,8 @@ function buildConnectionEnd(query: Query, side: Endpoint, connection: Connection
   if (!drive) return [];
 
   const purpose = side === 'from' ? 'access' : 'egress';
-  const driveLegs = buildDriveLegs(index, drive, { from, to, purpose }, connection);
-  const legs =
-    side === 'from'
-      ? [...buildApproachLegs(index, pin, terminus, purpose), ...driveLegs]
-      : [...driveLegs, ...buildApproachLegs(index, terminus, pin, purpose)];
+  const leg = buildFeederLeg(index, drive, { from, to, purpose }, connection);
+  const legs = addApproachLegs(index, leg, side === 'from' ? [pin, pickup] : [pickup, pin]);
   const cost = sumDistancesM(legs) * CONNECTION_COST_PER_M[mode];
   return [{ legs, cost, endpoint: resolveEndpoint(index, pickup, MAX_ACCESS_WALK_M) }];
 }
