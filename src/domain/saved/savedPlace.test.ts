@@ -11,6 +11,8 @@ const HOME = createSavedPlace('Home', 0);
 
 test.each([
   ['the match that was saved', createPlace('Luxur Place', 0, 0), true],
+  ['the same landmark, tapped on the map', createPlace('Luxur Place', 1, 2), true],
+  ['another branch of the same name', createPlace('Luxur Place', 0, 20), false],
   ['a reference to the saved place', toPlaceRef(HOME), true],
   ['a neighbour 20 m away', createPlace('Calea', 0, 20), false],
   ['another tenant at the same point', createPlace('Teleperformance', 0, 0), false],

@@ -1,8 +1,12 @@
 import { z } from 'zod';
 
 import { geoPointSchema } from '@/domain/dataset/schemas';
-import type { GeoPoint } from '@/domain/geo/coordinates';
+import { toLatLng, type GeoPoint } from '@/domain/geo/coordinates';
+import { measureDistanceM } from '@/domain/geo/distance';
 import type { Address, PlaceRef } from '@/domain/places/types';
+
+/** A landmark that is tapped on the map has coordinates rounded to its tile's grid. */
+const MAX_TILE_ERROR_M = 5;
 
 export const addressSchema = z.object({
   streetName: z.string().nullable(),
@@ -34,8 +38,9 @@ export function isSamePoint(first: GeoPoint, second: GeoPoint): boolean {
 
 /** The tenants of one building share a point, so a search match must also agree in name. */
 export function isSavedAs(place: PlaceRef, savedPlace: SavedPlace): boolean {
-  if (!isSamePoint(place, savedPlace)) return false;
-  return place.source !== 'search' || savedPlace.address.startsWith(place.label);
+  if (place.source !== 'search') return isSamePoint(place, savedPlace);
+  const distanceM = measureDistanceM(toLatLng(place), toLatLng(savedPlace));
+  return distanceM <= MAX_TILE_ERROR_M && savedPlace.address.startsWith(place.label);
 }
 
 /**
