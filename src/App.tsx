@@ -6,19 +6,67 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { loadAsync } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { AppErrorBoundary } from '@/AppErrorBoundary';
-import { BackgroundTasks } from '@/components/BackgroundTasks';
 import { ModalSheetHost } from '@/components/ui/ModalSheet';
 import { ToastTimer } from '@/components/ui/Toast';
 import { DoubleTapGuard } from '@/components/ui/Touchable';
-import { AppContext, type AppContextValue } from '@/hooks/useAppContext';
+import { AppContext, useAppStore, type AppContextValue } from '@/hooks/useAppContext';
+import { useIsInForeground } from '@/hooks/useIsInForeground';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import { ErrorScreen } from '@/screens/ErrorScreen';
 import type { AppServices } from '@/services/appServices';
 import { loadStores } from '@/store/loadStores';
+
+interface AppErrorBoundaryProps {
+  services: AppServices;
+  children: ReactNode;
+}
+
+/** Shows the error screen: in the user's language inside AppContext, otherwise in the device's. */
+function AppErrorBoundary({ services, children }: AppErrorBoundaryProps): ReactElement {
+  const preferences = useContext(AppContext)?.stores.preferences;
+
+  function renderErrorScreen(): ReactElement {
+    const language = preferences?.getState().language ?? services.deviceLanguage;
+    return <ErrorScreen language={language} onRestart={() => void services.restartApp()} />;
+  }
+
+  return (
+    <ErrorBoundary fallbackRender={renderErrorScreen} onError={() => hideSplashScreen()}>
+      {children}
+    </ErrorBoundary>
+  );
+}
+
+/**
+ * Builds the indexes after the first frame, then checks for updates, if due, at launch, on return
+ * to the foreground and on reconnection. Throws a loading failure to the nearest error boundary.
+ */
+function BackgroundTasks(): null {
+  const isInForeground = useIsInForeground();
+  const isOnline = useIsOnline();
+  const runTasks = useAppStore('update', (state) =>
+    isInForeground && isOnline ? state.checkForUpdatesIfDue : state.finishLoading,
+  );
+  const [loadingError, setLoadingError] = useState<Error | null>(null);
+
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => {
+      runTasks().catch((cause: unknown) =>
+        setLoadingError(new Error('Building the indexes failed.', { cause })),
+      );
+    });
+    return () => cancelAnimationFrame(frameId);
+  }, [runTasks]);
+
+  if (loadingError) throw loadingError;
+  return null;
+}
 
 /** Imported by subpath: the packages' root modules would bundle every weight and icon set. */
 const fontAssets = {

@@ -1,5 +1,6 @@
-import { fromLngLat, toLngLat, type LatLng, type LngLat } from '@/domain/geo/coordinates';
-import { createRuler } from '@/domain/geo/distance';
+import { findMinBy } from '@/domain/collections';
+import { fromLngLat, toLngLat, type LatLng } from '@/domain/geo/coordinates';
+import { snapToPath, createRuler } from '@/domain/geo/distance';
 import type { LocationFix } from '@/domain/geo/locationFix';
 import type { TripOption } from '@/domain/planner/types';
 import type { LocationService } from '@/services/location/types';
@@ -32,13 +33,11 @@ const receivers = {
 /** Displaces `point` in the direction that leads furthest from the trip. */
 function moveOffRoute(point: LatLng, option: TripOption): LatLng {
   const ruler = createRuler(point);
-  const line = option.legs.flatMap((leg) => leg.geometry).map(toLngLat);
-  const measureClearanceM = (candidate: LngLat): number =>
-    ruler.distance(candidate, ruler.pointOnLine(line, candidate).point);
-  const [furthestPoint] = BEARINGS_DEG.map((bearingDeg) =>
-    ruler.destination(toLngLat(point), OFF_ROUTE_OFFSET_M, bearingDeg),
-  ).sort((a, b) => measureClearanceM(b) - measureClearanceM(a));
-  return fromLngLat(furthestPoint);
+  const path = option.legs.flatMap((leg) => leg.geometry);
+  const candidates = BEARINGS_DEG.map((bearingDeg) =>
+    fromLngLat(ruler.destination(toLngLat(point), OFF_ROUTE_OFFSET_M, bearingDeg)),
+  );
+  return findMinBy(candidates, (candidate) => -snapToPath(path, candidate).distanceM);
 }
 
 function receiveFix(state: ScenarioState, sampleIndex: number): LocationFix {

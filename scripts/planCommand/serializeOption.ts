@@ -1,4 +1,5 @@
 import type { VehicleKind } from '@/domain/dataset/types';
+import { toPlainPlace } from '@/domain/places/placeMatch';
 import type { PlaceRef } from '@/domain/places/types';
 import type { FeederLeg, Leg, TripOption } from '@/domain/planner/types';
 import { describeLeg } from '@/i18n/describeLeg';
@@ -19,10 +20,6 @@ interface LegJson extends Pick<Leg, 'kind' | 'distanceM' | 'geometry'> {
 
 export interface TripOptionJson extends Omit<TripOption, 'from' | 'to' | 'legs' | 'durationMin'> {
   legs: LegJson[];
-}
-
-function serializePlace({ label, lat, lng, source }: PlaceRef): PlaceRef {
-  return { label, lat, lng, source };
 }
 
 function serializeVehicle(leg: Leg): Partial<LegJson> {
@@ -49,8 +46,8 @@ function serializeLeg(leg: Leg): LegJson {
   return {
     kind: leg.kind,
     ...serializeVehicle(leg),
-    from: serializePlace(leg.from),
-    to: serializePlace(leg.to),
+    from: toPlainPlace(leg.from),
+    to: toPlainPlace(leg.to),
     distanceM: leg.distanceM,
     instruction: describeLeg(translators.en, leg, 'regular'),
     geometry: leg.geometry,

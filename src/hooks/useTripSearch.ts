@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { usePlaceResolver } from '@/components/saved/useRecents';
+import { usePlaceResolver } from '@/components/saved/useSavedPlaces';
 import type { PlaceRef } from '@/domain/places/types';
 import { validateEndpoints, type EndpointError } from '@/domain/planner/validateEndpoints';
 

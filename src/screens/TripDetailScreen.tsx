@@ -1,10 +1,9 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TripMap } from '@/components/map/TripMap';
 import { LateNightNotice, ServiceNotices } from '@/components/notices/TravelNotices';
-import { SavePlaceSheet } from '@/components/saved/SavePlaceSheet';
-import { useIsPlaceSaved } from '@/components/saved/useIsPlaceSaved';
+import { SavePlaceButton } from '@/components/saved/SavePlaceSheet';
 import { TripHero } from '@/components/trip/TripHero';
 import { TripTimeline } from '@/components/trip/TripTimeline';
 import { TripTitle } from '@/components/trip/TripTitle';
@@ -29,8 +28,6 @@ function TripFooter({
   onStart: () => void;
 }): ReactElement {
   const t = useTranslate();
-  const isSaved = useIsPlaceSaved(option.to);
-  const [isSaveSheetOpen, setIsSaveSheetOpen] = useState(false);
   return (
     <View style={styles.footer}>
       <Button
@@ -39,19 +36,12 @@ function TripFooter({
         onPress={onStart}
         style={styles.startButton}
       />
-      <Button
-        isCompact
+      <SavePlaceButton
         variant="tinted"
-        icon={isSaved ? 'bookmark' : 'bookmark-outline'}
-        label={t(isSaved ? 'trip.saved' : 'trip.save')}
-        accessibilityLabel={t(isSaved ? 'trip.saved' : 'trip.saveDestination')}
-        isDisabled={isSaved}
-        onPress={() => setIsSaveSheetOpen(true)}
+        place={option.to}
+        accessibilityLabel={t('trip.saveDestination')}
         style={styles.saveButton}
       />
-      {isSaveSheetOpen && (
-        <SavePlaceSheet place={option.to} onClose={() => setIsSaveSheetOpen(false)} />
-      )}
     </View>
   );
 }

@@ -15,6 +15,8 @@ export const textStyles = {
   header: { fontFamily: fontFamilies.semibold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
   fare: { fontFamily: fontFamilies.bold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
   button: { fontFamily: fontFamilies.bold, fontSize: 16, lineHeight: 20, letterSpacing: -0.1 },
+  /** Without a line height, which shifts a text input's text down on iOS. */
+  input: { fontFamily: fontFamilies.medium, fontSize: 16 },
   headline: {
     fontFamily: fontFamilies.semibold,
     fontSize: 15,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Illustration } from '@/components/illustrations/Illustration';
-import { useIsPlaceSaved } from '@/components/saved/useIsPlaceSaved';
+import { useIsPlaceSaved } from '@/components/saved/useSavedPlaces';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';

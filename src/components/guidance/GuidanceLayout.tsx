@@ -5,8 +5,8 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { GuidanceMap } from '@/components/map/GuidanceMap';
 import { MaxFontScaleContext } from '@/components/ui/AppText';
 import { BottomPanel } from '@/components/ui/BottomPanel';
+import { snapToPath } from '@/domain/geo/distance';
 import { getCurrentStep } from '@/domain/guidance/session';
-import { findRejoinPoint } from '@/domain/guidance/steps';
 import { isPreviewing } from '@/domain/guidance/tripProgress';
 import type { Guidance } from '@/domain/guidance/types';
 import { useLayoutHeight } from '@/hooks/useLayoutHeight';
@@ -63,7 +63,7 @@ export function GuidanceLayout({
         option={option}
         currentLegIndex={hasEnded ? option.legs.length : legIndex}
         position={fix}
-        rejoinPoint={deviation && fix && findRejoinPoint(leg, fix)}
+        rejoinPoint={deviation && fix && snapToPath(leg.geometry, fix.point).point}
         isFollowing={isFollowing}
         onUserPan={stopFollowing}
         padding={{ top: topHeight, bottom: bottomHeight, left: 0, right: 0 }}

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
-import { usePlaceResolver } from '@/components/saved/useRecents';
+import { usePlaceResolver } from '@/components/saved/useSavedPlaces';
 import { toLatLng, type LatLng } from '@/domain/geo/coordinates';
 import { createPointFeature } from '@/domain/map/geoJson';
 import { resolveMapPress, type MapSelection } from '@/domain/map/mapPress';

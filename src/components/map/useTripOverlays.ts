@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { usePlaceResolver } from '@/components/saved/useRecents';
+import { usePlaceResolver } from '@/components/saved/useSavedPlaces';
 import { createMarkerFeatures } from '@/domain/map/markerFeatures';
 import {
   createLegFeatures,

@@ -10,7 +10,7 @@ import { ModalSheet } from '@/components/ui/ModalSheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { findActiveNotices } from '@/domain/dataset/notices';
 import type { Notice } from '@/domain/dataset/types';
-import { hasLateNightRide } from '@/domain/planner/serviceHours';
+import { hasLateNightRide } from '@/domain/planner/duration';
 import type { TripOption } from '@/domain/planner/types';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useCurrentMinuteMs, useToday } from '@/hooks/useClock';

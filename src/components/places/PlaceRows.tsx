@@ -2,7 +2,7 @@ import { Children, type PropsWithChildren, type ReactElement, type ReactNode } f
 import { StyleSheet, View } from 'react-native';
 
 import { SavedPlaceRow } from '@/components/saved/SavedRows';
-import { useRecents } from '@/components/saved/useRecents';
+import { useRecents } from '@/components/saved/useSavedPlaces';
 import { AppText } from '@/components/ui/AppText';
 import { Divider, ROW_TITLE_INSET } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
@@ -11,6 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { toLatLng, type GeoPoint } from '@/domain/geo/coordinates';
 import { measureDistanceM } from '@/domain/geo/distance';
+import { toPlainPlace } from '@/domain/places/placeMatch';
 import type { Address, PlaceCategory, PlaceMatch, PlaceRef } from '@/domain/places/types';
 import { toPlaceRef, type SavedPlace } from '@/domain/saved/savedPlace';
 import { listRecentPlaces } from '@/domain/saved/suggestions';
@@ -136,10 +137,6 @@ interface MatchRowProps extends PickerProps {
 function useAddress(point: GeoPoint): Address | null {
   const addressIndex = useAppStore('dataset', (state) => state.addressIndex);
   return addressIndex?.findAddress(toLatLng(point)) ?? null;
-}
-
-function toPlainPlace({ label, lat, lng, source }: PlaceMatch): PlaceRef {
-  return { label, lat, lng, source };
 }
 
 function MatchRow({ match, picker }: MatchRowProps): ReactElement {

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { usePlaceResolver } from '@/components/saved/useRecents';
+import { usePlaceResolver } from '@/components/saved/useSavedPlaces';
 import { parseLocationText } from '@/domain/places/locationText';
+import { toPlainPlace } from '@/domain/places/placeMatch';
 import { useAppStore, useServices, useStores } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -30,8 +31,7 @@ export function useGeoLinks(): void {
     const location = parseLocationText(link, dataset.getState().dataset.areas);
     navigation.navigate('Plan', undefined, { pop: true });
     if (location.kind === 'point') {
-      const { label, lat, lng, source } = location.match;
-      placeSelection.getState().setPlace('to', resolvePlace({ label, lat, lng, source }));
+      placeSelection.getState().setPlace('to', resolvePlace(toPlainPlace(location.match)));
     } else {
       // Place search lists the matches of a name, or explains why the link has no place.
       const query = location.kind === 'address' ? location.words : link;

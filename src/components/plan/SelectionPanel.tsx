@@ -1,10 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CategoryDisc } from '@/components/places/PlaceRows';
-import { SavePlaceSheet } from '@/components/saved/SavePlaceSheet';
-import { useIsPlaceSaved } from '@/components/saved/useIsPlaceSaved';
+import { SavePlaceButton } from '@/components/saved/SavePlaceSheet';
 import { RouteLabel } from '@/components/trip/RouteLabel';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
@@ -30,8 +29,6 @@ import { iconSizes, spacing } from '@/theme/metrics';
 function PlaceActions({ place }: { place: PlaceRef }): ReactElement {
   const t = useTranslate();
   const fillEndpoint = useAppStore('placeSelection', (state) => state.fillEndpoint);
-  const isSaved = useIsPlaceSaved(place);
-  const [isSaveSheetOpen, setIsSaveSheetOpen] = useState(false);
 
   return (
     <View style={layoutStyles.wrappingRow}>
@@ -50,19 +47,12 @@ function PlaceActions({ place }: { place: PlaceRef }): ReactElement {
         onPress={() => fillEndpoint('to', place)}
         style={layoutStyles.grow}
       />
-      <Button
-        isCompact
+      <SavePlaceButton
         variant="neutral"
-        icon={isSaved ? 'bookmark' : 'bookmark-outline'}
-        label={t(isSaved ? 'trip.saved' : 'trip.save')}
-        accessibilityLabel={t(isSaved ? 'trip.saved' : 'plan.savePlace')}
-        isDisabled={isSaved}
-        onPress={() => setIsSaveSheetOpen(true)}
+        place={place}
+        accessibilityLabel={t('plan.savePlace')}
         style={layoutStyles.grow}
       />
-      {isSaveSheetOpen && (
-        <SavePlaceSheet place={place} onClose={() => setIsSaveSheetOpen(false)} />
-      )}
     </View>
   );
 }

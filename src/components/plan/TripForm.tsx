@@ -4,7 +4,7 @@ import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-n
 
 import { LocationProblem } from '@/components/location/LocationProblem';
 import { useCurrentLocation } from '@/components/location/useCurrentLocation';
-import { usePlaceResolver } from '@/components/saved/useRecents';
+import { usePlaceResolver } from '@/components/saved/useSavedPlaces';
 import { EndpointMarker } from '@/components/trip/EndpointMarker';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';

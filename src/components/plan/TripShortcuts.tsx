@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCurrentLocation } from '@/components/location/useCurrentLocation';
 import { getSavedPlaceIcon, RecentSearchRow } from '@/components/saved/SavedRows';
-import { useRecents } from '@/components/saved/useRecents';
+import { useRecents } from '@/components/saved/useSavedPlaces';
 import { AppText } from '@/components/ui/AppText';
-import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { toPlaceRef } from '@/domain/saved/savedPlace';
 import { useAppStore } from '@/hooks/useAppContext';

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ServiceNotices } from '@/components/notices/TravelNotices';
+import { DetailText } from '@/components/trip/TimelineRow';
 import { VehicleChoice } from '@/components/trip/VehicleChoice';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
@@ -31,14 +32,6 @@ interface OptionProps {
   options: TripOption[];
 }
 
-function Detail({ text }: { text: string }): ReactElement {
-  return (
-    <AppText variant="secondary" color="secondaryText">
-      {text}
-    </AppText>
-  );
-}
-
 /** The only part of a card that follows the clock. */
 function Timing({
   option,
@@ -51,7 +44,7 @@ function Timing({
   const time = formatArrivalTime(t, useCurrentMinuteMs(), option.durationMin);
   const duration = formatDuration(t, option.durationMin);
   return (
-    <Detail
+    <DetailText
       text={t(showsDuration ? 'results.durationAndArrival' : 'results.arrival', { time, duration })}
     />
   );
@@ -79,7 +72,7 @@ function OptionSummary({
           <AppText variant="headline">{headline}</AppText>
         )}
         <View style={styles.price}>
-          {unknownFare === null && <Detail text={duration} />}
+          {unknownFare === null && <DetailText text={duration} />}
           {knownFare !== null && (
             <AppText variant="fare" isTabular>
               {knownFare}
@@ -94,7 +87,7 @@ function OptionSummary({
       </View>
       <OptionLegs legs={option.legs} />
       <View style={styles.line}>
-        <Detail text={totals} />
+        <DetailText text={totals} />
         {unknownFare === null && <Timing option={option} />}
       </View>
     </Touchable>

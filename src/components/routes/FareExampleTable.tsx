@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import type { PassengerType } from '@/domain/fares/types';
-import type { FareExample } from '@/domain/routes/fareExamples';
+import type { FareExample } from '@/domain/routes/routeDetails';
 import { usePassengerType } from '@/hooks/usePassengerType';
 import { createStylesHook } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';

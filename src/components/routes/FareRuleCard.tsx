@@ -8,7 +8,7 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Notice } from '@/components/ui/Notice';
 import { findFareRule } from '@/domain/dataset/fareRules';
 import type { FareRule, RouteLine } from '@/domain/dataset/types';
-import { listFareExamples } from '@/domain/routes/fareExamples';
+import { listFareExamples } from '@/domain/routes/routeDetails';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useColors } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useLocationRequest } from '@/components/location/useCurrentLocation';
-import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import type { RouteFilter } from '@/domain/routes/listRoutes';
 import { useAppStore, useServices } from '@/hooks/useAppContext';
 import { useTranslate } from '@/hooks/useTranslate';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import type { RouteLine } from '@/domain/dataset/types';
-import { listItinerary } from '@/domain/routes/itinerary';
+import { listItinerary } from '@/domain/routes/routeDetails';
 import { createStylesHook } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatDistance } from '@/i18n/format';

@@ -4,8 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import {
@@ -19,7 +18,7 @@ import { useAppStore, useServices } from '@/hooks/useAppContext';
 import { createStylesHook, useColors } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { iconSizes, radii, spacing } from '@/theme/metrics';
-import { fontFamilies } from '@/theme/typography';
+import { textStyles } from '@/theme/typography';
 
 import { LABEL_SUGGESTIONS } from './SavedRows';
 
@@ -145,8 +144,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.inset,
     borderRadius: radii.card,
     color: colors.text,
-    fontFamily: fontFamilies.medium,
-    fontSize: 16,
+    ...textStyles.input,
   },
   invalidInput: { borderColor: colors.warning, backgroundColor: colors.warningTint },
 }));

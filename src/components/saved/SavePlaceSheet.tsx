@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 
+import { Button } from '@/components/ui/Button';
 import { toLatLng } from '@/domain/geo/coordinates';
 import type { Address, PlaceRef } from '@/domain/places/types';
 import { suggestLabel, type LabelError } from '@/domain/saved/placeLabel';
@@ -10,6 +11,7 @@ import { formatAddress } from '@/i18n/format';
 import type { Translate } from '@/i18n/translate';
 
 import { LabelSheet } from './LabelSheet';
+import { useIsPlaceSaved } from './useSavedPlaces';
 
 interface SavePlaceSheetProps {
   place: PlaceRef;
@@ -46,5 +48,36 @@ export function SavePlaceSheet({ place, onClose }: SavePlaceSheetProps): ReactEl
       onSubmit={savePlace}
       onClose={onClose}
     />
+  );
+}
+
+interface SavePlaceButtonProps extends Pick<ComponentProps<typeof Button>, 'variant' | 'style'> {
+  place: PlaceRef;
+  /** Applies until `place` is saved. */
+  accessibilityLabel: string;
+}
+
+export function SavePlaceButton({
+  place,
+  accessibilityLabel,
+  ...buttonProps
+}: SavePlaceButtonProps): ReactElement {
+  const t = useTranslate();
+  const isSaved = useIsPlaceSaved(place);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <Button
+        {...buttonProps}
+        isCompact
+        icon={isSaved ? 'bookmark' : 'bookmark-outline'}
+        label={t(isSaved ? 'trip.saved' : 'trip.save')}
+        accessibilityLabel={isSaved ? t('trip.saved') : accessibilityLabel}
+        isDisabled={isSaved}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <SavePlaceSheet place={place} onClose={() => setIsSheetOpen(false)} />}
+    </>
   );
 }

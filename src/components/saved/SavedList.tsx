@@ -14,7 +14,7 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { spacing } from '@/theme/metrics';
 
 import { RecentSearchItem, RecentsHeader, SavedPlaceItem, useUndoableDelete } from './SavedItems';
-import { useRecents } from './useRecents';
+import { useRecents } from './useSavedPlaces';
 
 type Entry =
   | { type: 'place'; key: string; place: SavedPlace }

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Hint } from '@/components/ui/Hint';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import type { RouteLine } from '@/domain/dataset/types';
+import { isWalkLeg } from '@/domain/planner/tripOption';
 import type { Endpoint, FeederLeg, Leg, TripOption } from '@/domain/planner/types';
 import { useColors } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -65,7 +66,7 @@ function ConnectorRow(): ReactElement {
 }
 
 function isDotted(leg: Leg | undefined): boolean {
-  return leg !== undefined && { walk: true, ride: false, feeder: false }[leg.kind];
+  return leg !== undefined && isWalkLeg(leg);
 }
 
 interface TripTimelineProps {

@@ -1,14 +1,30 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { createStylesHook } from '@/hooks/useTheme';
 import type { ColorName } from '@/theme/colors';
-import { radii, shadows, spacing } from '@/theme/metrics';
+import { radii, spacing } from '@/theme/metrics';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { layoutStyles } from './layoutStyles';
 import { Touchable } from './Touchable';
+
+/** A horizontal list of chips. Gesture Handler's ScrollView also scrolls inside a sheet. */
+export function ChipRow({ children }: PropsWithChildren): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
 
 interface ChipProps {
   label: string;
@@ -17,7 +33,6 @@ interface ChipProps {
   iconColor?: ColorName;
   /** Set on a filter chip; omit on an action chip. */
   isSelected?: boolean;
-  variant?: 'inset' | 'floating';
 }
 
 export function Chip({
@@ -26,7 +41,6 @@ export function Chip({
   icon,
   iconColor = 'accent',
   isSelected,
-  variant = 'inset',
 }: ChipProps): ReactElement {
   const styles = useStyles();
   return (
@@ -36,7 +50,9 @@ export function Chip({
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[layoutStyles.tightRow, styles.pill, styles[isSelected ? 'selected' : variant]]}>
+      <View
+        style={[layoutStyles.tightRow, styles.pill, isSelected ? styles.selected : styles.inset]}
+      >
         {icon && <Icon name={icon} size={15} color={isSelected ? 'onAccent' : iconColor} />}
         <AppText variant="label" color={isSelected ? 'onAccent' : 'text'} numberOfLines={1}>
           {label}
@@ -46,10 +62,14 @@ export function Chip({
   );
 }
 
+const styles = StyleSheet.create({
+  row: { flexGrow: 0, flexShrink: 0 },
+  content: { gap: spacing.xs, paddingHorizontal: spacing.gutter },
+});
+
 const useStyles = createStylesHook((colors) => ({
   target: { justifyContent: 'center' },
   pill: { paddingHorizontal: spacing.md + 2, paddingVertical: 8, borderRadius: radii.pill },
   inset: { backgroundColor: colors.inset },
-  floating: { backgroundColor: colors.card, boxShadow: shadows.card },
   selected: { backgroundColor: colors.accent },
 }));

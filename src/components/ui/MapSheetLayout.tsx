@@ -35,8 +35,6 @@ interface MapSheetLayoutProps {
   renderMap: (padding: EdgeInsets) => ReactNode;
   /** Shown over the map, to the right of the back button. */
   topBar?: ReactNode;
-  /** Stays at the top of the sheet while `children` scroll. */
-  header?: ReactNode;
   /** Stays at the bottom of the screen. */
   footer?: ReactNode;
   /** The collapsed sheet's share of the screen height. */
@@ -49,7 +47,6 @@ interface MapSheetLayoutProps {
 export function MapSheetLayout({
   renderMap,
   topBar,
-  header,
   footer,
   collapsedFraction = 0.4,
   children,
@@ -92,7 +89,6 @@ export function MapSheetLayout({
             snapPoints={snapPoints}
             topInset={mapPadding.top + spacing.sm}
           >
-            {header}
             <BottomSheetScrollView>
               <View style={{ paddingBottom: spacing.gutter + (footer ? 0 : insets.bottom) }}>
                 {children}

@@ -4,17 +4,14 @@ import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } 
 import { createStylesHook, useColors } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { iconSizes, MIN_TARGET_SIZE, radii, spacing } from '@/theme/metrics';
-import { fontFamilies } from '@/theme/typography';
+import { textStyles } from '@/theme/typography';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
 const MAX_QUERY_LENGTH = 80;
 
-interface SearchFieldProps extends Pick<
-  TextInputProps,
-  'autoFocus' | 'maxLength' | 'onSubmitEditing'
-> {
+interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'maxLength'> {
   /** Also the field's accessibility label. */
   placeholder: string;
   value: string;
@@ -68,7 +65,6 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: spacing.sm,
     color: colors.text,
-    fontFamily: fontFamilies.medium,
-    fontSize: 16,
+    ...textStyles.input,
   },
 }));

@@ -26,3 +26,8 @@ export function toLngLat([lat, lng]: LatLng): LngLat {
 export function fromLngLat([lng, lat]: LngLat): LatLng {
   return [lat, lng];
 }
+
+/** Formats a point as "10.66960, 122.94630", which any map app accepts. */
+export function formatCoordinates(point: LatLng): string {
+  return point.map((degrees) => degrees.toFixed(5)).join(', ');
+}

@@ -1,6 +1,6 @@
 import CheapRuler from 'cheap-ruler';
 
-import { toLngLat, type LatLng } from './coordinates';
+import { fromLngLat, toLngLat, type LatLng } from './coordinates';
 
 /** Creates a flat-earth ruler in metres, accurate to 0.1% within a few hundred km of `origin`. */
 export function createRuler(origin: LatLng): CheapRuler {
@@ -13,6 +13,14 @@ export function measureDistanceM(from: LatLng, to: LatLng): number {
 
 export function measurePathLengthM(path: LatLng[]): number {
   return createRuler(path[0]).lineDistance(path.map(toLngLat));
+}
+
+/** Returns the point of `path` that is nearest to `point`, and the distance to it. */
+export function snapToPath(path: LatLng[], point: LatLng): { point: LatLng; distanceM: number } {
+  const ruler = createRuler(point);
+  const target = toLngLat(point);
+  const nearest = ruler.pointOnLine(path.map(toLngLat), target).point;
+  return { point: fromLngLat(nearest), distanceM: ruler.distance(nearest, target) };
 }
 
 /** Returns degrees clockwise from north, in the range -180 to 180. */

@@ -1,7 +1,7 @@
-import { fromLngLat, toLatLng, toLngLat, type LatLng } from '@/domain/geo/coordinates';
-import { createRuler, measureDistanceM } from '@/domain/geo/distance';
+import { toLatLng } from '@/domain/geo/coordinates';
+import { measureDistanceM } from '@/domain/geo/distance';
 import type { LocationFix } from '@/domain/geo/locationFix';
-import type { Leg, Waypoint } from '@/domain/planner/types';
+import type { Waypoint } from '@/domain/planner/types';
 import type { WalkManeuver } from '@/domain/walking/types';
 
 import type { RideStep, Step } from './types';
@@ -62,10 +62,4 @@ export function measureDistanceFromStartM({ leg }: Step, fix: LocationFix): numb
 
 export function measureDistanceToEndM({ leg }: Step, fix: LocationFix): number {
   return measureDistanceM(fix.point, toLatLng(leg.to));
-}
-
-/** Returns the point of `leg` that is nearest to `fix`. */
-export function findRejoinPoint({ geometry }: Leg, fix: LocationFix): LatLng {
-  const ruler = createRuler(fix.point);
-  return fromLngLat(ruler.pointOnLine(geometry.map(toLngLat), toLngLat(fix.point)).point);
 }

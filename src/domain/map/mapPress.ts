@@ -2,8 +2,8 @@ import type { Feature, Point } from 'geojson';
 
 import { findMinBy } from '@/domain/collections';
 import type { LandmarkCategory, RouteLine } from '@/domain/dataset/types';
-import { fromLngLat, toLngLat, type LatLng, type LngLat } from '@/domain/geo/coordinates';
-import { createRuler, measureDistanceM } from '@/domain/geo/distance';
+import { fromLngLat, type LatLng, type LngLat } from '@/domain/geo/coordinates';
+import { snapToPath, measureDistanceM } from '@/domain/geo/distance';
 
 /** A five-minute walk. */
 export const NEARBY_RADIUS_M = 400;
@@ -83,14 +83,10 @@ export function listSelectionRoutes(routes: RouteLine[], selection: MapSelection
       .filter(({ id }) => selection.routeIds.includes(id))
       .map((route) => ({ route, distanceM: 0 }));
   }
-  const ruler = createRuler(selection.point);
-  const center = toLngLat(selection.point);
+
   const sortedRoutes = routes
     .filter((route) => route.active)
-    .map((route) => {
-      const { point } = ruler.pointOnLine(route.path.map(toLngLat), center);
-      return { route, distanceM: ruler.distance(center, point) };
-    })
+    .map((route) => ({ route, distanceM: snapToPath(route.path, selection.point).distanceM }))
     .sort((a, b) => a.distanceM - b.distanceM);
   const nearbyRoutes = sortedRoutes.filter(({ distanceM }) => distanceM <= NEARBY_RADIUS_M);
   return nearbyRoutes.length > 0 ? nearbyRoutes : sortedRoutes.slice(0, DISTANT_ROUTE_COUNT);

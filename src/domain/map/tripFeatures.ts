@@ -3,9 +3,8 @@ import type { Feature, GeoJsonProperties } from 'geojson';
 import type { VehicleKind } from '@/domain/dataset/types';
 import { fromLngLat, toLngLat, type LatLng } from '@/domain/geo/coordinates';
 import { createRuler } from '@/domain/geo/distance';
-import { getRouteRides } from '@/domain/planner/tripOption';
+import { isWalkLeg, getRouteRides } from '@/domain/planner/tripOption';
 import type { Leg, RideLeg, TripOption } from '@/domain/planner/types';
-import type { WalkManeuver } from '@/domain/walking/types';
 
 import { createLineFeature, createPointFeature } from './geoJson';
 import { toMapLabel } from './mapLabel';
@@ -41,17 +40,6 @@ function getVehicleProperties(leg: Leg): GeoJsonProperties {
       return createCodeProperties(formatRideCode(leg), leg.route.color);
     case 'feeder':
       return { mode: leg.mode };
-  }
-}
-
-function getManeuvers(leg: Leg): WalkManeuver[] {
-  switch (leg.kind) {
-    case 'feeder':
-      return [];
-    case 'walk':
-      return leg.maneuvers;
-    case 'ride':
-      return [];
   }
 }
 
@@ -93,11 +81,9 @@ export function createVehicleFeatures(legs: Leg[], isLegFaded: IsLegFaded): Feat
 /** Returns the stretch of each named street that the walks follow, to be labelled beside them. */
 export function createWalkStreetFeatures(legs: Leg[]): Feature[] {
   const features: Feature[] = [];
-  for (const leg of legs) {
-    const maneuvers = getManeuvers(leg);
-    if (maneuvers.length === 0) continue;
-    const ruler = createRuler(leg.geometry[0]);
-    const line = leg.geometry.map(toLngLat);
+  for (const { geometry, maneuvers } of legs.filter(isWalkLeg)) {
+    const ruler = createRuler(geometry[0]);
+    const line = geometry.map(toLngLat);
     let startM = 0;
     for (const { streetName, distanceM } of maneuvers) {
       const path = ruler.lineSliceAlong(startM, startM + distanceM, line).map(fromLngLat);

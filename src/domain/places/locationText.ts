@@ -1,7 +1,7 @@
 import { decode as decodeGeohash } from 'ngeohash';
 
 import type { Area } from '@/domain/dataset/types';
-import { toGeoPoint, type LatLng } from '@/domain/geo/coordinates';
+import { formatCoordinates, toGeoPoint, type LatLng } from '@/domain/geo/coordinates';
 
 import { hasAreaName, isFullAddress } from './addressText';
 import { findArea } from './coverage';
@@ -62,7 +62,7 @@ function locatePoint(point: LatLng, name: string, areas: Area[]): LocationText {
   const label = name.split(',')[0].trim().slice(0, MAX_LABEL_LENGTH);
   const match: PlaceMatch = {
     ...toGeoPoint(point),
-    label: label || point.map((degrees) => degrees.toFixed(5)).join(', '),
+    label: label || formatCoordinates(point),
     source: label ? 'search' : 'pin',
     category: null,
     streetName: null,

@@ -2,7 +2,7 @@ import type { Area, AreaId, Dataset, Landmark, LandmarkCategory } from '@/domain
 import { toLatLng, type GeoPoint } from '@/domain/geo/coordinates';
 import { measureDistanceM } from '@/domain/geo/distance';
 
-import type { PlaceCategory, PlaceMatch } from './types';
+import type { PlaceCategory, PlaceMatch, PlaceRef } from './types';
 
 /** A landmark, a street or a barangay. */
 export interface NamedPlace extends Omit<Landmark, 'category' | 'isMajor'> {
@@ -25,6 +25,11 @@ export function toPlaceMatch(place: NamedPlace, areas: Area[]): PlaceMatch | nul
     barangay,
     areaName,
   };
+}
+
+/** Drops every field that a match or a waypoint adds to a place. */
+export function toPlainPlace({ label, lat, lng, source }: PlaceRef): PlaceRef {
+  return { label, lat, lng, source };
 }
 
 interface LandmarkFilter {

@@ -1,7 +1,8 @@
+import { createLazyValue, findMinBy } from '@/domain/collections';
 import type { RouteLine } from '@/domain/dataset/types';
 import { computeBounds } from '@/domain/geo/bounds';
-import { fromLngLat, toLngLat, type LatLng } from '@/domain/geo/coordinates';
-import { createRuler } from '@/domain/geo/distance';
+import { type LatLng } from '@/domain/geo/coordinates';
+import { snapToPath } from '@/domain/geo/distance';
 import { buildSpatialIndex } from '@/domain/geo/spatialIndex';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 import type { StreetMap } from '@/domain/mapPack/types';
@@ -30,7 +31,7 @@ export type FindStreet = (
 
 /** Without a map pack, only the routes' streets are known. They are indexed on first use. */
 export function createStreetLookup(routes: RouteLine[], streetMap: StreetMap | null): FindStreet {
-  let findNearbySegments: ReturnType<typeof indexRouteSegments> | undefined;
+  const getSegmentIndex = createLazyValue(() => indexRouteSegments(routes));
   return (point, maxDistanceM, isEligible = () => true) => {
     const mapStreet = streetMap?.findNearestStreet(
       point,
@@ -38,7 +39,7 @@ export function createStreetLookup(routes: RouteLine[], streetMap: StreetMap | n
       ({ name }) => name !== null && isEligible(name),
     );
     if (mapStreet) return mapStreet;
-    findNearbySegments ??= indexRouteSegments(routes);
+    const findNearbySegments = getSegmentIndex();
     const segments = findNearbySegments(point, maxDistanceM).filter(({ name }) => isEligible(name));
     const snap = snapToSections(segments, point);
     return snap && snap.distanceM <= maxDistanceM ? snap : null;
@@ -93,15 +94,6 @@ export function listRouteSections(route: RouteLine): NamedSection[] {
 
 /** Returns the point of `sections` that is nearest to `point`, or null without sections. */
 export function snapToSections(sections: NamedSection[], point: LatLng): SectionSnap | null {
-  const ruler = createRuler(point);
-  const target = toLngLat(point);
-  let nearest: SectionSnap | null = null;
-  for (const { name, path } of sections) {
-    const snappedPoint = ruler.pointOnLine(path.map(toLngLat), target).point;
-    const distanceM = ruler.distance(snappedPoint, target);
-    if (!nearest || distanceM < nearest.distanceM) {
-      nearest = { name, point: fromLngLat(snappedPoint), distanceM };
-    }
-  }
-  return nearest;
+  const snaps = sections.map(({ name, path }) => ({ name, ...snapToPath(path, point) }));
+  return snaps.length > 0 ? findMinBy(snaps, ({ distanceM }) => distanceM) : null;
 }

@@ -12,8 +12,7 @@ const DEPARTURE_RADIUS_M = 100;
 /** A ride that ends this soon after a terminal goes to it, not through it. */
 const ARRIVAL_RADIUS_M = 300;
 
-/** The length of a stand's queue of jeeps. */
-const STAND_RADIUS_M = 30;
+const STAND_QUEUE_LENGTH_M = 30;
 
 type RideTerminals = Pick<RideLeg, 'towardTerminalName' | 'viaTerminalNames'>;
 
@@ -99,6 +98,6 @@ export function findRideTerminals({ pattern, board, distanceM }: Ride): RideTerm
 export function isBoardedAtStand({ pattern: { track }, board }: Ride): boolean {
   return track.terminals.some(
     ({ isStand, pathIndex }) =>
-      isStand && measurePlanarDistanceM(track.vertices[pathIndex], board) <= STAND_RADIUS_M,
+      isStand && measurePlanarDistanceM(track.vertices[pathIndex], board) <= STAND_QUEUE_LENGTH_M,
   );
 }

@@ -1,6 +1,6 @@
 import { createLazyValue } from '@/domain/collections';
 import type { Landmark } from '@/domain/dataset/types';
-import { toLatLng, type LatLng } from '@/domain/geo/coordinates';
+import { formatCoordinates, toLatLng, type LatLng } from '@/domain/geo/coordinates';
 import { measureBearingDeg, measureDistanceM } from '@/domain/geo/distance';
 import type { PlaceRef } from '@/domain/places/types';
 
@@ -85,8 +85,7 @@ export function getFullLabel({ label, roadside }: Waypoint): string {
 function getLabel(roadside: Roadside, point: LatLng): string {
   const { landmark, streetName, crossStreetName, barangayName } = roadside;
   if (landmark && hasNearbyLandmark(roadside)) return landmark.name;
-  const coordinates = point.map((degrees) => degrees.toFixed(5)).join(', ');
-  return crossStreetName ?? streetName ?? barangayName ?? coordinates;
+  return crossStreetName ?? streetName ?? barangayName ?? formatCoordinates(point);
 }
 
 /** Names are computed when they are first read, because most options are never opened. */

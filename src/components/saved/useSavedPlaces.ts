@@ -3,10 +3,16 @@ import { useCallback, useMemo } from 'react';
 import { toLatLng } from '@/domain/geo/coordinates';
 import type { PlaceRef } from '@/domain/places/types';
 import type { RecentSearch } from '@/domain/saved/recentSearch';
-import { refreshSavedLabel } from '@/domain/saved/savedPlace';
+import { isSavedAs, refreshSavedLabel } from '@/domain/saved/savedPlace';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useTranslate } from '@/hooks/useTranslate';
 import { createAddressedPlace } from '@/i18n/describePlace';
+
+export function useIsPlaceSaved(place: PlaceRef): boolean {
+  return useAppStore('saved', ({ places }) =>
+    places.some((savedPlace) => isSavedAs(place, savedPlace)),
+  );
+}
 
 /**
  * Returns a function that brings the label of a place chosen earlier up to date: a saved place may

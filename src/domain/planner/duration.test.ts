@@ -1,6 +1,6 @@
 import { createRideLeg, createWalkLeg } from '@test/fixtures/guidedTrip';
 
-import { hasLateNightRide } from './serviceHours';
+import { hasLateNightRide } from './duration';
 
 const WALK = { ...createWalkLeg([-800, 0], [0, 0]), durationMin: 10 };
 const RIDE = { ...createRideLeg([0, 0], [0, 6000]), durationMin: 30 };
