@@ -85,7 +85,7 @@ test('the three hours count from the kill, not from the start', async () => {
 
   await relaunchApp(services, 2.9 * HOUR_MS);
 
-  expect(screen.getByText('Continue the trip')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Continue the trip' })).toBeOnTheScreen();
 });
 
 test('a launch after three hours deletes the trip', async () => {
@@ -93,7 +93,7 @@ test('a launch after three hours deletes the trip', async () => {
 
   await relaunchApp(services, 3.1 * HOUR_MS);
 
-  expect(screen.queryByText('Continue the trip')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Continue the trip' })).toBeNull();
   expect(await readStoredTrip(services)).toBeNull();
 });
 
