@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { waitFor, act, fireEvent, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
@@ -7,9 +7,10 @@ import type { AppStores } from '@/store/loadStores';
 import { createFakeLocation } from '@test/fakes/location';
 import { createDataset, createLandmark, createPath, createRoute } from '@test/fixtures/dataset';
 import { DRIVING_SOUTH } from '@test/fixtures/guidedTrip';
-import { pressButton, pressRadio } from '@test/userActions';
+import { renderApp } from '@test/renderApp';
+import { openTrip, pressButton, pressRadio } from '@test/userActions';
 
-import { endGuidance, startGuidance } from './startGuidance';
+import { moveRider, endGuidance, startGuidance } from './startGuidance';
 
 /** Guidance hides the tab bar, so these tests change a preference through its store. */
 async function startGuidanceWithPreferences() {
@@ -120,6 +121,27 @@ describe('the list of all steps', () => {
     moveTo(0, 3720);
     expect(screen.getByText("Get ready. Say 'Lugar lang'")).toBeOnTheScreen();
   });
+});
+
+test('a shuttle’s card says to get ready before the drop-off', async () => {
+  const pickup = createLandmark('Depot', 0, 0);
+  const place = createLandmark('Resort', 2000, 0);
+  const bundledDataset = createDataset({
+    landmarks: [pickup, place],
+    routes: [createRoute({ code: 'A', path: createPath([0, 0], [0, 6000]) })],
+    connections: [
+      { id: 'resort', mode: 'shuttle', place, pickup, year: 2015, source: 'example.org' },
+    ],
+  });
+  const location = createFakeLocation();
+  await renderApp({ bundledDataset, location });
+  await openTrip('Depot', 'Resort');
+  await pressButton('Start guidance');
+  await waitFor(() => expect(location.getWatchCount()).toBe(1));
+
+  moveRider(location, 1850, 0);
+
+  expect(screen.getByRole('heading', { name: /^Get ready/ })).toBeOnTheScreen();
 });
 
 test('the list of steps warns of an unconfirmed route', async () => {

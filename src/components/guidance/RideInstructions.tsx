@@ -13,9 +13,8 @@ import {
   getLegRemainingM,
   getPossibleRoutes,
   hasDeparted,
-  isDropOffNear,
 } from '@/domain/guidance/tripProgress';
-import type { FeederStep, GuidanceSession, RideStep } from '@/domain/guidance/types';
+import type { FeederStep, GuidanceSession, RideStep, Step } from '@/domain/guidance/types';
 import { getRideFare, getRouteRides } from '@/domain/planner/tripOption';
 import type { Leg, RideLeg } from '@/domain/planner/types';
 import { usePassengerType } from '@/hooks/usePassengerType';
@@ -113,23 +112,11 @@ export function RideInstruction({ step, session }: RideInstructionProps): ReactE
   const isCondensed = useIsCondensed();
   const passengerType = usePassengerType();
   const ride = step.leg;
-  const distance = formatDistance(getLegRemainingM(step, session));
 
-  if (isDropOffNear(step, session) && !session.deviation) {
-    return (
-      <ActionHeader
-        isUrgent
-        icon={<Icon name="megaphone" size={ACTION_ICON_SIZE} color="accent" />}
-        headline={distance}
-        action={t('guidance.getReady')}
-        detail={describeDropOff(t, ride)}
-      />
-    );
-  }
   return (
     <ActionHeader
       icon={<Icon name="bus" size={ACTION_ICON_SIZE} color="onAccent" />}
-      headline={distance}
+      headline={formatDistance(getLegRemainingM(step, session))}
       action={describeDropOff(t, ride)}
     >
       {!isCondensed && (
@@ -144,6 +131,26 @@ export function RideInstruction({ step, session }: RideInstructionProps): ReactE
       )}
       {!session.deviation && <RideLandmarks step={step} session={session} />}
     </ActionHeader>
+  );
+}
+
+/** Replaces the instruction of a jeep or a shuttle shortly before the drop-off. */
+export function GetReadyInstruction({
+  step,
+  session,
+}: {
+  step: Step;
+  session: GuidanceSession;
+}): ReactElement {
+  const t = useTranslate();
+  return (
+    <ActionHeader
+      isUrgent
+      icon={<Icon name="megaphone" size={ACTION_ICON_SIZE} color="accent" />}
+      headline={formatDistance(getLegRemainingM(step, session))}
+      action={t('guidance.getReady')}
+      detail={describeDropOff(t, step.leg)}
+    />
   );
 }
 

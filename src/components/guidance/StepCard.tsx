@@ -11,7 +11,7 @@ import { toLatLng } from '@/domain/geo/coordinates';
 import { measureDistanceM } from '@/domain/geo/distance';
 import { getCurrentStep } from '@/domain/guidance/session';
 import { getActivity, getReturnTarget, isRideStep, isRidingStep } from '@/domain/guidance/steps';
-import { isPreviewing } from '@/domain/guidance/tripProgress';
+import { isDropOffNear, isPreviewing } from '@/domain/guidance/tripProgress';
 import type { Guidance, Step } from '@/domain/guidance/types';
 import { getRouteRides } from '@/domain/planner/tripOption';
 import type { TripOption } from '@/domain/planner/types';
@@ -22,7 +22,12 @@ import { describeWaypoint } from '@/i18n/describeWaypoint';
 import { radii, spacing } from '@/theme/metrics';
 
 import { ACTION_ICON_SIZE, ActionHeader, useIsCondensed } from './ActionHeader';
-import { FeederInstruction, RideInstruction, WaitInstruction } from './RideInstructions';
+import {
+  GetReadyInstruction,
+  FeederInstruction,
+  RideInstruction,
+  WaitInstruction,
+} from './RideInstructions';
 import { summarizeStep } from './StepList';
 import { DirectWalkInstruction, WalkInstruction } from './WalkInstruction';
 
@@ -43,6 +48,9 @@ function CurrentInstruction({ guidance }: { guidance: Guidance }): ReactElement 
     return <DirectWalkInstruction target={target} distanceM={distanceM} origin={origin} />;
   }
 
+  if (isDropOffNear(step, session) && !session.deviation) {
+    return <GetReadyInstruction step={step} session={session} />;
+  }
   switch (step.kind) {
     case 'walk':
       return <WalkInstruction step={step} session={session} />;
