@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { SETTLE_DELAY_MS } from '@/components/map/PinAddressPanel';
+import { SETTLE_DELAY_MS } from '@/domain/map/camera';
 
 import { test } from '../support/fixtures';
 import { waitUntilIdle } from '../support/idle';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import type { FeatureCollection } from 'geojson';
 
-import { SETTLE_DELAY_MS } from '@/components/map/PinAddressPanel';
 import { FOCUS_DELAY_MS, RELEASE_DELAY_MS } from '@/components/map/useMapLifecycle';
+import { SETTLE_DELAY_MS } from '@/domain/map/camera';
 import { STYLE_TIMEOUT_MS } from '@/services/map/mapbox/useHostedStyle';
 
 import { createPoint } from '../fixtures/dataset';

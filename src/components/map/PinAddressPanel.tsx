@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import type { LatLng } from '@/domain/geo/coordinates';
+import { SETTLE_DELAY_MS } from '@/domain/map/camera';
 import type { AddressIndex, PlaceRef } from '@/domain/places/types';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppContext';
@@ -16,9 +17,6 @@ import { createAddressedPlace } from '@/i18n/describePlace';
 import type { Translate } from '@/i18n/translate';
 import type { CameraChange } from '@/services/map/types';
 import { spacing } from '@/theme/metrics';
-
-/** Mapbox's idle event also waits for tiles, which on a slow connection takes seconds. */
-export const SETTLE_DELAY_MS = 180;
 
 type PinState = { status: 'moving' | 'outsideArea' } | { status: 'settled'; place: PlaceRef };
 

@@ -5,6 +5,9 @@ import { createProjection } from '@/domain/geo/projection';
 export const MIN_ZOOM = 8;
 export const MAX_ZOOM = 18.5;
 
+/** A camera that is still for this long has settled. Mapbox's idle event also waits for tiles. */
+export const SETTLE_DELAY_MS = 180;
+
 const EQUATOR_LENGTH_M = 40_075_017;
 const TILE_SIZE = 512;
 
