@@ -8,7 +8,7 @@ import type { WalkModel, WalkRouter } from '@/domain/walking/walkModel';
 import { UNREACHABLE_COST, WALK_COST_PER_M } from './cost';
 import { MIN_RIDE_M, STAND_RADIUS_M } from './limits';
 import { buildTracks, sampleTrack } from './network/buildTracks';
-import { computeTransferPenalties, createStopRegistry, type StopRegistry } from './network/stops';
+import { buildTransferPenalties, createStopRegistry, type StopRegistry } from './network/stops';
 import type { Cell, Pattern, PatternStop, Stop, Track, TrackPoint } from './network/types';
 import { canBoardAt } from './ride';
 
@@ -23,8 +23,8 @@ export interface RouteIndex {
   stops: Stop[];
   cells: Cell[];
   findStopIndexes: StopRegistry['findStopIndexes'];
-  /** For each stop, the tie-breaking cost of a transfer there. */
-  transferPenalties: number[];
+  /** Returns the tie-breaking cost of a transfer at a stop. */
+  getTransferPenalty: (stopIndex: number) => number;
   walkRouter: WalkRouter;
   landmarkIndex: LandmarkIndex;
   vicinityIndex: VicinityIndex;
@@ -82,7 +82,7 @@ export function* buildRouteIndex(
 
   const landmarkIndex = buildLandmarkIndex(dataset.landmarks);
   yield;
-  const transferPenalties = yield* computeTransferPenalties(dataset, projection, registry);
+  const getTransferPenalty = yield* buildTransferPenalties(dataset, projection, registry.stops);
 
   const { stops, cells, findStopIndexes } = registry;
   const walkRouter = yield* walkModel.buildRouter(stops.map(projection.unproject));
@@ -93,7 +93,7 @@ export function* buildRouteIndex(
     stops,
     cells,
     findStopIndexes,
-    transferPenalties,
+    getTransferPenalty,
     walkRouter,
     landmarkIndex,
     vicinityIndex: createVicinityIndex(dataset, walkRouter.streets?.context.streetMap ?? null),

@@ -1,3 +1,4 @@
+import { forEachInBatches } from '@/domain/collections';
 import type { Dataset } from '@/domain/dataset/types';
 import { toLatLng, type LatLng } from '@/domain/geo/coordinates';
 import { createPointGrid } from '@/domain/geo/pointGrid';
@@ -83,36 +84,43 @@ const PENALTIES_M = { terminal: 0, majorLandmark: 10, minorLandmark: 15, midBloc
 const WAIT_PENALTY_M = 10;
 
 /**
- * Returns a small cost for transferring at each stop. Every stop on a shared street is an equally
- * cheap transfer, and this breaks the tie in favour of one that a rider can recognise.
+ * Returns a function that gives a small cost for transferring at a stop. Every stop on a shared
+ * street is an equally cheap transfer, and this breaks the tie for one that a rider can recognise.
  */
-export function* computeTransferPenalties(
+export function* buildTransferPenalties(
   dataset: Dataset,
   projection: Projection,
-  registry: StopRegistry,
-): IncrementalTask<number[]> {
-  const penaltiesM = registry.stops.map(() => PENALTIES_M.midBlock);
+  stops: Stop[],
+): IncrementalTask<(stopIndex: number) => number> {
+  const landmarkGrid = createPointGrid(2 * SIGHT_RADIUS_M);
+  const landmarkPenaltiesM: number[] = [];
 
-  function lowerPenaltiesAround(point: LatLng, penaltyM: number): void {
-    registry.findStopIndexes(projection.project(point), SIGHT_RADIUS_M).forEach((stopIndex) => {
-      penaltiesM[stopIndex] = Math.min(penaltiesM[stopIndex], penaltyM);
-    });
+  function addLandmark(point: LatLng, penaltyM: number): void {
+    landmarkGrid.addPoint(projection.project(point));
+    landmarkPenaltiesM.push(penaltyM);
   }
 
   for (const { path, terminals } of dataset.routes) {
-    terminals.forEach(({ pathIndex }) =>
-      lowerPenaltiesAround(path[pathIndex], PENALTIES_M.terminal),
-    );
+    terminals.forEach(({ pathIndex }) => addLandmark(path[pathIndex], PENALTIES_M.terminal));
   }
-  for (const landmark of dataset.landmarks) {
-    if (landmark.category === 'barangay') continue;
-    lowerPenaltiesAround(
+  yield* forEachInBatches(dataset.landmarks, (landmark) => {
+    if (landmark.category === 'barangay') return;
+    addLandmark(
       toLatLng(landmark),
       landmark.isMajor ? PENALTIES_M.majorLandmark : PENALTIES_M.minorLandmark,
     );
-    yield;
+  });
+
+  function computePenalty(stop: Stop): number {
+    const penaltyM = landmarkGrid
+      .findPointsWithin(stop, SIGHT_RADIUS_M)
+      .indexes.reduce(
+        (minM, index) => Math.min(minM, landmarkPenaltiesM[index]),
+        PENALTIES_M.midBlock,
+      );
+    return Math.round((penaltyM + WAIT_PENALTY_M / stop.patternStops.length) * WALK_COST_PER_M);
   }
-  return registry.stops.map(({ patternStops }, stopIndex) =>
-    Math.round((penaltiesM[stopIndex] + WAIT_PENALTY_M / patternStops.length) * WALK_COST_PER_M),
-  );
+
+  const penalties = new Array<number | undefined>(stops.length);
+  return (stopIndex) => (penalties[stopIndex] ??= computePenalty(stops[stopIndex]));
 }

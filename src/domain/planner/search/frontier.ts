@@ -111,7 +111,7 @@ function selectBestRides(
 
 /** Returns the arrivals in each cell, cheapest first, and the frontier's cost tables. */
 function indexArrivals(
-  { stops, cells, patterns, transferPenalties }: RouteIndex,
+  { stops, cells, patterns, getTransferPenalty }: RouteIndex,
   rides: SearchRide[],
 ): { arrivalsByCell: (Arrival[] | undefined)[] } & Pick<
   Frontier,
@@ -122,7 +122,7 @@ function indexArrivals(
   rides.forEach((ride) => {
     const { stopIndex } = ride.end;
     const { x, y, cellIndex } = stops[stopIndex];
-    const cost = ride.cost + transferPenalties[stopIndex];
+    const cost = ride.cost + getTransferPenalty(stopIndex);
     if (cost < stopCosts[stopIndex]) stopCosts[stopIndex] = cost;
     (arrivalsByCell[cellIndex] ??= []).push({ ride, cost, x, y });
   });
