@@ -19,7 +19,7 @@ import type { MapViewHandle } from '@/services/map/types';
 export const RELEASE_DELAY_MS = 700;
 /** A screen that gains the focus is attached by then, and one that loses it is not yet detached. */
 export const FOCUS_DELAY_MS = 200;
-export const SNAPSHOT_TIMEOUT_MS = 1500;
+const SNAPSHOT_TIMEOUT_MS = 1500;
 
 /** A `leaving` map is still mounted, for the transition to the `active` one. */
 type MapStatus = 'active' | 'leaving' | 'released';
