@@ -11,13 +11,13 @@ import { createBaseMapStore } from './baseMapStore';
 jest.useFakeTimers();
 
 const BAKERY = createLandmark('Corner Bakery', 10, 10);
-const GAZETTEER = {} as Gazetteer;
+const GAZETTEER = {} as Gazetteer | null;
 
 async function createStores(writeMapSource = jest.fn(writeFakeMapSource)) {
   const datasetStore = createStore(() => ({
     dataset: createDataset(),
     streetMap: null as StreetMap | null,
-    gazetteer: GAZETTEER as Gazetteer | null,
+    gazetteer: GAZETTEER,
   }));
   const store = createBaseMapStore(datasetStore, writeMapSource);
   await jest.runAllTimersAsync();

@@ -242,12 +242,13 @@ describe('with the map pack', () => {
 
 if (Platform.OS === 'ios') {
   test('the map waits until one image has initialised the image loader', async () => {
-    jest.spyOn(Image, 'prefetch').mockReturnValueOnce(new Promise(() => undefined));
+    const prefetchImage = jest.spyOn(Image, 'prefetch');
+    prefetchImage.mockReturnValueOnce(new Promise(() => undefined));
 
     await renderApp({ MapView: createMapboxMapView(ACCESS_TOKEN) });
     await advanceTime(1000);
 
-    expect(Image.prefetch).toHaveBeenCalledTimes(1);
+    expect(prefetchImage).toHaveBeenCalledTimes(1);
     expect(screen.UNSAFE_queryByType(MapView)).toBeNull();
   });
 }

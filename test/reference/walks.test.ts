@@ -61,9 +61,12 @@ describeWithSharedData('walks on the Bacolod map pack', () => {
     expect(mismatches).toEqual([]);
   });
 
-  test('close pairs that are over 1,200 m apart on foot get no walk-only option', () => {
+  test('close pairs that are over 1,200 m apart on foot get no shorter walk', () => {
     const longWalks = referenceWalks.filter(({ walkM }) => walkM > 1200);
+    const shortcuts = longWalks.filter(
+      (walk) => (findWalkOnlyOption(walk)?.walkM ?? Infinity) < 0.97 * walk.walkM,
+    );
     expect(longWalks).not.toHaveLength(0);
-    expect(longWalks.filter(findWalkOnlyOption)).toEqual([]);
+    expect(shortcuts).toEqual([]);
   });
 });

@@ -38,14 +38,14 @@ test('a trip within the ordinary limits gets no feeder option', () => {
 
 test('without roads, a tricycle is estimated at 1.3 times the straight line', () => {
   expect(getFirstFeederLeg({ to: [0, 10_000] })).toMatchObject({
-    distanceM: expect.closeTo(2600, -1),
+    distanceM: expect.closeTo(2600, -1) as number,
     isStraightLine: true,
   });
 });
 
 test('the fare and the ride count cover only the jeeps', () => {
   expect(planScenario({ ...REMOTE_TRIP, to: [0, 10_000] }).feederOptions).toMatchObject([
-    { rides: 1, fare: 20.25, walkM: 0, totalKm: expect.closeTo(10.6, 1) },
+    { rides: 1, fare: 20.25, walkM: 0, totalKm: expect.closeTo(10.6, 1) as number },
   ]);
 });
 
