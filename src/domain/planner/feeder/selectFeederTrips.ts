@@ -13,7 +13,7 @@ const MAX_FEEDER_OPTION_COUNT = 3;
 const MIN_WALK_GAIN_M = 500;
 const MIN_TRICYCLE_GAIN_M = 2000;
 
-/** How much more than a lone trip its backup on other jeeps may cost. */
+/** How much more than the best trip its backup on another jeep may cost. */
 const BACKUP_MARGIN = 3 * COST_PER_POINT;
 
 export function sumDistancesM(legs: Leg[]): number {
@@ -59,12 +59,11 @@ export function isConfirmed({ legs }: FeederTrip): boolean {
 }
 
 function isBackup(trip: FeederTrip, best: FeederTrip): boolean {
-  const routeIds = listRouteIds(trip);
+  const bestRouteIds = listRouteIds(best);
   return (
     trip.cost <= best.cost + BACKUP_MARGIN &&
-    routeIds.length > 0 &&
     isConfirmed(trip) &&
-    !listRouteIds(best).some((routeId) => routeIds.includes(routeId))
+    trip.legs.filter(isRideLeg).some(({ route }) => !bestRouteIds.includes(route.id))
   );
 }
 
@@ -100,7 +99,7 @@ export function selectFeederTrips(candidates: FeederTrip[]): FeederTrip[] {
   for (const trip of trips) {
     if (selectedTrips.every((other) => hasGain(trip, other))) selectedTrips.push(trip);
   }
-  const backup = selectedTrips.length === 1 && trips.find((trip) => isBackup(trip, trips[0]));
-  if (backup) selectedTrips.push(backup);
+  const backup = trips.find((trip) => isBackup(trip, trips[0]));
+  if (backup && !selectedTrips.includes(backup)) selectedTrips.push(backup);
   return sortByCost(selectedTrips.slice(0, MAX_FEEDER_OPTION_COUNT));
 }
