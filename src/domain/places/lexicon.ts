@@ -55,6 +55,7 @@ const SYNONYMS = new Map(
   Object.entries({
     'bangga crossing junction': 'bangga crossing junction',
     'bangko banko': 'bank bdo bpi landbank metrobank pnb rcbc',
+    bcd: 'bacolod',
     'bombero bumbero': 'fire',
     'botica botika drugstore parmasya pharmacy': 'botica botika drug drugstore pharmacy',
     'buluthuan eskuwelahan eskwela eskwelahan iskul paaralan': 'school',
@@ -100,6 +101,13 @@ const STOP_WORDS = new Set(
 const FILLER_PHRASES =
   /\b(?:(?:can )?i )?(?:want to )?(?:get|go|going|ride|way) to\b|\b(?:see you|po)\b/g;
 
+/** Where someone stands relative to the place that follows: "atubang sang Riverside". */
+const RELATIVE_POSITION =
+  /\b(?:across|behind|in ?front|inside|opposite|outside|(?:atubang|guwa|gwa|harap|kilid|labas|likod|loob|sulod|tabi|tapat|tupad) (?:ng|sa|sang))(?= )/g;
+
+/** The label of a field in a pasted invitation or listing. */
+const FIELD_LABEL = /^(?:address|location|venue)(?= )/;
+
 /** The formal Filipino names of a barangay hall, and of the councils that sit in it. */
 const BARANGAY_HALL =
   /\b(?:bahay pamahalaan|(?:bulwagang|sangguniang) (?:barangay|pambarangay|kabataan))(?: ng barangay)?\b/;
@@ -109,9 +117,8 @@ const MAX_UNFINISHED_STOP_WORD_LENGTH = 3;
 
 /** Words that favour a name that has them, and do not count against one that lacks them. */
 const OPTIONAL_WORDS = new Set(
-  'area bangga barangay bgy branch brgy city crossing jeep jeepney lokal paradahan sakayan'.split(
-    ' ',
-  ),
+  `area bangga barangay bgy branch brgy city crossing entrance gate jeep jeepney lobby lokal
+  paradahan sakayan`.split(/\s+/),
 );
 
 /** Riders' names for streets that the map calls otherwise. */
@@ -147,7 +154,8 @@ function splitWords(text: string): string[] {
 
 /** Drops filler. A short stop word stays at the end, where "sa" may be the start of "San". */
 export function tokenizeQuery(query: string): string[] {
-  const words = splitWords(normalizeText(query).replace(FILLER_PHRASES, ' '));
+  const text = normalizeText(query).replace(FIELD_LABEL, '').replace(RELATIVE_POSITION, '');
+  const words = splitWords(text.replace(FILLER_PHRASES, ' '));
   // An address ends in "Bacolod City", and the area is named "Bacolod".
   if (words.length > 2 && words.at(-1) === 'city') words.pop();
   const keywords = words.filter(
