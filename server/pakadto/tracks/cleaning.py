@@ -6,7 +6,15 @@ import numpy as np
 
 from pakadto.errors import PakadtoError
 from pakadto.geometry import project_points
-from pakadto.tracks.jumps import Mask, Recording, check_gaps, find_spikes, find_stale_fixes
+from pakadto.tracks.jumps import (
+    Mask,
+    Recording,
+    check_gaps,
+    create_gap_error,
+    describe_gap,
+    find_spikes,
+    find_stale_fixes,
+)
 from pakadto.tracks.lines import (
     MAX_GAP_M,
     Line,
@@ -21,6 +29,7 @@ from pakadto.tracks.lines import (
     simplify_line,
 )
 from pakadto.tracks.noise import (
+    estimate_correlated_error_m,
     find_compact_stretches,
     list_runs,
     remove_drift,
@@ -42,7 +51,7 @@ MIN_JITTER_TURN_DEG = 20
 MIN_DRIFT_REVERSAL_COUNT = 5
 # Lines along mapped roads have an evenness of about 0.45, and recordings of about 0.7.
 MIN_EVENNESS = {TrackKind.LOGGED: 0.55, TrackKind.GEOMETRY: 0.62}
-SHORT_LOG_FIX_COUNTS = range(12, MIN_FIX_COUNT)
+MIN_SHORT_LOG_FIX_COUNT = 12
 MIN_SHORT_LOG_EVENNESS = 0.8
 MAX_EXACT_STEP_M = 75
 # Longer steps skip whole blocks without a trace, so they are allowed less visible loss.
@@ -50,6 +59,13 @@ LONG_STEPS_M = (170, 230)
 MAX_CORNER_LOSS_RATIOS = (0.014, 0.004)
 MIN_NEEDLE_LENGTH_M = 200
 MAX_NEEDLE_BASE_RATIO = 0.2
+# Without times, a step of this multiple of the median step may be a loss of signal.
+MIN_OUTAGE_STEP_RATIO = 3
+MIN_OUTAGE_EVENNESS = 0.72
+# Standard deviations of a recording's correlated error.
+MAX_NEGLIGIBLE_ERROR_M = 5
+MAX_CORRECTABLE_ERROR_M = 18
+ERROR_TOLERANCE_SIGMAS = 4.5
 
 
 def trace_track(track: Track, is_recording: bool | None) -> tuple[Line, list[str]]:
@@ -65,7 +81,8 @@ def trace_track(track: Track, is_recording: bool | None) -> tuple[Line, list[str
     if is_recording is None:
         is_recording = resembles_recording(recording, track.kind)
         if track.kind is TrackKind.LOGGED and not is_recording:
-            check_needles(recording.line)
+            check_needles(line)
+            check_untimed_outages(line)
     if is_recording and len(line) > 2:
         line, cleaning_notes = clean_recording(recording)
         return line, notes + cleaning_notes
@@ -93,13 +110,16 @@ def resembles_recording(recording: Recording, kind: TrackKind) -> bool:
     if recording.has_times:
         return True
     line = recording.line
-    if kind is TrackKind.LOGGED and len(line) in SHORT_LOG_FIX_COUNTS:
-        ride, _ = remove_jumps(recording)
-        return measure_evenness(ride.line) >= MIN_SHORT_LOG_EVENNESS
-    if kind is TrackKind.PLANNED or len(line) < MIN_FIX_COUNT:
+    if kind is TrackKind.PLANNED or len(line) < MIN_SHORT_LOG_FIX_COUNT:
         return False
     turns_deg = np.abs(measure_turns_deg(line))
     has_jitter = np.median(turns_deg) >= MIN_JITTER_TURN_DEG
+    if len(line) < MIN_FIX_COUNT:
+        ride, _ = remove_jumps(recording)
+        # A short drawing turns at most of its points, so its corners can pass for spikes.
+        has_spike = not has_jitter and bool(find_spikes(recording).any())
+        may_be_log = kind is TrackKind.LOGGED or has_spike
+        return may_be_log and measure_evenness(ride.line) >= MIN_SHORT_LOG_EVENNESS
     max_step_m = MAX_JITTERY_STEP_M if has_jitter else MAX_DENSE_STEP_M
     if np.percentile(recording.steps_m, 90) <= max_step_m:
         return True
@@ -136,6 +156,18 @@ def check_spacing(line: Line) -> None:
         )
 
 
+def check_untimed_outages(line: Line) -> None:
+    """Refuse a long step among steps that are as even as a recorder's."""
+    if len(line) < 2:
+        return
+    steps_m = measure_steps_m(line)
+    is_outage = steps_m > max(MAX_GAP_M, MIN_OUTAGE_STEP_RATIO * float(np.median(steps_m)))
+    usual_steps_m = steps_m[~is_outage]
+    shorter_m, longer_m = np.sort([usual_steps_m[:-1], usual_steps_m[1:]], axis=0).sum(axis=1)
+    if is_outage.any() and shorter_m > MIN_OUTAGE_EVENNESS * longer_m:
+        raise create_gap_error(describe_gap(line, int(steps_m.argmax())))
+
+
 def check_needles(line: Line) -> None:
     """Refuse a point that can be a spike or a spur. A spur returns to the exact same vertex."""
     steps_m = measure_steps_m(line)
@@ -167,7 +199,21 @@ def clean_recording(recording: Recording) -> tuple[Line, list[str]]:
             f"Removed {drift_m:,.0f} m of standing drift at {len(waits)} wait(s), "
             f"the longest at {location}."
         )
+    error_m = estimate_correlated_error_m(line)
+    check_position_error(error_m)
+    if error_m > MAX_NEGLIGIBLE_ERROR_M:
+        tolerance_m = max(tolerance_m, ERROR_TOLERANCE_SIGMAS * error_m)
+        notes.append(f"Removed bends under {tolerance_m:,.0f} m as GPS drift; check the turns.")
     return remove_zigzags(simplify_line(restore_corners(line), tolerance_m)), notes
+
+
+def check_position_error(error_m: float) -> None:
+    if error_m > MAX_CORRECTABLE_ERROR_M:
+        raise PakadtoError(
+            f"the fixes drift by {error_m:,.0f} m or more throughout the ride (limit "
+            f"{MAX_CORRECTABLE_ERROR_M} m), too much to measure the route; record it again with "
+            "the phone at a window. If the line is right as it is, pass --drawing"
+        )
 
 
 def remove_jumps(recording: Recording) -> tuple[Recording, list[str]]:

@@ -35,6 +35,9 @@ def read_logged_tracks(file: Path) -> Iterator[Track]:
     all_fixes = read_features(file, "track_points", columns=["track_fid", "track_seg_id", "time"])
     for track_id, fixes in group_features(all_fixes, "track_fid").items():
         segments = list(group_features(fixes, "track_seg_id").values())
+        for segment in segments:
+            if all("time" in fix.fields for fix in segment):
+                segment.sort(key=parse_time_s)
         if all("time" in segment[0].fields for segment in segments):
             segments.sort(key=lambda segment: parse_time_s(segment[0]))
         yield Track(

@@ -28,7 +28,9 @@ MAX_TURNING_SPEED_RATIO = 1.1
 NOISE_MARGIN_M = 30
 # The sum of the turns at both ends of a straight step.
 MAX_STRAIGHT_TURN_DEG = 90
+MIN_REVERSAL_TURN_DEG = 110
 SPEED_WINDOW_STEP_COUNT = 11
+MIN_SPEED_STEP_COUNT = 2
 MAX_SPIKE_FIX_COUNT = 180
 # The longest distance driven while every fix is displaced.
 MAX_SPIKE_TRAVEL_M = 800
@@ -75,6 +77,12 @@ class Recording:
         return is_straight
 
     @cached_property
+    def is_beside_reversal(self) -> Mask:
+        is_reversal = np.abs(measure_turns_deg(self.line)) > MIN_REVERSAL_TURN_DEG
+        is_beside_reversal: Mask = is_reversal[:-1] | is_reversal[1:]
+        return is_beside_reversal
+
+    @cached_property
     def cruising_steps_m(self) -> NDArray[np.float64]:
         """The length that each step would have at the speed of the ride's faster stretches."""
         speeds = self.steps_m / self.intervals_s
@@ -82,6 +90,8 @@ class Recording:
         # Spikes and drift turn sharply, so straight steps give the vehicle's own speed.
         if (is_driven & self.is_straight).sum() >= SPEED_WINDOW_STEP_COUNT:
             is_driven &= self.is_straight
+        elif (is_driven & ~self.is_beside_reversal).sum() >= MIN_SPEED_STEP_COUNT:
+            is_driven &= ~self.is_beside_reversal
         overall_speed = np.percentile(speeds[is_driven], 90) if is_driven.any() else 0
         # The local median is the higher along a highway.
         padded_speeds = np.pad(np.where(is_driven, speeds, 0), SPEED_WINDOW_STEP_COUNT // 2)
@@ -193,13 +203,25 @@ def check_gaps(recording: Recording) -> list[str]:
     is_gap = recording.is_jump | recording.is_outage
     for index in np.flatnonzero(is_gap & (recording.steps_m > MIN_OUTAGE_LENGTH_M)):
         step_m = recording.steps_m[index]
-        start, end = map(format_location, recording.line[index : index + 2])
-        duration = f" ({recording.intervals_s[index]:,.0f} s)" if recording.has_times else ""
-        gap = f"a gap of {step_m:,.0f} m{duration} from {start} to {end}"
+        duration_s = recording.intervals_s[index] if recording.has_times else None
+        gap = describe_gap(recording.line, int(index), duration_s)
         if step_m > min(MAX_GAP_M, recording.step_limits_m[index] + MAX_UNEXPLAINED_JUMP_M):
-            raise PakadtoError(
-                f"the recording has {gap}; record that stretch again, or draw it in a map editor. "
-                "If the line is right as it is, pass --drawing"
-            )
+            raise create_gap_error(gap)
         notes.append(f"Bridged {gap} with a straight line.")
     return notes
+
+
+def describe_gap(line: Line, step_index: int, duration_s: float | None = None) -> str:
+    start, end = line[step_index : step_index + 2]
+    duration = "" if duration_s is None else f" ({duration_s:,.0f} s)"
+    return (
+        f"a gap of {math.dist(start, end):,.0f} m{duration} "
+        f"from {format_location(start)} to {format_location(end)}"
+    )
+
+
+def create_gap_error(gap: str) -> PakadtoError:
+    return PakadtoError(
+        f"the recording has {gap}; record that stretch again, or draw it in a map editor. "
+        "If the line is right as it is, pass --drawing"
+    )

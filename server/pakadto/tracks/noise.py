@@ -31,6 +31,10 @@ MAX_JITTER_M = 10
 # In standard deviations of the jitter.
 GROUP_RADIUS_SIGMAS = 5
 TOLERANCE_SIGMAS = 3
+# Errors are nearly independent this far apart, and most roads are still straight.
+ERROR_SAMPLE_SPACING_M = 60
+MAX_ERROR_SAMPLE_STEP_M = 100
+MIN_ERROR_SAMPLE_COUNT = 20
 MIN_CORNER_DEG = 50
 MAX_CORNER_DEG = 120
 # A longer step is more likely a street of its own than a cut corner.
@@ -151,10 +155,25 @@ def restore_corners(line: Line) -> Line:
 
 def estimate_jitter_m(line: Line) -> float:
     """Return the standard deviation of the error that is independent from fix to fix."""
-    if len(line) < 3:
-        return 0
+    return min(estimate_deviation_m(line), MAX_JITTER_M) if len(line) >= 3 else 0
+
+
+def estimate_correlated_error_m(line: Line) -> float:
+    """Return the standard deviation of the error that persists over several fixes.
+
+    Return 0 if `line` is too short or too sparse to distinguish that error from the road's bends.
+    """
+    samples = line[sample_line(line, ERROR_SAMPLE_SPACING_M)]
+    is_measurable = (
+        len(samples) >= MIN_ERROR_SAMPLE_COUNT
+        and np.median(measure_steps_m(samples)) <= MAX_ERROR_SAMPLE_STEP_M
+    )
+    return estimate_deviation_m(samples) if is_measurable else 0
+
+
+def estimate_deviation_m(line: Line) -> float:
     before, after = line[1:-1] - line[:-2], line[2:] - line[1:-1]
     doubled_areas = np.abs(before[:, 0] * after[:, 1] - before[:, 1] * after[:, 0])
     sideways_m = doubled_areas / np.maximum(np.linalg.norm(before + after, axis=1), 1)
     # On a straight road, the median offset of a fix from its neighbours' chord is 0.83 deviations.
-    return min(float(np.median(sideways_m)) / 0.83, MAX_JITTER_M)
+    return float(np.median(sideways_m)) / 0.83

@@ -168,3 +168,9 @@ def test_every_route_of_the_public_feed_imports_within_15_m():
         points = [point for part in track.parts for point in part]
         path = shapely.LineString(project_points(trace_path([track], is_loop=False)[0]))
         assert shapely.distance(shapely.points(project_points(points)), path).max() < 15
+
+
+def test_gpx_fixes_are_read_in_time_order(tmp_path):
+    newest_first = {60 * index: point for index, point in reversed(list(enumerate(OUTBOUND)))}
+    track_files.write_timed_gpx(tmp_path / "ride.gpx", newest_first)
+    assert [track.parts for track in read_tracks(tmp_path / "ride.gpx")] == [[OUTBOUND]]

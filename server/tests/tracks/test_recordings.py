@@ -107,6 +107,44 @@ def test_spike_is_removed_from_a_short_even_track_without_times():
     assert measure_import_m(create_recording(fixes, has_times=False)) == 2000
 
 
+def test_spike_is_removed_from_a_short_recording_saved_as_geojson():
+    fixes = [(600 * (index == 9), 100 * index) for index in range(21)]
+    assert measure_import_m(create_track(fixes)) == 2000
+
+
+def test_several_spikes_are_removed_from_a_short_sparse_recording():
+    fixes = [({2: 900, 5: -1100, 8: 800}.get(index, 0), 300 * index) for index in range(11)]
+    assert measure_import_m(create_recording(fixes, interval_s=40)) == 3000
+
+
+@pytest.mark.parametrize(("deviation_m", "correlation"), [(8, 0.9), (15, 0.95), (30, 0.98)])
+def test_drift_while_driving_adds_no_length(deviation_m, correlation):
+    fixes = simulate_ride(ROUTE)
+    fixes += simulate_error(len(fixes), deviation_m, correlation)
+    fixes[0] += (500, 400)
+    assert measure_import_m(create_recording(fixes)) == pytest.approx(6000, rel=0.025)
+
+
+def test_drift_that_is_too_large_to_correct_is_refused():
+    fixes = simulate_ride(ROUTE)
+    fixes += simulate_error(len(fixes), deviation_m=30, correlation=0.9)
+    with pytest.raises(PakadtoError, match="too much to measure the route"):
+        trace_path([create_recording(fixes)])
+
+
+@pytest.mark.parametrize("fix_count", [2, 3, 10, 30])
+def test_loss_of_signal_in_a_short_track_without_times_is_refused(fix_count):
+    fixes_before = [(0, -50 * index) for index in reversed(range(fix_count))]
+    fixes_after = [(800 + 50 * index, 600) for index in range(fix_count)]
+    with pytest.raises(PakadtoError, match=r"gap of 1,000 m from \(10\.66, 122\.95\)"):
+        trace_path([create_recording(fixes_before + fixes_after, has_times=False)])
+
+
+def test_long_straight_road_among_uneven_steps_is_no_loss_of_signal():
+    vertices = [(0, 0), (0, 60), (300, 60), (300, 1560), (400, 1560), (400, 2000)]
+    assert measure_import_m(create_recording(vertices, has_times=False)) == 2400
+
+
 def test_point_that_can_be_a_spike_or_a_spur_is_refused():
     track = create_track([(0, 0), (0, 1000), (600, 1000), (0, 1010), (0, 2000)])
     with pytest.raises(PakadtoError, match="no times that tell a GPS spike from a spur"):
