@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Iterator
 from itertools import pairwise
 
-from pakadto.schemas.dataset import Dataset, FareRule, VehicleKind
+from pakadto.schemas.dataset import AreaId, Dataset, FareRule, VehicleKind
 
 FareKey = tuple[str, VehicleKind]
 
@@ -67,3 +67,11 @@ def find_inverted_zones(dataset: Dataset) -> set[str]:
 def check_fare_order(old: Dataset, new: Dataset) -> Iterator[str]:
     for zone in sorted(find_inverted_zones(new) - find_inverted_zones(old)):
         yield f"fare zone {zone}: the modern base_fare is below the traditional one"
+
+
+def check_new_zones(old: Dataset, new: Dataset) -> Iterator[str]:
+    """A rate under a misspelt zone would never be charged."""
+    known_zones = {rule.zone_id for rule in old.fare_rules + old.upcoming_fare_rules}
+    known_zones |= {route.fare_zone_id for route in new.routes} | {area.value for area in AreaId}
+    for zone in sorted({zone for zone, _ in group_fare_rules(new)} - known_zones):
+        yield f"fare zone {zone} is new, and is no route's fare_zone"

@@ -16,7 +16,7 @@ from pakadto.schemas.dataset import (
     RouteDirection,
     RouteLine,
 )
-from pakadto.suspicious_changes.fares import check_fare_figures, check_fare_order
+from pakadto.suspicious_changes.fares import check_fare_figures, check_fare_order, check_new_zones
 from pakadto.suspicious_changes.paths import MAX_POINT_SHIFT_M, describe_path_changes
 
 MAX_MAP_PACK_LOSS = 0.25
@@ -41,6 +41,7 @@ def find_suspicious_changes(baseline: Release, release: Release) -> list[str]:
     messages = [
         *check_fare_figures(old, new),
         *check_fare_order(old, new),
+        *check_new_zones(old, new),
         *check_lost_routes(old, new),
         *check_route_columns(old, new),
         *check_route_paths(old, new),

@@ -134,3 +134,11 @@ def test_map_pack_from_a_smaller_extract():
         for count in (100, 74)
     )
     assert list_warnings(old, new, ArtifactKind.MAP_PACK) == ["streets fall from 100 to 74"]
+
+
+def test_rate_under_a_misspelt_zone(bundled_content):
+    rules = bundled_content["fareRules"]
+    misspelt_rule = {**rules[0], "id": "ctiy-modern", "zoneId": "ctiy"}
+    content = {**bundled_content, "fareRules": [*rules, misspelt_rule]}
+    expected = "fare zone ctiy is new, and is no route's fare_zone"
+    assert list_warnings(bundled_content, content) == [expected]
