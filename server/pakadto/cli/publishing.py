@@ -133,9 +133,10 @@ def list_publication_warnings(publication: Publication) -> list[str]:
     release, baseline = publication.release, publication.baseline
     warnings = find_suspicious_changes(baseline, release) if baseline else []
     if publication.may_reuse_version:
+        lost_version_note = f" ({publication.lost_version})" if publication.lost_version else ""
         warnings.append(
             f"the database has no {release.kind}, so versions restart at {release.version}. "
-            + LOST_DATABASE_ADVICE
+            f"{LOST_DATABASE_ADVICE}{lost_version_note}"
         )
     return warnings
 

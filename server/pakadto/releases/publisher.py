@@ -21,6 +21,7 @@ from pakadto.releases.queries import (
     find_release,
     list_releases,
 )
+from pakadto.releases.version_marker import read_version_marker, write_version_marker
 from pakadto.releases.versioning import resolve_release
 
 MAX_VERSION_JUMP = 500
@@ -39,6 +40,8 @@ class Publication:
     is_ahead_of_bundle: bool
     may_reuse_version: bool
     """True if the database seems to replace a lost one, whose versions phones may still hold."""
+    lost_version: int
+    """The last version published to the database that this one replaces; 0 if unknown."""
 
     @property
     def is_new(self) -> bool:
@@ -103,14 +106,17 @@ class Publisher:
         baseline = intact or bundled
         is_ahead_of_bundle = bundled is not None and release.version > bundled.version
         restarts_versions = latest is None and self.min_version == 1
+        lost_version = 0 if latest else read_version_marker(self.engine, kind)
+        # A new deployment starts from the bundled dataset, and without --min-version.
+        seems_lost = restarts_versions and (is_ahead_of_bundle or is_recovered)
         return Publication(
             release=release,
             latest=latest,
             baseline=baseline,
             changes=list_changes(kind, load_content(baseline), content) if baseline else [],
             is_ahead_of_bundle=is_ahead_of_bundle,
-            # A new deployment starts from the bundled dataset, and without --min-version.
-            may_reuse_version=restarts_versions and (is_ahead_of_bundle or is_recovered),
+            may_reuse_version=seems_lost or release.version < lost_version,
+            lost_version=lost_version,
         )
 
     def _check_min_version(self, highest_version: int) -> None:
@@ -135,4 +141,5 @@ class Publisher:
             if (latest.version if latest else None) != expected_version:
                 return False
             session.add(publication.release)
+        write_version_marker(self.engine, kind, publication.release.version)
         return True

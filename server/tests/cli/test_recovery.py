@@ -36,6 +36,13 @@ def test_publish_stops_after_a_lost_database(run_cli, source, lost_database):
     assert (result.exit_code, "--min-version" in result.stderr) == (1, True)
 
 
+def test_publish_of_the_bundled_data_stops_after_a_lost_database(
+    run_cli, source_template, lost_database
+):
+    result = run_cli("publish", source_template)
+    assert (result.exit_code, "the last version served (6)" in result.stderr) == (1, True)
+
+
 def test_publish_map_stops_after_a_lost_database(run_cli, source, lost_database, map_pack_file):
     run_cli("publish", source, "--min-version", 7)
     result = run_cli("publish-map", map_pack_file)
@@ -54,7 +61,7 @@ def test_huge_min_version_is_refused(run_cli, source, min_version):
 
 
 def test_export_never_lowers_the_manifest(run_cli, source_template, site, lost_database):
-    run_cli("publish", source_template)
+    run_cli("publish", source_template, "--yes")
     assert "`publish` with --min-version 7" in run_cli("export", site).stderr
     assert read_exported_version(site) == 6
 
