@@ -36,6 +36,7 @@ test.describe(() => {
     await moveRider(page, RIDE, 20);
     await capture('guidance-get-off');
 
+    await page.clock.setFixedTime(Date.now() + 120_000);
     await moveRider(page, EGRESS_WALK, 10);
     await capture('guidance-arrived');
   });

@@ -58,6 +58,7 @@ test('returning from the background resumes at the rider’s step', async () => 
   const { moveTo } = await startGuidance();
   moveTo(-220, 0);
   await emitAppState('background');
+  jest.setSystemTime(Date.now() + 15 * 60_000);
   await emitAppState('active');
 
   moveTo(0, 3000, DRIVING_NORTH);

@@ -14,7 +14,7 @@ import { getInterchangeableRoutes, getRideFare, getRouteRides } from '@/domain/p
 import type { Leg, RideLeg, TripOption } from '@/domain/planner/types';
 import { usePassengerType } from '@/hooks/usePassengerType';
 import { useTranslate } from '@/hooks/useTranslate';
-import { describeLegLength } from '@/i18n/describeLeg';
+import { describeLeg, describeLegLength } from '@/i18n/describeLeg';
 import { describeWhereToWait, formatRideDirection } from '@/i18n/describeStep';
 import { describeWaypoint } from '@/i18n/describeWaypoint';
 import { formatFare, formatKilometres } from '@/i18n/format';
@@ -76,7 +76,7 @@ export function RideStep({ option, ride, previousLeg, onAvoidRoute }: RideStepPr
       detail={detail}
     >
       <Hint icon="hand-left-outline" text={describeWhereToWait(t, ride, previousLeg)} />
-      <View accessible style={styles.signboardRow}>
+      <View accessible aria-label={describeLeg(t, ride, passengerType)} style={styles.signboardRow}>
         <RouteLabel route={route} showsAircon />
         <AppText variant="fare" isTabular>
           {formatFare(getRideFare(ride, passengerType))}

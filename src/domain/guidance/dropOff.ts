@@ -34,10 +34,12 @@ export function findNearestDropOff({ path }: RideStep, position: Position): LatL
 }
 
 /** Returns for how much of the time since the previous position the rider may have stood. */
-function estimateSlowDurationS({ motion, elapsedS, displacementM }: Position): number {
+function estimateSlowDurationS({ motion, elapsedS, displacementM, speedMps }: Position): number {
   if (motion !== 'vehicle') return elapsedS;
   if (elapsedS < MIN_UNSEEN_STOP_S) return 0;
-  return Math.max(0, elapsedS - displacementM / CRUISING_SPEED_MPS);
+  // Over a few seconds the reported speed holds, so a crawl in traffic is not taken for a stop.
+  const drivingSpeedMps = speedMps && elapsedS < MIN_TRANSFER_S ? speedMps : CRUISING_SPEED_MPS;
+  return Math.max(0, elapsedS - displacementM / drivingSpeedMps);
 }
 
 function getStopWeight(ride: RideStep, position: Position): number {

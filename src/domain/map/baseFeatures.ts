@@ -76,7 +76,15 @@ function* generatePlaceFeatures(
       name: toMapLabel(name),
     });
   }
-  for (const landmark of landmarks) yield createPlaceFeature(landmark, getMinZoom(landmark));
+  const majorNames = new Set(
+    landmarks.filter(({ isMajor }) => isMajor).map(({ shortName }) => shortName),
+  );
+  for (const landmark of landmarks) {
+    // A mall's wings go by the mall's short name, which the map should show once.
+    const isPartOfMajor = !landmark.isMajor && majorNames.has(landmark.shortName);
+    const shortName = isPartOfMajor ? undefined : landmark.shortName;
+    yield createPlaceFeature({ ...landmark, shortName }, getMinZoom(landmark));
+  }
   for (const place of streetMap?.places ?? []) {
     yield createPlaceFeature(place, Math.min(getMinZoom(place) + 1, MAP_PACK_PLACE_MIN_ZOOM));
   }
