@@ -51,6 +51,8 @@ export class AppPage {
   }
 
   async expandSheet(): Promise<void> {
+    // The sheet ignores a command until it has been laid out.
+    await waitUntilIdle(this.page);
     await this.pressButton(this.t('common.expandSheet'));
     await this.getButton(this.t('common.collapseSheet')).waitFor();
   }

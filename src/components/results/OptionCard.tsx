@@ -201,7 +201,7 @@ export const OptionCard = memo(function OptionCard({
       <OptionSummary option={option} options={options} onPress={openOption} />
       <ServiceNotices routeIds={getOfferedRouteIds(option)} style={styles.notices} />
       {rows.slice(0, -1)}
-      <View style={[styles.line, styles.footer]}>
+      <View style={[styles.line, styles.footer, rows.length > 0 && styles.filledFooter]}>
         {rows.at(-1)}
         {options.length > 1 && (
           <MapButton isSelected={isSelected} onPress={() => onShowOnMap(option.id)} />
@@ -237,6 +237,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   notices: { marginTop: spacing.xs, marginBottom: spacing.xxs },
   footer: { minHeight: spacing.sm, marginTop: -spacing.xxs },
+  filledFooter: { minHeight: 32 },
   vehicleChoice: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -31,6 +31,17 @@ describe('without a map pack', () => {
     expect(towns.map(({ name }) => name)).toEqual(['Bacolod', 'Silay']);
   });
 
+  test("does not repeat a major landmark's short name on its parts", () => {
+    const landmarks = [
+      createLandmark('SM City Bacolod', 0, 0, { shortName: 'SM City', isMajor: true }),
+      createLandmark('SM North Wing', 0, 90, { shortName: 'SM City', isMajor: false }),
+    ];
+
+    const places = listProperties('places', null, { landmarks, areas: [] });
+
+    expect(places.map(({ name }) => name)).toEqual(['SM City', 'SM North Wing']);
+  });
+
   test('reveals places in order of importance', () => {
     const landmarks = [
       createLandmark('Bata', 0, 0, { category: 'barangay', isMajor: false }),
