@@ -19,7 +19,7 @@ import { StepCard } from './StepCard';
 const ESTIMATED_OVERLAY_HEIGHT = 190;
 
 /** The screen height on which the condensed card and panel just fit at the default text size. */
-const MIN_SCREEN_HEIGHT = 460;
+const MIN_SCREEN_HEIGHT = 500;
 
 interface GuidanceLayoutProps {
   guidance: Guidance;

@@ -118,6 +118,7 @@ function ReturnButton({ stepIndex }: { stepIndex: number }): ReactElement {
 function StepCardContent({ guidance, showsNextStep }: StepCardProps): ReactElement {
   const t = useTranslate();
   const colors = useColors();
+  const isCondensed = useIsCondensed();
   const { itinerary, session } = guidance;
   const step = getCurrentStep(guidance);
 
@@ -145,9 +146,11 @@ function StepCardContent({ guidance, showsNextStep }: StepCardProps): ReactEleme
   }
 
   const nextStep = itinerary.steps.at(step.index + 1);
-  // The wait card needs the room, and a last walk or feeder already names the destination.
+  const activity = getActivity(step);
+  const isCardFull = activity === 'waiting' || (activity === 'takingFeeder' && isCondensed);
+  // A last walk or feeder already names the destination.
   const isNextStepUseful =
-    isRidingStep(step) || (getActivity(step) !== 'waiting' && nextStep !== itinerary.steps.at(-1));
+    isRidingStep(step) || (!isCardFull && nextStep !== itinerary.steps.at(-1));
   return (
     <>
       <CurrentInstruction guidance={guidance} />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { FeederIcon } from '@/components/trip/FeederIcon';
 import { OfferedRoute } from '@/components/trip/RouteLabel';
-import { TurnIcon } from '@/components/trip/TurnIcon';
+import { ManeuverRow } from '@/components/trip/WalkStep';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
@@ -20,7 +20,6 @@ import { createStylesHook } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { describeFeeder, describePickup, listFeederAdvice } from '@/i18n/describeFeeder';
 import { describeLegLength, describeWalk, listEstimateLabels } from '@/i18n/describeLeg';
-import { describeManeuver } from '@/i18n/describeManeuver';
 import { formatPlaceLabel } from '@/i18n/describePlace';
 import {
   describeBoarding,
@@ -29,7 +28,7 @@ import {
   describeRideDirection,
   describeWhereToWait,
 } from '@/i18n/describeStep';
-import { capitalizeText, formatDistance, formatFare } from '@/i18n/format';
+import { capitalizeText, formatFare } from '@/i18n/format';
 import type { Translate } from '@/i18n/translate';
 import type { ColorName } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
@@ -112,15 +111,7 @@ function StepDetails({ step, option }: { step: Step; option: TripOption }): Reac
         </AppText>
       ))}
       {getManeuvers(step).map((maneuver, index) => (
-        <View key={index} accessible style={layoutStyles.tightRow}>
-          <TurnIcon turn={maneuver.turn} size={16} color="secondaryText" />
-          <AppText variant="secondary" style={layoutStyles.fill}>
-            {describeManeuver(t, maneuver)}
-          </AppText>
-          <AppText variant="secondary" color="secondaryText" isTabular>
-            {formatDistance(maneuver.distanceM)}
-          </AppText>
-        </View>
+        <ManeuverRow key={index} maneuver={maneuver} distanceM={maneuver.distanceM} />
       ))}
     </View>
   );

@@ -102,7 +102,12 @@ export function LateNightNotice({ option }: { option: TripOption }): ReactElemen
   return (
     <View style={layoutStyles.tightRow}>
       <Icon name="moon" size={iconSizes.inline} color="warning" />
-      <AppText variant="label" color="warning" style={layoutStyles.shrink}>
+      <AppText
+        variant="label"
+        color="warning"
+        maxFontSizeMultiplier={1.3}
+        style={layoutStyles.shrink}
+      >
         {t('notices.lateNight')}
       </AppText>
     </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText, MaxFontScaleContext } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
@@ -72,7 +72,9 @@ export function FareRuleCard({ route, rule }: { route: RouteLine; rule: FareRule
         {rule.isEstimated && <Badge tone="accent" label={t('trip.estimatedFare')} />}
       </View>
       <AppText variant="body">{describeFareRule(t, rule)}</AppText>
-      <FareExampleTable examples={listFareExamples(route, rule)} />
+      <MaxFontScaleContext value={1.5}>
+        <FareExampleTable examples={listFareExamples(route, rule)} />
+      </MaxFontScaleContext>
       <AppText variant="secondary" color="secondaryText">
         {t('routes.fareSource', {
           source: translateSource(t, rule.source),

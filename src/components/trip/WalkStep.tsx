@@ -22,7 +22,7 @@ interface ManeuverRowProps {
   distanceM: number;
 }
 
-function ManeuverRow({ maneuver, distanceM }: ManeuverRowProps): ReactElement {
+export function ManeuverRow({ maneuver, distanceM }: ManeuverRowProps): ReactElement {
   const t = useTranslate();
   return (
     <View accessible style={layoutStyles.row}>
@@ -30,7 +30,7 @@ function ManeuverRow({ maneuver, distanceM }: ManeuverRowProps): ReactElement {
       <AppText variant="secondary" style={layoutStyles.fill}>
         {describeManeuver(t, maneuver)}
       </AppText>
-      <AppText variant="secondary" color="secondaryText" isTabular>
+      <AppText variant="secondary" color="secondaryText" isTabular maxFontSizeMultiplier={1.2}>
         {formatMetres(distanceM)}
       </AppText>
     </View>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { spacing } from '@/theme/metrics';
 
 import { AppText } from './AppText';
@@ -26,9 +27,10 @@ export function ListRow({
   actions,
   onPress,
 }: ListRowProps): ReactElement {
+  const isCrowded = useIsCompactLayout() && Boolean(actions);
   const content = (
     <>
-      {leading}
+      {!isCrowded && leading}
       <View style={layoutStyles.fill}>
         <AppText numberOfLines={2}>{title}</AppText>
         {subtitle ? (

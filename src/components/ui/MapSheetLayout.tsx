@@ -22,6 +22,7 @@ import { useLayoutHeight } from '@/hooks/useLayoutHeight';
 import { createStylesHook } from '@/hooks/useTheme';
 import { MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
 
+import { MaxFontScaleContext } from './AppText';
 import { BackButton } from './BackButton';
 import { layoutStyles } from './layoutStyles';
 import { IsSheetExpandedContext, SHEET_DEFAULTS, SheetToggle } from './sheetParts';
@@ -99,7 +100,7 @@ export function MapSheetLayout({
       </View>
       {footer && (
         <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
-          {footer}
+          <MaxFontScaleContext value={1.4}>{footer}</MaxFontScaleContext>
         </View>
       )}
     </View>

@@ -30,7 +30,7 @@ export function SearchField({ style, ...inputProps }: SearchFieldProps): ReactEl
         accessibilityLabel={inputProps.placeholder}
         autoCapitalize="none"
         autoCorrect={false}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={1.5}
         maxLength={MAX_QUERY_LENGTH}
         placeholderTextColor={colors.secondaryText}
         returnKeyType="search"

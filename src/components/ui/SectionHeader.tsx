@@ -23,6 +23,11 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TARGET_SIZE - spacing.xs },
-  title: { flex: 1, paddingHorizontal: spacing.gutter },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    minHeight: MIN_TARGET_SIZE - spacing.xs,
+  },
+  title: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.gutter },
 });
