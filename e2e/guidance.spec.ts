@@ -19,7 +19,7 @@ test('a played trip announces every step in order and ends in arrival', async ({
       [
         /^Walk/,
         /^Wait for/,
-        /^In .*Get off at/,
+        /^In .*Get off near La Salle/,
         /^Get ready/,
         /^Get off here\. Walk/,
         /^You have arrived/,
