@@ -22,7 +22,7 @@ test.describe('a trip from Libertad Market to Silay’s cathedral', () => {
     await expect(page.getByText(/^(Walk|Ride|Get off) /)).toContainText([
       /^Walk \d+\sm to /,
       'Ride SIL toward Silay',
-      `Get off at ${SILAY_CATHEDRAL}`,
+      'Get off at Silay Cathedral',
       `m to ${SILAY_CATHEDRAL}`,
     ]);
   });
