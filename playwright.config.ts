@@ -10,7 +10,7 @@ export default defineConfig<PhoneOptions>({
   outputDir: path.join(BUILD_DIRECTORY, 'test-results'),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  timeout: 180_000,
+  timeout: 300_000,
   expect: { timeout: 30_000 },
   globalSetup: './e2e/support/globalSetup.ts',
   use: {
