@@ -44,10 +44,10 @@ function* buildRouter(stops: LatLng[]): IncrementalTask<WalkRouter> {
     buildWalkTree: (root, maxDistanceM) => ({
       nearbyStops: findStopsAround(root, maxDistanceM),
       findWalkTo: (point) => findStraightLineWalk(root, point, maxDistanceM),
-      findDirectWalk: (point) => findStraightLineWalk(root, point, maxDistanceM),
       findWalkFrom: (point) => findStraightLineWalk(point, root, maxDistanceM),
     }),
     findWalk: findStraightLineWalk,
+    findDirectWalk: findStraightLineWalk,
     streets: null,
   };
 }

@@ -7,11 +7,12 @@ import type { StreetMap } from '@/domain/mapPack/types';
 import { createRegionLookup } from '@/domain/places/coverage';
 import { buildLandmarkIndex } from '@/domain/places/landmarkIndex';
 
+import type { SnappedPoint } from './streets/anchors';
 import { buildShortestPathTree } from './streets/shortestPaths';
 import { snapPin } from './streets/snapPin';
 import { snapRoutePoint } from './streets/snapRoutePoint';
 import { buildStopTable, collectNearbyStops } from './streets/stopTable';
-import { buildStreetGraph } from './streets/streetGraph';
+import { buildStreetGraph, getArcEnd } from './streets/streetGraph';
 import { findTreeWalk } from './streets/streetWalk';
 import { buildShoreline, type WalkContext } from './streets/walkContext';
 import type { Walk, WalkModel, WalkRouter } from './walkModel';
@@ -60,34 +61,33 @@ function* buildRouter(context: WalkContext, stops: LatLng[]): IncrementalTask<Wa
       const tree = buildShortestPathTree(context.graph, snapPin(context, root), maxDistanceM);
       return {
         nearbyStops: collectNearbyStops(context, stopTable, tree),
-        findDirectWalk: (destination) =>
-          findTreeWalk(context, tree, snapPin(context, destination), 'fromSource'),
         findWalkTo: (point) =>
           findTreeWalk(context, tree, snapRoutePoint(context, point), 'fromSource'),
         findWalkFrom: (point) =>
           findTreeWalk(context, tree, snapRoutePoint(context, point), 'toSource'),
       };
     },
-    findWalk: (from, to, maxDistanceM) => findWalk(context, from, to, maxDistanceM),
+    findWalk: (from, to, maxDistanceM) =>
+      findWalk(context, snapRoutePoint(context, from), snapRoutePoint(context, to), maxDistanceM),
+    findDirectWalk: (from, to, maxDistanceM) =>
+      findWalk(context, snapPin(context, from), snapPin(context, to), maxDistanceM),
     streets: { context, stopTable },
   };
 }
 
 function findWalk(
   context: WalkContext,
-  from: LatLng,
-  to: LatLng,
+  source: SnappedPoint,
+  target: SnappedPoint,
   maxDistanceM: number,
 ): Walk | null {
-  const source = snapRoutePoint(context, from);
-  const target = snapRoutePoint(context, to);
-  const searchWithin = (radiusM: number): Walk | null =>
-    findTreeWalk(
-      context,
-      buildShortestPathTree(context.graph, source, radiusM),
-      target,
-      'fromSource',
-    );
+  const estimateRemainingM = (arc: number): number =>
+    measurePlanarDistanceM(getArcEnd(context.streetMap.network, arc), target.position);
+
+  function searchWithin(radiusM: number): Walk | null {
+    const tree = buildShortestPathTree(context.graph, source, radiusM, estimateRemainingM);
+    return findTreeWalk(context, tree, target, 'fromSource');
+  }
 
   // The cost of a search grows with the square of its radius, so the likely radius comes first.
   const straightLineM = measurePlanarDistanceM(source.position, target.position);

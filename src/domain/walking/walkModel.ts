@@ -29,8 +29,6 @@ export interface WalkTree {
   nearbyStops: NearbyStops;
   findWalkTo: (routePoint: LatLng) => Walk | null;
   findWalkFrom: (routePoint: LatLng) => Walk | null;
-  /** Unlike a point on a route's path, `destination` can lie off the street. */
-  findDirectWalk: (destination: LatLng) => Walk | null;
 }
 
 /** Walking queries over a fixed list of stops. A walk is equally long in both directions. */
@@ -41,6 +39,8 @@ export interface WalkRouter {
   buildWalkTree: (root: LatLng, maxDistanceM: number) => WalkTree;
   /** Returns the shortest walk between two route points, or null if it exceeds `maxDistanceM`. */
   findWalk: (from: LatLng, to: LatLng, maxDistanceM: number) => Walk | null;
+  /** Like `findWalk`, between two pins. Unlike a route point, a pin can lie off the street. */
+  findDirectWalk: (from: LatLng, to: LatLng, maxDistanceM: number) => Walk | null;
   /** The street graph with the stops attached; null in the straight-line model. */
   streets: { context: WalkContext; stopTable: AttachedStops } | null;
 }

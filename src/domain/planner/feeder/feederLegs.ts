@@ -65,7 +65,7 @@ function buildApproachLegs(
   const gapM = measureDistanceM(start, end);
   if (gapM < MIN_WALK_M) return [];
   const walk =
-    walkRouter.buildWalkTree(start, gapM * MAX_APPROACH_DETOUR_RATIO).findDirectWalk(end) ??
+    walkRouter.findDirectWalk(start, end, gapM * MAX_APPROACH_DETOUR_RATIO) ??
     findStraightLineWalk(start, end, Infinity);
   return walk ? [buildWalkLeg(walk, { from, to, purpose })] : [];
 }

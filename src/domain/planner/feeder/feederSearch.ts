@@ -86,7 +86,7 @@ function findLongWalkTrips(
 function findDirectWalk({ index }: Query, ends: LegEnds): FeederTrip[] {
   const [from, to] = [ends.from, ends.to].map(toLatLng);
   if (measureDistanceM(from, to) > MAX_FEEDER_WALK_M) return [];
-  const walk = index.walkRouter.buildWalkTree(from, MAX_FEEDER_WALK_M).findDirectWalk(to);
+  const walk = index.walkRouter.findDirectWalk(from, to, MAX_FEEDER_WALK_M);
   if (!walk) return [];
   return [{ legs: [buildWalkLeg(walk, ends)], cost: walk.distanceM * WALK_COST_PER_M }];
 }

@@ -19,7 +19,7 @@ import {
 import {
   findConnectedExits,
   getArcEdge,
-  isForwardArc,
+  getArcEnd,
   NO_ARC,
 } from '@/domain/walking/streets/streetGraph';
 import type { WalkContext } from '@/domain/walking/streets/walkContext';
@@ -71,12 +71,6 @@ function getArcStreet({ streetMap }: WalkContext, arc: number): StreetLabel {
   return streetMap.getStreetLabel(streetMap.network.edges.streetIndexes[getArcEdge(arc)]);
 }
 
-function getArcEnd({ streetMap }: WalkContext, arc: number): PlanarPoint {
-  const { edges, vertices, projection } = streetMap.network;
-  const vertex = (isForwardArc(arc) ? edges.endVertices : edges.startVertices)[getArcEdge(arc)];
-  return projection.project([vertices.lats[vertex], vertices.lngs[vertex]]);
-}
-
 /**
  * Runs Dijkstra's algorithm, or A* if there is a `target`, on distances weighted by road class.
  * As on foot, a path leaves only those private streets that `source` is inside.
@@ -86,6 +80,7 @@ export function searchRoads(
   { source, mode, target, visitNode }: RoadSearch,
 ): ShortestPathTree {
   const { graph } = context;
+  const { network } = context.streetMap;
   const { firstArcs, nextArcs, targetNodes, lengthsM, exitFlags } = graph;
   const weights = ROAD_WEIGHTS_BY_MODE[mode];
   const [sourceAnchor] = source.anchors;
@@ -95,7 +90,7 @@ export function searchRoads(
 
   function enqueueArc(arc: number, distanceM: number, previous: RoadLabel | null): void {
     const keepsToMainRoads = previous !== null && previous.keepsToMainRoads;
-    const remainingM = target ? measurePlanarDistanceM(getArcEnd(context, arc), target) : 0;
+    const remainingM = target ? measurePlanarDistanceM(getArcEnd(network, arc), target) : 0;
     queue.push(
       { distanceM, arc, previous, sourceAnchor, keepsToMainRoads },
       distanceM + HEURISTIC_WEIGHT * remainingM,

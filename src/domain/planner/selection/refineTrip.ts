@@ -156,7 +156,9 @@ function shortenWalk(query: Query, pair: MeasuredRidePair): RidePair {
 function refineRidePair(query: Query, pair: RidePair): MeasuredRidePair {
   const original = measureRidePair(query, pair);
   if (original.walk === EMPTY_WALK) return original;
-  const shortened = measureRidePair(query, shortenWalk(query, original));
+  const { before, after } = shortenWalk(query, original);
+  if (before?.alight === pair.before?.alight && after?.board === pair.after?.board) return original;
+  const shortened = measureRidePair(query, { before, after });
   return shortened.cost < original.cost ? shortened : original;
 }
 

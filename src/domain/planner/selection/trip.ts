@@ -93,12 +93,8 @@ function summarizeTrip(
 export function buildWalkOnlyTrip(query: Query, maxWalkM: number): Trip | null {
   const { index, from, to } = query;
   if (measurePlanarDistanceM(from.position, to.position) > maxWalkM) return null;
-  const walkTree =
-    maxWalkM <= from.maxWalkM
-      ? from.walkTree
-      : index.walkRouter.buildWalkTree(toLatLng(from.place), maxWalkM);
-  const walk = walkTree.findDirectWalk(toLatLng(to.place));
-  if (!walk || walk.distanceM > maxWalkM) return null;
+  const walk = index.walkRouter.findDirectWalk(toLatLng(from.place), toLatLng(to.place), maxWalkM);
+  if (!walk) return null;
   return { ...summarizeTrip(query, [], [], [Math.round(walk.distanceM)]), walks: [walk] };
 }
 

@@ -1,3 +1,4 @@
+import type { PlanarPoint } from '@/domain/geo/projection';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 import type { StreetNetwork } from '@/domain/mapPack/types';
 
@@ -31,6 +32,14 @@ export function isForwardArc(arc: number): boolean {
 
 export function getEdgeArcs(edgeIndex: number): { forwardArc: number; backwardArc: number } {
   return { forwardArc: 2 * edgeIndex, backwardArc: 2 * edgeIndex + 1 };
+}
+
+export function getArcEnd(
+  { edges, vertices, projection }: StreetNetwork,
+  arc: number,
+): PlanarPoint {
+  const vertex = (isForwardArc(arc) ? edges.endVertices : edges.startVertices)[getArcEdge(arc)];
+  return projection.project([vertices.lats[vertex], vertices.lngs[vertex]]);
 }
 
 export function* buildStreetGraph(network: StreetNetwork): IncrementalTask<StreetGraph> {
