@@ -80,6 +80,17 @@ test('a pin with no mapped road within walking distance gets an estimate', () =>
   expect(getTricycleLeg(createScenario([], [5000, 9000])).isStraightLine).toBe(true);
 });
 
+test('a nearby pin on an isolated road is not reached by way of the distant jeep route', () => {
+  const longRoad = createStreet('2000,8000 > 9000,8000', { roadClass: 'secondary' });
+  const isolatedRoad = createStreet('9000,10000 > 9000,10200');
+  const scenario: Scenario = {
+    ...createScenario([longRoad, isolatedRoad], [9000, 10000]),
+    from: [9000, 8000],
+  };
+
+  expect(listFeederTrips(scenario)).toEqual(['tricycle (9000,8000)→(9000,10000) 2600 m']);
+});
+
 test('a tricycle is not hired for a few steps between two walks', () => {
   const scenario: Scenario = { ...createScenario([], [3100, 8060]), from: [2000, 9200] };
 

@@ -13,7 +13,7 @@ import type { WalkContext } from '@/domain/walking/streets/walkContext';
 
 import type { RouteIndex } from '../routeIndex';
 import type { FeederLeg } from '../types';
-import { isOnRoad, searchRoads, snapToRoad } from './roadSearch';
+import { findIsolatedRoads, isOnRoad, searchRoads, snapToRoad } from './roadSearch';
 
 /** Road length over the straight line. The median to remote places around Bacolod is 1.27. */
 export const ROAD_DETOUR_RATIO = 1.3;
@@ -66,7 +66,7 @@ function traceDrive(context: WalkContext, tree: ShortestPathTree, end: SnappedPo
   return { costM: path.distanceM, geometry: joinSections(sections), isStraightLine: false };
 }
 
-function findRoadDrive(
+function searchDrive(
   context: WalkContext,
   mode: FeederLeg['mode'],
   [source, target]: SnappedPoint[],
@@ -85,26 +85,38 @@ function findRoadDrive(
   return traceDrive(context, tree, target);
 }
 
+function findRoadDrive(
+  context: WalkContext,
+  mode: FeederLeg['mode'],
+  [from, to]: LatLng[],
+  maxCostM: number,
+): Drive | null {
+  const source = snapToRoad(context, from);
+  const target = snapToRoad(context, to);
+  if (!source || !target) return estimateDrive(from, to);
+
+  const drive = searchDrive(context, mode, [source, target], maxCostM);
+  if (drive) return drive;
+  const mayHaveLongerRoad =
+    maxCostM < Infinity && [source, target].every((end) => !findIsolatedRoads(context, end));
+  return mayHaveLongerRoad ? null : estimateDrive(from, to);
+}
+
 /**
  * Returns the drive between two points, or null if it exceeds `maxCostM`. It is an estimate where
  * no mapped road connects them.
  */
 export function findDrive(
-  { walkRouter }: RouteIndex,
+  { walkRouter: { streets } }: RouteIndex,
   mode: FeederLeg['mode'],
   [from, to]: LatLng[],
   maxCostM = Infinity,
 ): Drive | null {
   if (measureDistanceM(from, to) > maxCostM) return null;
-  const context = walkRouter.streets?.context;
-  const source = context && snapToRoad(context, from);
-  const target = context && snapToRoad(context, to);
-  const drive =
-    source && target
-      ? findRoadDrive(context, mode, [source, target], maxCostM)
-      : estimateDrive(from, to);
-  if (!drive) return maxCostM === Infinity ? estimateDrive(from, to) : null;
-  return drive.costM <= maxCostM ? drive : null;
+  const drive = streets
+    ? findRoadDrive(streets.context, mode, [from, to], maxCostM)
+    : estimateDrive(from, to);
+  return drive && drive.costM <= maxCostM ? drive : null;
 }
 
 function estimateDriveTree(

@@ -145,7 +145,10 @@ export function snapToRoad(context: WalkContext, point: LatLng): SnappedPoint | 
 }
 
 /** Returns every road that `source` reaches, or null if it reaches the wider network. */
-function findIsolatedRoads(context: WalkContext, source: SnappedPoint): ShortestPathTree | null {
+export function findIsolatedRoads(
+  context: WalkContext,
+  source: SnappedPoint,
+): ShortestPathTree | null {
   let nodeCount = 0;
   let isConnected = false;
   const tree = searchRoads(context, {
