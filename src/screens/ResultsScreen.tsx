@@ -1,13 +1,15 @@
-import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
-import { TripMap } from '@/components/map/TripMap';
+import { TripMap, type TripMapProps } from '@/components/map/TripMap';
 import { EndpointProblems } from '@/components/plan/TripForm';
 import { EndpointBar } from '@/components/results/EndpointBar';
 import { NoTripState } from '@/components/results/NoTripState';
 import { OptionCard } from '@/components/results/OptionCard';
 import { OptionsSheet } from '@/components/results/OptionsSheet';
 import { ResultsHeader } from '@/components/results/ResultsHeader';
+import { useOptionSelection, type OptionSelection } from '@/components/results/useOptionSelection';
 import { useTripResults, type TripResults } from '@/components/results/useTripResults';
 import { MapSheetLayout, type MapSheetHandle } from '@/components/ui/MapSheetLayout';
 import { sumBy } from '@/domain/collections';
@@ -39,13 +41,13 @@ function describeResults(t: Translate, { status, options }: TripResults): string
 
 interface OptionListProps {
   options: TripOption[];
-  selectedOptionId: string | null;
+  selection: OptionSelection;
   onOpen: (optionId: string) => void;
   onShowOnMap: (optionId: string) => void;
 }
 
 /** Applies the rider's vehicle choices below the screen, so that a toggle does not reach the map. */
-function OptionList({ options, selectedOptionId, ...handlers }: OptionListProps): ReactElement[] {
+function OptionList({ options, ...cardProps }: OptionListProps): ReactElement[] {
   const overrides = useAppStore('trip', (state) => state.vehicleOverrides);
   const ridePreference = useAppStore('preferences', (state) => state.ridePreference);
   const pricedOptions = useMemo(
@@ -53,14 +55,18 @@ function OptionList({ options, selectedOptionId, ...handlers }: OptionListProps)
     [options, overrides, ridePreference],
   );
   return pricedOptions.map((option) => (
-    <OptionCard
-      key={option.id}
-      option={option}
-      options={pricedOptions}
-      isSelected={option.id === selectedOptionId}
-      {...handlers}
-    />
+    <OptionCard key={option.id} option={option} options={pricedOptions} {...cardProps} />
   ));
+}
+
+interface ResultsMapProps extends Omit<TripMapProps, 'selectedOptionId'> {
+  selection: OptionSelection;
+}
+
+/** Follows the selection after the cards have shown it, because naming a trip's stops takes time. */
+function ResultsMap({ selection, ...mapProps }: ResultsMapProps): ReactElement {
+  const selectedOptionId = useStore(selection, (state) => state.selectedOption?.id ?? null);
+  return <TripMap {...mapProps} selectedOptionId={useDeferredValue(selectedOptionId)} />;
 }
 
 interface Endpoints {
@@ -76,34 +82,27 @@ function Results({ from, to }: Endpoints): ReactElement {
   const layoutRef = useRef<MapSheetHandle>(null);
   const [isOptionsSheetOpen, setIsOptionsSheetOpen] = useState(false);
   const [detourEndpoints, setDetourEndpoints] = useState<Endpoints>();
-  const [chosenOption, setChosenOption] = useState<TripOption>();
   const openOption = useAppStore('trip', (state) => state.openOption);
 
   const results = useTripResults(detourEndpoints?.from === from && detourEndpoints.to === to);
   const { noTripCause } = results;
   const options = noTripCause ? results.feederOptions : results.options;
-  // A new search returns new objects, so its selection starts at the recommended option.
-  const selectedOption = options.find((option) => option === chosenOption) ?? options.at(0);
-  const selectedOptionId = selectedOption?.id ?? null;
+  const selection = useOptionSelection(options);
 
-  const showOnMap = useCallback(
-    (optionId: string) => {
-      playHaptic('selection');
-      setChosenOption(options.find(({ id }) => id === optionId));
-      layoutRef.current?.collapseSheet();
-    },
-    [options, playHaptic],
-  );
-  const openTripDetail = useCallback(
-    (optionId: string) => {
-      const option = options.find(({ id }) => id === optionId);
-      if (!option) return;
-      setChosenOption(option);
-      openOption(option);
-      navigation.navigate('TripDetail');
-    },
-    [options, openOption, navigation],
-  );
+  function showOnMap(optionId: string): void {
+    playHaptic('selection');
+    selection.getState().selectOption(optionId);
+    layoutRef.current?.collapseSheet();
+  }
+
+  function openTripDetail(optionId: string): void {
+    const option = options.find(({ id }) => id === optionId);
+    if (!option) return;
+    selection.getState().selectOption(optionId);
+    openOption(option);
+    navigation.navigate('TripDetail');
+  }
+
   const openOptionsSheet = (): void => setIsOptionsSheetOpen(true);
 
   return (
@@ -112,11 +111,11 @@ function Results({ from, to }: Endpoints): ReactElement {
         ref={layoutRef}
         collapsedFraction={getSheetFraction(results)}
         renderMap={(padding) => (
-          <TripMap
+          <ResultsMap
             from={from}
             to={to}
             options={options}
-            selectedOptionId={selectedOptionId}
+            selection={selection}
             showsNetwork={results.options.length === 0}
             padding={padding}
             onSelectOption={showOnMap}
@@ -126,7 +125,7 @@ function Results({ from, to }: Endpoints): ReactElement {
       >
         <ResultsHeader
           title={describeResults(t, results)}
-          selectedOption={selectedOption}
+          selection={selection}
           onOpenOptions={openOptionsSheet}
         />
         {noTripCause && (
@@ -144,7 +143,7 @@ function Results({ from, to }: Endpoints): ReactElement {
           )}
           <OptionList
             options={options}
-            selectedOptionId={selectedOptionId}
+            selection={selection}
             onOpen={openTripDetail}
             onShowOnMap={showOnMap}
           />

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
 import { toLatLng } from '@/domain/geo/coordinates';
@@ -20,7 +20,7 @@ import { useTripOverlays } from './useTripOverlays';
 const MAX_FIT_ZOOM = 17;
 const NO_LEGS: Leg[] = [];
 
-interface TripMapProps {
+export interface TripMapProps {
   from: PlaceRef;
   to: PlaceRef;
   options: TripOption[];
@@ -32,7 +32,7 @@ interface TripMapProps {
 }
 
 /** The selected option over the faded rides of the others. */
-export function TripMap({
+export const TripMap = memo(function TripMap({
   from,
   to,
   options,
@@ -76,4 +76,4 @@ export function TripMap({
       onPress={onSelectOption && selectPressedOption}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ServiceNotices } from '@/components/notices/TravelNotices';
@@ -23,6 +23,7 @@ import { formatArrivalTime, formatDuration } from '@/i18n/format';
 import { iconSizes, radii, spacing } from '@/theme/metrics';
 
 import { OptionLegs } from './OptionLegs';
+import { useIsSelected, type OptionSelection } from './useOptionSelection';
 
 const RIDE_ORDINALS = ['first', 'second', 'third'] as const;
 
@@ -129,15 +130,16 @@ function RideVehicleChoice({ option, ride }: { option: TripOption; ride: RideLeg
   );
 }
 
-function MapButton({
-  isSelected,
-  onPress,
-}: {
-  isSelected: boolean;
+interface SelectableProps {
+  selection: OptionSelection;
+  optionId: string;
   onPress: () => void;
-}): ReactElement {
+}
+
+function MapButton({ selection, optionId, onPress }: SelectableProps): ReactElement {
   const t = useTranslate();
   const styles = useStyles();
+  const isSelected = useIsSelected(selection, optionId);
   const color = isSelected ? 'onAccent' : 'accent';
   return (
     <Touchable
@@ -160,17 +162,38 @@ function MapButton({
   );
 }
 
+interface CardFrameProps extends SelectableProps {
+  children: ReactNode;
+}
+
+/** The whole card opens the trip; a screen reader gets that action once, from the summary. */
+function CardFrame({ selection, optionId, onPress, children }: CardFrameProps): ReactElement {
+  const styles = useStyles();
+  const isSelected = useIsSelected(selection, optionId);
+  return (
+    <Touchable
+      accessible={false}
+      accessibilityLabel=""
+      role="none"
+      tabIndex={-1}
+      onPress={onPress}
+      style={[styles.card, isSelected && styles.selectedCard]}
+    >
+      {children}
+    </Touchable>
+  );
+}
+
 interface OptionCardProps extends OptionProps {
-  isSelected: boolean;
+  selection: OptionSelection;
   onOpen: (optionId: string) => void;
   onShowOnMap: (optionId: string) => void;
 }
 
-/** Memoised, so that a change of selection renders only the two cards that it affects. */
-export const OptionCard = memo(function OptionCard({
+export function OptionCard({
   option,
   options,
-  isSelected,
+  selection,
   onOpen,
   onShowOnMap,
 }: OptionCardProps): ReactElement {
@@ -189,27 +212,23 @@ export const OptionCard = memo(function OptionCard({
   }
 
   return (
-    // The whole card opens the trip; a screen reader gets that action once, from the summary.
-    <Touchable
-      accessible={false}
-      accessibilityLabel=""
-      role="none"
-      tabIndex={-1}
-      onPress={openOption}
-      style={[styles.card, isSelected && styles.selectedCard]}
-    >
+    <CardFrame selection={selection} optionId={option.id} onPress={openOption}>
       <OptionSummary option={option} options={options} onPress={openOption} />
       <ServiceNotices routeIds={getOfferedRouteIds(option)} style={styles.notices} />
       {rows.slice(0, -1)}
       <View style={[styles.line, styles.footer, rows.length > 0 && styles.filledFooter]}>
         {rows.at(-1)}
         {options.length > 1 && (
-          <MapButton isSelected={isSelected} onPress={() => onShowOnMap(option.id)} />
+          <MapButton
+            selection={selection}
+            optionId={option.id}
+            onPress={() => onShowOnMap(option.id)}
+          />
         )}
       </View>
-    </Touchable>
+    </CardFrame>
   );
-});
+}
 
 const useStyles = createStylesHook((colors) => ({
   card: {

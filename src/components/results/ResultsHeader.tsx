@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { LateNightNotice } from '@/components/notices/TravelNotices';
 import { AppText } from '@/components/ui/AppText';
@@ -7,12 +8,13 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import type { TripOption } from '@/domain/planner/types';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useTranslate } from '@/hooks/useTranslate';
 import { spacing } from '@/theme/metrics';
+
+import type { OptionSelection } from './useOptionSelection';
 
 /** Each setting that makes the results differ from the default ones. */
 function SettingBadges({ isDetour }: { isDetour: boolean }): ReactElement | null {
@@ -42,17 +44,18 @@ function SettingBadges({ isDetour }: { isDetour: boolean }): ReactElement | null
 
 interface ResultsHeaderProps {
   title: string;
-  selectedOption: TripOption | undefined;
+  selection: OptionSelection;
   onOpenOptions: () => void;
 }
 
 export function ResultsHeader({
   title,
-  selectedOption,
+  selection,
   onOpenOptions,
 }: ResultsHeaderProps): ReactElement {
   const label = useTranslate()('results.options.title');
   const isCompact = useIsCompactLayout();
+  const selectedOption = useStore(selection, (state) => state.selectedOption);
   useAnnouncement(title);
 
   return (

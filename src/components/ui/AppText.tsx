@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactElement } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useColors } from '@/hooks/useTheme';
@@ -16,6 +16,12 @@ interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
+/** Prevents a line break between a number and its unit. */
+function joinUnits(children: ReactNode): ReactNode {
+  if (typeof children !== 'string') return children;
+  return children.replace(/(\d) (m|km|min)\b/g, '$1\u00a0$2');
+}
+
 export function AppText({
   variant = 'row',
   color = 'text',
@@ -23,6 +29,7 @@ export function AppText({
   isCentered,
   maxFontSizeMultiplier,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactElement {
   const colors = useColors();
@@ -38,7 +45,9 @@ export function AppText({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {joinUnits(children)}
+    </Text>
   );
 }
 

@@ -2,6 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import {
   useCallback,
+  useDeferredValue,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -58,6 +59,8 @@ export function MapSheetLayout({
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const [topBarHeight, onTopBarLayout] = useLayoutHeight(MIN_TARGET_SIZE);
+  // The rider waits for the sheet, so the map mounts in a second render.
+  const showsMap = useDeferredValue(true, false);
 
   const topOffset = insets.top + spacing.sm;
   const collapsedHeight = Math.round(useSafeAreaFrame().height * collapsedFraction);
@@ -71,7 +74,7 @@ export function MapSheetLayout({
   return (
     <View style={layoutStyles.fill}>
       <View style={layoutStyles.fill}>
-        {renderMap(mapPadding)}
+        {showsMap && renderMap(mapPadding)}
         <View
           onLayout={onTopBarLayout}
           style={[layoutStyles.row, styles.topBar, { top: topOffset }]}
