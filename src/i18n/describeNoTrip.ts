@@ -30,6 +30,8 @@ export function describeNoTrip(t: Translate, cause: NoTripCause): string {
         .join(' ');
     case 'avoidedRoutes':
       return t('results.noTrip.avoidedRoutes', { count: cause.avoidedRouteCount });
+    case 'noMappedPath':
+      return t('results.noTrip.noMappedPath', { distance: formatDistance(cause.straightLineM) });
     case 'detourOnly':
     case 'noConnection':
       return t(`results.noTrip.${cause.kind}`);

@@ -55,6 +55,7 @@ function useRecoveryActions({
     case 'tooFarFromRoute':
       return cause.distantEndpoints.map(({ endpoint }) => createMoveAction(endpoint));
     case 'noConnection':
+    case 'noMappedPath':
       return [createMoveAction('from'), createMoveAction('to')];
     case 'avoidedRoutes':
       return cause.hasDetour ? [reviewAction, detourAction] : [reviewAction];

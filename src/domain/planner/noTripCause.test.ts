@@ -1,5 +1,6 @@
 import type { RouteLine } from '@/domain/dataset/types';
 import { createLandmark } from '@test/fixtures/dataset';
+import { createStreet, createWalkModel } from '@test/fixtures/streetWalks';
 import { createOneWay, planScenario } from '@test/planner/tinyNetwork';
 
 const routes = [createOneWay('A', [0, 0], [3000, 0])];
@@ -26,6 +27,18 @@ test('both pins are named when both are distant', () => {
       { endpoint: 'to', nearestRouteDistanceM: 2000 },
     ],
   });
+});
+
+test('nearby pins that only a long road connects are named as such', () => {
+  const streets = [createStreet('0,3000 > 0,0 > 300,0 > 300,3000')];
+  const walkModel = createWalkModel({ streets });
+
+  expect(planScenario({ routes, walkModel, from: [0, 3000], to: [300, 3000] }).noTripCause).toEqual(
+    {
+      kind: 'noMappedPath',
+      straightLineM: expect.closeTo(300, 0) as number,
+    },
+  );
 });
 
 test('avoided routes are counted when they are the cause', () => {

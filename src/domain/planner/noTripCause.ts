@@ -1,11 +1,12 @@
 import { measurePlanarDistanceM } from '@/domain/geo/projection';
 
-import { MAX_ACCESS_WALK_M } from './limits';
+import { MAX_ACCESS_WALK_M, MAX_LONG_WALK_M } from './limits';
 import { SAMPLE_SPACING_M } from './network/buildTracks';
 import { projectOntoTrack } from './network/trackGeometry';
 import type { Pattern, PatternStop } from './network/types';
 import type { Query } from './query';
 import { findAllDrafts, resolveDraft } from './selection/findTrips';
+import { buildWalkOnlyTrip } from './selection/trip';
 import type { DistantEndpoint, Endpoint, NoTripCause } from './types';
 
 const ENDPOINTS: Endpoint[] = ['from', 'to'];
@@ -52,6 +53,11 @@ export function findNoTripCause(query: Query): NoTripCause {
     return { kind: 'avoidedRoutes', avoidedRouteCount, hasDetour };
   }
   if (hasDetour) return { kind: 'detourOnly' };
+
+  const straightLineM = measurePlanarDistanceM(query.from.position, query.to.position);
+  if (straightLineM <= MAX_ACCESS_WALK_M && !buildWalkOnlyTrip(query, MAX_LONG_WALK_M)) {
+    return { kind: 'noMappedPath', straightLineM };
+  }
 
   const distantEndpoints = ENDPOINTS.filter(
     (endpoint) => query[endpoint].shortestWalkM > MAX_ACCESS_WALK_M,

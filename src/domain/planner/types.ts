@@ -144,6 +144,7 @@ export type NoTripCause =
   | { kind: 'tooFarFromRoute'; distantEndpoints: DistantEndpoint[] }
   | { kind: 'avoidedRoutes'; avoidedRouteCount: number; hasDetour: boolean }
   | { kind: 'detourOnly' }
+  | { kind: 'noMappedPath'; straightLineM: number }
   | { kind: 'noConnection' };
 
 export interface PlanResult {

@@ -76,6 +76,8 @@ export const resultsMessages = defineMessages({
       detourOnly: 'The only jeeps between these places go a long way round.',
       noConnection:
         'Up to three rides do not connect these places. Try moving a pin closer to a main road.',
+      noMappedPath:
+        'These places are only %{distance} apart, but our map shows no short way between them. Ask someone nearby for a shortcut.',
       movePin: { from: 'Move the start pin', to: 'Move the destination pin' },
       feederTitle: 'You can still get there',
       reviewAvoided: 'Review avoided routes',
@@ -157,6 +159,8 @@ export const resultsMessages = defineMessages({
       detourOnly: 'Malayo ang ikot ng mga jeep sa pagitan ng dalawang lugar na ito.',
       noConnection:
         'Hindi ito maaabot sa loob ng tatlong sakay. Subukang ilapit ang pin sa pangunahing kalsada.',
+      noMappedPath:
+        '%{distance} lang ang layo ng dalawang lugar, pero walang maikling daan sa aming mapa. Magtanong sa malapit kung may shortcut.',
       movePin: { from: 'Ilipat ang panggagalingan', to: 'Ilipat ang pupuntahan' },
       feederTitle: 'Makakarating ka pa rin',
       reviewAvoided: 'Tingnan ang mga iniiwasan',
@@ -238,6 +242,8 @@ export const resultsMessages = defineMessages({
       detourOnly: 'Malayo ang libot sang mga jeep sa tunga sining duha ka lugar.',
       noConnection:
         'Indi ini malab-ot sa sulod sang tatlo ka sakay. Ipalapit ang pin sa dako nga dalan.',
+      noMappedPath:
+        '%{distance} lang ang kalayuon sang duha ka lugar, pero wala sing malapit nga alagyan sa amon mapa. Mamangkot sa malapit kon may laktudan.',
       movePin: { from: 'Isaylo ang halinan', to: 'Isaylo ang kadtuan' },
       feederTitle: 'Makaabot ka gihapon',
       reviewAvoided: 'Tan-awa ang mga ginalikawan',

@@ -97,26 +97,27 @@ function findRoadDrive(
 
   const drive = searchDrive(context, mode, [source, target], maxCostM);
   if (drive) return drive;
-  const mayHaveLongerRoad =
-    maxCostM < Infinity && [source, target].every((end) => !findIsolatedRoads(context, end));
-  return mayHaveLongerRoad ? null : estimateDrive(from, to);
+  const isIsolated = [source, target].some((end) => findIsolatedRoads(context, end));
+  return isIsolated ? estimateDrive(from, to) : null;
 }
 
-/**
- * Returns the drive between two points, or null if it exceeds `maxCostM`. It is an estimate where
- * no mapped road connects them.
- */
-export function findDrive(
+/** Like `findDrive`, but returns null if the drive exceeds `maxCostM`. */
+export function findDriveWithin(
   { walkRouter: { streets } }: RouteIndex,
   mode: FeederLeg['mode'],
   [from, to]: LatLng[],
-  maxCostM = Infinity,
+  maxCostM: number,
 ): Drive | null {
   if (measureDistanceM(from, to) > maxCostM) return null;
   const drive = streets
     ? findRoadDrive(streets.context, mode, [from, to], maxCostM)
     : estimateDrive(from, to);
   return drive && drive.costM <= maxCostM ? drive : null;
+}
+
+/** Returns the drive between two points. It is an estimate where no mapped road connects them. */
+export function findDrive(index: RouteIndex, mode: FeederLeg['mode'], [from, to]: LatLng[]): Drive {
+  return findDriveWithin(index, mode, [from, to], Infinity) ?? estimateDrive(from, to);
 }
 
 function estimateDriveTree(

@@ -11,7 +11,7 @@ import { ALTERNATIVE_MARGIN, findTrips } from '../selection/findTrips';
 import type { Trip } from '../selection/trip';
 import { isRideLeg } from '../tripOption';
 import type { FeederLeg, Leg, Waypoint } from '../types';
-import { findDrive, reverseDrive } from './drives';
+import { findDriveWithin, reverseDrive } from './drives';
 import { buildTricycleLegs, type LegEnds } from './feederLegs';
 import {
   addTricycle,
@@ -99,8 +99,8 @@ function findDirectTricycle(query: Query, ends: LegEnds, knownTrips: FeederTrip[
   const maxCostM = Math.max(breakEvenM, MAX_SHORT_TRICYCLE_M);
   // A search that starts in the countryside reaches its limit before the dense streets.
   const drive = canWalkToRoute(query, query.from)
-    ? reverseDrive(findDrive(index, 'tricycle', [to, from], maxCostM))
-    : findDrive(index, 'tricycle', [from, to], maxCostM);
+    ? reverseDrive(findDriveWithin(index, 'tricycle', [to, from], maxCostM))
+    : findDriveWithin(index, 'tricycle', [from, to], maxCostM);
   if (!drive) return [];
   const cost = (TRICYCLE_BOARDING_M + drive.costM) * WALK_COST_PER_M;
   return [{ legs: buildTricycleLegs(index, drive, ends), cost }];

@@ -185,6 +185,13 @@ describe('a connection', () => {
     ]);
   });
 
+  test('by tricycle drives on from its pickup to the jeep', () => {
+    const pickup = createLandmark('Depot', 300, 7000);
+    const connections = [{ ...createConnection('tricycle', 7000), pickup }];
+    const [trip] = listFeederTrips({ ...REMOTE_TRIP, connections, from: [2000, 8000], to: [0, 0] });
+    expect(trip).toMatch(/^tricycle \(2000,8000\)→\(0,\d+\) \d+ m ~ A /);
+  });
+
   test('replaces a long walk that only a straight line supports', () => {
     const routes = [createTwoWay('A', [0, 0], [0, 8000], [800, 8000])];
     const trips = listVehicles({ routes, connections: [createConnection('tricycle', 7000)] });

@@ -8,7 +8,7 @@ import { COST_PER_POINT, WALK_COST_PER_M } from '../cost';
 import { MAX_ACCESS_WALK_M, MAX_DETOUR_RATIO } from '../limits';
 import { buildEndpointWaypoint } from '../options/waypoints';
 import { resolveEndpoint, type Query, type QueryEndpoint } from '../query';
-import { isRideLeg } from '../tripOption';
+import { isRideLeg, isWalkLeg } from '../tripOption';
 import type { Endpoint, Leg, TripOption, Waypoint } from '../types';
 import { findDrive } from './drives';
 import { addApproachLegs, buildFeederLeg } from './feederLegs';
@@ -29,6 +29,7 @@ const CONNECTION_COST_PER_M: Record<Connection['mode'], number> = {
 
 /** The legs of a connection, if one is used, and the point from which the rest is planned. */
 interface TripEnd extends FeederTrip {
+  connection: Connection | null;
   endpoint: QueryEndpoint;
 }
 
@@ -36,22 +37,43 @@ function toWaypoint({ name, lat, lng }: Connection['place']): Waypoint {
   return buildEndpointWaypoint({ label: name, lat, lng, source: 'search' });
 }
 
-function buildConnectionEnd(query: Query, side: Endpoint, connection: Connection): TripEnd[] {
+/** Returns the legs between the endpoint at `side` and `pickup`, in travel order. */
+function buildConnectionLegs(
+  query: Query,
+  side: Endpoint,
+  connection: Connection,
+  pickup: Waypoint,
+): Leg[] {
   const { index } = query;
   const { mode } = connection;
   const pin = buildEndpointWaypoint(query[side].place);
-  const pickup = toWaypoint(connection.pickup);
   // A tricycle goes to the rider's own pin.
   const terminus = { tricycle: pin, shuttle: toWaypoint(connection.place) }[mode];
   const [from, to] = side === 'from' ? [terminus, pickup] : [pickup, terminus];
   const drive = findDrive(index, mode, [from, to].map(toLatLng));
-  if (!drive) return [];
 
   const purpose = side === 'from' ? 'access' : 'egress';
   const leg = buildFeederLeg(index, drive, { from, to, purpose }, connection);
-  const legs = addApproachLegs(index, leg, side === 'from' ? [pin, pickup] : [pickup, pin]);
-  const cost = sumDistancesM(legs) * CONNECTION_COST_PER_M[mode];
-  return [{ legs, cost, endpoint: resolveEndpoint(index, pickup, MAX_ACCESS_WALK_M) }];
+  return addApproachLegs(index, leg, side === 'from' ? [pin, pickup] : [pickup, pin]);
+}
+
+function buildConnectionEnd(query: Query, side: Endpoint, connection: Connection): TripEnd {
+  const pickup = toWaypoint(connection.pickup);
+  const legs = buildConnectionLegs(query, side, connection, pickup);
+  return {
+    legs,
+    connection,
+    cost: sumDistancesM(legs) * CONNECTION_COST_PER_M[connection.mode],
+    endpoint: resolveEndpoint(query.index, pickup, MAX_ACCESS_WALK_M),
+  };
+}
+
+/** Puts the legs of `start` before `legs`. A hired tricycle drives on in place of a first walk. */
+function prependStart(query: Query, start: TripEnd, legs: Leg[]): Leg[] {
+  const firstLeg = legs.at(0);
+  return start.connection?.mode === 'tricycle' && firstLeg && isWalkLeg(firstLeg)
+    ? [...buildConnectionLegs(query, 'from', start.connection, firstLeg.to), ...legs.slice(1)]
+    : [...start.legs, ...legs];
 }
 
 function listTripEnds(query: Query, side: Endpoint): TripEnd[] {
@@ -61,8 +83,8 @@ function listTripEnds(query: Query, side: Endpoint): TripEnd[] {
       ({ place }) =>
         measureDistanceM(toLatLng(place), toLatLng(endpoint.place)) <= CONNECTION_RADIUS_M,
     )
-    .flatMap((connection) => buildConnectionEnd(query, side, connection));
-  return [{ legs: [], cost: 0, endpoint }, ...connectionEnds];
+    .map((connection) => buildConnectionEnd(query, side, connection));
+  return [{ legs: [], cost: 0, connection: null, endpoint }, ...connectionEnds];
 }
 
 function joinTripEnds(query: Query, start: TripEnd, end: TripEnd): FeederTrip[] {
@@ -78,7 +100,7 @@ function joinTripEnds(query: Query, start: TripEnd, end: TripEnd): FeederTrip[] 
   return findFeederTrips({ ...query, from, to }, end.legs.length > 0 ? 'access' : 'egress')
     .filter(({ legs }) => sumDistancesM(legs) <= maxRemainingM)
     .map(({ legs, cost }) => ({
-      legs: [...start.legs, ...legs, ...end.legs],
+      legs: [...prependStart(query, start, legs), ...end.legs],
       cost: start.cost + cost + end.cost,
     }));
 }
