@@ -2,6 +2,7 @@ import {
   createRideLeg,
   createWalkLeg,
   GuidedTrip,
+  ON_FOOT,
   startRiding,
   WEAK_FIX,
 } from '@test/fixtures/guidedTrip';
@@ -48,6 +49,11 @@ describe('the instruction to get off', () => {
 
   test('ends after 30 s', () => {
     expect(reachShortTransfer().advanceTime(30).session.isAlighting).toBe(false);
+  });
+
+  test('ends when the rider has walked away from the drop-off', () => {
+    const trip = startRiding().driveTo(0, 3000).moveTo(60, 3000, ON_FOOT);
+    expect(trip.moveTo(65, 3000, ON_FOOT).session.isAlighting).toBe(false);
   });
 
   test('ends when the rider boards the next jeep', () => {

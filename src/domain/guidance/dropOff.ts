@@ -8,7 +8,7 @@ import { measureDistanceM } from '@/domain/geo/distance';
 
 import { isNearPath } from './matchPath';
 import type { Position } from './position';
-import { LONG_STOP_S } from './thresholds';
+import { LONG_STOP_S, ON_PATH_DISTANCE_M } from './thresholds';
 import type { DropOff, RideStep } from './types';
 
 /** The least time in which a rider gets off one vehicle and onto the next. */
@@ -76,6 +76,11 @@ export function createDropOff(ride: RideStep, position: Position, isSeen: boolea
   const minStopS = position.motion === 'unknown' ? MIN_TRANSFER_S : 0;
   const stopDurationS = isSeen ? Math.max(minStopS, estimateSlowDurationS(position)) : Infinity;
   return { ride, timeS: position.timeS, stopDurationS };
+}
+
+export function hasWalkedAway(ride: RideStep, position: Position): boolean {
+  const distanceM = measureDistanceM(findNearestDropOff(ride, position), position.point);
+  return position.motion === 'walking' && distanceM > ON_PATH_DISTANCE_M + position.toleranceM;
 }
 
 export function mayHaveAlighted(dropOff: DropOff | null): boolean {

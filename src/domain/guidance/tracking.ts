@@ -1,6 +1,6 @@
 /** Follows the rider from one position to the next. */
 import { isOffLeg, updateDeviation } from './deviation';
-import { createDropOff, updateDropOff } from './dropOff';
+import { createDropOff, hasWalkedAway, updateDropOff } from './dropOff';
 import { applyMatches, createProgress, updateProgress } from './legProgress';
 import { locateRider } from './locateRider';
 import { isNearPath, isOnPath, matchPath, mayFollowPath } from './matchPath';
@@ -144,7 +144,11 @@ export function trackPosition(
   const progress = updateTrackedProgress(previousStep, previous, position);
   const dropOff = previous.dropOff && updateDropOff(previous.dropOff, position);
   const searchRange = widenSearchRange(previous.searchRange, progress, position);
-  const session = updateStep(itinerary, { ...previous, progress, dropOff, searchRange }, position);
+  const { previousRide } = previousStep;
+  const isAlighting =
+    previous.isAlighting && !(previousRide && hasWalkedAway(previousRide, position));
+  const moved = { ...previous, progress, dropOff, searchRange, isAlighting };
+  const session = updateStep(itinerary, moved, position);
 
   const step = itinerary.steps[session.trackedStepIndex];
   const { deviation, overrunM } = updateDeviation(step, session, position);
