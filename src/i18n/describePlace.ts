@@ -23,6 +23,12 @@ export function formatSavedAddress(t: Translate, { address, addressParts }: Save
   return addressParts ? formatAddress(t, addressParts) : address;
 }
 
+/** Formats the address of the place called `name`, without "near" that place itself. */
+export function formatPlaceAddress(t: Translate, name: string, address: Address): string {
+  const landmarkName = address.landmarkName === name ? null : address.landmarkName;
+  return formatAddress(t, { ...address, landmarkName });
+}
+
 /** Words where a match is. The street that the query gave takes precedence over the nearest. */
 export function formatMatchAddress(
   t: Translate,

@@ -19,8 +19,8 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useScheme } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
-import { createAddressedPlace, formatMatchAddress } from '@/i18n/describePlace';
-import { formatAddress, formatDistance } from '@/i18n/format';
+import { createAddressedPlace, formatMatchAddress, formatPlaceAddress } from '@/i18n/describePlace';
+import { formatDistance } from '@/i18n/format';
 import { mapColorsByScheme, placeColorNames } from '@/theme/mapColors';
 import { radii } from '@/theme/metrics';
 
@@ -163,7 +163,7 @@ export function PastedPlaceRow({ match, picker }: MatchRowProps): ReactElement {
     <PlaceRow
       place={pin || toPlainPlace(match)}
       category={null}
-      subtitle={pin ? match.label : formatAddress(t, address ?? match)}
+      subtitle={pin ? match.label : formatPlaceAddress(t, match.label, address ?? match)}
       picker={picker}
     />
   );

@@ -49,6 +49,8 @@ test.each([
   'https://waze.com/ul?ll=10.678945%2C122.951921&navigate=yes',
   'https://www.waze.com/live-map/directions?to=ll.10.678945%2C122.951921',
   'https://waze.com/ul/hw9zkvb4c7',
+  'https://www.openstreetmap.org/?mlat=10.678945&mlon=122.951921#map=16/10.67/122.94',
+  'openstreetmap.org/#map=19/10.678945/122.951921&layers=T',
   'https://l.facebook.com/l.php?u=https%3A%2F%2Fmaps.google.com%2F%3Fq%3D10.678945%2C122.951921',
 ])('reads the point of %s, alone and inside a message', (text) => {
   for (const message of [text, `Kita ta 5.30 diri (${text}). Salamat!`]) {

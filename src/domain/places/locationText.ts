@@ -25,7 +25,7 @@ interface LinkTarget {
 }
 
 /** A URL, a geo: URI, or a link without its scheme, such as "maps.app.goo.gl/x". */
-const LINK = /\b(?:https?:\/\/|geo:|(?:[a-z]{1,20}\.){1,3}(?:com|gl|ly|ph|apple|codes)\/)\S+/gi;
+const LINK = /\b(?:https?:\/\/|geo:|(?:[a-z]{1,20}\.){1,3}(?:com|org|gl|ly|ph|apple|codes)\/)\S+/gi;
 const TRAILING_PUNCTUATION = /[.,;!?)"'”>]+$/;
 
 /** Parameters of Google, Apple and Waze links and of geo: URIs, in order of precedence. */
@@ -101,6 +101,7 @@ function readUrl(url: URL, referencePoint: LatLng): LinkTarget {
     findGooglePin(path + url.search) ??
     findPoint(getParameter(url, POINT_PARAMETERS).replace(/^ll\./, ''), referencePoint) ??
     findWazeGeohash(path) ??
+    findPoint(getOpenStreetMapPosition(url), referencePoint) ??
     (isViewport || isPlaceholder ? null : findPoint(path, referencePoint));
   return { point, name: target };
 }
@@ -121,6 +122,12 @@ function findGooglePin(data: string): LatLng | null {
   if (place) return [Number(place[1]), Number(place[2])];
   const stop = /^.*!1d(-?[\d.]+)!2d(-?[\d.]+)/.exec(data);
   return stop && [Number(stop[2]), Number(stop[1])];
+}
+
+/** Returns the marker of "?mlat=LAT&mlon=LNG", or else the view's centre of "#map=ZOOM/LAT/LNG". */
+function getOpenStreetMapPosition({ searchParams, hash }: URL): string {
+  if (searchParams.has('mlat')) return `${searchParams.get('mlat')},${searchParams.get('mlon')}`;
+  return /^#map=\d+\/([^&]+)/.exec(hash)?.[1] ?? '';
 }
 
 function findWazeGeohash(path: string): LatLng | null {
