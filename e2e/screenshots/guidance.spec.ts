@@ -4,11 +4,10 @@ import { moveRider, playOverrun, setScenario } from '../support/scenario';
 const [ACCESS_WALK, RIDE, EGRESS_WALK] = [0, 1, 2];
 
 test.describe(() => {
-  test.beforeEach(async ({ app, t, sharedServer }) => {
+  test.beforeEach(async ({ app, sharedServer }) => {
     await app.open(sharedServer);
     await app.openTrip('SM City Bacolod', 'Robinsons Place Bacolod');
-    await app.pressButton(t('trip.startGuidance'));
-    await app.pressButton(t('guidance.foregroundHint.dismiss'));
+    await app.startGuidance();
   });
 
   test('Guidance to the jeep @main', async ({ page, capture }) => {
@@ -109,4 +108,30 @@ test('Guidance on a tricycle @main', async ({ app, t, capture, sharedServer }) =
 
   await app.pressButton(t('guidance.driver.show'));
   await capture('guidance-feeder-driver-card');
+});
+
+test('Guidance on a shuttle, without the map pack', async ({ app, page, capture }) => {
+  await app.open();
+  await app.openTrip('Bacolod-Silay Airport', 'SM City Bacolod');
+  await app.startGuidance();
+  await moveRider(page, 0, 250);
+  await capture('guidance-shuttle-get-ready');
+});
+
+test('Guidance on an unconfirmed route', async ({ app, t, capture }) => {
+  await app.open();
+  await app.openTrip('BREDCO Port', 'Ceres North Terminal');
+  await app.startGuidance();
+  await app.pressButton(t('guidance.next'));
+  await capture('guidance-unconfirmed');
+});
+
+test('Guidance past a transfer', async ({ app, t, page, capture }) => {
+  await app.open();
+  await app.openTrip('SM City Bacolod', 'Murcia Town Plaza');
+  await app.startGuidance();
+  await moveRider(page, RIDE, 100);
+  await playOverrun(page, 'to');
+  await page.getByText(t('guidance.pastDropOff.title')).waitFor();
+  await capture('guidance-missed-transfer');
 });

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { toManilaDate } from '@/domain/dataset/fareRules';
 
 import { SERVER_DIRECTORY } from '../../scripts/support/paths';
+import { matchPrefix } from '../support/AppPage';
 import { test } from '../support/fixtures';
 
 test('Results with alternatives @main', async ({ app, page, t, capture, sharedServer }) => {
@@ -56,6 +57,26 @@ test('Results with feeder trips @main', async ({ app, capture, sharedServer }) =
   await capture('results-feeder-expanded');
 });
 
+test('Results between nearby pins with no mapped path', async ({
+  app,
+  page,
+  t,
+  capture,
+  sharedServer,
+}) => {
+  await app.open(sharedServer);
+  for (const [field, text] of [
+    ['from', '10.59541, 123.00406'],
+    ['to', '10.59755, 123.00287'],
+  ] as const) {
+    await app.openPlaceSearch(field);
+    await page.getByPlaceholder(/.+/).filter({ visible: true }).fill(text);
+    await app.pressButton(new RegExp(text));
+  }
+  await app.pressButton(t('plan.search'));
+  await capture('results-no-mapped-path');
+});
+
 test('Results on an unconfirmed route, late at night', async ({ app, page, capture }) => {
   await page.clock.setSystemTime('2027-01-09T22:30:00+08:00');
   await app.open();
@@ -66,7 +87,7 @@ test('Results on an unconfirmed route, late at night', async ({ app, page, captu
   await capture('results-too-close');
 });
 
-test('Plan and Results with a notice', async ({ app, t, capture, server }) => {
+test('Every screen with a notice', async ({ app, t, capture, server }) => {
   const directory = test.info().outputPath('data');
   const today = toManilaDate(Date.now());
   const text = 'Lacson Street is closed for a parade. Jeeps go by Hilado Street.';
@@ -83,6 +104,15 @@ test('Plan and Results with a notice', async ({ app, t, capture, server }) => {
   await capture('results-notice');
   await app.pressButton(`${t('notices.title', { count: 1 })}: ${text}`);
   await capture('notice-sheet');
+
+  await app.pressButton(t('common.close'));
+  await app.pressButton(matchPrefix(t('results.recommended')));
+  await capture('trip-notice');
+
+  await app.open(server);
+  await app.openTab('routes');
+  await app.pressButton(matchPrefix('2,'));
+  await capture('route-detail-notice');
 });
 
 test('Results with the only route avoided', async ({ app, t, capture }) => {

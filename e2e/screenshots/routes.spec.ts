@@ -1,7 +1,11 @@
+import { cpSync } from 'node:fs';
+import path from 'node:path';
+
 import type { Page } from '@playwright/test';
 
 import type { Translate } from '@/i18n/translate';
 
+import { SERVER_DIRECTORY } from '../../scripts/support/paths';
 import { matchPrefix, type AppPage } from '../support/AppPage';
 import { test } from '../support/fixtures';
 
@@ -71,6 +75,21 @@ test('Route detail without the map pack @main', async ({ app, page, t, capture }
 
   await scrollToHeading(page, t('routes.fares'));
   await capture('route-detail-estimated-fare');
+});
+
+test('Route detail with an upcoming fare', async ({ app, page, t, capture, server }) => {
+  const directory = test.info().outputPath('data');
+  cpSync(path.join(SERVER_DIRECTORY, 'data'), directory, { recursive: true });
+  cpSync(
+    path.join(SERVER_DIRECTORY, 'examples/fares-upcoming.csv'),
+    path.join(directory, 'fares.csv'),
+  );
+  await server.runCommand('publish', directory, '--yes');
+  await app.open(server);
+  await openRoute(app, page, t, '2');
+  await app.expandSheet();
+  await scrollToHeading(page, t('routes.fares'));
+  await capture('route-detail-upcoming-fare');
 });
 
 test('Route detail of doubtful data', async ({ app, page, t, capture }) => {

@@ -96,4 +96,10 @@ export class AppPage {
     await this.pressButton(matchPrefix(this.t('results.recommended')));
     await this.getButton(this.t('trip.startGuidance')).waitFor();
   }
+
+  /** Goes from Trip detail to Guidance, and dismisses the first trip's hint. */
+  async startGuidance(): Promise<void> {
+    await this.pressButton(this.t('trip.startGuidance'));
+    await this.pressButton(this.t('guidance.foregroundHint.dismiss'));
+  }
 }

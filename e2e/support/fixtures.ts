@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { test as baseTest, expect } from '@playwright/test';
 
+import { toManilaDate } from '@/domain/dataset/fareRules';
 import type { Language } from '@/i18n/language';
 import { translators, type Translate } from '@/i18n/translate';
 
@@ -72,8 +73,10 @@ export const test = baseTest.extend<PhoneOptions & TestFixtures, WorkerFixtures>
     { scope: 'worker', timeout: 300_000 },
   ],
 
-  capture: ({ page }, provide, { project }) =>
-    provide(async (name) => {
+  capture: async ({ page }, provide, { project }) => {
+    // The time that the drawn status bar shows.
+    await page.clock.setSystemTime(`${toManilaDate(Date.now())}T07:30:00+08:00`);
+    await provide(async (name) => {
       const directory = path.join(SCREENSHOT_DIRECTORY, project.name.replace('screenshots-', ''));
       await page.addStyleTag({ path: path.join(__dirname, 'systemBars.css') });
       for (const colorScheme of ['light', 'dark'] as const) {
@@ -81,7 +84,8 @@ export const test = baseTest.extend<PhoneOptions & TestFixtures, WorkerFixtures>
         await waitUntilIdle(page);
         await page.screenshot({ path: path.join(directory, `${name}-${colorScheme}.png`) });
       }
-    }),
+    });
+  },
 });
 
 export { expect };
