@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
+import { translators } from '@/i18n/translate';
 import type { AppServices } from '@/services/appServices';
 
 import { createFakeServices } from './fakes/services';
@@ -11,4 +12,13 @@ export async function renderApp(overrides: Partial<AppServices> = {}) {
   render(<App services={services} />);
   await screen.findAllByRole('tab');
   return services;
+}
+
+/** Returns the key of each English message that is translated while `action` runs. */
+export function listRenderedMessageKeys(action: () => void) {
+  const translate = jest.spyOn(translators, 'en');
+  action();
+  const keys = translate.mock.calls.map(([key]) => key);
+  translate.mockRestore();
+  return keys;
 }

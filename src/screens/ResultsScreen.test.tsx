@@ -9,7 +9,7 @@ import {
   createPoint,
   createRoute,
 } from '@test/fixtures/dataset';
-import { renderApp } from '@test/renderApp';
+import { listRenderedMessageKeys, renderApp } from '@test/renderApp';
 import {
   getRecommendedOption,
   openTrip,
@@ -44,6 +44,15 @@ describe('options', () => {
     await renderTwoOptions();
 
     expect(screen.getByText(/^200 m more walking/)).toBeOnTheScreen();
+  });
+
+  test('showing an alternative on the map does not render the text of any card again', async () => {
+    await renderTwoOptions();
+
+    const messageKeys = listRenderedMessageKeys(showFirstAlternativeOnMap);
+
+    expect(messageKeys).toContain('results.showOnMap');
+    expect(messageKeys).not.toContain('results.recommended');
   });
 
   test('an alternative leads with its reason', async () => {

@@ -5,6 +5,7 @@ import { createFakeLocation } from '@test/fakes/location';
 import { getMapOverlay, getMapProps } from '@test/fakes/map';
 import { createPoint } from '@test/fixtures/dataset';
 import { DRIVING_NORTH } from '@test/fixtures/guidedTrip';
+import { listRenderedMessageKeys } from '@test/renderApp';
 import { advanceTime, emitAppState, pressHardwareBack } from '@test/systemEvents';
 import { pressButton } from '@test/userActions';
 
@@ -30,6 +31,25 @@ test('End asks before it ends guidance', async () => {
   await pressButton('End');
   await pressButton('Keep going');
   expect(location.getWatchCount()).toBe(1);
+});
+
+test('a fix renders the remaining distance, and none of the buttons', async () => {
+  const { moveTo, boardJeep } = await startGuidance();
+  boardJeep();
+
+  const messageKeys = listRenderedMessageKeys(() => moveTo(0, 200, DRIVING_NORTH));
+
+  expect(messageKeys).toContain('guidance.remaining');
+  expect(messageKeys.filter((key) => /\.(end|next|previous|mute|recentre)$/.test(key))).toEqual([]);
+});
+
+test('a fix renders none of the screens under guidance', async () => {
+  const { moveTo, boardJeep } = await startGuidance();
+  boardJeep();
+
+  const messageKeys = listRenderedMessageKeys(() => moveTo(0, 200, DRIVING_NORTH));
+
+  expect(messageKeys.filter((key) => /^(plan|results)\.|startGuidance/.test(key))).toEqual([]);
 });
 
 test('fixes too poor to use raise a banner of their own', async () => {

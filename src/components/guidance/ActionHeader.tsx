@@ -24,7 +24,7 @@ export function AdviceLine({ icon, text }: { icon: IconName; text: string }): Re
   return (
     <View style={layoutStyles.row}>
       <Icon name={icon} color="accent" />
-      <AppText variant={useIsCondensed() ? 'secondary' : 'row'} isTabular style={layoutStyles.fill}>
+      <AppText variant={useIsCondensed() ? 'secondary' : 'row'} style={layoutStyles.fill}>
         {text}
       </AppText>
     </View>

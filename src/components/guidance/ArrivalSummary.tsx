@@ -31,7 +31,7 @@ export function ArrivalSummary({ destination, onSave, onDone }: ArrivalSummaryPr
     <>
       <View style={styles.summary}>
         {!isCondensed && <Illustration name="arrived" width={130} />}
-        <View style={layoutStyles.tightRow}>
+        <View style={[layoutStyles.tightRow, isCondensed && styles.headingBesideButton]}>
           <Icon name="checkmark-circle" color="success" />
           <AppText
             role="heading"
@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     marginBottom: spacing.xs,
-    paddingHorizontal: MIN_TARGET_SIZE,
   },
+  headingBesideButton: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: MIN_TARGET_SIZE },
   previousButton: { position: 'absolute', top: 0, left: 0 },
 });

@@ -13,7 +13,7 @@ import { useLayoutHeight } from '@/hooks/useLayoutHeight';
 import { spacing } from '@/theme/metrics';
 
 import { useIsCondensed } from './ActionHeader';
-import { MapControls } from './MapControls';
+import { MAP_CONTROLS_HEIGHT, MapControls } from './MapControls';
 import { StepCard } from './StepCard';
 
 const ESTIMATED_OVERLAY_HEIGHT = 190;
@@ -67,6 +67,7 @@ export function GuidanceLayout({
         isFollowing={isFollowing}
         onUserPan={stopFollowing}
         padding={{ top: topHeight, bottom: bottomHeight, left: 0, right: 0 }}
+        controlsHeight={fix || hasEnded ? 0 : MAP_CONTROLS_HEIGHT}
       />
       <View onLayout={measureTop} style={[styles.top, { paddingTop: insets.top + spacing.xs }]}>
         {(!hasEnded || isAlighting) && (

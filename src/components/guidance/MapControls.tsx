@@ -7,9 +7,12 @@ import { useAppStore, useServices } from '@/hooks/useAppContext';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { createStylesHook } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
-import { shadows, spacing } from '@/theme/metrics';
+import { MIN_TARGET_SIZE, shadows, spacing } from '@/theme/metrics';
 
 const MAP_ATTRIBUTION_HEIGHT = 28;
+
+/** The height at the bottom of the visible map that the buttons and the attribution cover. */
+export const MAP_CONTROLS_HEIGHT = MAP_ATTRIBUTION_HEIGHT + MIN_TARGET_SIZE;
 
 interface MapControlsProps {
   isFollowing: boolean;

@@ -25,6 +25,7 @@ interface GuidanceMapProps {
   isFollowing: boolean;
   onUserPan: () => void;
   padding: EdgeInsets;
+  controlsHeight: number;
 }
 
 /** Follows the rider along the trip. Without a position it shows the whole current leg. */
@@ -36,6 +37,7 @@ export function GuidanceMap({
   isFollowing,
   onUserPan,
   padding,
+  controlsHeight,
 }: GuidanceMapProps): ReactElement {
   const t = useTranslate();
   const isLegFaded = useCallback(
@@ -69,6 +71,7 @@ export function GuidanceMap({
         maxZoom: FOLLOW_ZOOM_BY_LEG_KIND[leg?.kind ?? 'walk'],
       }}
       padding={padding}
+      controlsHeight={controlsHeight}
       followsRider
       isCameraPaused={!isFollowing}
       onCameraChange={isFollowing ? detectPan : undefined}

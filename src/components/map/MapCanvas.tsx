@@ -61,6 +61,8 @@ interface MapCanvasProps extends Pick<
   target: CameraTarget;
   /** The part of the map that other views cover. */
   padding: EdgeInsets;
+  /** The height of the buttons above the bottom padding, which `target` must clear. */
+  controlsHeight?: number;
   /** While true, the camera ignores changes of `target` and `padding`. */
   isCameraPaused?: boolean;
   /** Tile requests would then tell Mapbox where the rider is. */
@@ -72,6 +74,7 @@ export function MapCanvas({
   accessibilityLabel,
   target,
   padding,
+  controlsHeight = 0,
   isCameraPaused = false,
   followsRider = false,
   onCameraChange,
@@ -92,7 +95,7 @@ export function MapCanvas({
   // iOS drops a camera move that is sent to a hidden map.
   const fittedCamera = useMapCamera(
     target,
-    { width, height, padding },
+    { width, height, padding: { ...padding, bottom: padding.bottom + controlsHeight } },
     { isPaused: isCameraPaused, isDeferred: isMounted && !isVisible },
   );
   const [camera, recordCameraChange] = usePanMemory(fittedCamera, isMounted, onCameraChange);

@@ -18,6 +18,8 @@ import { useOverlays } from './useOverlays';
 import { useTripOverlays } from './useTripOverlays';
 
 const MAX_FIT_ZOOM = 17;
+/** The destination's pin rises further above its point than the camera's margin on a small map. */
+const PIN_CLEARANCE = 16;
 const NO_LEGS: Leg[] = [];
 
 export interface TripMapProps {
@@ -72,7 +74,7 @@ export const TripMap = memo(function TripMap({
       })}
       overlays={overlays}
       target={{ points: tripPoints, maxZoom: MAX_FIT_ZOOM }}
-      padding={padding}
+      padding={{ ...padding, top: padding.top + PIN_CLEARANCE }}
       onPress={onSelectOption && selectPressedOption}
     />
   );

@@ -93,14 +93,19 @@ export function ServiceNotices({ routeIds, style }: ServiceNoticesProps): ReactE
   );
 }
 
+interface LateNightNoticeProps {
+  option: TripOption;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Renders nothing unless a ride of `option`, started now, falls late at night. */
-export function LateNightNotice({ option }: { option: TripOption }): ReactElement | null {
+export function LateNightNotice({ option, style }: LateNightNoticeProps): ReactElement | null {
   const t = useTranslate();
   const nowMs = useCurrentMinuteMs();
   if (!hasLateNightRide(option, nowMs)) return null;
 
   return (
-    <View style={layoutStyles.tightRow}>
+    <View style={[layoutStyles.tightRow, style]}>
       <Icon name="moon" size={iconSizes.inline} color="warning" />
       <AppText
         variant="label"

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { ServiceNotices } from '@/components/notices/TravelNotices';
 import { DetailText } from '@/components/trip/TimelineRow';
@@ -26,6 +27,9 @@ import { OptionLegs } from './OptionLegs';
 import { useIsSelected, type OptionSelection } from './useOptionSelection';
 
 const RIDE_ORDINALS = ['first', 'second', 'third'] as const;
+
+/** On a narrower screen, a labelled map button does not fit beside a vehicle toggle. */
+const MIN_MAP_LABEL_SCREEN_WIDTH = 385;
 
 interface OptionProps {
   option: TripOption;
@@ -140,6 +144,7 @@ function MapButton({ selection, optionId, onPress }: SelectableProps): ReactElem
   const t = useTranslate();
   const styles = useStyles();
   const isSelected = useIsSelected(selection, optionId);
+  const hasLabel = useSafeAreaFrame().width >= MIN_MAP_LABEL_SCREEN_WIDTH;
   const color = isSelected ? 'onAccent' : 'accent';
   return (
     <Touchable
@@ -149,14 +154,12 @@ function MapButton({ selection, optionId, onPress }: SelectableProps): ReactElem
       style={styles.mapButton}
     >
       <View style={[styles.mapPill, isSelected && styles.selectedMapPill]}>
-        <Icon
-          name={isSelected ? 'checkmark' : 'map-outline'}
-          size={iconSizes.inline}
-          color={color}
-        />
-        <AppText variant="compactLabel" color={color}>
-          {t('results.map')}
-        </AppText>
+        <Icon name={isSelected ? 'map' : 'map-outline'} size={iconSizes.inline} color={color} />
+        {hasLabel && (
+          <AppText variant="compactLabel" color={color}>
+            {t('results.map')}
+          </AppText>
+        )}
       </View>
     </Touchable>
   );
@@ -255,7 +258,7 @@ const useStyles = createStylesHook((colors) => ({
     columnGap: spacing.xs,
   },
   notices: { marginTop: spacing.xs, marginBottom: spacing.xxs },
-  footer: { minHeight: spacing.sm, marginTop: -spacing.xxs },
+  footer: { alignContent: 'center', columnGap: 0, minHeight: spacing.sm, marginTop: -spacing.xxs },
   filledFooter: { minHeight: 32 },
   vehicleChoice: {
     flexDirection: 'row',
@@ -265,7 +268,7 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: 28,
   },
   ordinal: { minWidth: 24 },
-  mapButton: { justifyContent: 'center', marginLeft: 'auto' },
+  mapButton: { alignItems: 'flex-end', justifyContent: 'center', marginLeft: 'auto' },
   mapPill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -29,7 +29,7 @@ function SettingBadges({ isDetour }: { isDetour: boolean }): ReactElement | null
   if (!isDetour && !prefersAircon && !isDiscounted && count === 0) return null;
 
   return (
-    <View style={layoutStyles.wrappingRow}>
+    <View style={[layoutStyles.wrappingRow, styles.note]}>
       {isDetour && <Badge tone="accent" icon="sync" label={t('results.longWayRound')} />}
       {prefersAircon && (
         <Badge tone="aircon" icon="snow" label={t('common.ridePreference.aircon')} />
@@ -59,31 +59,32 @@ export function ResultsHeader({
   useAnnouncement(title);
 
   return (
-    <View style={styles.header}>
-      <View style={styles.text}>
-        <AppText role="heading" variant="header" maxFontSizeMultiplier={1.3}>
+    <>
+      <View style={styles.titleRow}>
+        <AppText role="heading" variant="header" maxFontSizeMultiplier={1.3} style={styles.title}>
           {title}
         </AppText>
-        {selectedOption && <LateNightNotice option={selectedOption} />}
-        {selectedOption && <SettingBadges isDetour={selectedOption.isDetour} />}
+        {isCompact ? (
+          <IconButton
+            icon="options"
+            color="accent"
+            accessibilityLabel={label}
+            onPress={onOpenOptions}
+            style={styles.iconButton}
+          />
+        ) : (
+          <Button isCompact variant="plain" icon="options" label={label} onPress={onOpenOptions} />
+        )}
       </View>
-      {isCompact ? (
-        <IconButton
-          icon="options"
-          color="accent"
-          accessibilityLabel={label}
-          onPress={onOpenOptions}
-          style={styles.iconButton}
-        />
-      ) : (
-        <Button isCompact variant="plain" icon="options" label={label} onPress={onOpenOptions} />
-      )}
-    </View>
+      {selectedOption && <LateNightNotice option={selectedOption} style={styles.note} />}
+      {selectedOption && <SettingBadges isDetour={selectedOption.isDetour} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: spacing.gutter },
-  text: { flex: 1, gap: 4, paddingVertical: spacing.sm },
+  titleRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.gutter },
+  title: { flex: 1, paddingVertical: spacing.xs },
+  note: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
   iconButton: { marginRight: spacing.xs },
 });

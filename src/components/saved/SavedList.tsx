@@ -10,6 +10,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { RecentSearch } from '@/domain/saved/recentSearch';
 import type { SavedPlace } from '@/domain/saved/savedPlace';
 import { useAppStore } from '@/hooks/useAppContext';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useTranslate } from '@/hooks/useTranslate';
 import { spacing } from '@/theme/metrics';
 
@@ -42,8 +43,10 @@ function Separator({
   leadingItem,
   trailingItem,
 }: Record<'leadingItem' | 'trailingItem', Entry>): ReactElement | null {
+  // A compact row has no icon.
+  const inset = useIsCompactLayout() ? spacing.gutter : ROW_TITLE_INSET;
   if (trailingItem.type === 'recentsHeader') return <View style={styles.sectionGap} />;
-  return leadingItem.type === trailingItem.type ? <Divider inset={ROW_TITLE_INSET} /> : null;
+  return leadingItem.type === trailingItem.type ? <Divider inset={inset} /> : null;
 }
 
 export function SavedList({

@@ -27,7 +27,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'flex-end',
     minHeight: MIN_TARGET_SIZE - spacing.xs,
   },
-  title: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.gutter },
+  title: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+  },
 });

@@ -41,6 +41,16 @@ describe('listItinerary', () => {
       .join(' > ');
   }
 
+  test('omits a short unnamed stretch', () => {
+    const path = createPath([0, 0], [0, 20], [0, 1020]);
+    const streets = [
+      { name: null, startIndex: 0 },
+      { name: 'Lacson', startIndex: 1 },
+    ];
+
+    expect(describeItinerary({ path, streets })).toBe('Lacson 1000');
+  });
+
   test('lists streets in driving order with their lengths', () => {
     const streets = [
       { name: 'Lacson', startIndex: 0 },

@@ -25,6 +25,13 @@ export function listFareExamples(route: RouteLine, rule: FareRule): FareExample[
 type ItineraryItem =
   { kind: 'terminal'; name: string } | { kind: 'street'; name: string | null; distanceM: number };
 
+/** A shorter stretch without a name is a U-turn or a terminal's driveway. */
+const MIN_UNNAMED_STREET_M = 100;
+
+function isNegligible(item: ItineraryItem): boolean {
+  return item.kind === 'street' && item.name === null && item.distanceM < MIN_UNNAMED_STREET_M;
+}
+
 /**
  * Lists a route's terminals and streets in driving order, with a null name for an unnamed stretch.
  * A loop ends where it starts.
@@ -49,5 +56,5 @@ export function listItinerary({ path, terminals, streets, direction }: RouteLine
   if (direction === 'loop' && startName && !terminalNames.has(path.length - 1)) {
     items.push({ kind: 'terminal', name: startName });
   }
-  return items;
+  return items.filter((item) => !isNegligible(item));
 }

@@ -6,6 +6,7 @@ import { createRuler } from '@/domain/geo/distance';
 import { buildSpatialIndex } from '@/domain/geo/spatialIndex';
 import type { IncrementalTask } from '@/domain/incrementalTask';
 import { createRegionLookup } from '@/domain/places/coverage';
+import { getShortName } from '@/domain/places/landmarkIndex';
 import { listStreetAliases, tokenizeName } from '@/domain/places/lexicon';
 import { listCompounds } from '@/domain/places/nameIndex';
 import { buildVocabulary, type Vocabulary } from '@/domain/places/vocabulary';
@@ -96,7 +97,7 @@ function findNearestRoutes(findRoutesNear: FindRoutesNear, landmark: Landmark): 
       .filter(([, distanceM]) => distanceM <= minDistanceM + MAX_PASSING_DISTANCE_M)
       .map(([route, distanceM]) => ({
         route,
-        feature: { kind: 'landmark', name: landmark.name, distanceM },
+        feature: { kind: 'landmark', name: getShortName(landmark), distanceM },
       }));
   }
   return [];
