@@ -24,7 +24,7 @@ from pakadto.settings import Settings, get_manila_date
 from pakadto.source.compiler import build_dataset, load_valid_source
 from pakadto.source.directory import describe_workbooks
 from pakadto.suspicious_changes.releases import find_suspicious_changes
-from pakadto.validation.tables import describe_unused_rows
+from pakadto.validation.tables import describe_doubtful_dates
 
 LOST_DATABASE_ADVICE = (
     "If it replaces a lost database, phones that hold this version or a higher one will ignore the "
@@ -96,7 +96,7 @@ def compile_with_warnings(directory: Path) -> Dataset:
     today = get_manila_date()
     print_warnings(describe_workbooks(directory))
     source = load_valid_source(directory, today)
-    print_warnings(describe_unused_rows(source, today))
+    print_warnings(describe_doubtful_dates(source, today))
     return build_dataset(source, today)
 
 

@@ -3,7 +3,7 @@
 import re
 from collections import defaultdict
 from collections.abc import Iterator
-from datetime import date
+from datetime import date, timedelta
 
 from pakadto.geometry import measure_distance_m
 from pakadto.schemas.dataset import VehicleKind
@@ -26,6 +26,7 @@ PLAUSIBLE_RANGES = {
 MAX_DUPLICATE_DISTANCE_M = 100
 MIN_CONNECTION_YEAR = 2000
 MIN_CONNECTION_LENGTH_M = 300
+ONE_YEAR = timedelta(days=366)
 
 
 def check_routes(source: Source) -> Iterator[Problem]:
@@ -113,8 +114,8 @@ def check_current_fares(fares: Table[FareRow], today: date) -> Iterator[Problem]
             )
 
 
-def describe_unused_rows(source: Source, today: date) -> Iterator[str]:
-    """Yield a warning for each row that riders never see, in case its date is mistyped."""
+def describe_doubtful_dates(source: Source, today: date) -> Iterator[str]:
+    """Yield a warning for each row that is past or far ahead, in case its date is mistyped."""
     current_rows: dict[tuple[str, VehicleKind], FareRow] = {}
     past_rows = [row for row in source.fares.rows if row.effective_date <= today]
     for row in sorted(past_rows, key=lambda row: row.effective_date, reverse=True):
@@ -122,9 +123,16 @@ def describe_unused_rows(source: Source, today: date) -> Iterator[str]:
         if current is not row:
             message = f"unused, because row {current.row_number} has a later effective_date"
             yield str(source.fares.create_problem(row, message))
+    for row in source.fares.rows:
+        if row.effective_date > today + ONE_YEAR:
+            message = f"effective_date {row.effective_date} is over a year ahead"
+            yield str(source.fares.create_problem(row, message))
     for notice in source.notices.rows:
         if notice.end_date < today:
             yield str(source.notices.create_problem(notice, f"expired on {notice.end_date}"))
+        elif notice.end_date > today + ONE_YEAR:
+            message = f"end_date {notice.end_date} is over a year ahead"
+            yield str(source.notices.create_problem(notice, message))
 
 
 def check_landmarks(landmarks: Table[LandmarkRow], service_area: Region) -> Iterator[Problem]:

@@ -75,6 +75,22 @@ def test_validate_mentions_a_fare_dated_before_the_current_one(run_cli, source):
     assert "fares.csv, row 4: unused, because row 3" in run_cli("validate", source).stderr
 
 
+def test_validate_mentions_a_fare_in_a_mistyped_year(run_cli, source):
+    append_rows(source / "fares.csv", "city,modern,17,4,2.4,17,2208-01-01,no,Test")
+    expected = "fares.csv, row 4: effective_date 2208-01-01 is over a year ahead"
+    assert expected in run_cli("validate", source).stderr
+
+
+def test_validate_mentions_a_notice_that_ends_in_a_mistyped_year(run_cli, source):
+    append_rows(
+        source / "notices.csv",
+        "id,route_ids,start_date,end_date,text,source",
+        "strike,,2027-01-12,2207-01-13,Strike,Test",
+    )
+    expected = "notices.csv, row 2: end_date 2207-01-13 is over a year ahead"
+    assert expected in run_cli("validate", source).stderr
+
+
 def test_validate_mentions_an_expired_notice(run_cli, source):
     append_rows(
         source / "notices.csv",
