@@ -2,8 +2,13 @@ import type { PassengerType } from '@/domain/fares/types';
 import type { Cue } from '@/domain/guidance/cues';
 import { getCurrentStep } from '@/domain/guidance/session';
 import { getActivity, getReturnTarget, measureDistanceFromStartM } from '@/domain/guidance/steps';
-import { findNextManeuver, getLegRemainingM, hasDeparted } from '@/domain/guidance/tripProgress';
-import type { FeederStep, Guidance, RideStep } from '@/domain/guidance/types';
+import {
+  findNextManeuver,
+  getLegRemainingM,
+  hasDeparted,
+  isTransferInDoubt,
+} from '@/domain/guidance/tripProgress';
+import type { Deviation, FeederStep, Guidance, RideStep } from '@/domain/guidance/types';
 import { getRideFare, getRouteRides } from '@/domain/planner/tripOption';
 
 import { describeFeeder, describePickup } from './describeFeeder';
@@ -104,6 +109,14 @@ function describeStep(t: Translate, guidance: Guidance, passengerType: Passenger
   }
 }
 
+export function describeDeviationAdvice(
+  t: Translate,
+  deviation: Deviation,
+  guidance: Guidance,
+): string {
+  return t(`guidance.${isTransferInDoubt(guidance) ? 'missedTransfer' : deviation}.advice`);
+}
+
 function describeCue(
   t: Translate,
   cue: Cue,
@@ -126,7 +139,7 @@ function describeCue(
     case 'offLeg':
     case 'wrongWay':
     case 'pastDropOff':
-      return [t(`guidance.${cue}.title`), t(`guidance.${cue}.advice`)];
+      return [t(`guidance.${cue}.title`), describeDeviationAdvice(t, cue, guidance)];
   }
 }
 

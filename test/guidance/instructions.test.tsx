@@ -6,7 +6,7 @@ import { useStores } from '@/hooks/useAppContext';
 import type { AppStores } from '@/store/loadStores';
 import { createFakeLocation } from '@test/fakes/location';
 import { createDataset, createLandmark, createPath, createRoute } from '@test/fixtures/dataset';
-import { DRIVING_SOUTH } from '@test/fixtures/guidedTrip';
+import { DRIVING_NORTH, DRIVING_SOUTH } from '@test/fixtures/guidedTrip';
 import { renderApp } from '@test/renderApp';
 import { openTrip, pressButton, pressRadio } from '@test/userActions';
 
@@ -227,6 +227,22 @@ test('a rider who was carried the wrong way is directed back to the boarding poi
   moveTo(0, -400, DRIVING_SOUTH);
   expect(screen.getByText('This jeep is going the wrong way')).toBeOnTheScreen();
   expect(screen.getByText(/^Head north/)).toBeOnTheScreen();
+});
+
+test('a rider who changed jeeps without a wait dismisses the missed-transfer warning', async () => {
+  const routes = [
+    createRoute({ code: 'A', path: createPath([0, 0], [0, 2000], [60, 2400]) }),
+    createRoute({ code: 'B', path: createPath([0, 2000], [0, 4000]) }),
+  ];
+  const { boardJeep, moveTo } = await startGuidance({ bundledDataset: createDataset({ routes }) });
+  boardJeep();
+  for (const northM of [1900, 2000, 2100, 2300]) moveTo(0, northM, DRIVING_NORTH);
+  expect(screen.getByText(/Your next jeep also passes here/)).toBeOnTheScreen();
+
+  await pressButton('I already changed jeeps');
+  moveTo(0, 2350, DRIVING_NORTH);
+
+  expect(screen.getByText('Get off at Capitol Park')).toBeOnTheScreen();
 });
 
 test('"Plan again from here" searches from the rider’s position', async () => {

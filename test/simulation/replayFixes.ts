@@ -28,7 +28,7 @@ export function replayFixes<Fix extends LocationFix>(
   function dispatchEvent(event: GuidanceEvent): Cue[] {
     const previousSession = session;
     session = reduceSession(itinerary, session, event);
-    return session === previousSession ? [] : findCues(itinerary, previousSession, session);
+    return session === previousSession ? [] : findCues(previousSession, session);
   }
 
   return fixes.map((fix) => {

@@ -8,6 +8,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import type { LatLng } from '@/domain/geo/coordinates';
+import { isTransferInDoubt } from '@/domain/guidance/tripProgress';
 import type { Guidance } from '@/domain/guidance/types';
 import { validateEndpoints } from '@/domain/planner/validateEndpoints';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -16,6 +17,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useColors } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useTripSearch } from '@/hooks/useTripSearch';
+import { describeDeviationAdvice } from '@/i18n/describeCues';
 import type { AccessProblem } from '@/services/location/types';
 import { iconSizes, radii, shadows, spacing } from '@/theme/metrics';
 
@@ -28,13 +30,20 @@ const COLOR_NAMES_BY_SEVERITY = {
 
 const FOREGROUND_HINT_DURATION_MS = 30_000;
 
+/** A condensed banner shows only the icon. */
+interface WarningAction {
+  label: string;
+  shortLabel?: string;
+  icon: IconName;
+  onPress: () => void;
+}
+
 interface WarningBannerProps {
   severity: keyof typeof COLOR_NAMES_BY_SEVERITY;
   icon: IconName;
   title: string;
   advice: string;
-  /** A condensed banner shows only the action's icon. */
-  action?: { label: string; shortLabel?: string; icon: IconName; onPress: () => void };
+  action?: WarningAction;
 }
 
 /** A solid banner: a tinted one does not stand out from the map in sunlight. */
@@ -126,7 +135,7 @@ interface GuidanceWarningProps {
 
 /** Shows what keeps guidance from following the rider, if anything does. */
 export function GuidanceWarning({
-  guidance: { itinerary, session },
+  guidance,
   accessProblem,
   onResolveAccess,
 }: GuidanceWarningProps): ReactElement | null {
@@ -136,6 +145,8 @@ export function GuidanceWarning({
   const createGpsPlace = useGpsPlace();
   const areas = useAppStore('dataset', ({ dataset }) => dataset.areas);
   const showToast = useAppStore('toast', (state) => state.showToast);
+  const dispatchEvent = useAppStore('guidance', (state) => state.dispatchEvent);
+  const { itinerary, session } = guidance;
   const { state, deviation, fix } = session;
   useAnnouncement(accessProblem && t('guidance.noAccess'));
 
@@ -182,18 +193,26 @@ export function GuidanceWarning({
   }
   if (state === 'ended') return null;
   if (!deviation || !fix) return <ForegroundHint />;
+
+  const confirmAction: WarningAction = {
+    label: t('guidance.missedTransfer.confirm'),
+    shortLabel: t('guidance.missedTransfer.confirmShort'),
+    icon: 'checkmark',
+    onPress: () => dispatchEvent({ type: 'confirmTransfer' }),
+  };
+  const planAction: WarningAction = {
+    label: t('guidance.planAgain'),
+    shortLabel: t('guidance.planAgainShort'),
+    icon: 'refresh',
+    onPress: () => planFromPoint(fix.point),
+  };
   return (
     <WarningBanner
       severity="error"
       icon="warning"
       title={t(`guidance.${deviation}.title`)}
-      advice={t(`guidance.${deviation}.advice`)}
-      action={{
-        label: t('guidance.planAgain'),
-        shortLabel: t('guidance.planAgainShort'),
-        icon: 'refresh',
-        onPress: () => planFromPoint(fix.point),
-      }}
+      advice={describeDeviationAdvice(t, deviation, guidance)}
+      action={isTransferInDoubt(guidance) ? confirmAction : planAction}
     />
   );
 }

@@ -11,7 +11,7 @@ import { toLatLng } from '@/domain/geo/coordinates';
 import { measureDistanceM } from '@/domain/geo/distance';
 import { getCurrentStep } from '@/domain/guidance/session';
 import { getActivity, getReturnTarget, isRideStep, isRidingStep } from '@/domain/guidance/steps';
-import { isDropOffNear, isPreviewing } from '@/domain/guidance/tripProgress';
+import { isDropOffNear, isPreviewing, isTransferInDoubt } from '@/domain/guidance/tripProgress';
 import type { Guidance, Step } from '@/domain/guidance/types';
 import { getRouteRides } from '@/domain/planner/tripOption';
 import type { TripOption } from '@/domain/planner/types';
@@ -41,7 +41,8 @@ function CurrentInstruction({ guidance }: { guidance: Guidance }): ReactElement 
   const t = useTranslate();
   const { session, itinerary } = guidance;
   const step = getCurrentStep(guidance);
-  if (session.deviation && session.fix && !isPreviewing(session) && !isRidingStep(step)) {
+  const mustWalkBack = session.deviation && !isRidingStep(step) && !isTransferInDoubt(guidance);
+  if (mustWalkBack && session.fix && !isPreviewing(session)) {
     const origin = session.fix.point;
     const target = getReturnTarget(step);
     const distanceM = measureDistanceM(origin, toLatLng(target));

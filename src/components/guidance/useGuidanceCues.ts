@@ -47,7 +47,7 @@ export function useGuidanceCues(
 
   useEffect(() => {
     if (!isEnabled) return;
-    const cues = findCues(guidance.itinerary, previousSessionRef.current, guidance.session);
+    const cues = findCues(previousSessionRef.current, guidance.session);
     previousSessionRef.current = guidance.session;
     if (cues.length > 0) playCues(cues);
   }, [guidance, isEnabled]);

@@ -1,5 +1,5 @@
 import { isOverrun } from './deviation';
-import type { Deviation, GuidanceSession, Itinerary } from './types';
+import type { Deviation, GuidanceSession } from './types';
 
 /** A change that the rider is told about by voice, vibration or screen reader. */
 export type Cue = 'getOff' | 'step' | 'maneuver' | 'getReady' | 'signalLost' | Deviation;
@@ -28,11 +28,7 @@ export function findTrackingCues(previous: GuidanceSession, current: GuidanceSes
 }
 
 /** Returns the cues for the change from `previous` to `current`, in speaking order. */
-export function findCues(
-  _itinerary: Itinerary,
-  previous: GuidanceSession | null,
-  current: GuidanceSession,
-): Cue[] {
+export function findCues(previous: GuidanceSession | null, current: GuidanceSession): Cue[] {
   if (current.isLocating) return [];
   if (!previous) return ['step'];
 

@@ -1,6 +1,8 @@
 import { createRideLeg, DRIVING_NORTH, DRIVING_SOUTH, GuidedTrip } from '@test/fixtures/guidedTrip';
 import type { Offset } from '@test/fixtures/mapPack';
 
+import { isTransferInDoubt } from './tripProgress';
+
 /** Rides north towards a transfer at (0, 1000), from where the second ride follows `offsets`. */
 function approachTransfer(...offsets: Offset[]) {
   const legs = [createRideLeg([0, 0], [0, 1000]), createRideLeg([0, 1000], ...offsets)];
@@ -29,6 +31,24 @@ describe('a transfer to a jeep that shares the next kilometre', () => {
   test('is missed without a stop', () => {
     const trip = reachTransfer().driveTo(0, 1110);
     expect([trip.stepName, trip.session.deviation]).toEqual(['wait 1', 'pastDropOff']);
+  });
+
+  test('is in doubt after no stop, while the routes share the street', () => {
+    expect(isTransferInDoubt(reachTransfer().driveTo(0, 1300))).toBe(true);
+  });
+
+  test('is no longer in doubt once the routes have parted', () => {
+    expect(isTransferInDoubt(reachTransfer().driveTo(0, 2200))).toBe(false);
+  });
+
+  test('is made when the rider confirms an instant change', () => {
+    const trip = reachTransfer().driveTo(0, 1300).pressButton('confirmTransfer').driveTo(0, 1320);
+    expect([trip.stepName, trip.session.deviation]).toEqual(['ride 1', null]);
+  });
+
+  test('turns out to be missed when the routes part, after a mistaken confirmation', () => {
+    const trip = reachTransfer().driveTo(0, 1300).pressButton('confirmTransfer').driveTo(0, 2200);
+    expect(trip.session.deviation).toBe('pastDropOff');
   });
 
   test('turns out to be missed when the routes part, after a stop in traffic', () => {

@@ -7,7 +7,7 @@ import { createProgress } from './legProgress';
 import type { Position } from './position';
 import { getActivity, isRideStep } from './steps';
 import { SIGNAL_TIMEOUT_S } from './thresholds';
-import { showUnconfirmedPosition, trackPosition } from './tracking';
+import { confirmTransfer, showUnconfirmedPosition, trackPosition } from './tracking';
 import type { Guidance, GuidanceEvent, GuidanceSession, Itinerary, Step } from './types';
 
 const SIGNAL_TIMEOUT_MS = SIGNAL_TIMEOUT_S * 1000;
@@ -125,6 +125,8 @@ function applyEvent(
       return showStep(itinerary, session, session.stepIndex + 1);
     case 'previous':
       return showStep(itinerary, session, session.stepIndex - 1);
+    case 'confirmTransfer':
+      return confirmTransfer(itinerary, session);
     case 'showStep':
       return showStep(itinerary, session, event.stepIndex);
   }

@@ -185,3 +185,12 @@ export function showUnconfirmedPosition(
     ? commitStep(itinerary, matched, position)
     : matched;
 }
+
+/** Moves to the next ride on the rider's word. Following the first jeep's route still undoes it. */
+export function confirmTransfer(itinerary: Itinerary, session: GuidanceSession): GuidanceSession {
+  const { fix, trackedStepIndex } = session;
+  const ride = itinerary.steps.slice(trackedStepIndex).find(isRidingStep);
+  if (!fix || !ride || !session.dropOff) return session;
+  const dropOff = { ...session.dropOff, stopDurationS: Infinity };
+  return enterStep(itinerary, { ...session, dropOff, stepIndex: ride.index }, ride.index, fix);
+}

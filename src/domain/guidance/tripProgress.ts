@@ -7,15 +7,16 @@ import { getRouteRides } from '@/domain/planner/tripOption';
 import type { WalkManeuver } from '@/domain/walking/types';
 
 import { createProgress, getManeuverOffsetsM } from './legProgress';
-import { isPlausible } from './matchPath';
+import { isOnPath, isPlausible, matchPath, mayFollowPath } from './matchPath';
 import {
   getActivity,
   getManeuvers,
+  isRideStep,
   measureDistanceFromStartM,
   measureDistanceToEndM,
 } from './steps';
 import { OFF_ROUTE_DISTANCE_M } from './thresholds';
-import type { GuidanceSession, Itinerary, LegProgress, RideStep, Step } from './types';
+import type { Guidance, GuidanceSession, Itinerary, LegProgress, RideStep, Step } from './types';
 
 /** An interchangeable route passes a landmark of the planned one if it comes this close. */
 const LANDMARK_RADIUS_M = 120;
@@ -54,6 +55,20 @@ function getProgress(step: Step, session: GuidanceSession): LegProgress {
 
 function hasDeviated(step: Step, session: GuidanceSession): boolean {
   return step.index === session.trackedStepIndex && session.deviation !== null;
+}
+
+/**
+ * Checks whether a rider who is past a drop-off travels along the next ride. A missed transfer then
+ * looks the same as one that took only a few seconds.
+ */
+export function isTransferInDoubt({ itinerary, session }: Guidance): boolean {
+  const { deviation, fix, trackedStepIndex } = session;
+  const nextRide = itinerary.steps.slice(trackedStepIndex).find(isRideStep);
+  if (deviation !== 'pastDropOff' || !fix || !nextRide) return false;
+  // A jeep waits at its stand, and leaves it full.
+  if (nextRide.leg.from.roadside.isStand) return false;
+  const [match] = matchPath(nextRide.path, fix);
+  return isOnPath(match, fix) && mayFollowPath(match, fix);
 }
 
 /** Checks whether the screen shows another step than the one that the rider is known to be on. */

@@ -127,6 +127,7 @@ export type GuidanceEvent =
   | { type: 'trackingStart'; nowMs: number }
   | { type: 'next' }
   | { type: 'previous' }
+  | { type: 'confirmTransfer' }
   | { type: 'showStep'; stepIndex: number };
 
 export interface Guidance {

@@ -32,6 +32,11 @@ export const guidanceMessages = defineMessages({
       advice: "Say 'Lugar lang' and get off.",
     },
     pastDropOff: { title: 'You passed your drop-off', advice: "Say 'Lugar lang' and walk back." },
+    missedTransfer: {
+      advice: "Say 'Lugar lang'. Your next jeep also passes here.",
+      confirm: 'I already changed jeeps',
+      confirmShort: 'I changed',
+    },
     confirmEnd: {
       title: 'End guidance?',
       message: 'Pakadto will no longer tell you when to get off.',
@@ -103,6 +108,11 @@ export const guidanceMessages = defineMessages({
       title: 'Lumampas ka na',
       advice: "Sabihin ang 'Lugar lang' at maglakad pabalik.",
     },
+    missedTransfer: {
+      advice: "Sabihin ang 'Lugar lang'. Dumadaan din dito ang susunod mong jeep.",
+      confirm: 'Nakalipat na ako ng jeep',
+      confirmShort: 'Lumipat na',
+    },
     confirmEnd: {
       title: 'Tapusin ang paggabay?',
       message: 'Hindi ka na sasabihan ng Pakadto kung kailan bababa.',
@@ -168,6 +178,11 @@ export const guidanceMessages = defineMessages({
     offLeg: { title: 'Naggwa ka sa ruta', advice: 'Balik sa linya sa mapa.' },
     wrongWay: { title: 'Sala ang direksyon sang jeep', advice: "Hambal 'Lugar lang' kag manaog." },
     pastDropOff: { title: 'Naglampas ka na', advice: "Hambal 'Lugar lang' kag maglakat pabalik." },
+    missedTransfer: {
+      advice: "Hambal 'Lugar lang'. Nagaagi man diri ang sunod mo nga jeep.",
+      confirm: 'Nakasaylo na ako sang jeep',
+      confirmShort: 'Nakasaylo na',
+    },
     confirmEnd: {
       title: 'Untaton ang paggiya?',
       message: 'Indi ka na paghambalan sang Pakadto kon san-o manaog.',
