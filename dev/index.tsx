@@ -6,6 +6,7 @@ import { App } from '@/App';
 import { PhoneFrame } from './PhoneFrame';
 import { createPreviewServices } from './previewServices';
 import { ScenarioPanel } from './scenario/ScenarioPanel';
+import './clippedViews';
 import './textInputState';
 
 const services = createPreviewServices();
