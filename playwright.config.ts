@@ -6,6 +6,13 @@ import type { PhoneOptions } from './e2e/support/fixtures';
 import { findChromium } from './scripts/support/chromium';
 import { BUILD_DIRECTORY } from './scripts/support/paths';
 
+const SCREENSHOT_OPTIONS = {
+  deviceScaleFactor: 2,
+  contextOptions: { reducedMotion: 'reduce' },
+  // The time that the drawn status bar shows.
+  startTime: '07:30',
+} as const;
+
 export default defineConfig<PhoneOptions>({
   outputDir: path.join(BUILD_DIRECTORY, 'test-results'),
   forbidOnly: Boolean(process.env.CI),
@@ -28,15 +35,14 @@ export default defineConfig<PhoneOptions>({
     {
       name: 'screenshots-standard',
       testDir: 'e2e/screenshots',
-      use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+      use: SCREENSHOT_OPTIONS,
     },
     {
       name: 'screenshots-compact',
       testDir: 'e2e/screenshots',
       grep: /@main/,
       use: {
-        deviceScaleFactor: 2,
-        contextOptions: { reducedMotion: 'reduce' },
+        ...SCREENSHOT_OPTIONS,
         viewport: { width: 320, height: 568 },
         safeAreaInsets: { top: 20, bottom: 0 },
         language: 'hil',

@@ -19,6 +19,8 @@ const SCREENSHOT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
 export interface PhoneOptions {
   language: Language;
   fontScale: number;
+  /** Today's time in Asia/Manila at which the page's clock starts, as HH:MM. Null is the real one. */
+  startTime: string | null;
   safeAreaInsets: { top: number; bottom: number };
 }
 
@@ -39,13 +41,15 @@ interface WorkerFixtures {
 
 export const test = baseTest.extend<PhoneOptions & TestFixtures, WorkerFixtures>({
   language: ['en', { option: true }],
+  startTime: [null, { option: true }],
   fontScale: [1, { option: true }],
   safeAreaInsets: [{ top: 47, bottom: 34 }, { option: true }],
 
   locale: ({ language }, provide) => provide(`${language}-PH`),
   t: ({ language }, provide) => provide(translators[language]),
 
-  app: async ({ page, t, fontScale, safeAreaInsets }, provide) => {
+  app: async ({ page, t, fontScale, safeAreaInsets, startTime }, provide) => {
+    if (startTime) await page.clock.setSystemTime(`${toManilaDate(Date.now())}T${startTime}+08:00`);
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
     if (fontScale !== 1) await page.addInitScript(emulateFontScale, fontScale);
@@ -73,10 +77,8 @@ export const test = baseTest.extend<PhoneOptions & TestFixtures, WorkerFixtures>
     { scope: 'worker', timeout: 300_000 },
   ],
 
-  capture: async ({ page }, provide, { project }) => {
-    // The time that the drawn status bar shows.
-    await page.clock.setSystemTime(`${toManilaDate(Date.now())}T07:30:00+08:00`);
-    await provide(async (name) => {
+  capture: ({ page }, provide, { project }) =>
+    provide(async (name) => {
       const directory = path.join(SCREENSHOT_DIRECTORY, project.name.replace('screenshots-', ''));
       await page.addStyleTag({ path: path.join(__dirname, 'systemBars.css') });
       for (const colorScheme of ['light', 'dark'] as const) {
@@ -84,8 +86,7 @@ export const test = baseTest.extend<PhoneOptions & TestFixtures, WorkerFixtures>
         await waitUntilIdle(page);
         await page.screenshot({ path: path.join(directory, `${name}-${colorScheme}.png`) });
       }
-    });
-  },
+    }),
 });
 
 export { expect };

@@ -67,7 +67,7 @@ export function GuidanceLayout({
         isFollowing={isFollowing}
         onUserPan={stopFollowing}
         padding={{ top: topHeight, bottom: bottomHeight, left: 0, right: 0 }}
-        controlsHeight={fix || hasEnded ? 0 : MAP_CONTROLS_HEIGHT}
+        controlsHeight={hasEnded ? 0 : MAP_CONTROLS_HEIGHT}
       />
       <View onLayout={measureTop} style={[styles.top, { paddingTop: insets.top + spacing.xs }]}>
         {(!hasEnded || isAlighting) && (

@@ -164,20 +164,21 @@ export function FeederInstruction({ step, session }: FeederInstructionProps): Re
   const t = useTranslate();
   const isCondensed = useIsCondensed();
   const feeder = step.leg;
+  const isUnderWay = hasDeparted(step, session);
   return (
     <ActionHeader
       icon={<FeederIcon mode={feeder.mode} size={ACTION_ICON_SIZE} color="onAccent" />}
       headline={formatDistance(getLegRemainingM(step, session))}
-      action={describeFeeder(t, feeder)}
+      action={isUnderWay ? describeDropOff(t, feeder) : describeFeeder(t, feeder)}
       detail={listEstimateLabels(t, feeder).at(0)}
     >
-      {!hasDeparted(step, session) && (
+      {!isUnderWay && (
         <>
           <AdviceLine icon="eye-outline" text={describePickup(t, feeder)} />
           <AdviceLine icon="cash-outline" text={t(`feeder.fareAdvice.${feeder.mode}`)} />
         </>
       )}
-      {feeder.needsReturnArrangement && (!isCondensed || hasDeparted(step, session)) && (
+      {feeder.needsReturnArrangement && (!isCondensed || isUnderWay) && (
         <AdviceLine icon="repeat" text={t('feeder.arrangeReturn')} />
       )}
     </ActionHeader>

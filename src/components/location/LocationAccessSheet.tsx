@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AppState, Keyboard, Platform, View } from 'react-native';
+import { AppState, Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { Illustration } from '@/components/illustrations/Illustration';
 import { AppText } from '@/components/ui/AppText';
@@ -12,6 +12,7 @@ import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { MessageKey } from '@/i18n/translate';
 import type { AccessProblem } from '@/services/location/types';
+import { spacing } from '@/theme/metrics';
 
 interface LocationAccessSheetProps {
   problem: AccessProblem;
@@ -52,14 +53,14 @@ export function LocationAccessSheet({
   return (
     <ModalSheet title={t(`location.${problem}.title`)} onClose={onClose}>
       {!isCompact && (
-        <View style={{ alignItems: 'center' }}>
+        <View style={styles.illustration}>
           <Illustration name="location" width={160} />
         </View>
       )}
       <AppText variant="body" color="secondaryText">
         {t(`location.${problem}.reason`)}
       </AppText>
-      <View style={layoutStyles.row}>
+      <View style={[layoutStyles.row, styles.remedy]}>
         <IconTile icon="settings-outline" tone="accent" />
         <AppText style={layoutStyles.fill}>{t(getRemedyKey(problem))}</AppText>
       </View>
@@ -73,3 +74,8 @@ export function LocationAccessSheet({
     </ModalSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  illustration: { alignItems: 'center' },
+  remedy: { marginBottom: spacing.sm },
+});

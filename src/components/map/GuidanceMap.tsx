@@ -9,7 +9,7 @@ import { formatPlaceLabel } from '@/i18n/describePlace';
 import { createPositionLayers } from '@/services/map/layers/markerLayers';
 import type { CameraChange } from '@/services/map/types';
 
-import { MapCanvas } from './MapCanvas';
+import { MapCanvas, PIN_CLEARANCE } from './MapCanvas';
 import { useOverlays } from './useOverlays';
 import { useTripOverlays } from './useTripOverlays';
 
@@ -25,6 +25,7 @@ interface GuidanceMapProps {
   isFollowing: boolean;
   onUserPan: () => void;
   padding: EdgeInsets;
+  /** The height of the buttons over the bottom of the visible map. */
   controlsHeight: number;
 }
 
@@ -59,6 +60,7 @@ export function GuidanceMap({
 
   const leg = legs.at(currentLegIndex);
   const legPoints = leg?.geometry ?? [toLatLng(to)];
+  const isCentredOnRider = position !== null && !rejoinPoint;
   return (
     <MapCanvas
       accessibilityLabel={t('map.tripMap', {
@@ -71,7 +73,7 @@ export function GuidanceMap({
         maxZoom: FOLLOW_ZOOM_BY_LEG_KIND[leg?.kind ?? 'walk'],
       }}
       padding={padding}
-      controlsHeight={controlsHeight}
+      clearance={isCentredOnRider ? undefined : { top: PIN_CLEARANCE, bottom: controlsHeight }}
       followsRider
       isCameraPaused={!isFollowing}
       onCameraChange={isFollowing ? detectPan : undefined}

@@ -53,6 +53,9 @@ function MapAttribution({ bottomInset }: { bottomInset: number }): ReactElement 
   );
 }
 
+/** On a small map, the destination's pin rises this far beyond the camera's margin, in dp. */
+export const PIN_CLEARANCE = 16;
+
 interface MapCanvasProps extends Pick<
   MapViewProps,
   'overlays' | 'onCameraChange' | 'onPress' | 'onLongPress'
@@ -61,8 +64,8 @@ interface MapCanvasProps extends Pick<
   target: CameraTarget;
   /** The part of the map that other views cover. */
   padding: EdgeInsets;
-  /** The height of the buttons above the bottom padding, which `target` must clear. */
-  controlsHeight?: number;
+  /** How far inside `padding` the camera keeps `target`, to clear buttons and show tall markers. */
+  clearance?: { top?: number; bottom?: number };
   /** While true, the camera ignores changes of `target` and `padding`. */
   isCameraPaused?: boolean;
   /** Tile requests would then tell Mapbox where the rider is. */
@@ -74,7 +77,7 @@ export function MapCanvas({
   accessibilityLabel,
   target,
   padding,
-  controlsHeight = 0,
+  clearance: { top = 0, bottom = 0 } = {},
   isCameraPaused = false,
   followsRider = false,
   onCameraChange,
@@ -92,10 +95,11 @@ export function MapCanvas({
   const isMounted = status !== 'released';
   const [snapshotUri, clearSnapshot] = useMapSnapshot(mapRef, status);
 
+  const cameraPadding = { ...padding, top: padding.top + top, bottom: padding.bottom + bottom };
   // iOS drops a camera move that is sent to a hidden map.
   const fittedCamera = useMapCamera(
     target,
-    { width, height, padding: { ...padding, bottom: padding.bottom + controlsHeight } },
+    { width, height, padding: cameraPadding },
     { isPaused: isCameraPaused, isDeferred: isMounted && !isVisible },
   );
   const [camera, recordCameraChange] = usePanMemory(fittedCamera, isMounted, onCameraChange);

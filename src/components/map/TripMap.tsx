@@ -12,14 +12,12 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { formatPlaceLabel } from '@/i18n/describePlace';
 import { createAlternativeLayers } from '@/services/map/layers/legLayers';
 
-import { MapCanvas } from './MapCanvas';
+import { MapCanvas, PIN_CLEARANCE } from './MapCanvas';
 import { useNetworkOverlays } from './useNetwork';
 import { useOverlays } from './useOverlays';
 import { useTripOverlays } from './useTripOverlays';
 
 const MAX_FIT_ZOOM = 17;
-/** The destination's pin rises further above its point than the camera's margin on a small map. */
-const PIN_CLEARANCE = 16;
 const NO_LEGS: Leg[] = [];
 
 export interface TripMapProps {
@@ -74,7 +72,8 @@ export const TripMap = memo(function TripMap({
       })}
       overlays={overlays}
       target={{ points: tripPoints, maxZoom: MAX_FIT_ZOOM }}
-      padding={{ ...padding, top: padding.top + PIN_CLEARANCE }}
+      padding={padding}
+      clearance={{ top: PIN_CLEARANCE }}
       onPress={onSelectOption && selectPressedOption}
     />
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Illustration } from '@/components/illustrations/Illustration';
-import { AppText } from '@/components/ui/AppText';
+import { AppText, MaxFontScaleContext } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
@@ -73,24 +73,27 @@ export function NoTripState(props: NoTripStateProps): ReactElement {
 
   if (props.hasFeederOptions) {
     return (
-      <View style={styles.container}>
-        <AppText variant="secondary" color="secondaryText" maxFontSizeMultiplier={1.3}>
-          {message}
-        </AppText>
-        <View style={styles.links}>
-          {actions.map((action) => (
-            <Button key={action.label} isCompact variant="plain" style={styles.link} {...action} />
-          ))}
+      <MaxFontScaleContext value={1.3}>
+        <View style={styles.container}>
+          <AppText variant="secondary" color="secondaryText">
+            {message}
+          </AppText>
+          <View style={styles.links}>
+            {actions.map((action) => (
+              <Button
+                key={action.label}
+                isCompact
+                variant="plain"
+                style={styles.link}
+                {...action}
+              />
+            ))}
+          </View>
+          <AppText role="heading" variant="header" style={styles.feederTitle}>
+            {t('results.noTrip.feederTitle')}
+          </AppText>
         </View>
-        <AppText
-          role="heading"
-          variant="header"
-          maxFontSizeMultiplier={1.3}
-          style={styles.feederTitle}
-        >
-          {t('results.noTrip.feederTitle')}
-        </AppText>
-      </View>
+      </MaxFontScaleContext>
     );
   }
   return (

@@ -64,7 +64,7 @@ export function RouteSummary({ route }: { route: RouteLine }): ReactElement {
       {route.isUnconfirmed && (
         <Notice
           icon="help-circle"
-          tone="accent"
+          tone="warning"
           title={t('routes.unconfirmed.title')}
           message={t('routes.unconfirmed.hint')}
         />

@@ -54,7 +54,12 @@ export function Chip({
         style={[layoutStyles.tightRow, styles.pill, isSelected ? styles.selected : styles.inset]}
       >
         {icon && <Icon name={icon} size={15} color={isSelected ? 'onAccent' : iconColor} />}
-        <AppText variant="label" color={isSelected ? 'onAccent' : 'text'} numberOfLines={1}>
+        <AppText
+          variant="label"
+          color={isSelected ? 'onAccent' : 'text'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+        >
           {label}
         </AppText>
       </View>

@@ -27,14 +27,16 @@ export function ListRow({
   actions,
   onPress,
 }: ListRowProps): ReactElement {
-  const isCrowded = useIsCompactLayout() && Boolean(actions);
+  const isCompact = useIsCompactLayout();
+  const isCrowded = isCompact && Boolean(actions);
+  const maxLineCount = isCompact ? 4 : 2;
   const content = (
     <>
       {!isCrowded && leading}
       <View style={layoutStyles.fill}>
-        <AppText numberOfLines={2}>{title}</AppText>
+        <AppText numberOfLines={maxLineCount}>{title}</AppText>
         {subtitle ? (
-          <AppText variant="secondary" color="secondaryText" numberOfLines={2}>
+          <AppText variant="secondary" color="secondaryText" numberOfLines={maxLineCount}>
             {subtitle}
           </AppText>
         ) : null}
