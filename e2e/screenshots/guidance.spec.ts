@@ -127,9 +127,9 @@ test('Guidance on an unconfirmed route', async ({ app, t, capture }) => {
   await capture('guidance-unconfirmed');
 });
 
-test('Guidance past a transfer', async ({ app, t, page, capture }) => {
+test('Guidance past a transfer, on a street that both jeeps share', async ({ app, t, page, capture }) => {
   await app.open();
-  await app.openTrip('Libertad Market', 'San Diego Pro-Cathedral');
+  await app.openTrip('Panaad Park and Stadium', 'Provincial Capitol');
   await app.startGuidance();
   await moveRider(page, RIDE, 100);
   await playOverrun(page, 'to');

@@ -111,7 +111,7 @@ export const guidanceMessages = defineMessages({
     missedTransfer: {
       advice: "Sabihin ang 'Lugar lang'. Dumadaan din dito ang susunod mong jeep.",
       confirm: 'Nakalipat na ako ng jeep',
-      confirmShort: 'Lumipat na',
+      confirmShort: 'Nakalipat na',
     },
     confirmEnd: {
       title: 'Tapusin ang paggabay?',
