@@ -1,5 +1,5 @@
 import { transparentize } from 'color2k';
-import { useId, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useId, useRef, useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import {
   useSafeAreaFrame,
@@ -93,6 +93,8 @@ export function MapCanvas({
   const mapRef = useRef<MapViewHandle>(null);
   const { status, isVisible } = useMapLifecycle();
   const isMounted = status !== 'released';
+  // The rider waits for the rest of the screen, so the map mounts in a second render.
+  const isScreenRendered = useDeferredValue(true, false);
   const [snapshotUri, clearSnapshot] = useMapSnapshot(mapRef, status);
 
   const cameraPadding = { ...padding, top: padding.top + top, bottom: padding.bottom + bottom };
@@ -115,7 +117,7 @@ export function MapCanvas({
       style={[StyleSheet.absoluteFill, { backgroundColor: mapColorsByScheme[scheme].land }]}
     >
       <View accessible role="img" aria-label={accessibilityLabel} style={StyleSheet.absoluteFill}>
-        {baseMap && isMounted && (
+        {baseMap && isMounted && isScreenRendered && (
           <MapView
             {...mapViewProps}
             ref={mapRef}

@@ -2,7 +2,6 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import {
   useCallback,
-  useDeferredValue,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -59,8 +58,6 @@ export function MapSheetLayout({
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const [topBarHeight, onTopBarLayout] = useLayoutHeight(MIN_TARGET_SIZE);
-  // The rider waits for the sheet, so the map mounts in a second render.
-  const showsMap = useDeferredValue(true, false);
 
   const topOffset = insets.top + spacing.sm;
   const collapsedHeight = Math.round(useSafeAreaFrame().height * collapsedFraction);
@@ -74,7 +71,7 @@ export function MapSheetLayout({
   return (
     <View style={layoutStyles.fill}>
       <View style={layoutStyles.fill}>
-        {showsMap && renderMap(mapPadding)}
+        {renderMap(mapPadding)}
         <View
           onLayout={onTopBarLayout}
           style={[layoutStyles.row, styles.topBar, { top: topOffset }]}
