@@ -65,8 +65,12 @@ interface ResultsMapProps extends Omit<TripMapProps, 'selectedOptionId'> {
 
 /** Follows the selection after the cards have shown it, because naming a trip's stops takes time. */
 function ResultsMap({ selection, ...mapProps }: ResultsMapProps): ReactElement {
-  const selectedOptionId = useStore(selection, (state) => state.selectedOption?.id ?? null);
-  return <TripMap {...mapProps} selectedOptionId={useDeferredValue(selectedOptionId)} />;
+  const selectedOption = useStore(selection, (state) => state.selectedOption);
+  const deferredOption = useDeferredValue(selectedOption);
+  // After a new search, the deferred option still belongs to the previous list.
+  const shownOption =
+    mapProps.options.find((option) => option === deferredOption) ?? selectedOption;
+  return <TripMap {...mapProps} selectedOptionId={shownOption?.id ?? null} />;
 }
 
 interface Endpoints {
