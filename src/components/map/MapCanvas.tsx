@@ -70,6 +70,8 @@ interface MapCanvasProps extends Pick<
   isCameraPaused?: boolean;
   /** Tile requests would then tell Mapbox where the rider is. */
   followsRider?: boolean;
+  /** While true, the map does not mount. */
+  isScreenLoading?: boolean;
 }
 
 /** Fills its parent with the base map, `overlays` and the attribution. */
@@ -80,6 +82,7 @@ export function MapCanvas({
   clearance: { top = 0, bottom = 0 } = {},
   isCameraPaused = false,
   followsRider = false,
+  isScreenLoading = false,
   onCameraChange,
   ...mapViewProps
 }: MapCanvasProps): ReactElement {
@@ -94,7 +97,7 @@ export function MapCanvas({
   const { status, isVisible } = useMapLifecycle();
   const isMounted = status !== 'released';
   // The rider waits for the rest of the screen, so the map mounts in a second render.
-  const isScreenRendered = useDeferredValue(true, false);
+  const isScreenRendered = useDeferredValue(!isScreenLoading, false);
   const [snapshotUri, clearSnapshot] = useMapSnapshot(mapRef, status);
 
   const cameraPadding = { ...padding, top: padding.top + top, bottom: padding.bottom + bottom };

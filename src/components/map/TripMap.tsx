@@ -42,6 +42,7 @@ export const TripMap = memo(function TripMap({
   onSelectOption,
 }: TripMapProps): ReactElement {
   const t = useTranslate();
+  const isPlannerLoading = useAppStore('dataset', (state) => state.routeIndex === null);
   const legs = options.find(({ id }) => id === selectedOptionId)?.legs ?? NO_LEGS;
 
   const alternatives = useMemo(
@@ -73,6 +74,7 @@ export const TripMap = memo(function TripMap({
       overlays={overlays}
       target={{ points: tripPoints, maxZoom: MAX_FIT_ZOOM }}
       padding={padding}
+      isScreenLoading={isPlannerLoading}
       clearance={{ top: PIN_CLEARANCE }}
       onPress={onSelectOption && selectPressedOption}
     />

@@ -84,5 +84,7 @@ export async function loadMapPackAndIndexes(releases: Releases): Promise<void> {
   releases.pendingMapPackText = null;
   // A recent trip is one tap away, while a place search needs the keyboard and some typing.
   activeData.setState(await runUrgently(preparePlanner(releases, mapPackText)));
+  // A search that was waiting for the planner is drawn before the next long slice.
+  await new Promise(requestAnimationFrame);
   activeData.setState(await runUrgently(buildPlaceIndexes(activeData.getState())));
 }
