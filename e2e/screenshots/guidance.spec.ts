@@ -127,7 +127,12 @@ test('Guidance on an unconfirmed route', async ({ app, t, capture }) => {
   await capture('guidance-unconfirmed');
 });
 
-test('Guidance past a transfer, on a street that both jeeps share', async ({ app, t, page, capture }) => {
+test('Guidance past a transfer, on a street that both jeeps share', async ({
+  app,
+  t,
+  page,
+  capture,
+}) => {
   await app.open();
   await app.openTrip('Panaad Park and Stadium', 'Provincial Capitol');
   await app.startGuidance();
