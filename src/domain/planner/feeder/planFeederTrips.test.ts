@@ -192,6 +192,11 @@ describe('a connection', () => {
     expect(trip).toMatch(/^tricycle \(2000,8000\)→\(0,\d+\) \d+ m ~ A /);
   });
 
+  test('by tricycle is not reached by another tricycle', () => {
+    const connections = [createConnection('tricycle', 7000)];
+    expect(listVehicles({ connections, from: [-2500, 7000] })).toEqual(['tricycle']);
+  });
+
   test('replaces a long walk that only a straight line supports', () => {
     const routes = [createTwoWay('A', [0, 0], [0, 8000], [800, 8000])];
     const trips = listVehicles({ routes, connections: [createConnection('tricycle', 7000)] });

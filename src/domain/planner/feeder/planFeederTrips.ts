@@ -8,7 +8,7 @@ import { COST_PER_POINT, WALK_COST_PER_M } from '../cost';
 import { MAX_ACCESS_WALK_M, MAX_DETOUR_RATIO } from '../limits';
 import { buildEndpointWaypoint } from '../options/waypoints';
 import { resolveEndpoint, type Query, type QueryEndpoint } from '../query';
-import { isRideLeg, isWalkLeg } from '../tripOption';
+import { isFeederLeg, isRideLeg, isWalkLeg } from '../tripOption';
 import type { Endpoint, Leg, TripOption, Waypoint } from '../types';
 import { findDrive } from './drives';
 import { addApproachLegs, buildFeederLeg } from './feederLegs';
@@ -87,6 +87,12 @@ function listTripEnds(query: Query, side: Endpoint): TripEnd[] {
   return [{ legs: [], cost: 0, connection: null, endpoint }, ...connectionEnds];
 }
 
+function changesTricycles(legs: Leg[]): boolean {
+  const isTricycle = (leg: Leg): boolean => isFeederLeg(leg) && leg.mode === 'tricycle';
+  const vehicles = legs.filter((leg) => !isWalkLeg(leg));
+  return vehicles.slice(1).some((leg, index) => isTricycle(leg) && isTricycle(vehicles[index]));
+}
+
 function joinTripEnds(query: Query, start: TripEnd, end: TripEnd): FeederTrip[] {
   if (start.legs.length + end.legs.length === 0) return findFeederTrips(query, 'direct');
 
@@ -97,12 +103,17 @@ function joinTripEnds(query: Query, start: TripEnd, end: TripEnd): FeederTrip[] 
   const [from, to] = [start.endpoint, end.endpoint];
   if (measurePlanarDistanceM(from.position, to.position) > maxRemainingM) return [];
 
-  return findFeederTrips({ ...query, from, to }, end.legs.length > 0 ? 'access' : 'egress')
+  const trips = findFeederTrips({ ...query, from, to }, end.legs.length > 0 ? 'access' : 'egress')
     .filter(({ legs }) => sumDistancesM(legs) <= maxRemainingM)
     .map(({ legs, cost }) => ({
       legs: [...prependStart(query, start, legs), ...end.legs],
       cost: start.cost + cost + end.cost,
-    }));
+    }))
+    .sort((a, b) => a.cost - b.cost);
+
+  // A direct tricycle beats a change of tricycles, and so every trip that costs more than that.
+  const changeIndex = trips.findIndex(({ legs }) => changesTricycles(legs));
+  return changeIndex < 0 ? trips : trips.slice(0, changeIndex);
 }
 
 function findAllTrips(query: Query): FeederTrip[] {
