@@ -81,20 +81,17 @@ def test_validate_mentions_a_fare_in_a_mistyped_year(run_cli, source):
     assert expected in run_cli("validate", source).stderr
 
 
-def test_validate_mentions_a_notice_that_ends_in_a_mistyped_year(run_cli, source):
+@pytest.mark.parametrize(
+    ("end_date", "expected"),
+    [
+        ("2026-01-13", "expired on 2026-01-13"),
+        ("2206-01-13", "end_date 2206-01-13 is over a year ahead"),
+    ],
+)
+def test_validate_mentions_a_doubtful_end_of_a_notice(run_cli, source, end_date, expected):
     append_rows(
         source / "notices.csv",
         "id,route_ids,start_date,end_date,text,source",
-        "strike,,2027-01-12,2207-01-13,Strike,Test",
+        f"strike,,2026-01-12,{end_date},Strike,Test",
     )
-    expected = "notices.csv, row 2: end_date 2207-01-13 is over a year ahead"
-    assert expected in run_cli("validate", source).stderr
-
-
-def test_validate_mentions_an_expired_notice(run_cli, source):
-    append_rows(
-        source / "notices.csv",
-        "id,route_ids,start_date,end_date,text,source",
-        "strike,,2026-01-12,2026-01-13,Strike,Test",
-    )
-    assert "notices.csv, row 2: expired on 2026-01-13" in run_cli("validate", source).stderr
+    assert f"notices.csv, row 2: {expected}" in run_cli("validate", source).stderr
