@@ -127,7 +127,7 @@ test('Guidance on an unconfirmed route', async ({ app, t, capture }) => {
   await capture('guidance-unconfirmed');
 });
 
-test('Guidance past a transfer, on a street that both jeeps share', async ({
+test('Guidance past a transfer, on a street that both jeeps share @main', async ({
   app,
   t,
   page,

@@ -6,7 +6,7 @@ import {
   findNextManeuver,
   getLegRemainingM,
   hasDeparted,
-  isTransferInDoubt,
+  findRideInDoubt,
 } from '@/domain/guidance/tripProgress';
 import type { Deviation, FeederStep, Guidance, RideStep } from '@/domain/guidance/types';
 import { getRideFare, getRouteRides } from '@/domain/planner/tripOption';
@@ -114,7 +114,7 @@ export function describeDeviationAdvice(
   deviation: Deviation,
   guidance: Guidance,
 ): string {
-  return t(`guidance.${isTransferInDoubt(guidance) ? 'missedTransfer' : deviation}.advice`);
+  return t(`guidance.${findRideInDoubt(guidance) ? 'missedTransfer' : deviation}.advice`);
 }
 
 function describeCue(

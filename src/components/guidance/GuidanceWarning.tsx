@@ -8,7 +8,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import type { LatLng } from '@/domain/geo/coordinates';
-import { isTransferInDoubt } from '@/domain/guidance/tripProgress';
+import { findRideInDoubt } from '@/domain/guidance/tripProgress';
 import type { Guidance } from '@/domain/guidance/types';
 import { validateEndpoints } from '@/domain/planner/validateEndpoints';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -212,7 +212,7 @@ export function GuidanceWarning({
       icon="warning"
       title={t(`guidance.${deviation}.title`)}
       advice={describeDeviationAdvice(t, deviation, guidance)}
-      action={isTransferInDoubt(guidance) ? confirmAction : planAction}
+      action={findRideInDoubt(guidance) ? confirmAction : planAction}
     />
   );
 }

@@ -81,6 +81,20 @@ export function WaitInstruction({ ride, previousLeg }: WaitInstructionProps): Re
   );
 }
 
+/** For a rider who is past a transfer, on a street that `ride` also takes. */
+export function LateTransferInstruction({ ride }: { ride: RideLeg }): ReactElement {
+  const t = useTranslate();
+  return (
+    <ActionHeader
+      icon={<Icon name="swap-horizontal" size={ACTION_ICON_SIZE} color="onAccent" />}
+      headline={t('guidance.missedTransfer.headline')}
+      action={describeRideDirection(t, ride)}
+    >
+      <RouteLabel route={getRouteRides(ride)[0].route} />
+    </ActionHeader>
+  );
+}
+
 interface RideInstructionProps {
   step: RideStep;
   session: GuidanceSession;

@@ -11,7 +11,7 @@ import { toLatLng } from '@/domain/geo/coordinates';
 import { measureDistanceM } from '@/domain/geo/distance';
 import { getCurrentStep } from '@/domain/guidance/session';
 import { getActivity, getReturnTarget, isRideStep, isRidingStep } from '@/domain/guidance/steps';
-import { isDropOffNear, isPreviewing, isTransferInDoubt } from '@/domain/guidance/tripProgress';
+import { isDropOffNear, isPreviewing, findRideInDoubt } from '@/domain/guidance/tripProgress';
 import type { Guidance, Step } from '@/domain/guidance/types';
 import { getRouteRides } from '@/domain/planner/tripOption';
 import type { TripOption } from '@/domain/planner/types';
@@ -25,6 +25,7 @@ import { ACTION_ICON_SIZE, ActionHeader, useIsCondensed } from './ActionHeader';
 import {
   GetReadyInstruction,
   FeederInstruction,
+  LateTransferInstruction,
   RideInstruction,
   WaitInstruction,
 } from './RideInstructions';
@@ -41,8 +42,10 @@ function CurrentInstruction({ guidance }: { guidance: Guidance }): ReactElement 
   const t = useTranslate();
   const { session, itinerary } = guidance;
   const step = getCurrentStep(guidance);
-  const mustWalkBack = session.deviation && !isRidingStep(step) && !isTransferInDoubt(guidance);
-  if (mustWalkBack && session.fix && !isPreviewing(session)) {
+  if (session.deviation && session.fix && !isPreviewing(session) && !isRidingStep(step)) {
+    const rideInDoubt = findRideInDoubt(guidance);
+    if (rideInDoubt) return <LateTransferInstruction ride={rideInDoubt.leg} />;
+
     const origin = session.fix.point;
     const target = getReturnTarget(step);
     const distanceM = measureDistanceM(origin, toLatLng(target));

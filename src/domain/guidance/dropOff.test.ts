@@ -1,7 +1,7 @@
 import { createRideLeg, DRIVING_NORTH, DRIVING_SOUTH, GuidedTrip } from '@test/fixtures/guidedTrip';
 import type { Offset } from '@test/fixtures/mapPack';
 
-import { isTransferInDoubt } from './tripProgress';
+import { findRideInDoubt } from './tripProgress';
 
 /** Rides north towards a transfer at (0, 1000), from where the second ride follows `offsets`. */
 function approachTransfer(...offsets: Offset[]) {
@@ -34,11 +34,11 @@ describe('a transfer to a jeep that shares the next kilometre', () => {
   });
 
   test('is in doubt after no stop, while the routes share the street', () => {
-    expect(isTransferInDoubt(reachTransfer().driveTo(0, 1300))).toBe(true);
+    expect(findRideInDoubt(reachTransfer().driveTo(0, 1300))?.legIndex).toBe(1);
   });
 
   test('is no longer in doubt once the routes have parted', () => {
-    expect(isTransferInDoubt(reachTransfer().driveTo(0, 2200))).toBe(false);
+    expect(findRideInDoubt(reachTransfer().driveTo(0, 2200))).toBeNull();
   });
 
   test('is made when the rider confirms an instant change', () => {

@@ -58,17 +58,17 @@ function hasDeviated(step: Step, session: GuidanceSession): boolean {
 }
 
 /**
- * Checks whether a rider who is past a drop-off travels along the next ride. A missed transfer then
+ * Returns the next ride if a rider who is past a drop-off travels along it. A missed transfer then
  * looks the same as one that took only a few seconds.
  */
-export function isTransferInDoubt({ itinerary, session }: Guidance): boolean {
+export function findRideInDoubt({ itinerary, session }: Guidance): RideStep | null {
   const { deviation, fix, trackedStepIndex } = session;
   const nextRide = itinerary.steps.slice(trackedStepIndex).find(isRideStep);
-  if (deviation !== 'pastDropOff' || !fix || !nextRide) return false;
+  if (deviation !== 'pastDropOff' || !fix || !nextRide) return null;
   // A jeep waits at its stand, and leaves it full.
-  if (nextRide.leg.from.roadside.isStand) return false;
+  if (nextRide.leg.from.roadside.isStand) return null;
   const [match] = matchPath(nextRide.path, fix);
-  return isOnPath(match, fix) && mayFollowPath(match, fix);
+  return isOnPath(match, fix) && mayFollowPath(match, fix) ? nextRide : null;
 }
 
 /** Checks whether the screen shows another step than the one that the rider is known to be on. */

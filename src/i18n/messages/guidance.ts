@@ -33,6 +33,7 @@ export const guidanceMessages = defineMessages({
     },
     pastDropOff: { title: 'You passed your drop-off', advice: "Say 'Lugar lang' and walk back." },
     missedTransfer: {
+      headline: 'Change jeeps',
       advice: "Say 'Lugar lang'. Your next jeep also passes here.",
       confirm: 'I already changed jeeps',
       confirmShort: 'I changed',
@@ -109,6 +110,7 @@ export const guidanceMessages = defineMessages({
       advice: "Sabihin ang 'Lugar lang' at maglakad pabalik.",
     },
     missedTransfer: {
+      headline: 'Lumipat ng jeep',
       advice: "Sabihin ang 'Lugar lang'. Dumadaan din dito ang susunod mong jeep.",
       confirm: 'Nakalipat na ako ng jeep',
       confirmShort: 'Nakalipat na',
@@ -179,6 +181,7 @@ export const guidanceMessages = defineMessages({
     wrongWay: { title: 'Sala ang direksyon sang jeep', advice: "Hambal 'Lugar lang' kag manaog." },
     pastDropOff: { title: 'Naglampas ka na', advice: "Hambal 'Lugar lang' kag maglakat pabalik." },
     missedTransfer: {
+      headline: 'Saylo sang jeep',
       advice: "Hambal 'Lugar lang'. Nagaagi man diri ang sunod mo nga jeep.",
       confirm: 'Nakasaylo na ako sang jeep',
       confirmShort: 'Nakasaylo na',
