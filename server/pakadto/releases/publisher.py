@@ -109,13 +109,15 @@ class Publisher:
         lost_version = 0 if latest else read_version_marker(self.engine, kind)
         # A new deployment starts from the bundled dataset, and without --min-version.
         seems_lost = restarts_versions and (is_ahead_of_bundle or is_recovered)
+        # Only the bundled dataset may repeat the last version served.
+        min_safe_version = lost_version if release is bundled else lost_version + 1
         return Publication(
             release=release,
             latest=latest,
             baseline=baseline,
             changes=list_changes(kind, load_content(baseline), content) if baseline else [],
             is_ahead_of_bundle=is_ahead_of_bundle,
-            may_reuse_version=seems_lost or release.version < lost_version,
+            may_reuse_version=seems_lost or release.version < min_safe_version,
             lost_version=lost_version,
         )
 

@@ -49,6 +49,11 @@ def test_publish_map_stops_after_a_lost_database(run_cli, source, lost_database,
     assert (result.exit_code, "--min-version" in result.stderr) == (1, True)
 
 
+def test_publish_stops_at_the_last_version_of_a_lost_database(run_cli, source, lost_database):
+    result = run_cli("publish", source, "--min-version", 6)
+    assert (result.exit_code, "the last version served (6)" in result.stderr) == (1, True)
+
+
 def test_new_deployment_needs_no_confirmation(run_cli, source, map_pack_file):
     assert run_cli("publish", source).exit_code == 0
     assert run_cli("publish-map", map_pack_file).exit_code == 0
