@@ -3,6 +3,7 @@
 from collections import Counter, defaultdict
 from collections.abc import Iterator, Sequence
 
+from pakadto.errors import PakadtoError
 from pakadto.geometry import measure_distance_m
 from pakadto.releases.artifacts import ArtifactKind
 from pakadto.releases.content import Content, load_content, parse_document
@@ -34,10 +35,13 @@ ROUTE_COLUMNS = ("code", "name", "signboard", "vehicle_kinds", "fare_zone_id", "
 def find_suspicious_changes(baseline: Release, release: Release) -> list[str]:
     if release.kind == ArtifactKind.MAP_PACK:
         return list(check_map_pack(load_content(baseline), load_content(release)))
-    old, new = (
-        parse_document(item.read_body(), item.name, ArtifactKind.DATASET, Dataset)
-        for item in (baseline, release)
-    )
+    new = parse_document(release.read_body(), release.name, ArtifactKind.DATASET, Dataset)
+    baseline_body = baseline.read_body()
+    try:
+        old = parse_document(baseline_body, baseline.name, ArtifactKind.DATASET, Dataset)
+    except PakadtoError as error:
+        # The baseline may predate a constraint of the models.
+        return [f"the changes are not checked, because {error}"]
     messages = [
         *check_fare_figures(old, new),
         *check_fare_order(old, new),

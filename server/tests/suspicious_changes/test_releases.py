@@ -75,6 +75,12 @@ def test_routine_edit_is_not_suspicious(source, bundled_content, file_name, old,
     assert list_warnings(bundled_content, compile_on(source)) == []
 
 
+def test_invalid_baseline_is_reported_as_a_warning(bundled_content):
+    old = {**bundled_content, "routes": [{**bundled_content["routes"][0], "color": "red"}]}
+    (warning,) = list_warnings(old, bundled_content)
+    assert warning.startswith("the changes are not checked, because dataset version 1 is not")
+
+
 def test_upcoming_fare_is_compared_with_the_rate_before_it(source, bundled_content):
     append_rows(source / "fares.csv", "city,modern,170,4,2.4,17,2028-01-01,no,Test")
     assert list_warnings(bundled_content, compile_on(source)) == [
