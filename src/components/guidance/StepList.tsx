@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { FeederIcon } from '@/components/trip/FeederIcon';
 import { OfferedRoute } from '@/components/trip/RouteLabel';
-import { ManeuverRow } from '@/components/trip/WalkStep';
+import { renderManeuverRows } from '@/components/trip/WalkStep';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
@@ -110,9 +110,7 @@ function StepDetails({ step, option }: { step: Step; option: TripOption }): Reac
           {capitalizeText(detail)}
         </AppText>
       ))}
-      {getManeuvers(step).map((maneuver, index) => (
-        <ManeuverRow key={index} maneuver={maneuver} distanceM={maneuver.distanceM} />
-      ))}
+      {renderManeuverRows(getManeuvers(step), step.leg.distanceM)}
     </View>
   );
 }

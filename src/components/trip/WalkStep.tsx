@@ -22,7 +22,7 @@ interface ManeuverRowProps {
   distanceM: number;
 }
 
-export function ManeuverRow({ maneuver, distanceM }: ManeuverRowProps): ReactElement {
+function ManeuverRow({ maneuver, distanceM }: ManeuverRowProps): ReactElement {
   const t = useTranslate();
   return (
     <View accessible style={layoutStyles.row}>
@@ -37,13 +37,19 @@ export function ManeuverRow({ maneuver, distanceM }: ManeuverRowProps): ReactEle
   );
 }
 
+/** Rounds the distances so that they add up to the rounded `totalM`. */
+export function renderManeuverRows(maneuvers: WalkManeuver[], totalM: number): ReactElement[] {
+  const exactDistancesM = maneuvers.map(({ distanceM }) => distanceM);
+  const distancesM = roundPartsM(exactDistancesM, totalM);
+  return maneuvers.map((maneuver, index) => (
+    <ManeuverRow key={index} maneuver={maneuver} distanceM={distancesM[index]} />
+  ));
+}
+
 /** A walk in the timeline. One that follows streets expands to turn-by-turn directions. */
 export function WalkStep({ walk }: { walk: WalkLeg }): ReactElement {
   const t = useTranslate();
-  const { maneuvers } = walk;
   const crossing = describeCrossing(t, walk);
-  const exactDistancesM = maneuvers.map(({ distanceM }) => distanceM);
-  const distancesM = roundPartsM(exactDistancesM, walk.distanceM);
 
   return (
     <DottedRow>
@@ -54,9 +60,7 @@ export function WalkStep({ walk }: { walk: WalkLeg }): ReactElement {
           detail={[formatDuration(t, walk.durationMin), ...listEstimateLabels(t, walk)].join(' · ')}
           expandLabel={t('trip.showDirections')}
           collapseLabel={t('trip.hideDirections')}
-          rows={maneuvers.map((maneuver, index) => (
-            <ManeuverRow key={index} maneuver={maneuver} distanceM={distancesM[index]} />
-          ))}
+          rows={renderManeuverRows(walk.maneuvers, walk.distanceM)}
         />
       </View>
     </DottedRow>
