@@ -13,11 +13,15 @@ export function readSharedNetwork(city: string): Dataset {
   return readRoutesFile(path.join(SHARED_DIRECTORY, 'networks', `${city}.geojson`));
 }
 
+/** `filePath` is relative to the shared directory. */
+export function readSharedJson<Value>(filePath: string): Value {
+  return JSON.parse(readFileSync(path.join(SHARED_DIRECTORY, filePath), 'utf8')) as Value;
+}
+
 export function readBarangayCenters(): PlaceRef[] {
-  const text = readFileSync(path.join(SHARED_DIRECTORY, 'map/barangay_centers.geojson'), 'utf8');
-  const { features } = JSON.parse(text) as {
+  const { features } = readSharedJson<{
     features: { properties: { name: string }; geometry: { coordinates: LngLat } }[];
-  };
+  }>('map/barangay_centers.geojson');
   return features.map(({ properties, geometry }) => ({
     ...toGeoPoint(fromLngLat(geometry.coordinates)),
     label: properties.name,

@@ -1,6 +1,3 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import type { Dataset } from '@/domain/dataset/types';
 import type { GeoPoint } from '@/domain/geo/coordinates';
 import { runToCompletion } from '@/domain/incrementalTask';
@@ -12,15 +9,13 @@ import { straightLineWalkModel } from '@/domain/walking/straightLineWalkModel';
 import { bundledDataset } from '@/services/bundledDataset';
 import { describeWithSharedData } from '@test/sharedData';
 
-import { SHARED_DIRECTORY } from '../../scripts/support/paths';
-import { readSharedNetwork } from '../../scripts/support/sharedNetworks';
+import { readSharedJson, readSharedNetwork } from '../../scripts/support/sharedNetworks';
 
 type Endpoints = Record<'from' | 'to', GeoPoint>;
 
 function planCases<Case>(fileName: string, dataset: Dataset) {
-  const filePath = path.join(SHARED_DIRECTORY, 'cases', fileName);
   const index = runToCompletion(buildRouteIndex(dataset, straightLineWalkModel));
-  return (JSON.parse(readFileSync(filePath, 'utf8')) as (Case & Endpoints)[]).map((expected) => ({
+  return readSharedJson<(Case & Endpoints)[]>(`cases/${fileName}`).map((expected) => ({
     expected,
     ...planTrips(index, {
       from: { ...expected.from, label: 'Origin', source: 'pin' },

@@ -1,6 +1,3 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import FlatQueue from 'flatqueue';
 
 import { appendValue, findMinBy } from '@/domain/collections';
@@ -24,8 +21,7 @@ import { createRandom } from '@test/simulation/random';
 
 import { readMapPackFile } from '../../scripts/planCommand/inputFiles';
 import { ensureMapPack } from '../../scripts/support/mapPack';
-import { SHARED_DIRECTORY } from '../../scripts/support/paths';
-import { readBarangayCenters } from '../../scripts/support/sharedNetworks';
+import { readSharedJson, readBarangayCenters } from '../../scripts/support/sharedNetworks';
 
 const BUILD_TIMEOUT_MS = 180_000;
 
@@ -36,10 +32,6 @@ interface RemotePlace extends GeoPoint {
 interface StreetFeature {
   properties: { highway: string };
   geometry: { coordinates: LngLat[] };
-}
-
-function readSharedJson<Value>(filePath: string) {
-  return JSON.parse(readFileSync(path.join(SHARED_DIRECTORY, filePath), 'utf8')) as Value;
 }
 
 /** Measures shortest drives on the public street layer, independently of the map pack. */

@@ -1,6 +1,3 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { toLatLng, type GeoPoint } from '@/domain/geo/coordinates';
 import { measureDistanceM } from '@/domain/geo/distance';
 import { runToCompletion } from '@/domain/incrementalTask';
@@ -18,7 +15,7 @@ import {
 import { describeWithSharedData } from '@test/sharedData';
 
 import { loadMapPack } from '../../scripts/support/mapPack';
-import { SHARED_DIRECTORY } from '../../scripts/support/paths';
+import { readSharedJson } from '../../scripts/support/sharedNetworks';
 
 const MAP_PACK_BUILD_TIMEOUT_MS = 300_000;
 
@@ -85,8 +82,7 @@ describeWithSharedData('place search with the map pack', () => {
   });
 
   test('the first match is at the expected point for 95% of the reference queries', () => {
-    const casesPath = path.join(SHARED_DIRECTORY, 'cases/place_queries.json');
-    const cases = JSON.parse(readFileSync(casesPath, 'utf8')) as QueryCase[];
+    const cases = readSharedJson<QueryCase[]>('cases/place_queries.json');
     const { search } = createPlaceSearch({ gazetteer: getGazetteer(), isOnline: true });
 
     const hits = cases.filter(({ query, radiusM, expectedPoints }) => {

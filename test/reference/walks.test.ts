@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
 import type { GeoPoint } from '@/domain/geo/coordinates';
@@ -13,7 +12,7 @@ import { bundledDataset } from '@/services/bundledDataset';
 import { describeWithSharedData } from '@test/sharedData';
 
 import { ensureMapPack } from '../../scripts/support/mapPack';
-import { SHARED_DIRECTORY } from '../../scripts/support/paths';
+import { readSharedJson } from '../../scripts/support/sharedNetworks';
 
 const BUILD_TIMEOUT_MS = 180_000;
 
@@ -24,8 +23,7 @@ interface ReferenceWalk {
 }
 
 describeWithSharedData('walks on the Bacolod map pack', () => {
-  const casesPath = path.join(SHARED_DIRECTORY, 'cases/walks.json');
-  const referenceWalks = JSON.parse(readFileSync(casesPath, 'utf8')) as ReferenceWalk[];
+  const referenceWalks = readSharedJson<ReferenceWalk[]>('cases/walks.json');
   let packJson: string;
   let routeIndex: RouteIndex;
 

@@ -49,7 +49,9 @@ export const TripMap = memo(function TripMap({
     () => createAlternativeFeatures(options.filter(({ id }) => id !== selectedOptionId)),
     [options, selectedOptionId],
   );
-  const routes = useAppStore('dataset', (state) => (showsNetwork ? state.dataset.routes : null));
+  const routes = useAppStore('dataset', (state) =>
+    showsNetwork && !isPlannerLoading ? state.dataset.routes : null,
+  );
   const network = useMemo(() => routes && createNetworkGeometry(routes), [routes]);
   const overlays = [
     ...useNetworkOverlays(network, { isMuted: legs.length > 0 }),

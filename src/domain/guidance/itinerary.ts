@@ -1,3 +1,4 @@
+import { getAllRouteRides } from '@/domain/planner/tripOption';
 import type { Leg, TripOption } from '@/domain/planner/types';
 
 import { buildPathIndex } from './pathIndex';
@@ -11,7 +12,7 @@ function buildLegSteps(leg: Leg, fields: Omit<StepBase, 'path'>): Step[] {
     case 'feeder':
       return [{ ...fields, kind: 'feeder', leg, path: buildPathIndex([leg.geometry]) }];
     case 'ride': {
-      const rides = [leg, ...leg.interchangeableRides];
+      const rides = getAllRouteRides(leg);
       const path = buildPathIndex(rides.map((ride) => ride.geometry));
       const routePaths = buildPathIndex(rides.map((ride) => ride.route.path));
       const wait: RideStep = { ...fields, kind: 'wait', leg, path, routePaths };

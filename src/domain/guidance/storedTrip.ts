@@ -4,7 +4,7 @@ import { zVehicleKind } from '@/api/zod.gen';
 import { findMinBy } from '@/domain/collections';
 import { planTrips } from '@/domain/planner/planTrips';
 import type { RouteIndex } from '@/domain/planner/routeIndex';
-import { getRideLegs, selectVehicle } from '@/domain/planner/tripOption';
+import { getAllRouteRides, getRideLegs, selectVehicle } from '@/domain/planner/tripOption';
 import type { PlanRequest, RideLeg, TripOption } from '@/domain/planner/types';
 import { placeRefSchema } from '@/domain/saved/recentSearch';
 
@@ -25,7 +25,7 @@ export const storedTripSchema = z.object({
 export type StoredTrip = z.infer<typeof storedTripSchema>;
 
 function listRouteIds(ride: RideLeg): string[] {
-  return [ride, ...ride.interchangeableRides].map(({ route }) => route.id);
+  return getAllRouteRides(ride).map(({ route }) => route.id);
 }
 
 export function createStoredTrip(option: TripOption, nowMs: number): StoredTrip {

@@ -3,7 +3,7 @@ import { sumBy } from '@/domain/collections';
 import type { RouteLine } from '@/domain/dataset/types';
 import { estimateRideDurationMin, estimateWalkDurationMin } from '@/domain/planner/duration';
 import type { PassedLandmark } from '@/domain/planner/options/waypointTypes';
-import { getRouteRides } from '@/domain/planner/tripOption';
+import { getAllRouteRides, getRouteRides } from '@/domain/planner/tripOption';
 import type { WalkManeuver } from '@/domain/walking/types';
 
 import { createProgress, getManeuverOffsetsM } from './legProgress';
@@ -114,7 +114,7 @@ export function findNextManeuver(step: Step, session: GuidanceSession): NextMane
 export function getPossibleRoutes(step: RideStep, session: GuidanceSession): RouteLine[] {
   const { leg } = step;
   const matches = getProgress(step, session).matches.filter(isPlausible);
-  const possibleRides = [leg, ...leg.interchangeableRides].filter(
+  const possibleRides = getAllRouteRides(leg).filter(
     (_, index) => matches.length === 0 || matches.some((match) => match.pathIndex === index),
   );
   const selectedRides = getRouteRides(leg).filter((ride) => possibleRides.includes(ride));

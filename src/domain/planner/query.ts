@@ -67,3 +67,8 @@ export function createQuery(index: RouteIndex, request: PlanRequest): Query {
     maxTotalWalkM: Infinity,
   };
 }
+
+export function avoidUnconfirmedRoutes(query: Query): Query {
+  const routes = query.index.dataset.routes.filter((route) => route.isUnconfirmed);
+  return { ...query, avoidedRouteIds: [...query.avoidedRouteIds, ...routes.map(({ id }) => id)] };
+}

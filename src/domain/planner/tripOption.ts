@@ -70,26 +70,19 @@ export function getTripFare(option: TripOption, passengerType: PassengerType): n
   return sumBy(option.legs, (leg) => getLegFare(leg, passengerType));
 }
 
-function getDisplayedLegWalkM(leg: Leg): number {
-  switch (leg.kind) {
-    case 'walk':
-      return roundDistanceM(leg.distanceM);
-    case 'ride':
-    case 'feeder':
-      return 0;
-  }
-}
-
 /** Returns the sum of the rounded walks, so that the steps add up to the total beside them. */
 export function getDisplayedWalkM(option: TripOption): number {
-  return sumBy(option.legs, getDisplayedLegWalkM);
+  return sumBy(option.legs.filter(isWalkLeg), (leg) => roundDistanceM(leg.distanceM));
+}
+
+/** Returns the planned ride of `leg`, then its interchangeable rides, of every vehicle kind. */
+export function getAllRouteRides(leg: RideLeg): RouteRide[] {
+  return [leg, ...leg.interchangeableRides];
 }
 
 /** Returns the rides of `leg` whose route offers `vehicleKind`. The first is the one to name. */
 export function getRouteRides(leg: RideLeg, vehicleKind = leg.vehicleKind): RouteRide[] {
-  return [leg, ...leg.interchangeableRides].filter(({ route }) =>
-    route.vehicleKinds.includes(vehicleKind),
-  );
+  return getAllRouteRides(leg).filter(({ route }) => route.vehicleKinds.includes(vehicleKind));
 }
 
 /** Returns the routes that can replace the named one, with the selected vehicle kind. */

@@ -1,4 +1,4 @@
-import { appendValue, forEachInBatches } from '@/domain/collections';
+import { createLazyValue, appendValue, forEachInBatches } from '@/domain/collections';
 import type { AreaId, Dataset, Landmark, RouteLine } from '@/domain/dataset/types';
 import { computeBounds, type Bounds } from '@/domain/geo/bounds';
 import { toLatLng, toLngLat, type LatLng, type LngLat } from '@/domain/geo/coordinates';
@@ -139,10 +139,8 @@ export function* buildRouteSearchIndex(
   });
   yield* forEachInBatches(landmarks, (landmark) => {
     const kind = landmark.isMajor ? 'majorLandmark' : 'landmark';
-    let nearestRoutes: ServingRoute[] | undefined;
-    for (const text of [landmark.name, ...landmark.aliases]) {
-      addEntry(text, kind, () => (nearestRoutes ??= findNearestRoutes(findRoutesNear, landmark)));
-    }
+    const listRoutes = createLazyValue(() => findNearestRoutes(findRoutesNear, landmark));
+    for (const text of [landmark.name, ...landmark.aliases]) addEntry(text, kind, listRoutes);
   });
 
   const vocabulary = yield* buildVocabulary([...entriesByWord.keys()]);

@@ -7,7 +7,7 @@ import { measurePlanarDistanceM } from '@/domain/geo/projection';
 import { COST_PER_POINT, WALK_COST_PER_M } from '../cost';
 import { MAX_ACCESS_WALK_M, MAX_DETOUR_RATIO } from '../limits';
 import { buildEndpointWaypoint } from '../options/waypoints';
-import { resolveEndpoint, type Query, type QueryEndpoint } from '../query';
+import { avoidUnconfirmedRoutes, resolveEndpoint, type Query, type QueryEndpoint } from '../query';
 import { isFeederLeg, isRideLeg, isWalkLeg } from '../tripOption';
 import type { Endpoint, Leg, TripOption, Waypoint } from '../types';
 import { findDrive } from './drives';
@@ -158,10 +158,6 @@ function buildFeederOption(query: Query, trip: FeederTrip, rank: number): TripOp
 export function planFeederTrips(request: Query): TripOption[] {
   const query = { ...request, allowsDetour: false };
   const trips = findAllTrips(query);
-  if (!trips.some(isConfirmed)) {
-    const unconfirmedRoutes = query.index.dataset.routes.filter((route) => route.isUnconfirmed);
-    const avoidedRouteIds = [...query.avoidedRouteIds, ...unconfirmedRoutes.map(({ id }) => id)];
-    trips.push(...findAllTrips({ ...query, avoidedRouteIds }));
-  }
+  if (!trips.some(isConfirmed)) trips.push(...findAllTrips(avoidUnconfirmedRoutes(query)));
   return selectFeederTrips(trips).map((trip, rank) => buildFeederOption(query, trip, rank));
 }

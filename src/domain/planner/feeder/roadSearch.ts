@@ -5,6 +5,7 @@ import type { LatLng } from '@/domain/geo/coordinates';
 import { measurePlanarDistanceM, type PlanarPoint } from '@/domain/geo/projection';
 import type { RoadClass, StreetLabel } from '@/domain/mapPack/types';
 import {
+  isMainRoad,
   createSnappedPoint,
   isAcrossWater,
   listAnchors,
@@ -57,10 +58,6 @@ interface RoadSearch {
 
 function isDrivable({ roadClass, isTrack }: StreetLabel): boolean {
   return roadClass !== 'footpath' && !isTrack;
-}
-
-function isMainRoad({ roadClass }: StreetLabel): boolean {
-  return roadClass === 'major' || roadClass === 'secondary';
 }
 
 export function isOnRoad({ streetMap }: WalkContext, anchor: Anchor): boolean {

@@ -3,7 +3,7 @@ import type { Connection } from '@/domain/dataset/types';
 
 import { COST_PER_POINT } from '../cost';
 import { MAX_ACCESS_WALK_M } from '../limits';
-import { isFeederLeg, isRideLeg, isWalkLeg } from '../tripOption';
+import { getAllRouteRides, isFeederLeg, isRideLeg, isWalkLeg } from '../tripOption';
 import type { Leg } from '../types';
 import { MAX_SHORT_TRICYCLE_M, type FeederTrip } from './feederSearch';
 
@@ -50,7 +50,7 @@ function hasGain(trip: FeederTrip, other: FeederTrip): boolean {
 }
 
 function listRouteIds({ legs }: FeederTrip): string[] {
-  const rides = legs.filter(isRideLeg).flatMap((leg) => [leg, ...leg.interchangeableRides]);
+  const rides = legs.filter(isRideLeg).flatMap(getAllRouteRides);
   return rides.map(({ route }) => route.id);
 }
 

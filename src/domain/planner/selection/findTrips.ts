@@ -67,7 +67,7 @@ export function findAllDrafts(
 }
 
 /** Returns up to three distinct trips by jeep that cost under `costLimit`, cheapest first. */
-export function findTrips(query: Query, costLimit = UNREACHABLE_COST): Trip[] {
+export function findTrips(query: Query, costLimit: number): Trip[] {
   const trips: Trip[] = [];
   for (const draft of findAllDrafts(query, ALTERNATIVE_MARGIN, costLimit)) {
     if (trips.length === MAX_FOUND_TRIP_COUNT) break;

@@ -1,7 +1,7 @@
 import { UNREACHABLE_COST, WALK_COST_PER_M } from '../cost';
 import { WALK_SPEED_M_PER_MIN } from '../duration';
 import { MAX_ACCESS_WALK_M, MAX_LONG_WALK_M, MAX_RIDE_COUNT } from '../limits';
-import type { Query } from '../query';
+import { avoidUnconfirmedRoutes, type Query } from '../query';
 import { selectAlternatives, type ListedTrip } from './alternatives';
 import { isDuplicate } from './duplicates';
 import { ALTERNATIVE_MARGIN, findAllDrafts, findDrafts, resolveDraft } from './findTrips';
@@ -122,13 +122,9 @@ function findEasierDraft(
 
 function findConfirmedDraft(query: Query, drafts: TripDraft[]): TripDraft | undefined {
   const isConfirmed = (metrics: TripMetrics): boolean => !metrics.hasUnconfirmedRoute;
-  const avoidedRouteIds = query.index.dataset.routes
-    .filter((route) => route.isUnconfirmed)
-    .map((route) => route.id)
-    .concat(query.avoidedRouteIds);
   return (
     findMatchingDraft(query, drafts, isConfirmed) ??
-    findMatchingDraft(query, findAllDrafts({ ...query, avoidedRouteIds }, 0), isConfirmed)
+    findMatchingDraft(query, findAllDrafts(avoidUnconfirmedRoutes(query), 0), isConfirmed)
   );
 }
 

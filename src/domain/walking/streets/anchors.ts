@@ -1,7 +1,7 @@
 import type { LatLng } from '@/domain/geo/coordinates';
 import type { PlanarPoint } from '@/domain/geo/projection';
 import type { SegmentMatch } from '@/domain/mapPack/segmentGrid';
-import type { RoadClass } from '@/domain/mapPack/types';
+import type { RoadClass, StreetLabel } from '@/domain/mapPack/types';
 import { getMatchedPoint, interpolateColumn } from '@/domain/mapPack/vertices';
 
 import type { WalkContext } from './walkContext';
@@ -108,4 +108,8 @@ export function isAtGroundLevel({ streetMap }: WalkContext, anchor: Anchor): boo
 
 export function isOnPublicStreet({ streetMap }: WalkContext, anchor: Anchor): boolean {
   return !streetMap.getStreetLabel(anchor.streetIndex).isPrivate;
+}
+
+export function isMainRoad({ roadClass }: StreetLabel): boolean {
+  return roadClass === 'major' || roadClass === 'secondary';
 }

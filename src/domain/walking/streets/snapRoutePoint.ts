@@ -1,9 +1,10 @@
 import type { LatLng } from '@/domain/geo/coordinates';
 import { measureBearingDeg } from '@/domain/geo/distance';
-import type { RoadClass, StreetMap } from '@/domain/mapPack/types';
+import type { StreetMap } from '@/domain/mapPack/types';
 import { sliceVertices } from '@/domain/mapPack/vertices';
 
 import {
+  isMainRoad,
   createSnappedPoint,
   isAcrossWater,
   isAtGroundLevel,
@@ -20,7 +21,6 @@ const ROADWAY_RADIUS_M = 25;
 /** A main road is taken as the route's if it is at most this much further than the best street. */
 const MAX_PATH_ERROR_M = 12;
 const MAX_PARALLEL_ANGLE_DEG = 20;
-const MAIN_ROAD_CLASSES: RoadClass[] = ['major', 'secondary'];
 
 /**
  * Joins a point of a route's path to the road that the route runs on: to each carriageway of a
@@ -60,7 +60,7 @@ function keepBestPerStreet(sortedAnchors: Anchor[]): Anchor[] {
 }
 
 function isOnMainRoad({ getStreetLabel }: StreetMap, anchor: Anchor): boolean {
-  return MAIN_ROAD_CLASSES.includes(getStreetLabel(anchor.streetIndex).roadClass);
+  return isMainRoad(getStreetLabel(anchor.streetIndex));
 }
 
 /** The carriageways of a main road are not always mapped with the same name. */
