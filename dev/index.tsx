@@ -6,8 +6,7 @@ import { App } from '@/App';
 import { PhoneFrame } from './PhoneFrame';
 import { createPreviewServices } from './previewServices';
 import { ScenarioPanel } from './scenario/ScenarioPanel';
-import './clippedViews';
-import './textInputState';
+import './nativeBehaviour';
 
 const services = createPreviewServices();
 

@@ -18,7 +18,7 @@ const BEARINGS_DEG = [0, 45, 90, 135, 180, 225, 270, 315];
 const IDLE_FIX_INTERVAL_MS = 20_000;
 const MIN_FIX_INTERVAL_MS = 200;
 
-/** Guidance believes a sudden change of position only when several fixes agree. */
+/** Guidance accepts a sudden change of position only when several fixes agree. */
 const REPEATED_FIX_COUNT = 5;
 
 const device = createFakeLocation();

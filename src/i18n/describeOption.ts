@@ -27,7 +27,7 @@ export interface TradeOff {
 export function describeTradeOffs(t: Translate, difference: OptionDifference): TradeOff[] {
   const { fare, rides, walkM, durationMin, aircon } = difference;
 
-  function describeCost(
+  function describeDifference(
     name: 'fare' | 'rides' | 'walk' | 'duration',
     value: number,
     formatAmount: (magnitude: number) => string,
@@ -42,11 +42,11 @@ export function describeTradeOffs(t: Translate, difference: OptionDifference): T
   }
 
   const tradeOffs = [
-    fare !== 0 && describeCost('fare', fare, formatFare),
-    rides !== 0 && describeCost('rides', rides, String),
-    Math.abs(walkM) >= MIN_WALK_DIFFERENCE_M && describeCost('walk', walkM, formatDistance),
+    fare !== 0 && describeDifference('fare', fare, formatFare),
+    rides !== 0 && describeDifference('rides', rides, String),
+    Math.abs(walkM) >= MIN_WALK_DIFFERENCE_M && describeDifference('walk', walkM, formatDistance),
     Math.abs(durationMin) >= MIN_DURATION_DIFFERENCE_MIN &&
-      describeCost('duration', durationMin, (minutes) => formatDuration(t, minutes)),
+      describeDifference('duration', durationMin, (minutes) => formatDuration(t, minutes)),
     aircon !== null && {
       text: t(`results.difference.aircon.${aircon}`),
       isGain: aircon === 'available' || aircon === 'everyRide',

@@ -67,7 +67,7 @@ describe('options', () => {
     expect(screen.getAllByText(/12B/)).toHaveLength(1);
   });
 
-  test('choosing a dearer vehicle does not reorder the options', async () => {
+  test('choosing a vehicle with a higher fare does not reorder the options', async () => {
     await renderTwoOptions();
 
     await pressRadio('Aircon ₱15');

@@ -168,7 +168,7 @@ test('a saved destination is marked as saved', async () => {
   expect(await screen.findByRole('button', { name: 'Saved' })).toBeDisabled();
 });
 
-test('a destination next door to a saved place can be saved too', async () => {
+test('a destination adjacent to a saved place can be saved too', async () => {
   const landmarks = [...createDataset().landmarks, createLandmark('Lagoon', -60, 4015)];
   await renderApp({ bundledDataset: createDataset({ landmarks }) });
   await savePlace('Lagoon', 'Work');

@@ -24,7 +24,7 @@ test('a released lock lets the screen sleep', () => {
   expect(isScreenKeptOn()).toBe(false);
 });
 
-test('releasing an earlier lock leaves a later one in force', () => {
+test('releasing an earlier lock keeps a later one active', () => {
   const releaseFirstLock = acquireWakeLock();
   acquireWakeLock();
   releaseFirstLock();

@@ -114,7 +114,7 @@ describe('the list of all steps', () => {
     expect(screen.getByRole('progressbar', { name: 'Step 3 of 5' })).toBeOnTheScreen();
   });
 
-  test('gives way to an alert', async () => {
+  test('closes on an alert', async () => {
     const { boardJeep, moveTo } = await startGuidance();
     boardJeep();
     await pressButton('All steps');
@@ -198,7 +198,7 @@ describe('the driver card', () => {
     expect(screen.getByText('Manaog ko sa')).toBeOnTheScreen();
   });
 
-  test('gives way to the instruction to get off', async () => {
+  test('closes on the instruction to get off', async () => {
     const { boardJeep, moveTo } = await startGuidance();
     boardJeep();
     await pressButton('Show the driver');

@@ -10,7 +10,7 @@ import { openTrip, pressButton } from '@test/userActions';
 
 type Overrides = Partial<Omit<AppServices, 'location'>> & { location?: FakeLocation };
 
-/** The fix filter believes a sudden move once this many fixes agree. */
+/** The fix filter accepts a sudden move once this many fixes agree. */
 const AGREEING_FIX_COUNT = 5;
 
 export function moveRider(

@@ -50,14 +50,14 @@ test.each([
   expect(countDownloads('dataset-2.json')).toBe(1);
 });
 
-test('ten launches with no room for the map pack download it once', async () => {
+test('ten launches with no free storage for the map pack download it once', async () => {
   device.server.publishDataset(createDataset());
   device.server.publishMapPack(createMapPack());
   await launchTenTimes(createFullFileStorage());
   expect(countDownloads('map-pack-1.json')).toBe(1);
 });
 
-test('a phone with no room to record a rejection downloads nothing', async () => {
+test('a phone with no free storage to record a rejection downloads nothing', async () => {
   device.server.publishDataset(createRelease(2));
   await launchTenTimes({ keyValueStorage: { ...device.keyValueStorage, setItem: rejectWrite } });
   expect(countDownloads('dataset-2.json')).toBe(0);

@@ -23,12 +23,12 @@ async function launchAfterUpgrade() {
   return app.dataset.getState();
 }
 
-test('the downloaded dataset opens whole', async () => {
+test('the downloaded dataset loads without data loss', async () => {
   const { dataset } = await launchAfterUpgrade();
   expect(dataset).toEqual(releases.dataset);
 });
 
-test('the downloaded map pack opens whole', async () => {
+test('the downloaded map pack loads without data loss', async () => {
   const { mapPackInfo, streetMap } = await launchAfterUpgrade();
   expect(mapPackInfo?.version).toBe(releases.mapPack.version);
   expect(streetMap?.places).toMatchObject(releases.mapPack.places);

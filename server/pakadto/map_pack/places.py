@@ -86,16 +86,22 @@ def merge_duplicates(candidates: list[Place], landmarks: list[Landmark]) -> list
     for index, place in enumerate(places[len(known_places) :], start=len(known_places)):
         neighbor_indexes = tree.query(place.point, "dwithin", SITE_RADIUS_M).tolist()
         kept_neighbors = sorted(kept_indexes.intersection(neighbor_indexes))
-        winner = next((kept for kept in kept_neighbors if is_same_place(place, places[kept])), None)
-        if winner is None:
+        match_index = next(
+            (kept for kept in kept_neighbors if is_same_place(place, places[kept])), None
+        )
+        if match_index is None:
             kept_indexes.add(index)
             merged_places[index] = place
-        elif winner in merged_places:
-            merged_places[winner] = add_aliases(merged_places[winner], [place.name, *place.aliases])
-        elif names := [name for name in place.aliases if not is_known_as(places[winner], name)]:
+        elif match_index in merged_places:
+            merged_places[match_index] = add_aliases(
+                merged_places[match_index], [place.name, *place.aliases]
+            )
+        elif names := [
+            name for name in place.aliases if not is_known_as(places[match_index], name)
+        ]:
             # The pack cannot add an alias to a landmark, so the alias becomes a place.
             merged_places[index] = replace(place, name=names[0], aliases=tuple(names[1:]))
-            places[winner] = add_aliases(places[winner], names)
+            places[match_index] = add_aliases(places[match_index], names)
     return list(merged_places.values())
 
 

@@ -57,8 +57,8 @@ MAX_EXACT_STEP_M = 75
 # Longer steps skip whole blocks without a trace, so they are allowed less visible loss.
 LONG_STEPS_M = (170, 230)
 MAX_CORNER_LOSS_RATIOS = (0.014, 0.004)
-MIN_NEEDLE_LENGTH_M = 200
-MAX_NEEDLE_BASE_RATIO = 0.2
+MIN_SPIKE_LENGTH_M = 200
+MAX_SPIKE_BASE_RATIO = 0.2
 # Without times, a step of this multiple of the median step may be a loss of signal.
 MIN_OUTAGE_STEP_RATIO = 3
 MIN_OUTAGE_EVENNESS = 0.72
@@ -81,7 +81,7 @@ def trace_track(track: Track, is_recording: bool | None) -> tuple[Line, list[str
     if is_recording is None:
         is_recording = resembles_recording(recording, track.kind)
         if track.kind is TrackKind.LOGGED and not is_recording:
-            check_needles(line)
+            check_ambiguous_spikes(line)
             check_untimed_outages(line)
     if is_recording and len(line) > 2:
         line, cleaning_notes = clean_recording(recording)
@@ -168,15 +168,15 @@ def check_untimed_outages(line: Line) -> None:
         raise create_gap_error(describe_gap(line, int(steps_m.argmax())))
 
 
-def check_needles(line: Line) -> None:
+def check_ambiguous_spikes(line: Line) -> None:
     """Refuse a point that can be a spike or a spur. A spur returns to the exact same vertex."""
     steps_m = measure_steps_m(line)
     lengths_m = np.minimum(steps_m[:-1], steps_m[1:])
     bases_m = np.linalg.norm(line[2:] - line[:-2], axis=1)
-    is_narrow = (bases_m > 0) & (bases_m < MAX_NEEDLE_BASE_RATIO * lengths_m)
-    is_needle = is_narrow & (lengths_m > MIN_NEEDLE_LENGTH_M)
-    if is_needle.any():
-        index = is_needle.argmax()
+    is_narrow = (bases_m > 0) & (bases_m < MAX_SPIKE_BASE_RATIO * lengths_m)
+    is_ambiguous = is_narrow & (lengths_m > MIN_SPIKE_LENGTH_M)
+    if is_ambiguous.any():
+        index = is_ambiguous.argmax()
         raise PakadtoError(
             f"point {format_location(line[index + 1])} is {lengths_m[index]:,.0f} m out and back, "
             "and the track has no times that tell a GPS spike from a spur; delete the point in a "

@@ -23,8 +23,8 @@ MIN_DRIFT_SAMPLE_COUNT = 5
 # for a spur or a ride around a block. Only drift is more compact.
 MAX_DRIFT_RADIUS_RATIO = 0.1
 MAX_DRIFT_RADIUS_M = 60
-MIN_TANGLE_TURN_DEG = 100
-MAX_TANGLE_RADIUS_M = 40
+MIN_SHORT_WAIT_TURN_DEG = 100
+MAX_SHORT_WAIT_RADIUS_M = 40
 MIN_REVERSAL_DEG = 135
 MAX_ZIGZAG_LEG_M = 100
 MAX_JITTER_M = 10
@@ -68,7 +68,7 @@ def find_wait(line: Line, start: int, end: int) -> NDArray[np.bool_]:
 
 
 def find_compact_stretches(line: Line) -> NDArray[np.bool_]:
-    """Flag the fixes of each stretch that is too tangled for a vehicle to have driven."""
+    """Flag the fixes of each stretch that is too compact for a vehicle to have driven."""
     sample_indexes = sample_line(line, DRIFT_SAMPLE_SPACING_M)
     samples = line[sample_indexes]
     fix_indexes = [*sample_indexes, len(line)]
@@ -89,11 +89,11 @@ def list_drift_windows(samples: Line) -> Iterator[tuple[int, int, float]]:
         for first, last in enumerate(np.searchsorted(offsets_m, offsets_m + window_m)):
             yield first, int(last), max_radius_m
     # A wait of few fixes is too short for those windows, but turns sharply at most of them.
-    is_sharp = np.abs(measure_turns_deg(samples)) > MIN_TANGLE_TURN_DEG
+    is_sharp = np.abs(measure_turns_deg(samples)) > MIN_SHORT_WAIT_TURN_DEG
     for first in range(len(samples)):
         end = first + MIN_DRIFT_SAMPLE_COUNT
         if is_sharp[first:end].sum() > MIN_DRIFT_SAMPLE_COUNT / 2:
-            yield first, end - 1, MAX_TANGLE_RADIUS_M
+            yield first, end - 1, MAX_SHORT_WAIT_RADIUS_M
 
 
 def remove_zigzags(line: Line) -> Line:

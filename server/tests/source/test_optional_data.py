@@ -58,13 +58,13 @@ def test_optional_column_sets_only_its_filled_rows(source, table, column, cell, 
     assert field not in second
 
 
-def test_stand(source):
+def test_stand_column_sets_is_stand(source):
     add_column(source / "terminals.csv", "stand", "yes")
     terminals = compile_dataset(source).routes[0].terminals
     assert [terminal.is_stand for terminal in terminals] == [True, False]
 
 
-def test_notice(source):
+def test_notice_row_compiles_to_a_notice(source):
     assert compile_content(source)["notices"] == [
         {
             "id": "closure",
@@ -78,7 +78,7 @@ def test_notice(source):
     ]
 
 
-def test_connection(source):
+def test_connection_row_compiles_to_a_connection(source):
     assert compile_content(source)["connections"] == [
         {
             "id": "resort",

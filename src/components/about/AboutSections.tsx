@@ -124,7 +124,7 @@ const CREDITS = [
 
 export function CreditsSection(): ReactElement {
   const t = useTranslate();
-  // The licence notice travels with the dataset, so an update can credit a new source.
+  // The licence notice is part of the dataset, so an update can credit a new source.
   const attribution = useAppStore('dataset', (state) => state.dataset.attribution);
   return (
     <AboutSection title={t('about.credits.title')}>

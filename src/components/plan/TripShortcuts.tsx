@@ -48,7 +48,7 @@ export function ShortcutChips(): ReactElement {
 /** The Saved tab lists the rest. */
 const MAX_ROW_COUNT = 2;
 
-/** Until the first search, tells the rider that the map answers taps. */
+/** Until the first search, tells the rider that the map is tappable. */
 export function RecentTrips(): ReactElement | null {
   const t = useTranslate();
   const searchTrips = useTripSearch();

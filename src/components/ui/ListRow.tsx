@@ -28,11 +28,11 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactElement {
   const isCompact = useIsCompactLayout();
-  const isCrowded = isCompact && Boolean(actions);
+  const hidesLeading = isCompact && Boolean(actions);
   const maxLineCount = isCompact ? 4 : 2;
   const content = (
     <>
-      {!isCrowded && leading}
+      {!hidesLeading && leading}
       <View style={layoutStyles.fill}>
         <AppText numberOfLines={maxLineCount}>{title}</AppText>
         {subtitle ? (

@@ -32,12 +32,12 @@ interface Tap {
 /** Records `tap` and returns true, unless it is the second half of a double tap. */
 const AcceptTapContext = createContext<(tap: Tap) => boolean>(() => true);
 
-function isSameSpot(first: Tap, second: Tap): boolean {
+function isWithinDoubleTapRadius(first: Tap, second: Tap): boolean {
   return Math.hypot(first.pageX - second.pageX, first.pageY - second.pageY) < DOUBLE_TAP_RADIUS;
 }
 
 /**
- * After a press, covers that spot for half a second, so that a second tap cannot hit the control,
+ * After a press, covers its position for half a second, so that a second tap cannot hit the control,
  * map or backdrop that has moved under the finger.
  */
 export function DoubleTapGuard({ children }: PropsWithChildren): ReactElement {
@@ -47,7 +47,7 @@ export function DoubleTapGuard({ children }: PropsWithChildren): ReactElement {
 
   const acceptTap = useCallback(({ pageX, pageY }: Tap) => {
     const tap = { pageX, pageY };
-    if (lastTapRef.current && isSameSpot(lastTapRef.current, tap)) return false;
+    if (lastTapRef.current && isWithinDoubleTapRadius(lastTapRef.current, tap)) return false;
     lastTapRef.current = tap;
     setLastTap(tap);
     return true;

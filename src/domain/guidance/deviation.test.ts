@@ -60,7 +60,7 @@ describe('wrong way', () => {
     expect(trip.alerts).toEqual(['wrongWay']);
   });
 
-  test('gives way to directions, without another warning, when the rider walks back', () => {
+  test('is replaced by directions, without another warning, when the rider walks back', () => {
     const trip = startWaiting().driveTo(0, -400).standFor(5).walkTo(0, -370);
     expect([trip.session.deviation, trip.cues.slice(-2)]).toEqual([
       'offLeg',

@@ -73,7 +73,7 @@ describe('a tricycle to a jeep', () => {
     },
   );
 
-  test('that sets the rider down elsewhere on the route costs no alert', () => {
+  test('that sets the rider down elsewhere on the route suppresses no alert', () => {
     const trip = leaveOrigin().driveTo(0, 250).standFor(30).driveTo(0, 1000);
     expect(trip.alerts).toEqual(['getReady', 'getOff']);
   });

@@ -71,7 +71,7 @@ test('a NaN speed and heading count as missing', () => {
   expect(trip.alerts).toEqual(['getReady', 'getOff']);
 });
 
-test('a speed of 0 on every fix, which is how Android reports none, costs no alert', () => {
+test('a speed of 0 on every fix, which is how Android reports none, suppresses no alert', () => {
   const trip = startWaiting().driveTo(0, 3200, 8, { speedMps: 0, headingDeg: null });
   expect(trip.alerts).toEqual(['getReady', 'getOff', 'pastDropOff']);
 });

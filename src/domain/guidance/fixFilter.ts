@@ -117,7 +117,7 @@ function extendTrack(track: TimedFix[], fix: TimedFix): TimedFix[] {
   );
 }
 
-/** Two jumps in a row can agree, so a well-founded track is worth a few more seconds of doubt. */
+/** Two jumps in a row can agree, so replacing a long `track` requires more outliers. */
 function isTrackReplaced({ track, outlierCount }: FixFilter, candidateTrack: TimedFix[]): boolean {
   if (candidateTrack.length < CONFIRMING_FIX_COUNT) return false;
   return (

@@ -75,11 +75,14 @@ describe('looking at another step', () => {
     expect(trip.walkTo(0, 0).stepName).toBe('wait 1');
   });
 
-  test.each([0, 1, 3, 4])('(%i) in mid-ride costs no alert and raises no warning', (stepIndex) => {
-    const trip = startRiding().driveTo(0, 2650).showStep(stepIndex);
-    trip.driveTo(0, 2900).showStep(stepIndex).driveTo(0, 3000);
-    expect(trip.alerts).toEqual(['getReady', 'getOff']);
-  });
+  test.each([0, 1, 3, 4])(
+    '(%i) in mid-ride suppresses no alert and raises no warning',
+    (stepIndex) => {
+      const trip = startRiding().driveTo(0, 2650).showStep(stepIndex);
+      trip.driveTo(0, 2900).showStep(stepIndex).driveTo(0, 3000);
+      expect(trip.alerts).toEqual(['getReady', 'getOff']);
+    },
+  );
 
   test('is not undone by the next fixes', () => {
     expect(startRiding().pressButton('previous').driveTo(0, 250).stepName).toBe('wait 1');
@@ -101,7 +104,7 @@ describe('looking at another step', () => {
   });
 });
 
-test('Next on the last walk ends the trip for good', () => {
+test('Next on the last walk ends the trip permanently', () => {
   const trip = startRiding().driveTo(0, 3000).walkTo(50, 3000).pressButton('next');
   expect(trip.walkTo(100, 3400).session.state).toBe('ended');
 });

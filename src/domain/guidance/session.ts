@@ -59,9 +59,9 @@ function applyPosition(
   previous: GuidanceSession,
   position: Position,
 ): GuidanceSession {
-  const isEndedByHand =
+  const isEndedManually =
     previous.state === 'ended' && previous.stepIndex !== previous.trackedStepIndex;
-  if (isEndedByHand && !hasRideAhead(itinerary, previous)) return { ...previous, fix: position };
+  if (isEndedManually && !hasRideAhead(itinerary, previous)) return { ...previous, fix: position };
 
   const session = position.isConfirmed
     ? trackPosition(itinerary, previous, position)

@@ -65,7 +65,7 @@ function correctStep(
     : located;
 }
 
-/** Moves to the next step for good. */
+/** Moves to the next step permanently. */
 function commitStep(
   itinerary: Itinerary,
   session: GuidanceSession,
@@ -186,7 +186,7 @@ export function showUnconfirmedPosition(
     : matched;
 }
 
-/** Moves to the next ride on the rider's word. Following the first jeep's route still undoes it. */
+/** Moves to the next ride on confirmation. Following the first jeep's route still undoes it. */
 export function confirmTransfer(itinerary: Itinerary, session: GuidanceSession): GuidanceSession {
   const { fix, trackedStepIndex } = session;
   const ride = itinerary.steps.slice(trackedStepIndex).find(isRidingStep);

@@ -90,7 +90,7 @@ export type Deviation = 'offLeg' | 'wrongWay' | 'pastDropOff';
 export interface GuidanceSession {
   optionId: string;
   state: 'active' | 'offRoute' | 'signalLost' | 'ended';
-  /** The step on screen. Previous and Next change nothing else. */
+  /** The step on screen. Previous and Next change it, and never `trackedStepIndex`. */
   stepIndex: number;
   /** The first position after the rider chose a step by hand. */
   previewOrigin: LatLng | null;

@@ -15,7 +15,7 @@ const COMPOUND_NUMBER = new RegExp(
 );
 const SEVEN_ELEVEN = /\b(?:7|seven) ?(?:11|eleven)\b/g;
 
-function getValue(wordIndex: number): number {
+function getNumericValue(wordIndex: number): number {
   return wordIndex < 20 ? wordIndex + 1 : (wordIndex - 17) * 10;
 }
 
@@ -24,12 +24,12 @@ function formatOrdinal(value: number): string {
 }
 
 const ENGLISH_NUMERALS = [
-  ...CARDINALS.map((word, index) => [word, String(getValue(index))] as const),
-  ...ORDINALS.map((word, index) => [word, formatOrdinal(getValue(index))] as const),
+  ...CARDINALS.map((word, index) => [word, String(getNumericValue(index))] as const),
+  ...ORDINALS.map((word, index) => [word, formatOrdinal(getNumericValue(index))] as const),
 ];
 const NUMERALS_BY_WORD = new Map([
   ...ENGLISH_NUMERALS,
-  ...SPANISH_CARDINALS.map((word, index) => [word, String(getValue(index))] as const),
+  ...SPANISH_CARDINALS.map((word, index) => [word, String(getNumericValue(index))] as const),
 ]);
 const WORDS_BY_NUMERAL = new Map(ENGLISH_NUMERALS.map(([word, numeral]) => [numeral, word]));
 

@@ -35,7 +35,7 @@ test('selecting aircon changes the fare difference, but not the aircon that each
   });
 });
 
-test('a card is no longer the cheapest once aircon makes it dearer', () => {
+test('a card is no longer the cheapest once aircon raises its fare', () => {
   const { options } = planScenario({
     routes: [
       { ...createOneWay('A', [0, 0], [9000, 0]), fareZoneId: 'silay' },

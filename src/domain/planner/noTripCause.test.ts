@@ -91,7 +91,7 @@ describe('beside a long way round', () => {
     });
   });
 
-  test('an avoided route that also goes the long way is not blamed', () => {
+  test('an avoided route that is also a detour is not reported as the cause', () => {
     expect(findCauseAvoiding(createOneWay('A2', [0, 0], [3000, 0]))).toEqual({
       kind: 'detourOnly',
     });

@@ -16,7 +16,7 @@ test.each([
   ['a reference to the saved place', toPlaceRef(HOME), true],
   ['a neighbour 20 m away', createPlace('Calea', 0, 20), false],
   ['another tenant at the same point', createPlace('Teleperformance', 0, 0), false],
-])('isSavedAs judges %s', (_, place, expected) => {
+])('isSavedAs classifies %s', (_, place, expected) => {
   expect(isSavedAs(place, HOME)).toBe(expected);
 });
 

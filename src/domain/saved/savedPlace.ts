@@ -49,12 +49,14 @@ export function isSavedAs(place: PlaceRef, savedPlace: SavedPlace): boolean {
  */
 export function refreshSavedLabel(place: PlaceRef, savedPlaces: SavedPlace[]): PlaceRef {
   if (place.source !== 'saved') return place;
-  const namesake = savedPlaces.find(
+  const sameLabelPlace = savedPlaces.find(
     ({ label }) => label.toLowerCase() === place.label.toLowerCase(),
   );
-  const savedPlace = [namesake, ...savedPlaces].find((other) => other && isSamePoint(other, place));
+  const savedPlace = [sameLabelPlace, ...savedPlaces].find(
+    (other) => other && isSamePoint(other, place),
+  );
   if (savedPlace) return toPlaceRef(savedPlace);
-  return namesake ? { ...place, source: 'pin' } : place;
+  return sameLabelPlace ? { ...place, source: 'pin' } : place;
 }
 
 /** Returns `places` oldest first. */
