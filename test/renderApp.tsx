@@ -10,7 +10,8 @@ import { createFakeServices } from './fakes/services';
 export async function renderApp(overrides: Partial<AppServices> = {}) {
   const services = createFakeServices(overrides);
   render(<App services={services} />);
-  await screen.findAllByRole('tab');
+  // Plan's map stays mounted when a launch link opens another screen, but the tab bar does not.
+  await screen.findAllByRole('img', { includeHiddenElements: true });
   return services;
 }
 
